@@ -1,0 +1,69 @@
+import type { ChangeKind } from '../sync/changes';
+import type { Role, User } from './schemas';
+
+const everyone = ['owner', 'manager', 'cashier'] as const;
+const managers = ['owner', 'manager'] as const;
+const owners = ['owner'] as const;
+
+/** The one table behind the menus, the till's operations, the server and the database's rules. */
+export const permissions = {
+  sell: everyone,
+  viewProducts: everyone,
+  setOwnPin: everyone,
+  approve: managers,
+  viewAllSales: managers,
+  undoSales: managers,
+  viewCosts: managers,
+  manageCatalog: managers,
+  adjustStock: managers,
+  purchase: managers,
+  manageExpenses: managers,
+  viewReports: managers,
+  manageUsers: managers,
+  manageSettings: managers,
+  manageTaxes: owners,
+  manageStores: owners,
+  manageBusiness: owners,
+} as const satisfies Record<string, readonly Role[]>;
+export type Permission = keyof typeof permissions;
+
+export const permissionToMake: Record<ChangeKind, Permission> = {
+  business: 'manageBusiness',
+  store: 'manageStores',
+  storeSettings: 'manageSettings',
+  user: 'manageUsers',
+  userPin: 'setOwnPin',
+  taxRate: 'manageTaxes',
+  taxPercent: 'manageTaxes',
+  category: 'manageCatalog',
+  product: 'manageCatalog',
+  typedCost: 'manageCatalog',
+  stockAdjustment: 'adjustStock',
+  sale: 'sell',
+  refund: 'undoSales',
+  saleVoid: 'undoSales',
+  vendor: 'purchase',
+  order: 'purchase',
+  orderLine: 'purchase',
+  orderSent: 'purchase',
+  orderCancelled: 'purchase',
+  delivery: 'purchase',
+  vendorReturn: 'purchase',
+  vendorEntry: 'purchase',
+  reversal: 'purchase',
+  ledgerDigest: 'purchase',
+  expense: 'manageExpenses',
+  withdrawal: 'approve',
+};
+
+export type Member = Pick<User, 'id' | 'role' | 'storeIds' | 'active'>;
+
+export const worksIn = (member: Member, storeId: string) =>
+  member.role === 'owner' || member.storeIds.includes(storeId);
+
+/** A null `storeId` is for what belongs to the whole business. */
+export const may = (member: Member | undefined, permission: Permission, storeId: string | null) =>
+  member !== undefined &&
+  member.active &&
+  (permissions[permission] as readonly Role[]).includes(member.role) &&
+  (storeId === null || worksIn(member, storeId));

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import * as field from '../fields';
+import { HUNDRED_PERCENT } from '../money/arithmetic';
+import { currencyCode } from '../money/currency';
+
+export const business = z.object({
+  id: field.id,
+  name: field.name,
+  currency: currencyCode,
+  taxNumber: field.shortText,
+  defaultRateId: field.id.nullable(),
+  /** The owner has answered or skipped "How do you charge tax?". */
+  taxSetupDone: z.boolean(),
+});
+export type Business = z.infer<typeof business>;
+
+export const store = z.object({
+  id: field.id,
+  name: field.name,
+  code: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{1,8}$/, 'Use 1 to 8 letters or digits.'),
+  timeZone: z.string().min(1, 'Choose a time zone.').max(64),
+  defaultRateId: field.id.nullable(),
+  active: z.boolean(),
+});
+export type Store = z.infer<typeof store>;
+
+const IDLE_RANGE = 'Enter 1 to 60 minutes.';
+
+/** Its id is the store's. */
+export const storeSettings = z.object({
+  id: field.id,
+  receiptHeader: field.note,
+  receiptFooter: field.note,
+  idleLockMin: z.int().min(1, IDLE_RANGE).max(60, IDLE_RANGE),
+  maxCashierDiscountPct: field.percent,
+  /** Cash is rounded to a multiple of this; 0 turns rounding off. */
+  cashStep: field.amount,
+});
+export type StoreSettings = z.infer<typeof storeSettings>;
+
+export const defaultStoreSettings = (storeId: string): StoreSettings => ({
+  id: storeId,
+  receiptHeader: '',
+  receiptFooter: '',
+  idleLockMin: 5,
+  maxCashierDiscountPct: HUNDRED_PERCENT / 10,
+  cashStep: 0,
+});

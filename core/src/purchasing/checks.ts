@@ -1,0 +1,3 @@
+import type { Checks } from '../sync/check-kit';
+
+export const purchasingChecks: Checks = {};

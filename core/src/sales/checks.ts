@@ -1,0 +1,48 @@
+import { costOfQuantity } from '../money/arithmetic';
+import { decimalText } from '../money/decimal';
+import { Refusal } from '../refusal';
+import { conflict, requireFigures, targetMissing, type Check } from '../sync/check-kit';
+import { priceCart } from './pricing';
+import { priceRefund, saleHistory } from './refunds';
+import { settleInFull } from './settlement';
+
+export const checkSale: Check<'sale'> = ({ data: sale }, { currencyDigits }) => {
+  const lines = sale.lines.map(({ qty, unitPrice, rate, discount, unitCost }) => ({
+    qty,
+    unitPrice,
+    rate,
+    discount,
+    cost: costOfQuantity(unitCost, qty, currencyDigits),
+  }));
+  requireFigures(sale, priceCart({ lines, discount: sale.discount, exemption: sale.exemption }));
+  const tenders = sale.payments.map(({ method, amount, tendered }) => ({
+    method,
+    amount: tendered ?? amount,
+  }));
+  requireFigures(sale, settleInFull(sale.total, tenders, sale.cashStep));
+};
+
+export const checkRefund: Check<'refund'> = ({ data: refund }, { earlier }) => {
+  const history = saleHistory(earlier);
+  if (!history) throw targetMissing();
+  if (history.voided) throw conflict('A voided sale cannot be refunded.');
+  if (new Set(refund.lines.map(({ line }) => line)).size < refund.lines.length) {
+    throw new Refusal('invalid', 'A line is listed twice.');
+  }
+  requireFigures(refund, priceRefund(history.sale.data, refund.lines, refund.method, refund.cashStep));
+  for (const { line, qty, before, name } of refund.lines) {
+    const left = (history.sale.data.lines[line]?.qty ?? 0) - Math.max(history.refundedQty[line] ?? 0, before);
+    if (qty > left) {
+      throw conflict('Only {{left}} of {{name}} can be refunded.', { left: decimalText(left, 3, 0), name });
+    }
+  }
+};
+
+export const checkSaleVoid: Check<'saleVoid'> = ({ data }, { earlier }) => {
+  const history = saleHistory(earlier);
+  if (!history) throw targetMissing();
+  if (history.refunds.length > 0) throw conflict('A sale with a refund cannot be voided.');
+  if (history.sale.data.day !== data.day) {
+    throw new Refusal('voidTooLate', 'A sale can be voided only on its own day. Refund it instead.');
+  }
+};

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import * as field from '../fields';
+
+export const adjustmentReasons = ['count', 'damage', 'theft', 'return'] as const;
+export type AdjustmentReason = (typeof adjustmentReasons)[number];
+export type MovementReason =
+  AdjustmentReason | 'sale' | 'refund' | 'void' | 'receive' | 'vendorReturn' | 'reversal';
+
+export const stockAdjustment = z.object({
+  productId: field.id,
+  delta: field.signedQuantity.refine((delta) => delta !== 0, 'Enter a change other than zero.'),
+  reason: z.enum(adjustmentReasons),
+  note: field.note,
+});
+export type StockAdjustment = z.infer<typeof stockAdjustment>;
+
+/** A cost typed in the Product Editor. The moving average starts again from it. */
+export const typedCost = z.object({ productId: field.id, unitCost: field.unitCost });

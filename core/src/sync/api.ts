@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import * as field from '../fields';
+import { LIMITS } from '../limits';
+import type { Change } from './changes';
+
+export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_HEADER = 'x-point-sale-protocol';
+export const HEARTBEAT_INTERVAL = 20_000;
+
+export const errorAnswer = z.object({ message: z.string() });
+
+/** Each change is parsed on its own, so that one bad record cannot hold up the rest. */
+export const pushRequest = z.object({
+  changes: z
+    .array(z.looseObject({ id: field.id }))
+    .max(LIMITS.changesPerPush, `Send at most ${LIMITS.changesPerPush} changes at once.`),
+  /** The tablet is offering what it holds to a restored server, under its account's authority. */
+  restoring: z.boolean().default(false),
+});
+
+const rejection = z.object({ id: z.string(), status: z.int(), reason: z.string(), code: z.string() });
+export type Rejection = z.infer<typeof rejection>;
+
+export const pushAnswer = z.object({
+  accepted: z.array(z.string()),
+  rejected: z.array(rejection),
+  cursor: z.string(),
+});
+export type PushAnswer = z.infer<typeof pushAnswer>;
+
+export const tabletsAnswer = z.object({
+  tablets: z.array(
+    z.object({
+      id: z.string(),
+      letters: z.string(),
+      accountId: z.string(),
+      /** The stores that it receives; null for all. */
+      storeIds: z.array(z.string()).nullable(),
+      lastSyncAt: z.int().nullable(),
+      failed: z.int(),
+    }),
+  ),
+});
+export type TabletsAnswer = z.infer<typeof tabletsAnswer>;
+
+export const pullRequest = z.object({
+  since: z.string().max(300).default(''),
+  limit: z.coerce.number().int().min(1).max(LIMITS.changesPerPull).default(500),
+  /** How many failed changes the tablet holds, for the owner's list of tablets. */
+  failed: z.coerce.number().int().min(0).max(1e9).default(0),
+});
+
+export const pullAnswer = z.object({
+  /** The server checked these when it took them. */
+  changes: z.array(z.unknown()).transform((changes) => changes as Change[]),
+  cursor: z.string(),
+  /** How far this page ends from the end of the log. */
+  remaining: z.int(),
+  /** Why this page starts from the beginning, although a cursor was given. */
+  restart: z.enum(['storesChanged', 'restored']).nullable(),
+  /** The stores that the account receives; null for all. */
+  storeIds: z.array(z.string()).nullable(),
+  serverTime: z.int(),
+});
+export type PullAnswer = z.infer<typeof pullAnswer>;

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import * as field from '../fields';
+import { LIMITS } from '../limits';
+import { HUNDRED_PERCENT, sumBy } from '../money/arithmetic';
+
+export const rateKinds = ['standard', 'zero', 'exempt'] as const;
+export type RateKind = (typeof rateKinds)[number];
+
+export const taxParts = z
+  .array(z.object({ name: field.name, pct: field.percent }))
+  .min(1)
+  .max(LIMITS.partsPerRate, `Use at most ${LIMITS.partsPerRate} parts.`)
+  .refine(
+    (parts) => sumBy(parts, (part) => part.pct) <= HUNDRED_PERCENT,
+    'The parts add up to more than 100%.',
+  );
+export type TaxPart = z.infer<typeof taxParts>[number];
+
+/** A rate as it stood on one day. Documents store this, and never look at the rate again. */
+export const appliedRate = z.object({
+  id: field.id,
+  name: field.name,
+  kind: z.enum(rateKinds),
+  inclusive: z.boolean(),
+  parts: taxParts,
+});
+export type AppliedRate = z.infer<typeof appliedRate>;
+
+export const taxRate = appliedRate
+  .omit({ parts: true })
+  .extend({ archived: z.boolean(), replacedById: field.id.nullable() });
+export type TaxRate = z.infer<typeof taxRate>;
+
+export const taxPercentId = (rateId: string, from: string) => `${rateId}:${from}`;
+
+/** A rate's percentages from one day on. Its id holds the day, so a second one for that day replaces it. */
+export const taxPercent = z
+  .object({
+    id: field.id,
+    rateId: field.id,
+    from: field.day,
+    /** The business day on which it was entered. */
+    day: field.day,
+    parts: taxParts,
+    withdrawn: z.boolean(),
+  })
+  .refine(({ id, rateId, from }) => id === taxPercentId(rateId, from), 'That is not a valid id.')
+  .refine(({ from, day }) => from >= day, { path: ['from'], message: 'Choose today or a later day.' });
+export type TaxPercent = z.infer<typeof taxPercent>;
+
+/** One amount for each part of a line's rate. */
+export const partTaxes = z.array(field.amount).max(LIMITS.partsPerRate);
