@@ -1,0 +1,49 @@
+import { notAllowed } from '@point-sale/core/access/authorize';
+import { may, type Permission } from '@point-sale/core/access/permissions';
+import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { businessDay } from '@point-sale/core/time/days';
+import { readRecords } from '../log/records';
+import type { Till } from '../till';
+
+/** Who is at the till, and in which store. Operations and queries take this first. */
+export interface Operator {
+  till: Till;
+  userId: string;
+  storeId: string;
+}
+
+export type Workplace = Awaited<ReturnType<typeof readWorkplace>>;
+
+/** The operator's business, store, settings and rights as they are now. */
+export async function readWorkplace({ till, userId, storeId }: Operator, db = till.db) {
+  const records = await readRecords(db, ['business', 'store', 'storeSettings', 'user'], storeId);
+  const [business] = records.business;
+  const [store] = records.store;
+  const user = records.user.find(({ id }) => id === userId);
+  const account = records.user.find(({ id }) => id === till.session.accountId);
+  if (!business || !store || !user) throw notAllowed();
+
+  const now = till.device.now();
+  const can = (permission: Permission, inStore = storeId) =>
+    may(user, permission, inStore) && may(account, permission, inStore);
+  return {
+    business,
+    store,
+    settings: records.storeSettings[0] ?? defaultStoreSettings(storeId),
+    user,
+    users: records.user,
+    now,
+    day: businessDay(now, store.timeZone),
+    can,
+    require(permission: Permission, inStore = storeId) {
+      if (!can(permission, inStore)) throw notAllowed();
+    },
+  };
+}
+
+/** For queries: the workplace, or a refusal if the operator lacks the permission. */
+export async function requirePermission(operator: Operator, permission: Permission) {
+  const workplace = await readWorkplace(operator);
+  workplace.require(permission);
+  return workplace;
+}

@@ -1,0 +1,84 @@
+import { worksIn } from '@point-sale/core/access/permissions';
+import { pinDigits, type User, type UserPin } from '@point-sale/core/access/schemas';
+import { parseOrRefuse } from '@point-sale/core/fields';
+import { Refusal } from '@point-sale/core/refusal';
+import { MINUTE } from '@point-sale/core/time/days';
+import { z } from 'zod';
+import { localValue } from '../database/local-values';
+import { readRecord, readRecords } from '../log/records';
+import { write, type Writer } from '../log/write';
+import type { Till } from '../till';
+import type { Operator } from './operator';
+
+const TRIES = 5;
+const LOCKOUT = 5 * MINUTE;
+
+const attemptsOf = (userId: string) =>
+  localValue<{ wrong: number; lockedUntil: number }>(`pinAttempts:${userId}`);
+
+// The key is kept apart from the database, so a copied database gives away no PINs.
+const hashPin = (till: Till, salt: string, pin: string) =>
+  till.device.sha256Hex(`${salt}:${pin}:${till.session.pinKey}`);
+const matches = async (till: Till, stored: UserPin, pin: string) =>
+  (await hashPin(till, stored.salt, pin)) === stored.hash;
+
+const shareAStore = (a: User, b: User) =>
+  a.role === 'owner' || b.role === 'owner' || a.storeIds.some((storeId) => worksIn(b, storeId));
+
+export async function recordPin(till: Till, writer: Writer, user: User, pin: string): Promise<void> {
+  parseOrRefuse(z.object({ pin: pinDigits }), { pin });
+  const colleagues = writer.users.filter(
+    (other) => other.id !== user.id && other.active && shareAStore(other, user),
+  );
+  for (const stored of (await readRecords(writer.db, ['userPin'])).userPin) {
+    if (colleagues.some(({ id }) => id === stored.id) && (await matches(till, stored, pin))) {
+      throw new Refusal('pinTaken', 'Someone in this store already has that PIN. Choose another.').at('pin');
+    }
+  }
+  const salt = Array.from(till.device.randomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  writer.record('userPin', { id: user.id, salt, hash: await hashPin(till, salt, pin) });
+  await attemptsOf(user.id).clear(writer.db);
+}
+
+export const setOwnPin = (operator: Operator, pin: string) =>
+  write(operator, (writer) => recordPin(operator.till, writer, writer.user, pin));
+
+export const hasPin = async (till: Till, userId: string) =>
+  (await readRecord(till.db, 'userPin', userId)) !== null;
+
+/** Milliseconds until the user may try again; 0 if they may now. */
+export async function lockoutLeft(till: Till, userId: string, db = till.db): Promise<number> {
+  const attempts = await attemptsOf(userId).read(db);
+  const now = till.device.now();
+  if (!attempts || attempts.lockedUntil <= now + LOCKOUT)
+    return Math.max((attempts?.lockedUntil ?? 0) - now, 0);
+  // The clock was set back. Start the wait again rather than lock the user out for days.
+  await attemptsOf(userId).write(db, { wrong: 0, lockedUntil: now + LOCKOUT });
+  return LOCKOUT;
+}
+
+const lockedOut = (left: number) =>
+  new Refusal('lockedOut', 'Too many wrong PINs. Try again in {{minutes}} min.', {
+    minutes: Math.ceil(left / MINUTE),
+  });
+
+/** Resolves if the PIN is right. Every wrong one counts toward the lockout, wherever it was typed. */
+export async function verifyPin(till: Till, userId: string, pin: string): Promise<void> {
+  const refusal = await till.db.transaction().execute(async (db) => {
+    const left = await lockoutLeft(till, userId, db);
+    if (left > 0) return lockedOut(left);
+
+    const attempts = attemptsOf(userId);
+    const [user, stored] = [await readRecord(db, 'user', userId), await readRecord(db, 'userPin', userId)];
+    if (user?.active && stored && (await matches(till, stored, pin))) return attempts.clear(db);
+
+    const wrong = ((await attempts.read(db))?.wrong ?? 0) + 1;
+    if (wrong < TRIES) {
+      await attempts.write(db, { wrong, lockedUntil: 0 });
+      return new Refusal('wrongPin', 'Wrong PIN. Tries left: {{left}}.', { left: TRIES - wrong });
+    }
+    await attempts.write(db, { wrong: 0, lockedUntil: till.device.now() + LOCKOUT });
+    return lockedOut(LOCKOUT);
+  });
+  if (refusal) throw refusal;
+}

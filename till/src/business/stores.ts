@@ -1,0 +1,46 @@
+import { store as storeSchema, type Store, type StoreSettings } from '@point-sale/core/business/schemas';
+import { parseOrRefuse } from '@point-sale/core/fields';
+import { Refusal } from '@point-sale/core/refusal';
+import { isTimeZone } from '@point-sale/core/time/days';
+import type { Operator } from '../access/operator';
+import { localValue } from '../database/local-values';
+import { readRecords } from '../log/records';
+import { write } from '../log/write';
+import type { Till } from '../till';
+
+const chosenStore = localValue<string>('storeId');
+
+export async function listStores(till: Till, db = till.db): Promise<Store[]> {
+  return (await readRecords(db, ['store'])).store.sort((a, b) => a.name.localeCompare(b.name));
+}
+
+/** The store that this tablet works in; null until the first sync has brought one. */
+export async function currentStore(till: Till): Promise<Store | null> {
+  const [stores, chosenId] = [await listStores(till), await chosenStore.read(till.db)];
+  const open = stores.filter(({ active }) => active);
+  const store = open.find(({ id }) => id === chosenId) ?? open[0] ?? null;
+  if (store && store.id !== chosenId) await chosenStore.write(till.db, store.id);
+  return store;
+}
+
+export async function chooseStore(till: Till, storeId: string): Promise<void> {
+  await chosenStore.write(till.db, storeId);
+  till.announce('local');
+}
+
+export const saveStore = (operator: Operator, input: Omit<Store, 'id'> & { id?: string }) =>
+  write(operator, async (writer) => {
+    const store = parseOrRefuse(storeSchema, { ...input, id: input.id ?? writer.newId() });
+    const others = (await listStores(operator.till, writer.db)).filter(({ id }) => id !== store.id);
+    if (!isTimeZone(store.timeZone)) throw new Refusal('invalid', 'Choose a time zone.').at('timeZone');
+    if (others.some(({ code }) => code === store.code)) {
+      throw new Refusal('codeTaken', 'Another store already has that code.').at('code');
+    }
+    if (![store, ...others].some(({ active }) => active))
+      throw new Refusal('lastStore', 'A business needs at least one active store.');
+    writer.record('store', store, { storeId: store.id });
+    return store.id;
+  });
+
+export const saveStoreSettings = (operator: Operator, edit: Partial<Omit<StoreSettings, 'id'>>) =>
+  write(operator, ({ record, settings }) => record('storeSettings', { ...settings, ...edit }));

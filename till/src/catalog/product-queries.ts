@@ -1,0 +1,117 @@
+import type { Product } from '@point-sale/core/catalog/schemas';
+import { barcodeKey, searchWords, skuKey } from '@point-sale/core/catalog/search';
+import { stockState, type StockState } from '@point-sale/core/stock/state';
+import type { RateSource } from '@point-sale/core/tax/lookup';
+import type { AppliedRate } from '@point-sale/core/tax/schemas';
+import { sql } from 'kysely';
+import { requirePermission, type Operator } from '../access/operator';
+import { anyOf } from '../database/bulk';
+import type { Database } from '../database/tables';
+import { readStoreRates } from '../tax/rate-book';
+
+export interface ProductView extends Product {
+  stockQty: number;
+  stockState: StockState;
+  /** Null for a user who may not see costs. */
+  unitCost: number | null;
+  categoryName: string | null;
+  rate: AppliedRate | null;
+  rateSource: RateSource | null;
+}
+
+export interface ProductFilter {
+  text?: string;
+  categoryId?: string | null;
+  stock?: Exclude<StockState, 'ok'> | null;
+  archived?: boolean;
+  limit?: number;
+}
+
+const LAST_CHARACTER = '\u{10FFFF}';
+const stockQty = sql<number>`coalesce(stock.qty, 0)`;
+
+const selectProducts = (db: Database) =>
+  db
+    .selectFrom('products')
+    .leftJoin('stock', 'stock.productId', 'products.id')
+    .leftJoin('productCosts', 'productCosts.productId', 'products.id')
+    .select(['data', stockQty.as('stockQty'), 'unitCost']);
+type ProductQuery = ReturnType<typeof selectProducts>;
+
+async function readViews(
+  operator: Operator,
+  narrow: (query: ProductQuery) => ProductQuery,
+): Promise<ProductView[]> {
+  const { db } = operator.till;
+  const workplace = await requirePermission(operator, 'viewProducts');
+  const { categories, rateFor } = await readStoreRates(db, workplace);
+  const seesCosts = workplace.can('viewCosts');
+  return (await narrow(selectProducts(db)).execute()).map((row) => {
+    const product = JSON.parse(row.data) as Product;
+    return {
+      ...product,
+      ...rateFor(product),
+      stockQty: row.stockQty,
+      stockState: stockState(row.stockQty, product.reorderLevel),
+      unitCost: seesCosts ? (row.unitCost ?? 0) : null,
+      categoryName: categories.get(product.categoryId ?? '')?.name ?? null,
+    };
+  });
+}
+
+export function listProducts(operator: Operator, filter: ProductFilter = {}): Promise<ProductView[]> {
+  const { text = '', categoryId, stock, archived = false, limit = 60 } = filter;
+  const [longest, ...otherWords] = searchWords(text).sort((a, b) => b.length - a.length);
+  const conditions = sql.join(
+    [
+      sql`archived = ${Number(archived)}`,
+      ...(categoryId ? [sql`categoryId = ${categoryId}`] : []),
+      ...(stock === 'out' ? [sql`${stockQty} <= 0`] : []),
+      ...(stock === 'low' ? [sql`${stockQty} between 1 and reorderLevel`] : []),
+      ...otherWords.map((word) => sql`instr(searchText, ${` ${word}`})`),
+    ],
+    sql` and `,
+  );
+  // The cross join keeps the term index in front, so the search stops at `limit` however large the catalog.
+  const found = sql<string>`(
+    select distinct products.id from productTerms
+    cross join products on products.id = productTerms.productId
+    left join stock on stock.productId = products.id
+    where productTerms.storeId = ${operator.storeId} and term >= ${longest} and term < ${longest + LAST_CHARACTER}
+      and ${conditions}
+    order by term limit ${limit})`;
+
+  return readViews(operator, (query) =>
+    (longest
+      ? query.where('id', 'in', found)
+      : query
+          .where('storeId', '=', operator.storeId)
+          .where(sql<boolean>`${conditions}`)
+          .limit(limit)
+    ).orderBy('sortName'),
+  );
+}
+
+/** The unary plus stops SQLite from walking the store's whole index instead of looking up the ids. */
+export const readProducts = (operator: Operator, ids: readonly string[]) =>
+  readViews(operator, (query) =>
+    query.where('id', 'in', anyOf(ids)).where(sql`+storeId`, '=', operator.storeId),
+  );
+
+export const readProduct = async (operator: Operator, id: string) =>
+  (await readProducts(operator, [id]))[0] ?? null;
+
+/** What a scanner or a typed code names: a barcode first, or else a SKU. */
+export async function findByCode(operator: Operator, code: string): Promise<ProductView | null> {
+  for (const [column, key] of [
+    ['barcodeKey', barcodeKey(code)],
+    ['skuKey', skuKey(code)],
+  ] as const) {
+    const matches = await readViews(operator, (query) =>
+      query.where('storeId', '=', operator.storeId).where(column, '=', key),
+    );
+    const match = matches.find(({ archived }) => !archived);
+    if (match) return match;
+  }
+  return null;
+}

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import type { Database } from './tables';
+
+// Each statement crosses a bridge to SQLite, so many rows travel as one JSON parameter.
+
+type Row = Record<string, unknown>;
+
+function fromJson(columns: readonly string[], rows: readonly Row[]) {
+  const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  return sql`select ${sql.raw(columns.map((_, index) => `value ->> ${index}`).join())} from json_each(${tuples})`;
+}
+
+const list = (columns: readonly string[]) => sql.join(columns.map((column) => sql.id(column)));
+
+/** For `where(column, 'in', anyOf(values))`. */
+export const anyOf = (values: Iterable<string>) =>
+  sql<string>`(select value from json_each(${JSON.stringify([...values])}))`;
+
+export async function insertRows(
+  db: Database,
+  table: string,
+  rows: readonly Row[],
+  onConflict = 'do nothing',
+) {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  await sql`insert into ${sql.id(table)} (${list(columns)}) ${fromJson(columns, rows)}
+    where true on conflict ${sql.raw(onConflict)}`.execute(db);
+}
+
+export async function deleteRows(
+  db: Database,
+  table: string,
+  key: readonly string[],
+  rows: readonly Row[],
+  only = 'true',
+) {
+  if (rows.length === 0) return;
+  await sql`delete from ${sql.id(table)} where (${list(key)}) in (${fromJson(key, rows)}) and ${sql.raw(only)}`.execute(
+    db,
+  );
+}

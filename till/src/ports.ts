@@ -1,0 +1,29 @@
+/** One SQLite connection. The till queues its statements and issues BEGIN and COMMIT itself. */
+export interface SqlConnection {
+  query: (sql: string, parameters: readonly unknown[]) => Promise<unknown[]>;
+  close: () => Promise<void>;
+}
+
+export interface Secrets {
+  get: (key: string) => Promise<string | null>;
+  set: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+}
+
+export interface StreamRequest {
+  url: string;
+  headers: Record<string, string>;
+  onEvent: (name: 'changes' | 'heartbeat') => void;
+  onError: () => void;
+}
+
+/** All that the till needs from the device it runs on. */
+export interface Device {
+  openDatabase: (name: string) => Promise<SqlConnection>;
+  secrets: Secrets;
+  now: () => number;
+  randomBytes: (count: number) => Uint8Array;
+  sha256Hex: (text: string) => Promise<string>;
+  /** Connects once, without retrying. Returns the function that closes the stream. */
+  openStream: (request: StreamRequest) => () => void;
+}

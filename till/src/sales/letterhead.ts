@@ -1,0 +1,12 @@
+import type { Letterhead } from '@point-sale/core/sales/schemas';
+import type { Workplace } from '../access/operator';
+
+export const letterheadOf = ({ business, store, settings, user }: Workplace): Letterhead => ({
+  businessName: business.name,
+  storeName: store.name,
+  taxNumber: business.taxNumber,
+  header: settings.receiptHeader,
+  footer: settings.receiptFooter,
+  timeZone: store.timeZone,
+  servedBy: user.displayName,
+});

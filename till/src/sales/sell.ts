@@ -1,0 +1,44 @@
+import { costOfQuantity } from '@point-sale/core/money/arithmetic';
+import { Refusal } from '@point-sale/core/refusal';
+import { missingApproval, type Cart } from '@point-sale/core/sales/cart';
+import { priceCart } from '@point-sale/core/sales/pricing';
+import { settleInFull, type Tender } from '@point-sale/core/sales/settlement';
+import type { Operator } from '../access/operator';
+import { hasChange } from '../log/changes';
+import { write } from '../log/write';
+import { readUnitCosts } from '../stock/costs';
+import { letterheadOf } from './letterhead';
+import { storedCart } from './open-cart';
+
+/** Saves the cart exactly as it was shown, and returns the sale's id. Selling one cart again does nothing. */
+export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[], shownCashStep?: number) =>
+  write(operator, async (writer) => {
+    const { db, settings } = writer;
+    if (await hasChange(db, cart.id)) return cart.id;
+    if (!writer.can('approve') && missingApproval(cart, settings.maxCashierDiscountPct)) {
+      throw new Refusal('needsApproval', 'A manager must approve this sale.');
+    }
+    const cashStep = shownCashStep ?? settings.cashStep;
+    const priced = priceCart(cart);
+    const unitCosts = await readUnitCosts(
+      db,
+      cart.lines.map(({ productId }) => productId),
+    );
+    const lines = priced.lines.map((line) => {
+      const unitCost = unitCosts.get(line.productId) ?? 0;
+      return { ...line, unitCost, cost: costOfQuantity(unitCost, line.qty, operator.till.currencyDigits) };
+    });
+    const sale = {
+      ...priced,
+      ...settleInFull(priced.total, tenders, cashStep),
+      lines,
+      cashStep,
+      number: await writer.nextNumber(),
+      day: writer.day,
+      letterhead: letterheadOf(writer),
+      exemption: cart.exemption,
+      discountLimit: settings.maxCashierDiscountPct,
+    };
+    await storedCart(operator.storeId).clear(db);
+    return writer.record('sale', sale, { id: cart.id, approverId: cart.approval?.approverId });
+  });

@@ -1,0 +1,56 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { get } from 'node:http';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Device, SqlConnection, StreamRequest } from '@point-sale/till/ports';
+import Sqlite from 'better-sqlite3';
+
+function openSqlite(file: string): SqlConnection {
+  const database = new Sqlite(file);
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    async query(sql, parameters) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      if (!sql.startsWith('pragma')) statements.set(sql, statement);
+      if (statement.reader) return statement.all(...parameters);
+      statement.run(...parameters);
+      return [];
+    },
+    close: async () => void database.close(),
+  };
+}
+
+function openStream({ url, headers, onEvent, onError }: StreamRequest) {
+  let open = true;
+  const fail = () => open && onError();
+  const request = get(url, { headers }, (response) => {
+    response.on('close', fail);
+    createInterface(response)
+      .on('error', () => {})
+      .on(
+        'line',
+        (line) => line.startsWith('event: ') && onEvent(line === 'event: changes' ? 'changes' : 'heartbeat'),
+      );
+  }).on('error', fail);
+  return () => {
+    open = false;
+    request.destroy();
+  };
+}
+
+/** A tablet under Node. Without `dir` its database is in memory. */
+export function nodeDevice({ dir, now = Date.now }: { dir?: string; now?: () => number } = {}): Device {
+  const secrets = new Map<string, string>();
+  return {
+    openDatabase: async (name) => openSqlite(dir ? join(dir, name) : ':memory:'),
+    secrets: {
+      get: async (key) => secrets.get(key) ?? null,
+      set: async (key, value) => void secrets.set(key, value),
+      remove: async (key) => void secrets.delete(key),
+    },
+    now,
+    randomBytes,
+    sha256Hex: async (text) => createHash('sha256').update(text).digest('hex'),
+    openStream,
+  };
+}
