@@ -1,3 +1,112 @@
-import type { Checks } from '../sync/check-kit';
+import { LIMITS } from '../limits';
+import { Refusal } from '../refusal';
+import { movingAverageCost } from '../stock/moving-average';
+import { ofKind, type Change } from '../sync/changes';
+import { conflict, requireFigures, targetMissing, type Check, type Checks } from '../sync/check-kit';
+import { quantityText } from './amending';
+import { purchaseHistory, stands } from './history';
+import { unitsIn } from './packs';
+import {
+  deliveredLine,
+  invoiceDifference,
+  landedCosts,
+  priceDelivery,
+  priceOrderLine,
+  priceReturn,
+} from './pricing';
 
-export const purchasingChecks: Checks = {};
+// These run on the server too, so they hold only what stays true whatever another tablet did meanwhile.
+// That an order is still open, or how much of it has arrived, is for the till's operations to check.
+
+const tooLarge = () => new Refusal('tooLarge', 'That number is too large.');
+export const stillADraft = () => new Refusal('draft', 'This order is still a draft. Send it first.');
+
+function requireOrder(earlier: readonly Change[]) {
+  if (ofKind(earlier, 'order').length === 0) throw targetMissing();
+}
+
+function requireVendor(vendorId: string, documents: readonly { data: { vendorId: string } }[]) {
+  if (!documents.some(({ data }) => data.vendorId === vendorId)) {
+    throw new Refusal('invalid', 'That document belongs to another vendor.');
+  }
+}
+
+function requireSent(vendorId: string, earlier: readonly Change[]) {
+  requireOrder(earlier);
+  const sends = ofKind(earlier, 'orderSent');
+  if (sends.length === 0) throw stillADraft();
+  requireVendor(vendorId, sends);
+}
+
+function requireDistinct(lines: readonly (string | number)[]) {
+  if (new Set(lines).size < lines.length) throw new Refusal('invalid', 'A line is listed twice.');
+}
+
+function requireNotBefore(day: string, target: { data: { day: string } }) {
+  if (day < target.data.day)
+    throw new Refusal('invalid', 'It cannot be dated before the document that it undoes.');
+}
+
+const checkOrderLine: Check<'orderLine'> = ({ data: line }, { earlier, currencyDigits }) => {
+  requireOrder(earlier);
+  const units = unitsIn(line, line.packSize);
+  if (units === 0) throw new Refusal('invalid', 'Enter more than zero.');
+  if (units > LIMITS.quantity || priceOrderLine(line, currencyDigits).total > LIMITS.amount) throw tooLarge();
+};
+
+const checkDelivery: Check<'delivery'> = ({ id, data: delivery }, { earlier, currencyDigits }) => {
+  if (delivery.purchaseId !== id) requireSent(delivery.vendorId, earlier);
+  const orderLineIds = new Set(ofKind(earlier, 'orderLine').map(({ data }) => data.id));
+  if (delivery.lines.some(({ orderLineId }) => orderLineId !== null && !orderLineIds.has(orderLineId))) {
+    throw targetMissing();
+  }
+  requireDistinct(delivery.lines.flatMap(({ orderLineId }) => orderLineId ?? []));
+  requireFigures(delivery, priceDelivery(delivery.lines, delivery.freight, currencyDigits));
+  // A cost past the limit would make every later sale of the product invalid.
+  const unitCosts = landedCosts(delivery).map(({ event }) =>
+    movingAverageCost([{ ...event, base: 0 }], currencyDigits),
+  );
+  if (unitCosts.some((unitCost) => unitCost > LIMITS.amount)) throw tooLarge();
+};
+
+const checkReturn: Check<'vendorReturn'> = ({ data }, { earlier }) => {
+  const delivery = purchaseHistory(earlier).deliveries.find(({ id }) => id === data.deliveryId);
+  if (!delivery) throw targetMissing();
+  if (!stands(delivery)) throw conflict('A reversed delivery cannot be returned.');
+  requireVendor(data.vendorId, [delivery]);
+  requireNotBefore(data.day, delivery);
+  requireDistinct(data.lines.map(({ line }) => line));
+  requireFigures(data, priceReturn(delivery.data, data.lines));
+  for (const { line, units, before } of data.lines) {
+    const { name, units: delivered } = deliveredLine(delivery.data, line);
+    const left = delivered - Math.max(delivery.returnedUnits[line] ?? 0, before);
+    if (units > left)
+      throw conflict('Only {{left}} of {{name}} can be returned.', { left: quantityText(left), name });
+  }
+};
+
+const checkReversal: Check<'reversal'> = ({ data }, { earlier }) => {
+  const { deliveries, entries } = purchaseHistory(earlier);
+  const target = [...deliveries, ...deliveries.flatMap(({ returns }) => returns), ...entries].find(
+    ({ id }) => id === data.targetId,
+  );
+  if (!target) throw targetMissing();
+  requireVendor(data.vendorId, [target]);
+  requireNotBefore(data.day, target);
+  if (data.differenceOnly) {
+    if (target.kind === 'delivery' && invoiceDifference(target.data) !== 0) return;
+    throw new Refusal('invalid', 'That document has no invoice difference.');
+  }
+  if (target.kind === 'delivery' && target.returns.some(stands)) {
+    throw conflict('A delivery with a return cannot be reversed. Reverse the return first.');
+  }
+};
+
+export const purchasingChecks: Checks = {
+  orderLine: checkOrderLine,
+  orderSent: (_, { earlier }) => requireOrder(earlier),
+  orderCancelled: ({ data }, { earlier }) => requireSent(data.vendorId, earlier),
+  delivery: checkDelivery,
+  vendorReturn: checkReturn,
+  reversal: checkReversal,
+};

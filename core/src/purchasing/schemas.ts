@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from '../fields';
+import { LIMITS } from '../limits';
 import { paymentMethods } from '../sales/schemas';
 import { appliedRate, partTaxes } from '../tax/schemas';
 
@@ -8,7 +9,7 @@ export const vendor = z.object({
   name: field.name,
   contactName: field.shortText,
   phone: field.shortText,
-  email: field.shortText,
+  email: field.shortText.regex(/^([^\s@]+@[^\s@]+)?$/, 'Enter an e-mail address.'),
   notes: field.note,
   termsDays: z.int().min(0, 'Enter zero or more.').max(365, 'Enter at most 365 days.'),
   archived: z.boolean(),
@@ -19,23 +20,28 @@ export const order = z.object({
   id: field.id,
   number: field.documentNumber,
   day: field.day,
-  vendorId: field.id,
+  /** A draft may wait for its vendor. */
+  vendorId: field.id.nullable(),
   expectedOn: field.day.nullable(),
   note: field.note,
+  /** Flagged deliveries that a manager has looked at and kept. */
+  keptDeliveryIds: z.array(field.id).max(LIMITS.linesPerDocument),
+  /** A discarded draft. */
   archived: z.boolean(),
 });
 export type Order = z.infer<typeof order>;
 
-const packedProduct = {
-  productId: field.id,
-  name: field.name,
-  packSize: field.positiveQuantity,
-  packCost: field.unitCost,
-  rate: appliedRate.nullable(),
-};
+export const orderStatuses = ['draft', 'ordered', 'partially_received', 'received', 'cancelled'] as const;
+export type OrderStatus = (typeof orderStatuses)[number];
 
-export const orderLine = z.object({
-  ...packedProduct,
+/** How a vendor sells a product. `packCost` has four decimals. */
+export const pack = z.object({ packSize: field.positiveQuantity, packCost: field.unitCost });
+export type Pack = z.infer<typeof pack>;
+
+const packedProduct = pack.extend({ productId: field.id, name: field.name, rate: appliedRate.nullable() });
+export type PackedProduct = z.infer<typeof packedProduct>;
+
+export const orderLine = packedProduct.extend({
   id: field.id,
   orderId: field.id,
   position: z.int().min(0),
@@ -45,7 +51,13 @@ export const orderLine = z.object({
 export type OrderLine = z.infer<typeof orderLine>;
 
 /** An order's Send or Cancel. */
-export const orderEvent = z.object({ orderId: field.id, day: field.day });
+export const orderEvent = z.object({
+  orderId: field.id,
+  vendorId: field.id,
+  day: field.day,
+  /** The deliveries that this tablet knew of. */
+  deliveryIds: z.array(field.id).max(LIMITS.linesPerDocument),
+});
 
 const ledgerFields = {
   vendorId: field.id,
@@ -55,20 +67,50 @@ const ledgerFields = {
 };
 
 const movedGoods = { units: field.positiveQuantity, taxes: partTaxes, total: field.amount };
+const TAX_TOO_HIGH = 'The tax cannot be more than the amount.';
 
-export const delivery = z.object({
+const deliveryLine = packedProduct.extend({
+  ...movedGoods,
+  /** Null for a product that was not ordered. */
+  orderLineId: field.id.nullable(),
+  /** The units beyond what was outstanding, which the receiver confirmed. */
+  excess: field.quantity,
+  /** This tablet's stock at that moment, leaving out all deliveries and returns to vendors. */
+  base: z.int(),
+});
+export type DeliveryLine = z.infer<typeof deliveryLine>;
+
+export const invoice = z
+  .object({
+    invoiceNumber: field.shortText,
+    invoiceTotal: field.amount.nullable(),
+    freight: field.amount,
+    /** The tax that `freight` includes. */
+    freightTax: field.amount,
+  })
+  .refine(({ freight, freightTax }) => freightTax <= freight, {
+    path: ['freightTax'],
+    message: TAX_TOO_HIGH,
+  });
+export type Invoice = z.infer<typeof invoice>;
+
+export const delivery = invoice.safeExtend({
   ...ledgerFields,
   number: field.documentNumber,
-  invoiceNumber: field.shortText,
-  invoiceTotal: field.amount.nullable(),
-  freight: field.amount,
-  freightTax: field.amount,
-  lines: field.documentLines(
-    z.object({ ...packedProduct, ...movedGoods, orderLineId: field.id.nullable(), base: z.int() }),
-  ),
+  lines: field.documentLines(deliveryLine),
+  /** The lines and the freight, whatever the invoice says. */
   total: field.amount,
 });
 export type Delivery = z.infer<typeof delivery>;
+
+export const returnedUnits = z.object({
+  /** Index into the delivery's lines. */
+  line: z.int().min(0),
+  units: field.positiveQuantity,
+  /** How much of that line this tablet knew to be returned already. */
+  before: field.quantity,
+});
+export type ReturnedUnits = z.infer<typeof returnedUnits>;
 
 export const vendorReturn = z.object({
   ...ledgerFields,
@@ -76,29 +118,62 @@ export const vendorReturn = z.object({
   deliveryId: field.id,
   replace: z.boolean(),
   reason: field.note,
-  lines: field.documentLines(z.object({ ...movedGoods, line: z.int().min(0), before: field.quantity })),
+  lines: field.documentLines(returnedUnits.extend(movedGoods)),
   total: field.amount,
 });
 export type VendorReturn = z.infer<typeof vendorReturn>;
 
 export const vendorEntryTypes = ['opening', 'charge', 'creditNote', 'payment', 'vendorRefund'] as const;
+export type VendorEntryType = (typeof vendorEntryTypes)[number];
 
-export const vendorEntry = z.object({
-  ...ledgerFields,
-  type: z.enum(vendorEntryTypes),
-  amount: field.signedAmount,
-  tax: field.amount,
-  method: z.enum(paymentMethods).nullable(),
-  reference: field.shortText,
-  note: field.note,
+export const movesMoney = (type: VendorEntryType) => type === 'payment' || type === 'vendorRefund';
+export const statesTax = (type: VendorEntryType) => type === 'charge' || type === 'creditNote';
+
+export const vendorEntryDetails = z
+  .object({
+    type: z.enum(vendorEntryTypes),
+    day: field.day,
+    /** Above zero, except that an opening balance in the shop's favour is negative. */
+    amount: field.signedAmount,
+    /** The tax that `amount` includes. */
+    tax: field.amount,
+    method: z.enum(paymentMethods).nullable(),
+    reference: field.shortText,
+    note: field.note,
+  })
+  .refine(({ type, amount }) => amount > 0 || (type === 'opening' && amount < 0), {
+    path: ['amount'],
+    message: 'Enter more than zero.',
+  })
+  .refine(({ type, amount, tax }) => tax <= (statesTax(type) ? amount : 0), {
+    path: ['tax'],
+    message: TAX_TOO_HIGH,
+  })
+  .refine(({ type, method }) => movesMoney(type) === (method !== null), {
+    path: ['method'],
+    message: 'Choose a method.',
+  });
+
+export const vendorEntry = vendorEntryDetails.safeExtend({
+  vendorId: ledgerFields.vendorId,
+  purchaseId: ledgerFields.purchaseId,
 });
 export type VendorEntry = z.infer<typeof vendorEntry>;
 
-export const reversal = z.object({ ...ledgerFields, targetId: field.id, reason: field.reason });
+export const reversal = z.object({
+  ...ledgerFields,
+  targetId: field.id,
+  /** Reverses only the charge or credit that a delivery's invoice total made. */
+  differenceOnly: z.boolean(),
+  reason: field.reason,
+});
 
 /** Another store's ledger entry, as the server shows it to a manager: days and amounts only. */
 export const ledgerDigest = z.object({
   ...ledgerFields,
-  amounts: z.array(field.signedAmount),
+  /** What the document adds to the balance, then its invoice's difference. A reversal has none. */
+  amounts: z.array(field.signedAmount).max(2),
   reversesId: field.id.nullable(),
+  differenceOnly: z.boolean(),
 });
+export type LedgerDigest = z.infer<typeof ledgerDigest>;
