@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { get } from 'node:http';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Device, SqlConnection, StreamRequest } from '@point-sale/till/ports';
 import Sqlite from 'better-sqlite3';
 
@@ -10,6 +11,8 @@ function openSqlite(file: string): SqlConnection {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     async query(sql, parameters) {
+      // A real tablet's SQLite is across a bridge, so the network and timers run between transactions.
+      if (sql.startsWith('begin')) await nextTurn();
       const statement = statements.get(sql) ?? database.prepare(sql);
       if (!sql.startsWith('pragma')) statements.set(sql, statement);
       if (statement.reader) return statement.all(...parameters);

@@ -10,6 +10,15 @@ import {
 import type { SqlConnection } from '../ports';
 import type { Database, Tables } from './tables';
 
+/** The same database, for work that nobody is waiting for. */
+export interface Background {
+  db: Database;
+  /** When anything else last used the database, by `performance.now()`. */
+  lastUsedAt: number;
+}
+
+const backgrounds = new WeakMap<Database, Background>();
+
 /** One connection behind one queue, so that nothing can run inside another caller's transaction. */
 function queuedDriver(sqlite: SqlConnection): Driver {
   const connection: DatabaseConnection = {
@@ -47,15 +56,33 @@ function queuedDriver(sqlite: SqlConnection): Driver {
   };
 }
 
-export async function connect(sqlite: SqlConnection): Promise<Database> {
-  await sqlite.query('pragma journal_mode = WAL', []);
-  await sqlite.query('pragma synchronous = FULL', []);
-  return new Kysely<Tables>({
+const databaseOn = (driver: Driver) =>
+  new Kysely<Tables>({
     dialect: {
-      createDriver: () => queuedDriver(sqlite),
+      createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
+
+export async function connect(sqlite: SqlConnection): Promise<Database> {
+  await sqlite.query('pragma journal_mode = WAL', []);
+  await sqlite.query('pragma synchronous = FULL', []);
+  const driver = queuedDriver(sqlite);
+  const background: Background = { db: databaseOn(driver), lastUsedAt: -Infinity };
+  const noteUse = () => void (background.lastUsedAt = performance.now());
+  const db = databaseOn({
+    ...driver,
+    acquireConnection: () => (noteUse(), driver.acquireConnection()),
+    releaseConnection: (connection) => (noteUse(), driver.releaseConnection(connection)),
+  });
+  backgrounds.set(db, background);
+  return db;
+}
+
+export function backgroundOf(db: Database): Background {
+  const background = backgrounds.get(db);
+  if (!background) throw new Error('Background work cannot run inside a transaction.');
+  return background;
 }

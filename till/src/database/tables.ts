@@ -29,6 +29,8 @@ export interface Tables extends DerivedTables, AlertsTables {
     failure: string | null;
     body: string;
   };
+  /** Changes that had synced before the server was restored from a backup, and that it has not shown since. */
+  unrestored: { position: number };
   /** What belongs to this tablet and never syncs. */
   localValues: { key: string; value: string };
   productCosts: { productId: string; unitCost: number };

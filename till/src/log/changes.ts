@@ -48,7 +48,9 @@ export async function applyChanges(
     trx,
     'changes',
     rows,
-    'do update set state = excluded.state, body = excluded.body, counts = 1, failure = null',
+    // A ledger digest has the id of the change that it stands for.
+    `do update set kind = excluded.kind, storeId = excluded.storeId, targetId = excluded.targetId,
+      state = excluded.state, body = excluded.body, counts = 1, failure = null`,
   );
   const after = [...arriving].map(([subject, group]) => [
     ...byId([...(held.get(subject) ?? []), ...group]).values(),
@@ -79,4 +81,24 @@ export async function backOutChanges(
     { before, after: before.map((group) => group.filter(({ id }) => !gone.has(id))) },
     context,
   );
+}
+
+/** Backs changes out and forgets them. */
+export async function dropChanges(
+  trx: Database,
+  ids: readonly string[],
+  context: ProjectionContext,
+): Promise<void> {
+  if (ids.length === 0) return;
+  await backOutChanges(trx, ids, context);
+  await markRestored(trx, ids);
+  await trx.deleteFrom('changes').where('id', 'in', anyOf(ids)).execute();
+}
+
+/** Takes changes off the list of those to offer to a restored server. */
+export async function markRestored(trx: Database, ids: readonly string[]): Promise<void> {
+  await trx
+    .deleteFrom('unrestored')
+    .where('position', 'in', trx.selectFrom('changes').select('position').where('id', 'in', anyOf(ids)))
+    .execute();
 }

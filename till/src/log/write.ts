@@ -3,16 +3,19 @@ import { formatDocumentNumber } from '@point-sale/core/business/numbering';
 import { byId } from '@point-sale/core/collections';
 import {
   businessWideKinds,
+  ofKind,
   parseChange,
   type Change,
   type ChangeKind,
   type DataOf,
 } from '@point-sale/core/sync/changes';
 import { checkChange } from '@point-sale/core/sync/check-change';
+import { requireSendable } from '@point-sale/core/sync/size';
 import { subjectOf } from '@point-sale/core/sync/subjects';
 import { readWorkplace, type Operator, type Workplace } from '../access/operator';
 import { localValue } from '../database/local-values';
 import type { Database } from '../database/tables';
+import { noteSaleTime } from '../sync/clock';
 import { applyChanges, readSubjects } from './changes';
 
 interface RecordOptions {
@@ -38,6 +41,7 @@ async function commit({ till }: Operator, { db, users }: Writer, changes: Change
   const members = byId(users);
   for (const change of changes) {
     const earlier = groups.get(subjectOf(change)) ?? [];
+    requireSendable(change);
     change.at = Math.max(change.at, (earlier.at(-1)?.at ?? 0) + 1);
     authorize(change, till.session.accountId, members);
     checkChange(change, { currency: till.session.currency, currencyDigits: till.currencyDigits, earlier });
@@ -45,6 +49,8 @@ async function commit({ till }: Operator, { db, users }: Writer, changes: Change
     if (change.kind === 'user') members.set(change.data.id, change.data);
   }
   await applyChanges(db, changes, 'pending', till);
+  const sale = ofKind(changes, 'sale').at(-1);
+  if (sale) await noteSaleTime(db, sale.at);
 }
 
 /**

@@ -3,7 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { saveSession } from '../access/session';
 import type { Till } from '../till';
-import { callServer, createHttp } from './http';
+import { callServer, createHttp, isAboutTheCall, Outage, ServerRefusal } from './http';
 
 export type ServerClient = <T extends z.ZodType>(
   request: AxiosRequestConfig,
@@ -21,10 +21,13 @@ function createClient(till: Till): ServerClient {
 
   async function refresh() {
     const data = { refreshToken: till.session.refreshToken };
-    const session = {
-      ...till.session,
-      ...(await callServer(unguarded, { method: 'POST', url: '/auth/refresh', data }, tokens)),
-    };
+    const renewed = await callServer(unguarded, { method: 'POST', url: '/auth/refresh', data }, tokens).catch(
+      (error: unknown) => {
+        // The caller must not take a refused refresh for a refusal of what it sent.
+        throw error instanceof ServerRefusal && !isAboutTheCall(error) ? new Outage() : error;
+      },
+    );
+    const session = { ...till.session, ...renewed };
     await saveSession(till.device, session);
     till.session = session;
   }
@@ -35,7 +38,8 @@ function createClient(till: Till): ServerClient {
   });
   http.interceptors.response.use(async (response) => {
     if (response.status !== 401) return response;
-    await (refreshing ??= refresh().finally(() => (refreshing = null)));
+    const alreadyRenewed = response.config.headers.Authorization !== bearer(till);
+    if (!alreadyRenewed) await (refreshing ??= refresh().finally(() => (refreshing = null)));
     response.config.headers.setAuthorization(bearer(till));
     return unguarded.request(response.config);
   });

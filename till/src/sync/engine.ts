@@ -1,12 +1,17 @@
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { createStore } from 'zustand/vanilla';
+import { backgroundOf } from '../database/connect';
 import type { Till } from '../till';
 import { backoffDelay } from './backoff';
+import { readBookmark, type Bookmark } from './bookmark';
+import { checkClock, type ClockWarning } from './clock';
 import { Outage, ServerRefusal } from './http';
 import { watchServer } from './live-updates';
 import { countUnsynced } from './outbox';
 import { pullChanges } from './pull';
 import { pushPending } from './push';
+import { finishRecovery } from './recovery';
+import { startRound, type RoundOptions } from './round';
 
 export interface SyncStatus {
   connection: 'connecting' | 'online' | 'offline' | 'error' | 'outdated' | 'signedOut';
@@ -14,23 +19,42 @@ export interface SyncStatus {
   failed: number;
   /** Changes still to come in the current pull. */
   remaining: number;
+  /** How much of the current pull is done, from 0 to 1. It carries on after a restart. */
+  progress: number;
   lastSyncAt: number | null;
   /** How far this tablet's clock is ahead of the server's. */
   clockError: number;
+  clockWarning: ClockWarning | null;
 }
 
 export type SyncEngine = ReturnType<typeof startSync>;
 
-export async function syncOnce(till: Till, onPage?: (page: PullAnswer) => void): Promise<void> {
-  await pushPending(till);
-  await pullChanges(till, onPage);
+async function runRound(till: Till, options: RoundOptions): Promise<void> {
+  const round = startRound(till, options);
+  try {
+    // While recovering, what the server lost goes first: the outbox may build on it.
+    if (!(await readBookmark(round.db)).recovering) await pushPending(round);
+    for (let bookmark; (bookmark = await pullChanges(round)).recovering;)
+      await finishRecovery(round, bookmark);
+  } finally {
+    round.announce();
+  }
 }
+
+/** Pushes and pulls once. Not for a till whose engine is running: that has `syncNow`. */
+export const syncOnce = (till: Till, onPage?: (page: PullAnswer) => void) => runRound(till, { onPage });
 
 function connectionAfter(error: unknown): SyncStatus['connection'] {
   if (error instanceof Outage) return 'offline';
   const status = error instanceof ServerRefusal ? error.status : null;
   return status === 401 ? 'signedOut' : status === 426 ? 'outdated' : 'error';
 }
+
+const statusAt = ({ remaining, total, syncedAt }: Bookmark) => ({
+  remaining,
+  progress: remaining > 0 ? 1 - remaining / total : Number(syncedAt !== null),
+  lastSyncAt: syncedAt,
+});
 
 /** Keeps the till in step with the server, in the background, until stopped. */
 export function startSync(till: Till) {
@@ -39,56 +63,75 @@ export function startSync(till: Till) {
     pending: 0,
     failed: 0,
     remaining: 0,
+    progress: 0,
     lastSyncAt: null,
     clockError: 0,
+    clockWarning: null,
   }));
+  const { db } = backgroundOf(till.db);
+  const stopping = new AbortController();
   let running: Promise<void> | null = null;
   let wanted = false;
-  let stopped = false;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const recount = () => countUnsynced(till.db).then(status.setState, () => {});
-  const onPage = ({ remaining, serverTime }: PullAnswer) =>
-    status.setState({ remaining, clockError: till.device.now() - serverTime });
+  async function readStatus() {
+    const clockWarning = await checkClock(db, status.getState().clockError, till.device.now());
+    status.setState({ clockWarning, ...statusAt(await readBookmark(db)), ...(await countUnsynced(db)) });
+  }
+  const refreshStatus = () => readStatus().catch(() => status.setState({ connection: 'error' }));
+
+  async function attempt() {
+    const wasFailing = failures > 0;
+    try {
+      await runRound(till, {
+        signal: stopping.signal,
+        onProgress: () => (failures = 0),
+        onPage: (_, bookmark, clockError) =>
+          status.setState({ connection: 'online', clockError, ...statusAt(bookmark) }),
+      });
+      failures = 0;
+      live.serverAnswered(wasFailing);
+    } catch (error) {
+      if (stopping.signal.aborted) return;
+      wanted = false;
+      retry = setTimeout(syncNow, backoffDelay(++failures));
+      status.setState({ connection: connectionAfter(error) });
+    }
+    await refreshStatus();
+  }
 
   async function run() {
-    while (wanted && !stopped) {
+    while (wanted && !stopping.signal.aborted) {
       wanted = false;
       clearTimeout(retry);
-      try {
-        await syncOnce(till, onPage);
-        failures = 0;
-        status.setState({ connection: 'online', lastSyncAt: till.device.now() });
-        if (!stopped) live.reconnectIfDown();
-      } catch (error) {
-        status.setState({ connection: connectionAfter(error) });
-        if (!stopped) retry = setTimeout(syncNow, backoffDelay(++failures));
-      }
+      await attempt();
     }
     running = null;
   }
 
   /** Also while backing off: for when the network returns, or the user asks. */
   function syncNow(): Promise<void> {
-    if (stopped) return Promise.resolve();
+    if (stopping.signal.aborted) return Promise.resolve();
     wanted = true;
     return (running ??= run());
   }
+  const syncUnlessBackingOff = () => void (failures === 0 && syncNow());
 
-  const live = watchServer(till, () => void syncNow());
+  const live = watchServer(till, { onConnect: () => void syncNow(), onNews: syncUnlessBackingOff });
   const unsubscribe = till.subscribe((source) => {
-    void recount();
-    if (source === 'local' && failures === 0) void syncNow();
+    void refreshStatus();
+    if (source === 'local') syncUnlessBackingOff();
   });
-  void recount();
+  void refreshStatus();
   void syncNow();
 
   return {
     status,
     syncNow,
+    /** Cuts short the call in progress. Nothing is lost: the next sync carries on from there. */
     async stop() {
-      stopped = true;
+      stopping.abort();
       clearTimeout(retry);
       live.stop();
       unsubscribe();

@@ -22,6 +22,9 @@ export class ServerRefusal extends Refusal {
   }
 }
 
+/** Such an answer says nothing of the records sent. Our server has every route, so 404 and 405 are a proxy's. */
+export const isAboutTheCall = ({ status }: ServerRefusal) => [401, 404, 405, 408, 426, 429].includes(status);
+
 export const protocolHeader = { [PROTOCOL_HEADER]: String(PROTOCOL_VERSION) };
 
 export const createHttp = (baseURL: string) =>

@@ -1,20 +1,43 @@
-import { LIMITS } from '@point-sale/core/limits';
-import type { PushAnswer } from '@point-sale/core/sync/api';
-import { sql } from 'kysely';
+import type { Rejection } from '@point-sale/core/sync/api';
+import { CHARACTERS_PER_PUSH } from '@point-sale/core/sync/size';
+import { sql, type Expression } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { backOutChanges } from '../log/changes';
+import { applyChanges, backOutChanges, hasChange, parseBody } from '../log/changes';
 import type { Till } from '../till';
 
-const BATCH_SIZE = 500;
-/** A character is at most three bytes of UTF-8. */
-const BATCH_CHARACTERS = LIMITS.bodyBytes / 4;
+export const outgoingColumns = ['changes.position', 'id', 'targetId', 'counts', 'body'] as const;
+
+export interface Outgoing {
+  position: number;
+  id: string;
+  targetId: string | null;
+  counts: 0 | 1;
+  body: string;
+}
+
+/** The server's word on one change. With no rejection, it was accepted. */
+export interface Verdict {
+  change: Outgoing;
+  rejection: Pick<Rejection, 'code' | 'reason'> | null;
+}
 
 // SQLite uses the partial index only for a query that repeats its condition.
-const unsynced = (db: Database) => db.selectFrom('changes').where(sql<boolean>`state != 'synced'`);
+const isUnsynced = sql<boolean>`state != 'synced'`;
+
+export const changesIn = (db: Database, state: 'pending' | 'failed') =>
+  db.selectFrom('changes').where(isUnsynced).where('state', '=', state);
+
+/** The ids of the given changes, of those that undo them, and of those that undo these in turn. */
+export const withDependants = (ids: Expression<unknown>) => sql<string>`(
+  with recursive chain(id) as (
+    select * from ${ids} union select later.id from chain join changes later on later.targetId = chain.id
+  ) select id from chain)`;
 
 export async function countUnsynced(db: Database): Promise<{ pending: number; failed: number }> {
-  const rows = await unsynced(db)
+  const rows = await db
+    .selectFrom('changes')
+    .where(isUnsynced)
     .select(({ fn }) => ['state', fn.countAll<number>().as('count')])
     .groupBy('state')
     .execute();
@@ -23,36 +46,50 @@ export async function countUnsynced(db: Database): Promise<{ pending: number; fa
 }
 
 /** The oldest pending changes after `position`. One that undoes a failed change waits behind it. */
-export async function nextBatch(db: Database, position: number) {
-  const rows = await unsynced(db)
-    .select(['position', 'id', 'body'])
-    .where('state', '=', 'pending')
+export const nextPending = (db: Database, position: number, limit: number): Promise<Outgoing[]> =>
+  changesIn(db, 'pending')
+    .select(outgoingColumns)
     .where('position', '>', position)
-    .where(
-      sql<boolean>`not exists (select 1 from changes target where target.id = changes.targetId and target.state = 'failed')`,
-    )
+    .where('id', 'not in', withDependants(changesIn(db, 'failed').select('id')))
     .orderBy('position')
-    .limit(BATCH_SIZE)
+    .limit(limit)
     .execute();
+
+export function fitInOnePush(changes: Outgoing[]): Outgoing[] {
   let characters = 0;
-  return rows.filter((row, index) => (characters += row.body.length) <= BATCH_CHARACTERS || index === 0);
+  return changes.filter(
+    ({ body }, index) => (characters += body.length) <= CHARACTERS_PER_PUSH || index === 0,
+  );
 }
 
-export async function recordVerdicts(till: Till, { accepted, rejected }: Omit<PushAnswer, 'cursor'>) {
-  await till.db.transaction().execute(async (trx) => {
-    await trx.updateTable('changes').set({ state: 'synced' }).where('id', 'in', anyOf(accepted)).execute();
-    for (const { id, reason } of rejected.filter(({ code }) => code !== 'targetMissing')) {
-      await trx
-        .updateTable('changes')
-        .set({ state: 'failed', failure: reason })
-        .where('id', '=', id)
-        .execute();
-    }
-    await backOutChanges(
-      trx,
-      rejected.filter(({ code }) => code === 'conflict').map(({ id }) => id),
-      till,
-    );
-  });
-  till.announce('sync');
+/** Puts one failed change, or all of them, back in the outbox. */
+export async function requeueFailed(db: Database, id?: string): Promise<void> {
+  const failed = db
+    .updateTable('changes')
+    .set({ state: 'pending', failure: null })
+    .where(isUnsynced)
+    .where('state', '=', 'failed');
+  await (id === undefined ? failed : failed.where('id', '=', id)).execute();
+}
+
+export async function recordVerdicts(trx: Database, verdicts: Verdict[], till: Till): Promise<void> {
+  const accepted = verdicts.filter(({ rejection }) => !rejection).map(({ change }) => change);
+  await trx
+    .updateTable('changes')
+    .set({ state: 'synced' })
+    .where('id', 'in', anyOf(accepted.map(({ id }) => id)))
+    .execute();
+  await applyChanges(trx, accepted.filter(({ counts }) => !counts).map(parseBody), 'synced', till);
+
+  for (const { change, rejection } of verdicts) {
+    if (!rejection) continue;
+    const { id, targetId } = change;
+    if (rejection.code === 'targetMissing' && targetId && (await hasChange(trx, targetId))) continue;
+    await trx
+      .updateTable('changes')
+      .set({ state: 'failed', failure: rejection.reason })
+      .where('id', '=', id)
+      .execute();
+    if (rejection.code === 'conflict') await backOutChanges(trx, [id], till);
+  }
 }

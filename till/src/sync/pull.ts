@@ -1,24 +1,89 @@
 import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
-import { localValue } from '../database/local-values';
-import { applyChanges } from '../log/changes';
-import type { Till } from '../till';
-import { serverOf } from './client';
+import type { Change } from '@point-sale/core/sync/changes';
+import { anyOf } from '../database/bulk';
+import type { Database } from '../database/tables';
+import { applyChanges, markRestored } from '../log/changes';
+import { readBookmark, writeBookmark, type Bookmark } from './bookmark';
+import { confirmClock } from './clock';
+import { countUnsynced } from './outbox';
+import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
+import { together, type Round } from './round';
 
-const storedCursor = localValue<string>('cursor');
+interface Fetched {
+  page: PullAnswer;
+  clockError: number;
+}
 
-export async function pullChanges(till: Till, onPage?: (page: PullAnswer) => void): Promise<void> {
-  let since = (await storedCursor.read(till.db)) ?? '';
-  for (;;) {
-    const page = await serverOf(till)({ url: '/sync/pull', params: { since } }, pullAnswer);
-    if (page.cursor !== since) {
-      await till.db.transaction().execute(async (trx) => {
-        await applyChanges(trx, page.changes, 'synced', till);
-        await storedCursor.write(trx, page.cursor);
-      });
-    }
-    if (page.changes.length > 0) till.announce('sync');
-    onPage?.(page);
-    if (page.remaining === 0) return;
-    since = page.cursor;
+function bookmarkAfter(before: Bookmark, page: PullAnswer, now: number): Bookmark {
+  const { cursor, storeIds, remaining, restart, changes } = page;
+  const continues = before.remaining > 0 && !restart;
+  return {
+    cursor,
+    storeIds,
+    remaining,
+    total: Math.max(continues ? before.total : 0, remaining + changes.length),
+    syncedAt: remaining === 0 ? now : before.syncedAt,
+    recovering: before.recovering || restart !== null,
+  };
+}
+
+/** After a restart most of the log is here already, and only needs ticking off. */
+async function withoutHeld(trx: Database, changes: Change[]): Promise<Change[]> {
+  const ids = changes.map(({ id }) => id);
+  await markRestored(trx, ids);
+  const rows = await trx
+    .selectFrom('changes')
+    .select('id')
+    .where('id', 'in', anyOf(ids))
+    .where((row) => row.and({ state: 'synced', counts: 1 }))
+    .execute();
+  const held = new Set(rows.map(({ id }) => id));
+  return changes.filter(({ id }) => !held.has(id));
+}
+
+async function applyPage(round: Round, before: Bookmark, { page, clockError }: Fetched): Promise<Bookmark> {
+  const { till, db } = round;
+  const now = till.device.now();
+  const bookmark = bookmarkAfter(before, page, now);
+  const mayRepeat = page.changes.length > 0 && (bookmark.recovering || (await hasUnrestored(db)));
+
+  // A slice can be applied twice, so the bookmark waits for the page's last.
+  async function applySlice(trx: Database, changes: Change[], isLast: boolean) {
+    await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till);
+    if (!isLast) return;
+    await writeBookmark(trx, bookmark);
+    if (page.remaining === 0) await confirmClock(trx, clockError, now);
   }
+
+  const { restart } = page;
+  if (restart) {
+    await db.transaction().execute(async (trx) => {
+      await beginRecovery(trx, restart, till);
+      await applySlice(trx, page.changes, true);
+    });
+    await dropLostStores(round, page.storeIds);
+  } else {
+    await round.inSlices(page.changes, applySlice);
+  }
+  if (restart || page.changes.length > 0 || before.remaining > 0) round.noteChanges();
+  round.onPage?.(page, bookmark, clockError);
+  return bookmark;
+}
+
+/** Pulls to the end of the log, fetching each page while the one before is applied. */
+export async function pullChanges(round: Round): Promise<Bookmark> {
+  const { failed } = await countUnsynced(round.db);
+  let calls = 0;
+  async function fetchPage(since: string): Promise<Fetched> {
+    const params = { since, limit: round.callSize(calls++), failed };
+    const page = await round.call({ url: '/sync/pull', params }, pullAnswer);
+    return { page, clockError: round.till.device.now() - page.serverTime };
+  }
+
+  let bookmark = await readBookmark(round.db);
+  let fetched = await fetchPage(bookmark.cursor);
+  while (fetched.page.remaining > 0) {
+    [bookmark, fetched] = await together(applyPage(round, bookmark, fetched), fetchPage(fetched.page.cursor));
+  }
+  return applyPage(round, bookmark, fetched);
 }

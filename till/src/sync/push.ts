@@ -1,46 +1,70 @@
+import { byId } from '@point-sale/core/collections';
 import { pushAnswer } from '@point-sale/core/sync/api';
-import type { Till } from '../till';
-import { serverOf } from './client';
-import { ServerRefusal } from './http';
-import { nextBatch, recordVerdicts } from './outbox';
+import type { Database } from '../database/tables';
+import { isAboutTheCall, ServerRefusal } from './http';
+import { fitInOnePush, nextPending, recordVerdicts, type Outgoing, type Verdict } from './outbox';
+import { together, type Round } from './round';
 
-/** These are about the call, not about the records in it. */
-const NOT_THE_RECORDS_FAULT = [401, 408, 426, 429];
+/** Changes to send, and what to do with the answers. */
+export interface Shipment {
+  restoring: boolean;
+  next: (db: Database, position: number, limit: number) => Promise<Outgoing[]>;
+  record: (trx: Database, verdicts: Verdict[]) => Promise<void>;
+}
 
-async function pushBatch(till: Till, batch: { id: string; body: string }[]): Promise<void> {
+async function send(round: Round, batch: Outgoing[], restoring: boolean): Promise<Verdict[]> {
+  if (batch.length === 0) return [];
   const request = {
     method: 'POST',
     url: '/sync/push',
     headers: { 'content-type': 'application/json' },
-    data: `{"changes":[${batch.map(({ body }) => body).join()}]}`,
+    data: `{"restoring":${restoring},"changes":[${batch.map(({ body }) => body).join()}]}`,
     // Otherwise axios parses the whole text again, to see that it is JSON.
     transformRequest: [],
   };
   try {
-    await recordVerdicts(till, await serverOf(till)(request, pushAnswer));
+    const answer = await round.call(request, pushAnswer);
+    const [accepted, rejected] = [new Set(answer.accepted), byId(answer.rejected)];
+    return batch
+      .map((change) => ({ change, rejection: rejected.get(change.id) ?? null }))
+      .filter(({ change, rejection }) => rejection ?? accepted.has(change.id));
   } catch (error) {
-    if (!(error instanceof ServerRefusal) || NOT_THE_RECORDS_FAULT.includes(error.status)) throw error;
-    if (batch.length === 1) {
-      const rejected = batch.map(({ id }) => ({
-        id,
-        status: error.status,
-        reason: error.message,
-        code: error.code,
-      }));
-      return recordVerdicts(till, { accepted: [], rejected });
-    }
+    if (!(error instanceof ServerRefusal) || isAboutTheCall(error)) throw error;
+    const rejection = { code: error.code, reason: error.message };
+    if (batch.length === 1) return batch.map((change) => ({ change, rejection }));
     // Halve the batch until the change at fault stands alone.
-    await pushBatch(till, batch.slice(0, batch.length >> 1));
-    await pushBatch(till, batch.slice(batch.length >> 1));
+    const earlier = await send(round, batch.slice(0, batch.length >> 1), restoring);
+    return [...earlier, ...(await send(round, batch.slice(batch.length >> 1), restoring))];
   }
 }
 
-export async function pushPending(till: Till): Promise<void> {
-  for (let position = 0; ;) {
-    const batch = await nextBatch(till.db, position);
-    const last = batch.at(-1);
-    if (!last) return;
-    await pushBatch(till, batch);
-    position = last.position;
+/** One batch is on its way at a time, in order, while the last is recorded and the next is read. */
+export async function ship(round: Round, { restoring, next, record }: Shipment): Promise<void> {
+  let calls = 0;
+  async function advance(verdicts: Verdict[], position: number | undefined) {
+    if (verdicts.length > 0) {
+      await round.inSlices(verdicts, record);
+      if (verdicts.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();
+    }
+    return position === undefined
+      ? []
+      : fitInOnePush(await next(round.db, position, round.callSize(calls++)));
   }
+
+  let verdicts: Verdict[] = [];
+  let batch = await advance(verdicts, 0);
+  while (batch.length > 0 || verdicts.length > 0) {
+    [verdicts, batch] = await together(
+      send(round, batch, restoring),
+      advance(verdicts, batch.at(-1)?.position),
+    );
+  }
+  round.announce();
 }
+
+export const pushPending = (round: Round) =>
+  ship(round, {
+    restoring: false,
+    next: nextPending,
+    record: (trx, verdicts) => recordVerdicts(trx, verdicts, round.till),
+  });

@@ -13,6 +13,8 @@ export const logAndCatalog = [
   )`,
   `create index changesBySubject on changes (subject)`,
   `create index unsyncedChanges on changes (state, position) where state != 'synced'`,
+  `create index changesByTarget on changes (targetId) where targetId is not null`,
+  `create table unrestored (position integer primary key)`,
   `create table localValues (key text primary key, value text not null) without rowid`,
   `create table records (
     kind text not null, id text not null, storeId text, data text not null,

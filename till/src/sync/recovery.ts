@@ -1,0 +1,105 @@
+import type { PullAnswer } from '@point-sale/core/sync/api';
+import { anyOf } from '../database/bulk';
+import type { Database } from '../database/tables';
+import { backOutChanges, dropChanges, markRestored } from '../log/changes';
+import type { Till } from '../till';
+import { writeBookmark, type Bookmark } from './bookmark';
+import { outgoingColumns, recordVerdicts, requeueFailed } from './outbox';
+import { pushPending, ship } from './push';
+import type { Round } from './round';
+
+// What a tablet does when the server makes it pull from the start. Every step can be cut and run again.
+
+const DROPS_PER_READ = 2000;
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+const unrestoredChanges = (db: Database) =>
+  db.selectFrom('unrestored').innerJoin('changes', 'changes.position', 'unrestored.position');
+
+export const hasUnrestored = async (db: Database) =>
+  (await db.selectFrom('unrestored').selectAll().limit(1).execute()).length > 0;
+
+/** What the restored server still lacks, of the records that this tablet shows. */
+export async function countUnrestored(db: Database): Promise<number> {
+  const { count } = await unrestoredChanges(db)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('counts', '=', 1)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Runs in the transaction that takes the new cursor. */
+export async function beginRecovery(trx: Database, restart: NonNullable<PullAnswer['restart']>, till: Till) {
+  const digests = await trx.selectFrom('changes').select('id').where('kind', '=', 'ledgerDigest').execute();
+  await dropChanges(trx, idsOf(digests), till);
+  if (restart !== 'restored') return;
+  await trx
+    .insertInto('unrestored')
+    .orIgnore()
+    .columns(['position'])
+    .expression(trx.selectFrom('changes').select('position').where('state', '=', 'synced'))
+    .execute();
+}
+
+/** Unsynced changes stay. So does, out of sight, what may be the only copy since a restore. */
+export async function dropLostStores(round: Round, storeIds: string[] | null): Promise<void> {
+  if (storeIds === null) return;
+  for (let position = 0; ;) {
+    const rows = await round.db
+      .selectFrom('changes')
+      .leftJoin('unrestored', 'unrestored.position', 'changes.position')
+      .select(['changes.position', 'id', 'unrestored.position as unrestored'])
+      .where('changes.position', '>', position)
+      .where('state', '=', 'synced')
+      .where('storeId', 'is not', null)
+      .where('storeId', 'not in', anyOf(storeIds))
+      .orderBy('changes.position')
+      .limit(DROPS_PER_READ)
+      .execute();
+    const last = rows.at(-1);
+    if (!last) return;
+    await round.inSlices(rows, async (trx, slice) => {
+      await backOutChanges(trx, idsOf(slice.filter(({ unrestored }) => unrestored !== null)), round.till);
+      await dropChanges(trx, idsOf(slice.filter(({ unrestored }) => unrestored === null)), round.till);
+    });
+    round.noteChanges();
+    position = last.position;
+  }
+}
+
+/**
+ * Offers what the pull did not show. A change that lost a conflict meanwhile fails like any other.
+ * One that this account may not send is no failure: it waits for another tablet or account.
+ */
+async function offerUnrestored(round: Round): Promise<void> {
+  let [settled, outOfOrder] = [false, false];
+  await ship(round, {
+    restoring: true,
+    next: (db, position, limit) =>
+      unrestoredChanges(db)
+        .select(outgoingColumns)
+        .where('unrestored.position', '>', position)
+        .orderBy('unrestored.position')
+        .limit(limit)
+        .execute(),
+    async record(trx, verdicts) {
+      const final = verdicts.filter(({ rejection }) => !rejection || rejection.code === 'conflict');
+      await recordVerdicts(trx, final, round.till);
+      await markRestored(trx, idsOf(final.map(({ change }) => change)));
+      settled ||= final.length > 0;
+      outOfOrder ||= final.length < verdicts.length;
+    },
+  });
+  // What was refused may have needed a target or a user that came after it.
+  if (settled && outOfOrder) await offerUnrestored(round);
+}
+
+/** For when the pull has reached the end of the log again. */
+export async function finishRecovery(round: Round, bookmark: Bookmark): Promise<void> {
+  await offerUnrestored(round);
+  // These may have failed only for what the server had forgotten, or under another account.
+  await requeueFailed(round.db);
+  await pushPending(round);
+  await dropLostStores(round, bookmark.storeIds);
+  await writeBookmark(round.db, { ...bookmark, recovering: false });
+}

@@ -1,0 +1,57 @@
+import type { PullAnswer } from '@point-sale/core/sync/api';
+import type { AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+import { createPacer } from '../database/pacer';
+import type { Till } from '../till';
+import type { Bookmark } from './bookmark';
+import { serverOf } from './client';
+
+/** Each announcement makes the screens read again, so a long sync makes few. */
+const ANNOUNCE_EVERY = 5000;
+/** Changes per call. Calls start small and double, so that even a poor connection gets something through. */
+const CALL = { first: 100, inUse: 100, most: 1000 };
+
+export interface RoundOptions {
+  signal?: AbortSignal;
+  onPage?: (page: PullAnswer, bookmark: Bookmark, clockError: number) => void;
+  /** Something was settled or received, even if the round fails later. */
+  onProgress?: () => void;
+}
+
+export type Round = ReturnType<typeof startRound>;
+
+/** What the steps of one sync share. */
+export function startRound(till: Till, { signal, onPage, onProgress }: RoundOptions) {
+  const pacer = createPacer(till.db);
+  let announcedAt = performance.now();
+  let unannounced = false;
+
+  function announce() {
+    if (unannounced) till.announce('sync');
+    unannounced = false;
+    announcedAt = performance.now();
+  }
+
+  return {
+    ...pacer,
+    till,
+    onPage,
+    announce,
+    call: <T extends z.ZodType>(request: AxiosRequestConfig, answer: T) =>
+      serverOf(till)({ ...request, signal }, answer),
+    /** How many changes the call after `calls` earlier ones should carry. */
+    callSize: (calls: number) =>
+      Math.min(CALL.first * 2 ** calls, pacer.tillInUse() ? CALL.inUse : CALL.most),
+    noteChanges() {
+      unannounced = true;
+      onProgress?.();
+      if (performance.now() - announcedAt > ANNOUNCE_EVERY) announce();
+    },
+  };
+}
+
+/** Like `Promise.all`, but when one fails it lets the other end first, so that nothing outlives the round. */
+export async function together<A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> {
+  await Promise.allSettled([first, second]);
+  return [await first, await second];
+}

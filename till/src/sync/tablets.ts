@@ -1,0 +1,29 @@
+import { doneAnswer } from '@point-sale/core/access/api';
+import { byId } from '@point-sale/core/collections';
+import { tabletsAnswer } from '@point-sale/core/sync/api';
+import { requirePermission, type Operator } from '../access/operator';
+import { serverOf } from './client';
+import { ServerRefusal } from './http';
+
+export type Tablet = Awaited<ReturnType<typeof listTablets>>[number];
+
+/** The business's signed-in tablets, as the server knows them. This needs a connection. */
+export async function listTablets(operator: Operator) {
+  const { till } = operator;
+  const staff = byId((await requirePermission(operator, 'manageBusiness')).users);
+  const { tablets } = await serverOf(till)({ url: '/tablets' }, tabletsAnswer);
+  return tablets.map((tablet) => ({
+    ...tablet,
+    accountName: staff.get(tablet.accountId)?.displayName ?? null,
+    isThisOne: tablet.id === till.session.tabletId,
+  }));
+}
+
+/** `password` is that of the account that this tablet is signed in with. */
+export async function signOutTablet(operator: Operator, tabletId: string, password: string): Promise<void> {
+  await requirePermission(operator, 'manageBusiness');
+  const request = { method: 'POST', url: '/tablets/sign-out', data: { tabletId, password } };
+  await serverOf(operator.till)(request, doneAnswer).catch((error: unknown) => {
+    throw error instanceof ServerRefusal && error.status === 403 ? error.at('password') : error;
+  });
+}
