@@ -6,13 +6,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Device, SqlConnection, StreamRequest } from '@point-sale/till/ports';
 import Sqlite from 'better-sqlite3';
 
-function openSqlite(file: string): SqlConnection {
+function openSqlite(file: string, instant: boolean): SqlConnection {
   const database = new Sqlite(file);
   const statements = new Map<string, Sqlite.Statement>();
   return {
     async query(sql, parameters) {
       // A real tablet's SQLite is across a bridge, so the network and timers run between transactions.
-      if (sql.startsWith('begin')) await nextTurn();
+      if (!instant && sql.startsWith('begin')) await nextTurn();
       const statement = statements.get(sql) ?? database.prepare(sql);
       if (!sql.startsWith('pragma')) statements.set(sql, statement);
       if (statement.reader) return statement.all(...parameters);
@@ -41,11 +41,19 @@ function openStream({ url, headers, onEvent, onError }: StreamRequest) {
   };
 }
 
-/** A tablet under Node. Without `dir` its database is in memory. */
-export function nodeDevice({ dir, now = Date.now }: { dir?: string; now?: () => number } = {}): Device {
+interface Options {
+  /** Without it the database is in memory. */
+  dir?: string;
+  now?: () => number;
+  /** The database never waits for the event loop, which a test on fake timers needs. */
+  instant?: boolean;
+}
+
+/** A tablet under Node. */
+export function nodeDevice({ dir, now = Date.now, instant = false }: Options = {}): Device {
   const secrets = new Map<string, string>();
   return {
-    openDatabase: async (name) => openSqlite(dir ? join(dir, name) : ':memory:'),
+    openDatabase: async (name) => openSqlite(dir ? join(dir, name) : ':memory:', instant),
     secrets: {
       get: async (key) => secrets.get(key) ?? null,
       set: async (key, value) => void secrets.set(key, value),

@@ -86,7 +86,10 @@ export function startSync(till: Till) {
     try {
       await runRound(till, {
         signal: stopping.signal,
-        onProgress: () => (failures = 0),
+        onProgress() {
+          failures = 0;
+          status.setState({ connection: 'online' });
+        },
         onPage: (_, bookmark, clockError) =>
           status.setState({ connection: 'online', clockError, ...statusAt(bookmark) }),
       });
