@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from '../fields';
+import { appliedRate } from '../tax/schemas';
 
 export const expense = z
   .object({
@@ -9,6 +10,8 @@ export const expense = z
     amount: field.positiveAmount,
     /** The tax that `amount` includes. */
     tax: field.amount,
+    /** Names the tax, and says how it divides between parts. */
+    rate: appliedRate.nullable().default(null),
     note: field.note,
     photo: field.photoHash.nullable(),
     archived: z.boolean(),

@@ -1,0 +1,32 @@
+import type { AppliedRate, RateKind } from '../tax/schemas';
+
+export type ReportedRate = Omit<AppliedRate, 'inclusive'>;
+
+/** What the tax report keeps apart: a rate at one set of percentages, no rate, or one reason for exempt sales. */
+export interface TaxClass {
+  rate: ReportedRate | null;
+  exemption: string | null;
+}
+
+/** In the order in which the report lists them. */
+export const treatments = ['standard', 'zero', 'exempt', 'untaxed', 'exemptSale'] as const;
+export type Treatment = RateKind | 'untaxed' | 'exemptSale';
+
+export const treatmentOf = ({ rate, exemption }: TaxClass): Treatment =>
+  exemption !== null ? 'exemptSale' : (rate?.kind ?? 'untaxed');
+
+type RateTuple = [id: string, name: string, kind: RateKind, parts: [name: string, pct: number][]];
+
+/** Short text that is the same for every line of one class. */
+export function taxClassKey(rate: ReportedRate | null, exemption: string | null): string {
+  if (exemption !== null || !rate) return JSON.stringify(exemption);
+  const tuple: RateTuple = [rate.id, rate.name, rate.kind, rate.parts.map(({ name, pct }) => [name, pct])];
+  return JSON.stringify(tuple);
+}
+
+export function taxClassOf(key: string): TaxClass {
+  const parsed = JSON.parse(key) as RateTuple | string | null;
+  if (!Array.isArray(parsed)) return { rate: null, exemption: parsed };
+  const [id, name, kind, parts] = parsed;
+  return { rate: { id, name, kind, parts: parts.map(([name, pct]) => ({ name, pct })) }, exemption: null };
+}

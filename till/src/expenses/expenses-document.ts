@@ -1,0 +1,67 @@
+import { groupBy } from '@point-sale/core/collections';
+import type { Expense } from '@point-sale/core/expenses/schemas';
+import { sumBy } from '@point-sale/core/money/arithmetic';
+import { sql } from 'kysely';
+import type { Operator } from '../access/operator';
+import {
+  requireRoom,
+  tableOf,
+  type ColumnOf,
+  type ExportDocument,
+  type ExportJob,
+  type Translate,
+} from '../exports/document';
+import { headingOf } from '../reports/heading';
+import { openScope, within, type ReportScope } from '../reports/scope';
+import { parseExpense } from './expenses';
+
+const amountColumns = (t: Translate): ColumnOf<Pick<Expense, 'amount' | 'tax'>>[] => [
+  { label: t('Without tax'), kind: 'money', total: true, cell: ({ amount, tax }) => amount - tax },
+  { label: t('Tax'), kind: 'money', total: true, cell: ({ tax }) => tax },
+  { label: t('Amount'), kind: 'money', total: true, cell: ({ amount }) => amount },
+];
+
+function categoryTable(expenses: Expense[], t: Translate) {
+  const categories = [...groupBy(expenses, ({ category }) => category)]
+    .map(([category, group]) => ({
+      category,
+      amount: sumBy(group, ({ amount }) => amount),
+      tax: sumBy(group, ({ tax }) => tax),
+    }))
+    .sort((a, b) => b.amount - a.amount);
+  return tableOf<(typeof categories)[number]>(
+    t('By category'),
+    [{ label: t('Category'), kind: 'text', cell: ({ category }) => category }, ...amountColumns(t)],
+    categories,
+    t('Total'),
+  );
+}
+
+export async function expensesDocument(
+  operator: Operator,
+  scope: ReportScope,
+  { t, format }: ExportJob,
+): Promise<ExportDocument> {
+  const covered = await openScope(operator, scope);
+  const inScope = operator.till.db.selectFrom('expenses').where(within(covered));
+  const { count } = await inScope.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow();
+  requireRoom(count, format);
+
+  const storeNames = new Map(covered.stores.map(({ id, name }) => [id, name]));
+  const rows = await inScope.select(['storeId', 'data']).orderBy('day').orderBy('id').execute();
+  const expenses = rows.map((row) => ({ ...parseExpense(row), store: storeNames.get(row.storeId) ?? '' }));
+  const list = tableOf<(typeof expenses)[number]>(
+    t('Expenses'),
+    [
+      { label: t('Date'), kind: 'day', cell: ({ day }) => day },
+      { label: t('Store'), kind: 'text', cell: ({ store }) => store },
+      { label: t('Category'), kind: 'text', cell: ({ category }) => category },
+      { label: t('Note'), kind: 'text', cell: ({ note }) => note },
+      { label: t('Tax rate'), kind: 'text', sheetOnly: true, cell: ({ rate }) => rate?.name ?? null },
+      ...amountColumns(t),
+    ],
+    expenses,
+    t('Total'),
+  );
+  return { ...headingOf(t('Expenses'), covered, t), tables: [list, categoryTable(expenses, t)] };
+}

@@ -1,0 +1,28 @@
+import { noTakings, performanceOf, takingsFigures, type Performance } from '@point-sale/core/reports/takings';
+import type { DayRange } from '@point-sale/core/time/days';
+import { requirePermission, type Operator } from '../access/operator';
+import type { Database } from '../database/tables';
+import { requireRange, sumOf, within, type Covered } from './scope';
+
+export const selectTakings = (db: Database, covered: Covered) =>
+  db.selectFrom('dayTakings').select(takingsFigures.map(sumOf)).where(within(covered));
+
+export const sumTakings = async (db: Database, covered: Covered) =>
+  (await selectTakings(db, covered).executeTakeFirst()) ?? noTakings;
+
+export type DrawerTotals = Omit<Performance, 'cost' | 'grossProfit' | 'margin'>;
+
+/** What the operator's store took, for counting the drawer. A cashier gets only their own, and no costs. */
+export async function readDrawerTotals(
+  operator: Operator,
+  { range, cashierId }: { range: DayRange; cashierId?: string | null },
+): Promise<DrawerTotals> {
+  const { can } = await requirePermission(operator, 'sell');
+  requireRange(range);
+  const only = can('viewAllSales') ? cashierId : operator.userId;
+  const all = selectTakings(operator.till.db, { storeIds: [operator.storeId], range });
+  const takings = await (only ? all.where('cashierId', '=', only) : all).executeTakeFirstOrThrow();
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars
+  const { cost, grossProfit, margin, ...totals } = performanceOf(takings);
+  return totals;
+}
