@@ -9,4 +9,11 @@ export const LIMITS = {
   changesPerPull: 2000,
   bodyBytes: 8 * 2 ** 20,
   photoBytes: 2 * 2 ** 20,
+  /** The body of any call other than a push or a photo. */
+  smallBodyBytes: 16 * 2 ** 10,
+  /** A page of a pull ends with the change that passes this. */
+  pageCharacters: 2 * 2 ** 20,
+  /** For one account from one address, within `wrongPasswordMinutes`. */
+  wrongPasswords: 10,
+  wrongPasswordMinutes: 15,
 } as const;

@@ -1,6 +1,7 @@
-import { readConfig } from './config';
-import { startServer } from './start';
+import { runCommand } from './operating/commands';
+import { SetupError } from './setup-error';
 
-const server = await startServer(readConfig(process.env));
-console.log(`Point Sale is running. Open ${server.url}`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+runCommand(process.argv.slice(2), process.env).then(console.log, (error: unknown) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exitCode = 1;
+});

@@ -51,6 +51,7 @@ export type SignInAnswer = z.infer<typeof signInAnswer>;
 
 /** `password` is always the caller's own, asked for again. */
 export const setAccountRequest = z.object({ userId: field.id, email, newPassword, password: typedPassword });
+export type SetAccountRequest = z.infer<typeof setAccountRequest>;
 export const changePasswordRequest = z.object({ newPassword, password: typedPassword });
 export const signOutTabletRequest = z.object({ tabletId: field.id, password: typedPassword });
 

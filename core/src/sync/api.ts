@@ -28,6 +28,8 @@ export const pushAnswer = z.object({
 });
 export type PushAnswer = z.infer<typeof pushAnswer>;
 
+export const photoAddress = z.object({ sha256: field.photoHash });
+
 export const tabletsAnswer = z.object({
   tablets: z.array(
     z.object({
@@ -52,7 +54,7 @@ export const pullRequest = z.object({
 
 export const pullAnswer = z.object({
   /** The server checked these when it took them. */
-  changes: z.array(z.unknown()).transform((changes) => changes as Change[]),
+  changes: z.array(z.custom<Change>()),
   cursor: z.string(),
   /** How far this page ends from the end of the log. */
   remaining: z.int(),

@@ -1,22 +1,47 @@
+import { randomBytes } from 'node:crypto';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { MINUTE } from '@point-sale/core/time/days';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../database/tables';
 import { HttpError, signedOut } from '../http/errors';
 import type { Services } from '../http/services';
-import { findCaller, type Caller } from './tablets';
+import { findCaller, type Caller } from './caller';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the routes behind `requireTablet`. */
+    caller: Caller;
+  }
+}
 
 const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
-export const signAccessToken = (app: FastifyInstance, { now }: Services, tabletId: string) =>
-  app.jwt.sign({ sub: tabletId }, { expiresIn: ACCESS_TOKEN_LIFE / 1000, clockTimestamp: now() });
+/** Generated on first start and then kept. */
+export async function readSigningKey(db: Database): Promise<string> {
+  const { value } = await db
+    .insertInto('serverSettings')
+    .values({ key: 'signingKey', value: randomBytes(32).toString('hex') })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ key: 'signingKey' }))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return value;
+}
 
-/** The token only names the tablet. Role and stores are read again on every call. */
-export async function authenticate(request: FastifyRequest, { db, now }: Services): Promise<Caller> {
-  if (Number(request.headers[PROTOCOL_HEADER] ?? PROTOCOL_VERSION) < PROTOCOL_VERSION) {
-    throw new HttpError(426, 'Update the app on this tablet to sync again.');
-  }
-  const token = await request.jwtVerify<{ sub: string }>({ clockTimestamp: now() }).catch(() => null);
-  const caller = token && (await findCaller(db, token.sub));
-  if (!caller) throw signedOut();
-  return caller;
+export const signAccessToken = (app: FastifyInstance, now: number, tabletId: string) =>
+  app.jwt.sign({ sub: tabletId }, { expiresIn: ACCESS_TOKEN_LIFE / 1000, clockTimestamp: now });
+
+/** Runs before the body is read. The token only names the tablet: role and stores are read on every call. */
+export function requireTablet(app: FastifyInstance, { engine, config }: Services) {
+  app.decorateRequest('caller');
+  app.addHook('onRequest', async (request) => {
+    if (Number(request.headers[PROTOCOL_HEADER] ?? PROTOCOL_VERSION) < PROTOCOL_VERSION) {
+      throw new HttpError(426, 'Update the app on this tablet to sync again.');
+    }
+    const token = await request
+      .jwtVerify<{ sub: string }>({ clockTimestamp: config.now() })
+      .catch(() => null);
+    const caller = token && (await findCaller(engine.db, token.sub));
+    if (!caller) throw signedOut();
+    request.caller = caller;
+  });
 }

@@ -21,3 +21,7 @@ export async function saveMember(db: Database, businessId: string, { id, role, a
     .onConflict((conflict) => conflict.columns(['businessId', 'id']).doUpdateSet(access))
     .execute();
 }
+
+/** Null stands for every store. */
+export const receivedStoreIds = (account: Member) =>
+  account.role === 'owner' ? null : account.storeIds.toSorted();

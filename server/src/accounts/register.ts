@@ -4,9 +4,12 @@ import type { RegisterRequest } from '@point-sale/core/access/api';
 import type { User } from '@point-sale/core/access/schemas';
 import { suggestStoreCode } from '@point-sale/core/business/numbering';
 import type { Change } from '@point-sale/core/sync/changes';
+import { inScope } from '../database/engine';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
+import { newLogEpoch } from '../sync/cursor';
 import { appendToLog } from '../sync/log';
+import { saveAccount } from './accounts';
 import { saveMember } from './members';
 import { enrolTablet } from './tablets';
 
@@ -45,7 +48,8 @@ function foundingChanges(request: RegisterRequest, businessId: string, owner: Us
   ];
 }
 
-export async function registerBusiness({ db, now }: Services, request: RegisterRequest) {
+export async function registerBusiness({ engine, config }: Services, request: RegisterRequest) {
+  if (!config.signUpOpen) throw new HttpError(403, 'This server is not taking new businesses.');
   const passwordHash = await hash(request.password);
   const businessId = randomUUID();
   const owner: User = {
@@ -56,26 +60,22 @@ export async function registerBusiness({ db, now }: Services, request: RegisterR
     active: true,
   };
 
-  return db.transaction().execute(async (trx) => {
+  return inScope(engine, { businessId, accountId: null }, async (trx) => {
     await trx
       .insertInto('businesses')
       .values({
         id: businessId,
         currency: request.currency,
         pinKey: randomBytes(32).toString('hex'),
+        logEpoch: newLogEpoch(),
         lastSeq: 0,
         tabletCount: 0,
       })
       .execute();
-    const account = await trx
-      .insertInto('accounts')
-      .values({ businessId, userId: owner.id, email: request.email, passwordHash })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('userId')
-      .executeTakeFirst();
-    if (!account) throw new HttpError(409, 'That e-mail address already has an account. Sign in instead.');
+    await saveAccount(trx, { businessId, userId: owner.id, email: request.email, passwordHash });
     await saveMember(trx, businessId, owner);
-    await appendToLog(trx, businessId, SERVER, foundingChanges(request, businessId, owner, now()));
-    return enrolTablet(trx, businessId, owner.id);
+    const changes = foundingChanges(request, businessId, owner, config.now());
+    await appendToLog(trx, { businessId, tabletId: SERVER, vouchedBy: null }, changes);
+    return (await enrolTablet(trx, businessId, owner.id)).session;
   });
 }

@@ -1,41 +1,19 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { may, type Member } from '@point-sale/core/access/permissions';
+import { randomUUID } from 'node:crypto';
+import { worksIn } from '@point-sale/core/access/permissions';
 import { tabletLetters } from '@point-sale/core/business/numbering';
+import { compareText } from '@point-sale/core/collections';
+import type { TabletsAnswer } from '@point-sale/core/sync/api';
+import { MINUTE } from '@point-sale/core/time/days';
+import type { Engine } from '../database/engine';
 import type { Database } from '../database/tables';
-import { HttpError, signedOut } from '../http/errors';
-import { toMember } from './members';
-
-/** The tablet behind a call, with its account's access as it is now. */
-export interface Caller {
-  tabletId: string;
-  businessId: string;
-  account: Member;
-}
-
-const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
-const newRefreshToken = (tabletId: string) => `${tabletId}.${randomBytes(32).toString('base64url')}`;
-
-export async function findCaller(db: Database, tabletId: string): Promise<Caller | null> {
-  const row = await db
-    .selectFrom('tablets')
-    .innerJoin('members', (join) =>
-      join
-        .onRef('members.businessId', '=', 'tablets.businessId')
-        .onRef('members.id', '=', 'tablets.accountId'),
-    )
-    .selectAll('members')
-    .where('tablets.id', '=', tabletId)
-    .where('signedOut', '=', 0)
-    .executeTakeFirst();
-  const account = row && toMember(row);
-  return row && account && may(account, 'approve', null)
-    ? { tabletId, businessId: row.businessId, account }
-    : null;
-}
+import { HttpError } from '../http/errors';
+import { findCaller, mayHaveAccount, signedInTablets, type Caller } from './caller';
+import { receivedStoreIds, toMember } from './members';
+import { newRefreshToken } from './refresh-tokens';
 
 /** Every sign-in gets letters of its own, so that document numbers made offline cannot collide. */
-export async function enrolTablet(db: Database, businessId: string, accountId: string) {
-  const { tabletCount, currency, pinKey } = await db
+export async function enrolTablet(trx: Database, businessId: string, accountId: string) {
+  const { tabletCount, currency, pinKey } = await trx
     .updateTable('businesses')
     .set((row) => ({ tabletCount: row('tabletCount', '+', 1) }))
     .where('id', '=', businessId)
@@ -43,43 +21,55 @@ export async function enrolTablet(db: Database, businessId: string, accountId: s
     .executeTakeFirstOrThrow();
   const tabletId = randomUUID();
   const letters = tabletLetters(tabletCount);
-  const refreshToken = newRefreshToken(tabletId);
-  await db
+  const { refreshToken, ...hashes } = newRefreshToken(tabletId);
+  await trx
     .insertInto('tablets')
-    .values({
-      id: tabletId,
-      businessId,
-      accountId,
-      letters,
-      refreshHash: hashToken(refreshToken),
-      signedOut: 0,
-    })
+    .values({ id: tabletId, businessId, accountId, letters, ...hashes, signedOut: 0, failed: 0 })
     .execute();
-  if (!(await findCaller(db, tabletId))) throw new HttpError(403, 'This account can no longer sign in.');
-  return { businessId, currency, accountId, tabletId, letters, pinKey, refreshToken };
+  const caller = await findCaller(trx, tabletId);
+  if (!caller) throw new HttpError(403, 'This account can no longer sign in.');
+  return { caller, session: { businessId, currency, accountId, tabletId, letters, pinKey, refreshToken } };
 }
 
-export async function signOutTablet(db: Database, businessId: string, tabletId: string) {
-  await db
+/** An owner can sign out any of the business's tablets, and a manager those of their own account. */
+export async function signOutTablet(engine: Engine, trx: Database, caller: Caller, tabletId: string) {
+  const { businessId, account } = caller;
+  const found = await trx
     .updateTable('tablets')
     .set({ signedOut: 1 })
     .where('businessId', '=', businessId)
     .where('id', '=', tabletId)
-    .execute();
-}
-
-/** The token just used stays good until its successor is, so a tablet that lost the answer can ask again. */
-export async function rotateRefreshToken(db: Database, usedToken: string) {
-  const [tabletId = ''] = usedToken.split('.');
-  const usedHash = hashToken(usedToken);
-  const refreshToken = newRefreshToken(tabletId);
-  const rotated = await db
-    .updateTable('tablets')
-    .set({ refreshHash: hashToken(refreshToken), previousRefreshHash: usedHash })
-    .where('id', '=', tabletId)
-    .where((row) => row('refreshHash', '=', usedHash).or('previousRefreshHash', '=', usedHash))
+    .$if(account.role !== 'owner', (query) => query.where('accountId', '=', account.id))
     .returning('id')
     .executeTakeFirst();
-  if (!rotated || !(await findCaller(db, tabletId))) throw signedOut();
-  return { tabletId, refreshToken };
+  if (found) await engine.publish(trx, { businessId, topic: 'access', byTabletId: null });
+  return found !== undefined;
+}
+
+export async function listTablets(db: Database, caller: Caller): Promise<TabletsAnswer> {
+  const rows = await signedInTablets(db).where('tablets.businessId', '=', caller.businessId).execute();
+  const mine = receivedStoreIds(caller.account);
+  const tablets = rows
+    .filter((row) => mayHaveAccount(toMember(row)))
+    .filter((row) => mine === null || mine.some((storeId) => worksIn(toMember(row), storeId)))
+    .sort((a, b) => a.letters.length - b.letters.length || compareText(a.letters, b.letters))
+    .map((row) => ({
+      id: row.tabletId,
+      letters: row.letters,
+      accountId: row.id,
+      storeIds: receivedStoreIds(toMember(row)),
+      lastSyncAt: row.lastSyncAt,
+      failed: row.failed,
+    }));
+  return { tablets };
+}
+
+/** Kept to the minute, because a write for every pull would cost each one a trip to the disk. */
+export async function noteSync(db: Database, caller: Caller, failed: number, now: number) {
+  if (failed === caller.failed && Math.abs(now - (caller.lastSyncAt ?? 0)) < MINUTE) return;
+  await db
+    .updateTable('tablets')
+    .set({ lastSyncAt: now, failed })
+    .where('id', '=', caller.tabletId)
+    .execute();
 }

@@ -1,6 +1,8 @@
-import type { Migration } from 'kysely';
+import { Migrator, type ColumnDataType, type Migration } from 'kysely';
+import { SetupError } from '../setup-error';
+import type { Database } from './tables';
 
-const createTables: Migration = {
+const createTables = (bytesType: ColumnDataType): Migration => ({
   async up({ schema }) {
     await schema
       .createTable('serverSettings')
@@ -12,6 +14,7 @@ const createTables: Migration = {
       .addColumn('id', 'text', (column) => column.primaryKey())
       .addColumn('currency', 'text', (column) => column.notNull())
       .addColumn('pinKey', 'text', (column) => column.notNull())
+      .addColumn('logEpoch', 'text', (column) => column.notNull())
       .addColumn('lastSeq', 'bigint', (column) => column.notNull())
       .addColumn('tabletCount', 'integer', (column) => column.notNull())
       .execute();
@@ -37,11 +40,14 @@ const createTables: Migration = {
       .addColumn('id', 'text', (column) => column.primaryKey())
       .addColumn('accountId', 'text', (column) => column.notNull())
       .addColumn('letters', 'text', (column) => column.notNull())
-      .addColumn('refreshHash', 'text', (column) => column.notNull())
+      .addColumn('deviceHash', 'text', (column) => column.notNull())
+      .addColumn('refreshHash', 'text')
       .addColumn('previousRefreshHash', 'text')
       .addColumn('signedOut', 'integer', (column) => column.notNull())
       .addColumn('lastSyncAt', 'bigint')
+      .addColumn('failed', 'integer', (column) => column.notNull())
       .execute();
+    await schema.createIndex('tabletsByBusiness').on('tablets').column('businessId').execute();
     await businessTable('changes')
       .addColumn('seq', 'bigint', (column) => column.notNull())
       .addColumn('id', 'text', (column) => column.notNull())
@@ -49,12 +55,28 @@ const createTables: Migration = {
       .addColumn('subject', 'text', (column) => column.notNull())
       .addColumn('storeId', 'text')
       .addColumn('sentBy', 'text', (column) => column.notNull())
+      .addColumn('actorId', 'text', (column) => column.notNull())
+      .addColumn('approverId', 'text')
+      .addColumn('size', 'integer', (column) => column.notNull())
       .addColumn('body', 'text', (column) => column.notNull())
       .addPrimaryKeyConstraint('changesKey', ['businessId', 'seq'])
       .addUniqueConstraint('changesById', ['businessId', 'id'])
       .execute();
     await schema.createIndex('changesBySubject').on('changes').columns(['businessId', 'subject']).execute();
+    await businessTable('photos')
+      .addColumn('hash', 'text', (column) => column.notNull())
+      .addColumn('bytes', bytesType, (column) => column.notNull())
+      .addPrimaryKeyConstraint('photosKey', ['businessId', 'hash'])
+      .execute();
   },
-};
+});
 
-export const migrations: Record<string, Migration> = { '001-tables': createTables };
+export async function migrate(db: Database, bytesType: ColumnDataType): Promise<void> {
+  const migrations = { '001-tables': createTables(bytesType) };
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && error.message.includes('previously executed migration')) {
+    throw new SetupError('This database was written by a newer version of Point Sale. Update the server.');
+  }
+  if (error) throw error;
+}

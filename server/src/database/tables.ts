@@ -3,8 +3,16 @@ import type { ChangeKind } from '@point-sale/core/sync/changes';
 import type { Kysely } from 'kysely';
 
 export interface Tables {
-  serverSettings: { key: 'signingKey' | 'logEpoch'; value: string };
-  businesses: { id: string; currency: string; pinKey: string; lastSeq: number; tabletCount: number };
+  serverSettings: { key: 'signingKey' | 'rules'; value: string };
+  businesses: {
+    id: string;
+    currency: string;
+    pinKey: string;
+    /** Changes when the log is restored from a backup. */
+    logEpoch: string;
+    lastSeq: number;
+    tabletCount: number;
+  };
   accounts: { businessId: string; userId: string; email: string; passwordHash: string };
   /** The latest version of each user, kept beside the log for access checks. */
   members: { businessId: string; id: string; role: Role; active: 0 | 1; storeIds: string };
@@ -13,10 +21,14 @@ export interface Tables {
     businessId: string;
     accountId: string;
     letters: string;
-    refreshHash: string;
+    /** Of the part of the refresh token that never rotates. */
+    deviceHash: string;
+    /** Null after a restore, when the server cannot know the tablet's latest token. */
+    refreshHash: string | null;
     previousRefreshHash: string | null;
     signedOut: 0 | 1;
     lastSyncAt: number | null;
+    failed: number;
   };
   changes: {
     businessId: string;
@@ -27,8 +39,17 @@ export interface Tables {
     storeId: string | null;
     /** The tablet that pushed it, which need not be the one that made it. */
     sentBy: string;
+    /** On whose authority it was taken: its own actor and approver, or an account that vouched for it. */
+    actorId: string;
+    approverId: string | null;
+    /** The length of `body`, so that a page can be measured before it is read. */
+    size: number;
     body: string;
   };
+  photos: { businessId: string; hash: string; bytes: Buffer };
+  /** Views of what the transaction's scope may read. */
+  visibleChanges: Tables['changes'];
+  visiblePhotos: Tables['photos'];
 }
 
 export type Database = Kysely<Tables>;

@@ -1,33 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
+import compress from '@fastify/compress';
 import jwt from '@fastify/jwt';
 import { LIMITS } from '@point-sale/core/limits';
-import Fastify from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { accountRoutes } from '../accounts/routes';
+import { MINUTE } from '@point-sale/core/time/days';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { readSigningKey } from '../accounts/authenticate';
+import { createPasswordGuard } from '../accounts/passwords';
 import type { Config } from '../config';
-import { serverSetting } from '../database/open';
-import type { Database } from '../database/tables';
-import { createEventHub } from '../sync/events';
-import { syncRoutes } from '../sync/routes';
-import { answerError } from './errors';
-import type { Services } from './services';
-import { serveWebApp } from './web-app';
+import type { Engine } from '../database/engine';
+import { explainFailure } from '../setup-error';
+import { apiRoutes } from './api';
+import { answerError, describeInvalid } from './errors';
+import { logCalls, loggerOptions } from './logging';
+import { secureHeaders, serveWebApp } from './web-app';
 
-export async function buildApp(db: Database, config: Config) {
-  const app = Fastify({ bodyLimit: LIMITS.bodyBytes, logger: { level: 'warn' }, forceCloseConnections: true })
-    .withTypeProvider<ZodTypeProvider>()
-    .setValidatorCompiler(validatorCompiler)
-    .setErrorHandler(answerError);
-  await app.register(jwt, { secret: await serverSetting(db, 'signingKey', 32) });
+const readCertificate = ({ certFile, keyFile }: NonNullable<Config['tls']>) =>
+  explainFailure('Cannot use TLS_CERT and TLS_KEY', () => {
+    const pair = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+    createSecureContext(pair);
+    return pair;
+  });
 
-  const services: Services = {
-    db,
-    now: config.now,
-    events: createEventHub(),
-    logEpoch: await serverSetting(db, 'logEpoch', 6),
-  };
-  app.get('/health', () => ({ status: 'ok' }));
-  await app.register(accountRoutes, services);
-  await app.register(syncRoutes, services);
-  await serveWebApp(app, config.webDir);
+export async function createApp(config: Config): Promise<FastifyInstance> {
+  const app = Fastify({
+    https: config.tls && (await readCertificate(config.tls)),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: LIMITS.smallBodyBytes,
+    requestTimeout: 2 * MINUTE,
+    logger: loggerOptions(config),
+    logController: new LogController({ disableRequestLogging: true }),
+    schemaErrorFormatter: describeInvalid,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Answer schemas type the handlers and describe the API. Checking each answer again would only slow sync.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(answerError);
+  logCalls(app);
   return app;
+}
+
+export async function addRoutes(app: FastifyInstance, engine: Engine, config: Config): Promise<void> {
+  await secureHeaders(app, config);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 2 },
+    threshold: 16 * 2 ** 10,
+    globalDecompression: false,
+  });
+  await app.register(jwt, { secret: await readSigningKey(engine.db) });
+  await app.register(apiRoutes, { engine, config, checkPassword: createPasswordGuard(config.now) });
+  await serveWebApp(app, config);
 }

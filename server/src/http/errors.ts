@@ -1,9 +1,10 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     message: string,
+    readonly headers: Record<string, string | number> = {},
   ) {
     super(message);
   }
@@ -11,9 +12,33 @@ export class HttpError extends Error {
 
 export const signedOut = () => new HttpError(401, 'This tablet is signed out. Sign in again.');
 
+export const aboutField = (field: string | undefined, message: string) =>
+  field ? `${field}: ${message}` : message;
+
+export function describeInvalid([issue]: FastifySchemaValidationError[], part: string) {
+  const field = issue?.instancePath.slice(1).replaceAll('/', '.');
+  return new Error(aboutField(field || part, issue?.message ?? 'That is not valid.'));
+}
+
+function messageOf(error: FastifyError, { routeOptions }: FastifyRequest): string {
+  switch (error.code) {
+    case 'FST_ERR_CTP_BODY_TOO_LARGE':
+      return `That is too large. This call takes at most ${routeOptions.bodyLimit} bytes.`;
+    case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
+      return 'This call does not take that Content-Type.';
+    default:
+      return error.message;
+  }
+}
+
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const status = error.statusCode ?? 500;
-  if (status < 500) return reply.code(status).send({ message: error.message });
-  request.log.error(error);
-  return reply.code(status).send({ message: 'The server had a problem. Try again.' });
+  if (status >= 500) {
+    request.log.error({ err: error }, 'call failed');
+    return reply.code(status).send({ message: 'The server had a problem. Try again.' });
+  }
+  if (error instanceof HttpError) reply.headers(error.headers);
+  // Hanging up on a client that is still sending would hide this answer from it.
+  if (status === 413) reply.removeHeader('connection');
+  return reply.code(status).send({ message: messageOf(error, request) });
 }

@@ -1,10 +1,9 @@
-import type { Database } from '../database/tables';
-import type { EventHub } from '../sync/events';
+import type { PasswordGuard } from '../accounts/passwords';
+import type { Config } from '../config';
+import type { Engine } from '../database/engine';
 
 export interface Services {
-  db: Database;
-  now: () => number;
-  events: EventHub;
-  /** Changes when the log is restored from a backup. */
-  logEpoch: string;
+  engine: Engine;
+  config: Config;
+  checkPassword: PasswordGuard;
 }

@@ -1,27 +1,28 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import type { Member } from '@point-sale/core/access/permissions';
+import { receivedStoreIds } from '../accounts/members';
 
 export interface Cursor {
   epoch: string;
-  scope: string;
+  /** A digest of the stores that the account received. */
+  stores: string;
   /** The end of the log when this tablet last started over. It holds what it pushed after that. */
   startedAt: number;
   seq: number;
 }
 
-export const receivedStoreIds = (account: Member) =>
-  account.role === 'owner' ? null : account.storeIds.toSorted();
+export const newLogEpoch = () => randomBytes(6).toString('hex');
 
-export const scopeOf = (account: Member) =>
+export const storesDigest = (account: Member) =>
   createHash('sha256')
     .update(JSON.stringify(receivedStoreIds(account)))
     .digest('hex')
     .slice(0, 12);
 
-export const writeCursor = ({ epoch, scope, startedAt, seq }: Cursor) =>
-  [epoch, scope, startedAt, seq].join('.');
+export const writeCursor = ({ epoch, stores, startedAt, seq }: Cursor) =>
+  [epoch, stores, startedAt, seq].join('.');
 
 export function readCursor(text: string): Cursor | null {
-  const [, epoch, scope, startedAt, seq] = /^(\w+)\.(\w+)\.(\d{1,15})\.(\d{1,15})$/.exec(text) ?? [];
-  return epoch && scope ? { epoch, scope, startedAt: Number(startedAt), seq: Number(seq) } : null;
+  const [, epoch, stores, startedAt, seq] = /^(\w+)\.(\w+)\.(\d{1,15})\.(\d{1,15})$/.exec(text) ?? [];
+  return epoch && stores ? { epoch, stores, startedAt: Number(startedAt), seq: Number(seq) } : null;
 }

@@ -1,38 +1,66 @@
+import { isLedgerChange, toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import type { Change } from '@point-sale/core/sync/changes';
 import { subjectOf } from '@point-sale/core/sync/subjects';
 import type { Database } from '../database/tables';
 
-/** Numbers come from the business's counter row, which leaves no gaps for a pull to skip. Returns the last. */
-export async function appendToLog(trx: Database, businessId: string, sentBy: string, changes: Change[]) {
-  const { lastSeq } = await trx
+export interface Sender {
+  businessId: string;
+  tabletId: string;
+  /** The account that answers for the changes in place of their actors and approvers. */
+  vouchedBy: string | null;
+}
+
+/** Holds the business's counter row until the commit, so that pushes are numbered in the order they commit. */
+export const lockLog = (trx: Database, businessId: string, adding = 0) =>
+  trx
     .updateTable('businesses')
-    .set((row) => ({ lastSeq: row('lastSeq', '+', changes.length) }))
+    .set((row) => ({ lastSeq: row('lastSeq', '+', adding) }))
     .where('id', '=', businessId)
-    .returning('lastSeq')
+    .returning(['lastSeq', 'logEpoch', 'currency'])
     .executeTakeFirstOrThrow();
-  const rows = changes.map((change, index) => ({
-    businessId,
-    seq: lastSeq - changes.length + index + 1,
-    id: change.id,
-    kind: change.kind,
-    subject: subjectOf(change),
-    storeId: change.storeId,
-    sentBy,
-    body: JSON.stringify(change),
-  }));
-  if (rows.length > 0) await trx.insertInto('changes').values(rows).execute();
+
+/** A ledger entry is followed by its digest, the row that managers of other stores get in its place. */
+function rowsOf(change: Change, { businessId, tabletId, vouchedBy }: Sender) {
+  const row = (id: string, subject: string, content: Change) => {
+    const body = JSON.stringify(content);
+    return {
+      businessId,
+      id,
+      kind: content.kind,
+      subject,
+      storeId: change.storeId,
+      sentBy: tabletId,
+      actorId: vouchedBy ?? change.actorId,
+      approverId: vouchedBy ? null : change.approverId,
+      size: body.length,
+      body,
+    };
+  };
+  const itself = row(change.id, subjectOf(change), change);
+  if (!isLedgerChange(change)) return [itself];
+  // No change can have this id or subject, so a push never meets the digest.
+  const name = `digest/${change.id}`;
+  return [itself, row(name, name, toLedgerDigest(change))];
+}
+
+/** Numbers come from the counter row, which leaves no gaps for a pull to skip. Returns the last. */
+export async function appendToLog(trx: Database, sender: Sender, changes: Change[]) {
+  const rows = changes.flatMap((change) => rowsOf(change, sender));
+  const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
+  const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
+  await trx.insertInto('changes').values(numbered).execute();
   return lastSeq;
 }
 
 export async function readChangesBy(
-  db: Database,
+  trx: Database,
   businessId: string,
   column: 'id' | 'subject',
   values: string[],
 ) {
   if (values.length === 0) return [];
-  const rows = await db
-    .selectFrom('changes')
+  const rows = await trx
+    .selectFrom('visibleChanges')
     .select('body')
     .where('businessId', '=', businessId)
     .where(column, 'in', values)

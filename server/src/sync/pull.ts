@@ -1,54 +1,85 @@
+import { LIMITS } from '@point-sale/core/limits';
 import type { PullAnswer } from '@point-sale/core/sync/api';
-import type { Caller } from '../accounts/tablets';
+import { mayHaveAccount, type Caller } from '../accounts/caller';
+import { receivedStoreIds, toMember } from '../accounts/members';
+import { inScope } from '../database/engine';
+import type { Database } from '../database/tables';
+import { signedOut } from '../http/errors';
 import type { Services } from '../http/services';
-import { readCursor, receivedStoreIds, scopeOf, writeCursor, type Cursor } from './cursor';
+import { readCursor, storesDigest, writeCursor, type Cursor } from './cursor';
+
+/** How much of the log one page looks through, however little of it is for this tablet. */
+const LONGEST_SCAN = 20_000;
 
 function whyRestart(given: Cursor | null, start: Cursor): PullAnswer['restart'] {
   if (!given) return null;
   if (given.epoch !== start.epoch || given.seq > start.startedAt) return 'restored';
-  return given.scope === start.scope ? null : 'storesChanged';
+  return given.stores === start.stores ? null : 'storesChanged';
+}
+
+const visibleTo = (trx: Database, { businessId }: Caller) =>
+  trx.selectFrom('visibleChanges').where('businessId', '=', businessId);
+
+/** A PIN is held back while its user shares no store with the account, so an edit of the user brings it along. */
+async function readSkippedPins(trx: Database, caller: Caller, page: { subject: string }[], before: number) {
+  const subjects = page.flatMap(({ subject }) =>
+    subject.startsWith('user:') ? [subject.replace('user:', 'userPin:')] : [],
+  );
+  if (subjects.length === 0) return [];
+  const pins = await visibleTo(trx, caller)
+    .select(['seq', 'body'])
+    .where('subject', 'in', subjects)
+    .execute();
+  return pins.filter(({ seq }) => seq <= before);
+}
+
+async function readPage(trx: Database, caller: Caller, from: Cursor, lastSeq: number, limit: number) {
+  const upTo = (end: number) =>
+    visibleTo(trx, caller)
+      .where('seq', '>', from.seq)
+      .where('seq', '<=', end)
+      .where((row) => row('sentBy', '!=', caller.tabletId).or('seq', '<=', from.startedAt))
+      .orderBy('seq');
+
+  const scanEnd = Math.min(lastSeq, from.seq + LONGEST_SCAN);
+  const sizes = scanEnd > from.seq ? await upTo(scanEnd).select(['seq', 'size']).limit(limit).execute() : [];
+  let characters = 0;
+  const filled = sizes.find(
+    ({ size }, index) => (characters += size) >= LIMITS.pageCharacters || index + 1 === limit,
+  );
+  const seq = filled?.seq ?? scanEnd;
+  return { seq, rows: sizes.length > 0 ? await upTo(seq).select(['subject', 'body']).execute() : [] };
 }
 
 /** Returns the answer as JSON text: the stored changes are spliced in without being parsed. */
-export async function pullChanges(
-  { db, logEpoch, now }: Services,
-  caller: Caller,
-  since: string,
-  limit: number,
-) {
-  const { businessId, tabletId, account } = caller;
-  const { lastSeq } = await db
-    .selectFrom('businesses')
-    .select('lastSeq')
-    .where('id', '=', businessId)
-    .executeTakeFirstOrThrow();
-  const start: Cursor = { epoch: logEpoch, scope: scopeOf(account), startedAt: lastSeq, seq: 0 };
-  const given = readCursor(since);
-  const restart = whyRestart(given, start);
-  const from = given && !restart ? given : start;
-  const storeIds = receivedStoreIds(account);
+export function pullChanges({ engine, config }: Services, caller: Caller, since: string, limit: number) {
+  async function answer(trx: Database) {
+    // The account is read again, so that the cursor describes the very rules that filtered the page.
+    const { lastSeq, logEpoch, ...member } = await trx
+      .selectFrom('members')
+      .innerJoin('businesses', 'businesses.id', 'members.businessId')
+      .select(['lastSeq', 'logEpoch', 'members.id', 'role', 'active', 'storeIds'])
+      .where('businessId', '=', caller.businessId)
+      .where('members.id', '=', caller.accountId)
+      .executeTakeFirstOrThrow();
+    const account = toMember(member);
+    if (!mayHaveAccount(account)) throw signedOut();
+    const start: Cursor = { epoch: logEpoch, stores: storesDigest(account), startedAt: lastSeq, seq: 0 };
+    const given = readCursor(since);
+    const restart = whyRestart(given, start);
+    const from = given && !restart ? given : start;
+    const storeIds = receivedStoreIds(account);
 
-  const rows = await db
-    .selectFrom('changes')
-    .select(['seq', 'body'])
-    .where('businessId', '=', businessId)
-    .where('seq', '>', from.seq)
-    .where('seq', '<=', lastSeq)
-    .where((row) => row('sentBy', '!=', tabletId).or('seq', '<=', from.startedAt))
-    .$if(storeIds !== null, (query) =>
-      query.where((row) => row('storeId', 'is', null).or('storeId', 'in', storeIds ?? [])),
-    )
-    .orderBy('seq')
-    .limit(limit)
-    .execute();
-
-  const seq = rows[limit - 1]?.seq ?? lastSeq;
-  const page: Omit<PullAnswer, 'changes'> = {
-    cursor: writeCursor({ ...from, seq }),
-    remaining: lastSeq - seq,
-    restart,
-    storeIds,
-    serverTime: now(),
-  };
-  return `{"changes":[${rows.map((row) => row.body).join()}],${JSON.stringify(page).slice(1)}`;
+    const { seq, rows } = await readPage(trx, caller, from, lastSeq, limit);
+    const pins = storeIds ? await readSkippedPins(trx, caller, rows, from.seq) : [];
+    const page: Omit<PullAnswer, 'changes'> = {
+      cursor: writeCursor({ ...from, seq }),
+      remaining: lastSeq - seq,
+      restart,
+      storeIds,
+      serverTime: config.now(),
+    };
+    return `{"changes":[${[...pins, ...rows].map(({ body }) => body).join()}],${JSON.stringify(page).slice(1)}`;
+  }
+  return inScope(engine, caller, answer, { snapshot: true });
 }

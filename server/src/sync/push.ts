@@ -1,91 +1,84 @@
-import { isDeepStrictEqual } from 'node:util';
-import { authorize } from '@point-sale/core/access/authorize';
-import { byId, groupBy } from '@point-sale/core/collections';
-import { currencyDigits } from '@point-sale/core/money/currency';
 import { Refusal } from '@point-sale/core/refusal';
 import type { PushAnswer, Rejection } from '@point-sale/core/sync/api';
-import { compareChanges, parseChange, type Change } from '@point-sale/core/sync/changes';
-import { checkChange } from '@point-sale/core/sync/check-change';
-import { subjectOf } from '@point-sale/core/sync/subjects';
-import { loadMembers, saveMember } from '../accounts/members';
-import type { Caller } from '../accounts/tablets';
-import type { Services } from '../http/services';
-import { scopeOf, writeCursor } from './cursor';
-import { appendToLog, readChangesBy } from './log';
+import { parseChange, type Change } from '@point-sale/core/sync/changes';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Caller } from '../accounts/caller';
+import { saveMember } from '../accounts/members';
+import { inScope, type Engine } from '../database/engine';
+import type { Database } from '../database/tables';
+import { aboutField } from '../http/errors';
+import { prepareAdmission, type Admitted } from './admission';
+import { storesDigest, writeCursor } from './cursor';
+import { appendToLog, lockLog, type Sender } from './log';
+
+function rejectionOf(id: string, error: unknown, log: FastifyBaseLogger): Rejection {
+  if (error instanceof Refusal) {
+    const reason = error.code === 'invalid' ? aboutField(error.field, error.message) : error.message;
+    return { id, status: 403, reason, code: error.code };
+  }
+  // The checks are pure, so it would fail the same way on every retry and hold up the tablet's other changes.
+  log.error({ err: error, changeId: id }, 'a change could not be checked');
+  return { id, status: 403, reason: 'The server could not check this change.', code: 'invalid' };
+}
+
+/** Writes up to each edit of a user in turn, so that the database's rules see the staff as the checks did. */
+async function writeAdmitted(trx: Database, sender: Sender, admitted: Admitted[]) {
+  let run: Change[] = [];
+  let lastSeq: number | undefined;
+  for (const [index, { change, member }] of admitted.entries()) {
+    run.push(change);
+    if (!member && index < admitted.length - 1) continue;
+    lastSeq = await appendToLog(trx, sender, run);
+    if (member) await saveMember(trx, sender.businessId, member);
+    run = [];
+  }
+  return lastSeq;
+}
 
 export async function pushChanges(
-  services: Services,
+  engine: Engine,
   caller: Caller,
-  offered: { id: string }[],
+  offer: { changes: { id: string }[]; restoring: boolean },
+  log: FastifyBaseLogger,
 ): Promise<PushAnswer> {
-  const { businessId } = caller;
+  const { businessId, tabletId, accountId } = caller;
+  const sender = { businessId, tabletId, vouchedBy: offer.restoring ? accountId : null };
   const accepted: string[] = [];
   const rejected: Rejection[] = [];
-  function attempt<T>(id: string, step: () => T): T[] {
-    try {
-      return [step()];
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      rejected.push({ id, status: 403, reason: error.message, code: error.code });
-      return [];
-    }
+  function sift<Item extends { id: string }, T>(items: Item[], judge: (item: Item) => T): T[] {
+    return items.flatMap((item) => {
+      try {
+        return [judge(item)];
+      } catch (error) {
+        rejected.push(rejectionOf(item.id, error, log));
+        return [];
+      }
+    });
   }
-  const changes = offered.flatMap((value) => attempt(value.id, () => parseChange(value)));
-  const fresh: Change[] = [];
+  const changes = sift(offer.changes, parseChange);
 
-  const lastSeq = await services.db.transaction().execute(async (trx) => {
-    const { currency } = await trx
-      .selectFrom('businesses')
-      .select('currency')
-      .where('id', '=', businessId)
-      .executeTakeFirstOrThrow();
-    const members = await loadMembers(trx, businessId);
-    const known = byId(
-      await readChangesBy(
-        trx,
-        businessId,
-        'id',
-        changes.map(({ id }) => id),
-      ),
-    );
-    const groups = groupBy(
-      await readChangesBy(trx, businessId, 'subject', changes.map(subjectOf)),
-      subjectOf,
-    );
-    const editedMembers = new Set<string>();
+  // The checks read the whole business, since an id or a subject may be taken in another store.
+  const cursor = await inScope(engine, { businessId, accountId: null }, async (trx) => {
+    const { currency, logEpoch, lastSeq } = await lockLog(trx, businessId);
+    const admit = await prepareAdmission(trx, { ...sender, accountId, currency }, changes);
+    const admitted = sift(changes, (change) => {
+      const fresh = admit(change);
+      accepted.push(change.id);
+      return fresh;
+    }).filter((fresh) => fresh !== null);
 
-    function admit(change: Change) {
-      const stored = known.get(change.id);
-      if (stored) {
-        if (isDeepStrictEqual({ ...stored, approverId: null }, { ...change, approverId: null })) return;
-        throw new Refusal('idTaken', 'Another record already has this id.');
-      }
-      const earlier = (groups.get(subjectOf(change)) ?? []).toSorted(compareChanges);
-      authorize(change, caller.account.id, members);
-      checkChange(change, { currency, currencyDigits: currencyDigits(currency), earlier });
-
-      fresh.push(change);
-      known.set(change.id, change);
-      groups.set(subjectOf(change), [...earlier, change]);
-      if (change.kind === 'user' && earlier.every((version) => compareChanges(version, change) < 0)) {
-        members.set(change.data.id, change.data);
-        editedMembers.add(change.data.id);
-      }
+    await engine.enter(trx, caller);
+    const seq = (await writeAdmitted(trx, sender, admitted)) ?? lastSeq;
+    if (admitted.some(({ member }) => member)) {
+      await engine.publish(trx, { businessId, topic: 'access', byTabletId: tabletId });
     }
-    for (const change of changes) accepted.push(...attempt(change.id, () => (admit(change), change.id)));
-
-    const last = await appendToLog(trx, businessId, caller.tabletId, fresh);
-    for (const member of members.values())
-      if (editedMembers.has(member.id)) await saveMember(trx, businessId, member);
-    return last;
+    if (seq > lastSeq) await engine.publish(trx, { businessId, topic: 'changes', byTabletId: tabletId });
+    return writeCursor({ epoch: logEpoch, stores: storesDigest(caller.account), startedAt: seq, seq });
   });
 
-  if (fresh.length > 0) services.events.announce(businessId, caller.tabletId);
-  const cursor = writeCursor({
-    epoch: services.logEpoch,
-    scope: scopeOf(caller.account),
-    startedAt: lastSeq,
-    seq: lastSeq,
-  });
+  if (rejected.length > 0) {
+    const codes = [...new Set(rejected.map(({ code }) => code))];
+    log.info({ businessId, tabletId, count: rejected.length, codes }, 'changes refused');
+  }
   return { accepted, rejected, cursor };
 }

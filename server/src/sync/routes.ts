@@ -1,26 +1,53 @@
-import { pullRequest, pushRequest } from '@point-sale/core/sync/api';
+import type { ServerResponse } from 'node:http';
+import { LIMITS } from '@point-sale/core/limits';
+import { pullAnswer, pullRequest, pushAnswer, pushRequest, type PullAnswer } from '@point-sale/core/sync/api';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { authenticate } from '../accounts/authenticate';
+import { noteSync } from '../accounts/tablets';
 import type { Services } from '../http/services';
 import { streamEvents } from './events';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 
+const schemas = {
+  push: {
+    summary: 'Offer changes to the log',
+    body: pushRequest,
+    response: { 200: pushAnswer, 403: pushAnswer },
+  },
+  pull: { summary: 'Read the next page of the log', querystring: pullRequest, response: { 200: pullAnswer } },
+  events: { summary: 'Hear when there is something to pull' },
+};
+
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
-  app.post('/sync/push', { schema: { body: pushRequest } }, async (request, reply) => {
-    const answer = await pushChanges(services, await authenticate(request, services), request.body.changes);
-    const refusedAll = answer.accepted.length === 0 && answer.rejected.length > 0;
-    return reply.code(refusedAll ? 403 : 200).send(answer);
+  const { engine, config } = services;
+
+  app.post(
+    '/sync/push',
+    { schema: schemas.push, bodyLimit: LIMITS.bodyBytes, compress: false },
+    async ({ caller, body, log }, reply) => {
+      const answer = await pushChanges(engine, caller, body, log);
+      const refusedAll = answer.accepted.length === 0 && answer.rejected.length > 0;
+      return reply.code(refusedAll ? 403 : 200).send(answer);
+    },
+  );
+
+  app.get('/sync/pull', { schema: schemas.pull }, async ({ caller, query, log }, reply) => {
+    const page = await pullChanges(services, caller, query.since, query.limit);
+    // A full disk must not keep tablets from reading.
+    await noteSync(engine.db, caller, query.failed, config.now()).catch((err: unknown) =>
+      log.error({ err }, 'the time of a sync could not be saved'),
+    );
+    // Fastify sends text as it is, so the page reaches the tablet as the answer that it spells.
+    return reply.type('application/json').send(page as unknown as PullAnswer);
   });
 
-  app.get('/sync/pull', { schema: { querystring: pullRequest } }, async (request, reply) => {
-    const { since, limit } = request.query;
-    const page = await pullChanges(services, await authenticate(request, services), since, limit);
-    return reply.type('application/json').header('cache-control', 'no-store').send(page);
-  });
-
-  app.get('/sync/events', async (request, reply) => {
-    const caller = await authenticate(request, services);
-    streamEvents(reply.hijack().raw, services.events, caller);
+  const streams = new Set<ServerResponse>();
+  app.addHook('preClose', async () => streams.forEach((stream) => stream.end()));
+  app.get('/sync/events', { schema: schemas.events, exposeHeadRoute: false }, ({ caller }, reply) => {
+    const stream = reply.hijack().raw;
+    // The tablet may have left while it was being authenticated, and then `close` never comes.
+    if (stream.destroyed) return;
+    streams.add(stream.on('close', () => streams.delete(stream)));
+    streamEvents(stream, engine, caller);
   });
 };

@@ -1,0 +1,118 @@
+import { createHash } from 'node:crypto';
+import { permissions, permissionToMake, type Permission } from '@point-sale/core/access/permissions';
+import { roles } from '@point-sale/core/access/schemas';
+import { businessWideKinds, changeKinds } from '@point-sale/core/sync/changes';
+import { sql } from 'kysely';
+import type { Database } from './tables';
+
+/** The few expressions that each engine spells its own way. */
+export interface Spelling {
+  /** The transaction's scope; null when unset. */
+  business: string;
+  account: string;
+  /** A table with the column `value`, from the text of a JSON array. */
+  elements: (array: string) => string;
+  /** One field of the data in a change's body, as text. */
+  dataField: (body: string, field: string) => string;
+}
+
+const list = (values: readonly string[]) => `(${values.map((value) => `'${value}'`).join(', ')})`;
+
+const holds = (member: string, permission: Permission) =>
+  `${member}.active = 1 and ${member}.role in ${list(permissions[permission])}`;
+
+/** Core's permission table, as a condition on a member and a kind of change. */
+const roleAllows = (member: string, kind: string) =>
+  roles
+    .map((role) => {
+      const allowed = changeKinds.filter((kind) =>
+        permissions[permissionToMake[kind]].some((r) => r === role),
+      );
+      return `(${member}.role = '${role}' and ${kind} in ${list(allowed)})`;
+    })
+    .join(' or ');
+
+/** The database's own rules, as SQL conditions on a row. They repeat the server's checks, should those fail. */
+function ruleConditions({ business, account, elements, dataField }: Spelling) {
+  const storesOf = (array: string) => `(select store.value from ${elements(array)} as store)`;
+  const someMember = (alias: string, condition: string) =>
+    `exists (select 1 from members ${alias} where ${alias}.business_id = ${business} and ${condition})`;
+  const accountIs = (condition: string) => someMember('a', `a.id = ${account} and ${condition}`);
+  const accountStores = `(select store.value from members a, ${elements('a.store_ids')} as store
+    where a.business_id = ${business} and a.id = ${account})`;
+
+  const manages = (role: string, storeIds: string) => `(${holds('m', 'manageUsers')} and (m.role = 'owner'
+    or (${role} <> 'owner' and not exists (select 1 from ${elements(storeIds)} as theirs
+      where theirs.value not in ${storesOf('m.store_ids')}))))`;
+  const managesTarget = manages('t.role', 't.store_ids');
+
+  const mayMake = (row: string, userId: string, standing = 'm.active = 1') =>
+    someMember(
+      'm',
+      `m.id = ${userId} and ${standing} and (${roleAllows('m', `${row}.kind`)})
+      and (${row}.store_id is null or m.role = 'owner' or ${row}.store_id in ${storesOf('m.store_ids')})
+      and case ${row}.kind
+        when 'business' then ${dataField(`${row}.body`, 'id')} = ${business}
+        when 'user' then ${manages(dataField(`${row}.body`, 'role'), dataField(`${row}.body`, 'storeIds'))}
+          and not ${someMember('t', `t.id = ${dataField(`${row}.body`, 'id')} and not ${managesTarget}`)}
+        when 'userPin' then
+          ${someMember('t', `t.id = ${dataField(`${row}.body`, 'id')} and (t.id = m.id or ${managesTarget})`)}
+        else true end`,
+    );
+
+  const inScope = (row: string, ofAccount = 'true') => `${row}.business_id = ${business}
+    and (${account} is null or (${accountIs(holds('a', 'approve'))} and ${ofAccount}))`;
+
+  const colleaguesPins = `(select 'userPin:' || t.id from members t where t.business_id = ${business}
+    and (t.role = 'owner' or exists (select 1 from ${elements('t.store_ids')} as theirs
+      where theirs.value in ${accountStores})))`;
+
+  return {
+    readChange: (row: string) =>
+      inScope(
+        row,
+        `case
+          when ${accountIs(`a.role = 'owner'`)} then ${row}.kind <> 'ledgerDigest'
+          when ${row}.kind = 'ledgerDigest' then ${row}.store_id not in ${accountStores}
+          when ${row}.kind = 'userPin' then ${row}.subject in ${colleaguesPins}
+          else ${row}.store_id is null or ${row}.store_id in ${accountStores} end`,
+      ),
+    addChange: (row: string) =>
+      inScope(
+        row,
+        `(${row}.store_id is null) = (${row}.kind in ${list(businessWideKinds)})
+        and ${mayMake(row, account)}
+        and (${mayMake(row, `${row}.actor_id`)} or ${mayMake(row, `${row}.approver_id`, holds('m', 'approve'))})`,
+      ),
+    usePhoto: (row: string) => inScope(row),
+  };
+}
+
+/** Each guarded table, with the conditions to read a row and to add one. No row is ever changed or removed. */
+export function guardedTables(spelling: Spelling) {
+  const { readChange, addChange, usePhoto } = ruleConditions(spelling);
+  return [
+    { table: 'changes', read: readChange, add: addChange },
+    { table: 'photos', read: usePhoto, add: usePhoto },
+  ].map((guard) => ({
+    ...guard,
+    view: [
+      `drop view if exists visible_${guard.table}`,
+      `create view visible_${guard.table} as select * from ${guard.table} where ${guard.read(guard.table)}`,
+    ],
+  }));
+}
+
+/** Runs at every start, so that the rules follow the permission table without a migration. */
+export async function installRules(trx: Database, statements: string[]): Promise<void> {
+  const value = createHash('sha256').update(statements.join()).digest('hex');
+  const changed = await trx
+    .insertInto('serverSettings')
+    .values({ key: 'rules', value })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({ value }).where('serverSettings.value', '!=', value),
+    )
+    .returning('key')
+    .executeTakeFirst();
+  if (changed) for (const statement of statements) await sql.raw(statement).execute(trx);
+}

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { requireTablet } from '../accounts/authenticate';
+import { accountRoutes } from '../accounts/routes';
+import { signInRoutes } from '../accounts/sign-in-routes';
+import { photoRoutes } from '../photos/routes';
+import { syncRoutes } from '../sync/routes';
+import type { Services } from './services';
+
+const health = {
+  summary: 'Check that the server and its database answer',
+  security: [],
+  response: { 200: z.object({ status: z.literal('ok') }) },
+};
+
+export const apiRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  app.get('/health', { schema: health }, async () => {
+    await sql`select 1`.execute(services.engine.db);
+    return { status: 'ok' as const };
+  });
+  await app.register(signInRoutes, services);
+  await app.register(async (signedIn) => {
+    requireTablet(signedIn, services);
+    for (const routes of [accountRoutes, syncRoutes, photoRoutes]) await signedIn.register(routes, services);
+  });
+};

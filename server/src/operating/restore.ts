@@ -1,0 +1,92 @@
+import { randomInt } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import type { Engine } from '../database/engine';
+import { databaseFile, openDatabase, withEngine, type Storage } from '../database/open';
+import { openSqlite } from '../database/sqlite';
+import { explainFailure, SetupError } from '../setup-error';
+import { newLogEpoch } from '../sync/cursor';
+import { backUp } from './backup';
+import { copyBusinesses } from './copy';
+import { fileStamp, finishDraft, snapshotSqlite, SQLITE_SUFFIXES, withDraft } from './files';
+
+function requireWholeBackup(file: string) {
+  const database = new Sqlite(file);
+  try {
+    if (database.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('the file is damaged');
+    if (!database.prepare("select 1 from sqlite_schema where name = 'server_settings'").get()) {
+      throw new Error('it is not a Point Sale backup');
+    }
+  } finally {
+    database.close();
+  }
+}
+
+/** Tablets have moved on since the backup: they hold later cursors, later tokens and later letters. */
+const startNewEpoch = (backup: Engine) =>
+  backup.transaction(async (trx) => {
+    // A random leap, so that restoring one backup twice does not hand out the same letters twice.
+    const leap = randomInt(20_000, 400_000);
+    await trx
+      .updateTable('businesses')
+      .set((row) => ({ logEpoch: newLogEpoch(), tabletCount: row('tabletCount', '+', leap) }))
+      .execute();
+    await trx.updateTable('tablets').set({ refreshHash: null, previousRefreshHash: null }).execute();
+  });
+
+/** Any other failure means that the database is damaged, which is a good reason to restore. */
+function requireStopped(file: string) {
+  const database = new Sqlite(file, { timeout: 0 });
+  try {
+    database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') {
+      throw new SetupError('The server is running on this database. Stop it, then restore.');
+    }
+  } finally {
+    database.close();
+  }
+}
+
+async function replaceSqlite({ dataDir }: Storage, draft: string, keptAs: string) {
+  const file = databaseFile(dataDir);
+  const replaces = existsSync(file);
+  if (replaces) requireStopped(file);
+  for (const suffix of SQLITE_SUFFIXES) {
+    if (existsSync(file + suffix)) await rename(file + suffix, keptAs + suffix);
+  }
+  await finishDraft(draft, file);
+  return replaces ? keptAs : null;
+}
+
+async function replacePostgres(storage: Storage, draft: string, keptAs: string) {
+  await backUp(storage, keptAs);
+  await withEngine(openSqlite(draft), (source) =>
+    withEngine(openDatabase(storage), (target) =>
+      target.transaction(async (to) => {
+        await sql`truncate businesses cascade`.execute(to);
+        await source.transaction((from) =>
+          copyBusinesses({ engine: source, trx: from }, { engine: target, trx: to }),
+        );
+      }),
+    ),
+  );
+  return keptAs;
+}
+
+/** Replaces the database with a backup. Returns the file that holds what was replaced, if anything was. */
+export function restore(storage: Storage, backupFile: string): Promise<string | null> {
+  const keptAs = join(storage.dataDir, `before-restore-${fileStamp(Date.now())}.db`);
+  return explainFailure(`Cannot restore ${backupFile}`, () =>
+    withDraft(databaseFile(storage.dataDir), async (draft) => {
+      if (!existsSync(backupFile)) throw new Error('there is no such file');
+      await snapshotSqlite(backupFile, draft);
+      requireWholeBackup(draft);
+      await withEngine(openSqlite(draft), startNewEpoch);
+      return (storage.databaseUrl ? replacePostgres : replaceSqlite)(storage, draft, keptAs);
+    }),
+  );
+}

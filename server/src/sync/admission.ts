@@ -1,0 +1,59 @@
+import { isDeepStrictEqual } from 'node:util';
+import { authorize } from '@point-sale/core/access/authorize';
+import type { Member } from '@point-sale/core/access/permissions';
+import { byId, groupBy } from '@point-sale/core/collections';
+import { currencyDigits } from '@point-sale/core/money/currency';
+import { Refusal } from '@point-sale/core/refusal';
+import { compareChanges, type Change } from '@point-sale/core/sync/changes';
+import { checkChange } from '@point-sale/core/sync/check-change';
+import { subjectOf } from '@point-sale/core/sync/subjects';
+import { loadMembers } from '../accounts/members';
+import type { Database } from '../database/tables';
+import { readChangesBy, type Sender } from './log';
+
+export interface Admitted {
+  change: Change;
+  /** Set when the change is now a user's latest version. */
+  member: Member | null;
+}
+
+/** A change that is sent again may have gained an approver. */
+const isRepeat = (stored: Change, change: Change) =>
+  isDeepStrictEqual(stored, JSON.parse(JSON.stringify({ ...change, approverId: stored.approverId })));
+
+/**
+ * Loads what a batch is judged by. The function that it returns takes the changes in order, each
+ * against the log and those before it. It throws a `Refusal`, or returns null for a repeat.
+ */
+export async function prepareAdmission(
+  trx: Database,
+  { businessId, accountId, vouchedBy, currency }: Sender & { accountId: string; currency: string },
+  changes: Change[],
+) {
+  const ids = changes.map(({ id }) => id);
+  const members = await loadMembers(trx, businessId);
+  const known = byId(await readChangesBy(trx, businessId, 'id', ids));
+  const subjects = changes.filter(({ id }) => !known.has(id)).map(subjectOf);
+  const groups = groupBy(await readChangesBy(trx, businessId, 'subject', subjects), subjectOf);
+
+  return (change: Change): Admitted | null => {
+    const stored = known.get(change.id);
+    if (stored && isRepeat(stored, change)) return null;
+    if (stored) throw new Refusal('idTaken', 'Another record already has this id.');
+
+    const subject = subjectOf(change);
+    const earlier = (groups.get(subject) ?? []).sort(compareChanges);
+    authorize(vouchedBy ? { ...change, actorId: vouchedBy, approverId: null } : change, accountId, members);
+    if (change.kind === 'business' && change.data.id !== businessId) {
+      throw new Refusal('forbidden', 'That record belongs to another business.');
+    }
+    checkChange(change, { currency, currencyDigits: currencyDigits(currency), earlier });
+
+    known.set(change.id, change);
+    groups.set(subject, [...earlier, change]);
+    const isLatestUser =
+      change.kind === 'user' && earlier.every((other) => compareChanges(other, change) < 0);
+    if (isLatestUser) members.set(change.data.id, change.data);
+    return { change, member: isLatestUser ? change.data : null };
+  };
+}
