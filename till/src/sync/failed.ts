@@ -32,16 +32,19 @@ export async function retryFailed(operator: Operator, id?: string): Promise<void
   operator.till.announce('local');
 }
 
-/** Sends a failed change again under the operator's authority. It still names who made it. */
-export async function approveFailed(operator: Operator, id: string): Promise<void> {
+/** Sends failed changes again under the operator's authority. Each still names who made it. */
+export async function approveFailed(operator: Operator, ids: readonly string[]): Promise<void> {
   const { till, userId } = operator;
   await write(operator, async (writer) => {
-    const { change, counts } = await readFailed(writer, id);
-    if (!counts) throw new Refusal('conflict', 'Another tablet got there first, so this cannot be approved.');
-    const approved = { ...change, approverId: userId };
-    // The approver alone must be enough, whatever this tablet knows of the actor.
-    authorize({ ...approved, actorId: userId }, till.session.accountId, byId(writer.users));
-    await applyChanges(writer.db, [approved], 'pending', till);
+    for (const id of ids) {
+      const { change, counts } = await readFailed(writer, id);
+      if (!counts)
+        throw new Refusal('conflict', 'Another tablet got there first, so this cannot be approved.');
+      const approved = { ...change, approverId: userId };
+      // The approver alone must be enough, whatever this tablet knows of the actor.
+      authorize({ ...approved, actorId: userId }, till.session.accountId, byId(writer.users));
+      await applyChanges(writer.db, [approved], 'pending', till);
+    }
   });
   till.announce('local');
 }
