@@ -1,7 +1,7 @@
 import { byId, compareText, groupBy } from '../collections';
 import { sumBy } from '../money/arithmetic';
 import { ofKind, type Change, type ChangeOf } from '../sync/changes';
-import { unitsIn } from './packs';
+import { packsFilledBy, unitsIn } from './packs';
 import type { OrderLine, OrderStatus } from './schemas';
 
 type Reversal = ChangeOf<'reversal'>;
@@ -121,10 +121,13 @@ export function purchaseHistory(changes: readonly Change[]): Purchase {
     });
   const complete = lines.every(({ outstandingUnits }) => outstandingUnits === 0);
 
-  const overfilling = lines.flatMap(({ id, orderedUnits, receivedUnits }) => {
+  const overfilling = lines.flatMap(({ id, packs, packSize, orderedUnits, receivedUnits }) => {
     const arrived = arrivals.get(id) ?? [];
     const confirmed = sumBy(arrived, ({ excess }) => excess);
-    return receivedUnits > orderedUnits + confirmed ? arrived.map(({ deliveryId }) => deliveryId) : [];
+    const unconfirmed = receivedUnits - confirmed;
+    // Packs have three decimals, so a line lowered to what has arrived can be a hair short of it.
+    const overfilled = unconfirmed > orderedUnits && packsFilledBy(unconfirmed, packSize) > packs;
+    return overfilled ? arrived.map(({ deliveryId }) => deliveryId) : [];
   });
   const unseenByCancel = (id: string) =>
     cancels.length > 0 && !cancels.some(({ data }) => data.deliveryIds.includes(id));

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+/** A decimal in major units, as it would be typed. */
+const typed = z.union([z.string(), z.number().transform(String)]);
+const label = z.string();
+const discount = z.union([z.object({ percent: typed }), z.object({ amount: typed })]).nullish();
+const counted = z.object({ line: z.number(), qty: typed.nullish(), units: typed.nullish() });
+
+const common = {
+  id: label.optional(),
+  on: z.enum(['A', 'B']).default('A'),
+  at: z.string().transform(Date.parse).pipe(z.number()).optional(),
+};
+const stepOf = <Name extends string, Shape extends z.ZodRawShape>(name: Name, shape: Shape) =>
+  z.object({ do: z.literal(name), ...common, ...shape });
+
+const step = z.discriminatedUnion('do', [
+  stepOf('sell', {
+    lines: z.array(z.object({ product: label, qty: typed, discount })),
+    discount,
+    exempt: z.union([z.boolean(), z.string()]).nullish(),
+  }),
+  stepOf('refund', { sale: label, lines: z.array(z.object({ line: z.number(), qty: typed })) }),
+  stepOf('void', { sale: label }),
+  stepOf('changeRate', { rate: label, ratePct: typed, from: z.string().nullish() }),
+  stepOf('order', {
+    lines: z.array(
+      z.object({
+        product: label,
+        qty: typed,
+        unitCost: typed,
+        packSize: typed.nullish(),
+        rate: label.nullish(),
+      }),
+    ),
+  }),
+  stepOf('receive', {
+    order: label,
+    lines: z.array(counted.extend({ unitCost: typed.nullish() })),
+    freight: typed.nullish(),
+  }),
+  stepOf('return', { delivery: label, lines: z.array(counted), replace: z.boolean().default(false) }),
+  stepOf('reverse', { delivery: label.optional(), payment: label.optional() }),
+  stepOf('cancel', { order: label }),
+  stepOf('pay', { amount: typed }),
+  stepOf('sync', {}),
+]);
+export type Step = z.infer<typeof step>;
+
+/** A story about one shop with two tablets. */
+export const story = z.object({
+  currency: z.string().default('USD'),
+  timeZone: z.string().default('UTC'),
+  rates: z
+    .record(
+      label,
+      z.object({
+        ratePct: typed.default('0'),
+        parts: z.array(typed).optional(),
+        inclusive: z.boolean().default(false),
+      }),
+    )
+    .default({}),
+  defaults: z
+    .object({
+      business: label.nullish(),
+      store: label.nullish(),
+      categories: z.record(label, label.nullable()).optional(),
+    })
+    .default({}),
+  products: z
+    .record(
+      label,
+      z.object({
+        price: typed.default('0'),
+        cost: typed.default('0'),
+        stock: typed.default('0'),
+        rate: label.nullish(),
+        category: label.nullish(),
+      }),
+    )
+    .default({}),
+  termsDays: z.coerce.number().default(0),
+  steps: z.array(step),
+});
+export type Story = z.infer<typeof story>;

@@ -1,0 +1,55 @@
+import type { Operator } from '@point-sale/till/access/operator';
+import { readProduct } from '@point-sale/till/catalog/product-queries';
+import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
+import { readVendor } from '@point-sale/till/purchasing/vendors';
+import { readTaxReport } from '@point-sale/till/reports/tax-report';
+import { readSale } from '@point-sale/till/sales/history';
+import type { Labels, Stage } from './set-up';
+
+const ALL_DAYS = { from: '0000-01-01', to: '9999-12-31' };
+
+async function readEach<T>(labels: Labels, read: (id: string) => Promise<T | null>) {
+  const entries = await Promise.all([...labels].map(async ([label, id]) => [label, await read(id)] as const));
+  return Object.fromEntries(entries.filter((entry): entry is [string, Awaited<T>] => entry[1] !== null));
+}
+
+const mapValues = <T, U>(record: Record<string, T>, convert: (value: T) => U) =>
+  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, convert(value)]));
+
+/** What one tablet's screens show, as decimals in major units. */
+export async function readState({ formats: { plain }, labels, vendorId }: Stage, operator: Operator) {
+  const money = (amount: number) => plain('money', amount);
+  const sales = await readEach(labels('sell'), (id) => readSale(operator, id));
+  const allRefunds = Object.values(sales).flatMap(({ refunds }) => refunds);
+  const refunds = await readEach(
+    labels('refund'),
+    async (id) => allRefunds.find((made) => made.id === id) ?? null,
+  );
+  const orders = await readEach(labels('order'), (id) => viewPurchase(operator, id));
+  const products = await readEach(labels('product'), (id) => readProduct(operator, id));
+  const vendor = await readVendor(operator, vendorId);
+  const { collected, paid } = await readTaxReport(operator, { storeId: null, range: ALL_DAYS, by: 'month' });
+
+  return {
+    sales: mapValues(sales, ({ status, sale: { data } }) => ({
+      status,
+      subtotal: money(data.subtotal),
+      discountTotal: money(data.discountTotal),
+      taxTotal: money(data.taxTotal),
+      total: money(data.total),
+      lineTotals: data.lines.map(({ total }) => money(total)),
+    })),
+    refunds: mapValues(refunds, ({ data }) => ({ total: money(data.total), taxTotal: money(data.taxTotal) })),
+    orders: mapValues(orders, ({ status, total, lines }) => ({
+      status,
+      total: money(total),
+      received: lines.map(({ receivedUnits }) => plain('quantity', receivedUnits)),
+    })),
+    products: mapValues(products, ({ stockQty, unitCost }) => ({
+      stock: plain('quantity', stockQty),
+      cost: plain('cost', unitCost ?? 0),
+    })),
+    vendor: vendor && { balance: money(vendor.balance), ageing: vendor.ageing.map(money) },
+    taxReport: { collected: money(collected), paid: money(paid) },
+  };
+}
