@@ -8,7 +8,7 @@ import { together, type Round } from './round';
 /** Changes to send, and what to do with the answers. */
 export interface Shipment {
   restoring: boolean;
-  next: (db: Database, position: number, limit: number) => Promise<Outgoing[]>;
+  next: (last: Outgoing | undefined, limit: number) => Promise<Outgoing[]>;
   record: (trx: Database, verdicts: Verdict[]) => Promise<void>;
 }
 
@@ -41,23 +41,17 @@ async function send(round: Round, batch: Outgoing[], restoring: boolean): Promis
 /** One batch is on its way at a time, in order, while the last is recorded and the next is read. */
 export async function ship(round: Round, { restoring, next, record }: Shipment): Promise<void> {
   let calls = 0;
-  async function advance(verdicts: Verdict[], position: number | undefined) {
-    if (verdicts.length > 0) {
-      await round.inSlices(verdicts, record);
-      if (verdicts.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();
-    }
-    return position === undefined
-      ? []
-      : fitInOnePush(await next(round.db, position, round.callSize(calls++)));
+  const batchAfter = async (last?: Outgoing) => fitInOnePush(await next(last, round.callSize(calls++)));
+  async function advance(verdicts: Verdict[], sent: Outgoing[]) {
+    if (verdicts.length > 0) await round.inSlices(verdicts, record);
+    if (verdicts.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();
+    return sent.length > 0 ? batchAfter(sent.at(-1)) : [];
   }
 
   let verdicts: Verdict[] = [];
-  let batch = await advance(verdicts, 0);
+  let batch = await batchAfter();
   while (batch.length > 0 || verdicts.length > 0) {
-    [verdicts, batch] = await together(
-      send(round, batch, restoring),
-      advance(verdicts, batch.at(-1)?.position),
-    );
+    [verdicts, batch] = await together(send(round, batch, restoring), advance(verdicts, batch));
   }
   round.announce();
 }
@@ -65,6 +59,6 @@ export async function ship(round: Round, { restoring, next, record }: Shipment):
 export const pushPending = (round: Round) =>
   ship(round, {
     restoring: false,
-    next: nextPending,
+    next: (last, limit) => nextPending(round.db, last?.position ?? 0, limit),
     record: (trx, verdicts) => recordVerdicts(trx, verdicts, round.till),
   });

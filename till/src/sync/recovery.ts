@@ -1,10 +1,11 @@
 import type { PullAnswer } from '@point-sale/core/sync/api';
+import { compareChanges } from '@point-sale/core/sync/changes';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { backOutChanges, dropChanges, markRestored } from '../log/changes';
+import { backOutChanges, dropChanges, markRestored, parseBody } from '../log/changes';
 import type { Till } from '../till';
 import { writeBookmark, type Bookmark } from './bookmark';
-import { outgoingColumns, recordVerdicts, requeueFailed } from './outbox';
+import { outgoingColumns, recordVerdicts, requeueFailed, type Verdict } from './outbox';
 import { pushPending, ship } from './push';
 import type { Round } from './round';
 
@@ -72,26 +73,37 @@ export async function dropLostStores(round: Round, storeIds: string[] | null): P
  * One that this account may not send is no failure: it waits for another tablet or account.
  */
 async function offerUnrestored(round: Round): Promise<void> {
-  let [settled, outOfOrder] = [false, false];
+  let [settled, refused] = [false, false];
+  async function record(trx: Database, verdicts: Verdict[]) {
+    const final = verdicts.filter(({ rejection }) => !rejection || rejection.code === 'conflict');
+    await recordVerdicts(trx, final, round.till);
+    await markRestored(trx, idsOf(final.map(({ change }) => change)));
+    settled ||= final.length > 0;
+    refused ||= final.length < verdicts.length;
+  }
+  const offers = unrestoredChanges(round.db).select(outgoingColumns);
+
+  // Users go newest first: replaying an old deactivation of this account would sign the tablet out.
+  const users = await offers.where('kind', '=', 'user').execute();
+  users.sort((a, b) => compareChanges(parseBody(b), parseBody(a)));
   await ship(round, {
     restoring: true,
-    next: (db, position, limit) =>
-      unrestoredChanges(db)
-        .select(outgoingColumns)
-        .where('unrestored.position', '>', position)
+    record,
+    next: async (last, limit) => users.slice(last ? users.indexOf(last) + 1 : 0).slice(0, limit),
+  });
+  await ship(round, {
+    restoring: true,
+    record,
+    next: (last, limit) =>
+      offers
+        .where('kind', '!=', 'user')
+        .where('unrestored.position', '>', last?.position ?? 0)
         .orderBy('unrestored.position')
         .limit(limit)
         .execute(),
-    async record(trx, verdicts) {
-      const final = verdicts.filter(({ rejection }) => !rejection || rejection.code === 'conflict');
-      await recordVerdicts(trx, final, round.till);
-      await markRestored(trx, idsOf(final.map(({ change }) => change)));
-      settled ||= final.length > 0;
-      outOfOrder ||= final.length < verdicts.length;
-    },
   });
-  // What was refused may have needed a target or a user that came after it.
-  if (settled && outOfOrder) await offerUnrestored(round);
+  // What was refused may have needed a change that came after it.
+  if (settled && refused) await offerUnrestored(round);
 }
 
 /** For when the pull has reached the end of the log again. */

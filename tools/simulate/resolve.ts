@@ -1,0 +1,62 @@
+import type { Operator } from '@point-sale/till/access/operator';
+import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/sync/failed';
+import { countUnsynced } from '@point-sale/till/sync/outbox';
+import { countUnrestored } from '@point-sale/till/sync/recovery';
+import { listUnsynced } from '@point-sale/till/sync/unsynced';
+import type { Shop } from './shop';
+import type { Tablet } from './tablet';
+import type { World } from './world';
+
+const ROUNDS = 8;
+
+const accountAt = ({ till, storeId }: Tablet): Operator => ({
+  till,
+  storeId,
+  userId: till.session.accountId,
+});
+
+/** Until no tablet has anything more to give or to get. The owner signs in where a manager no longer can. */
+export async function syncEverything({ tablets, ownerAccount }: Shop): Promise<void> {
+  for (let quiet = false; !quiet;) {
+    quiet = true;
+    for (const tablet of tablets) {
+      const stop = tablet.till.subscribe(() => (quiet = false));
+      const before = tablet.till;
+      if (!(await tablet.syncCalmly())) await tablet.signIn(ownerAccount);
+      quiet &&= tablet.till === before;
+      stop();
+    }
+  }
+}
+
+/** What a manager does in Settings: retries, then approves or withdraws what is still refused. */
+export async function dealWithFailures(tablet: Tablet, { random, note }: World, approvalOdds: number) {
+  const approvedOrWithdrawn = async () => {
+    const operator = accountAt(tablet);
+    for (const { id } of await listUnsynced(operator, 'failed', 1000)) {
+      const approving = random.chance(approvalOdds);
+      const act = () => (approving ? approveFailed(operator, [id]) : withdrawFailed(operator, id, 'Gave up'));
+      if (await tablet.attempt(act)) note(approving ? 'approval' : 'withdrawal');
+    }
+  };
+  await tablet.calmly(() => tablet.attempt(() => retryFailed(accountAt(tablet))));
+  if (await tablet.syncCalmly()) await tablet.attempt(approvedOrWithdrawn);
+}
+
+const needsAttention = async ({ till }: Tablet) =>
+  (await countUnsynced(till.db)).failed + (await countUnrestored(till.db)) > 0;
+
+export async function dealWithAllFailures(shop: Shop, world: World): Promise<void> {
+  for (let round = 0; round < ROUNDS; round++) {
+    let attended = false;
+    for (const tablet of shop.tablets) {
+      if (!(await needsAttention(tablet))) continue;
+      attended = true;
+      // What the tablet's own account could not settle is left to the owner.
+      if (round === 2 && tablet.account !== shop.ownerAccount) await tablet.signIn(shop.ownerAccount);
+      await dealWithFailures(tablet, world, round < 4 ? 0.7 : 0);
+    }
+    if (!attended) return;
+    await syncEverything(shop);
+  }
+}

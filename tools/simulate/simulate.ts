@@ -1,0 +1,59 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree } from './checks';
+import { seededRandom } from './random';
+import { dealWithAllFailures, syncEverything } from './resolve';
+import { startSimulatedServer } from './server';
+import { openSimulatedShop } from './shop';
+import { restoreOlderBackup, takeStep } from './steps';
+import { Tablet } from './tablet';
+import type { World } from './world';
+
+const STEPS = 500;
+
+async function run(world: World, tablets: Tablet[]) {
+  const { random, server } = world;
+  const shop = await openSimulatedShop(tablets);
+  const backUpAt = random.below(STEPS / 2);
+  const restoreAt = Array.from(
+    { length: random.pick([0, 1, 1, 2]) ?? 0 },
+    () => backUpAt + random.below(STEPS - backUpAt),
+  );
+
+  for (const { link } of tablets) link.setState('faulty');
+  for (let step = 0; step < STEPS; step++) {
+    if (step === backUpAt) await server.backUp();
+    if (restoreAt.includes(step)) await restoreOlderBackup(shop, world);
+    await takeStep(shop, world);
+  }
+  for (const tablet of tablets) await tablet.calmly(() => checkCachesEqualRebuild(tablet));
+  for (const { link } of tablets) link.setState('reliable');
+
+  await syncEverything(shop);
+  await checkNothingLost(shop);
+  await dealWithAllFailures(shop, world);
+  await checkNothingLost(shop);
+  await checkTabletsAgree(shop);
+}
+
+/** Runs one shop through one seed's faults, and throws if a promise was broken. `note` hears what happened. */
+export async function simulate(seed: number, note: World['note'] = () => {}): Promise<void> {
+  const dir = mkdtempSync(join(tmpdir(), 'point-sale-simulation-'));
+  const clock = { now: Date.parse('2027-03-01T10:00:00Z') };
+  const server = await startSimulatedServer(
+    dir,
+    () => clock.now,
+    () => note('server power cut'),
+  );
+  const world = { seed, dir, clock, server, note, random: seededRandom(String(seed)) };
+  const tablets = [1, 2, 3, 4, 5].map((number) => new Tablet(`tablet-${number}`, world));
+  try {
+    await run(world, tablets);
+  } finally {
+    for (const tablet of tablets) await tablet.close();
+    await server.close();
+    server.power.restore();
+    rmSync(dir, { recursive: true });
+  }
+}

@@ -1,0 +1,63 @@
+import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
+import { listStaff } from '@point-sale/till/access/users';
+import { listStores } from '@point-sale/till/business/stores';
+import { cashierOperations, managerOperations } from './operations';
+import { dealWithFailures } from './resolve';
+import type { Shop } from './shop';
+import type { Tablet } from './tablet';
+import type { World } from './world';
+
+type Step = (tablet: Tablet, shop: Shop, world: World) => unknown;
+
+const work: Step = (tablet, shop, { random, note }) =>
+  tablet.attempt(async () => {
+    const { till } = tablet;
+    const stores = await listStores(till);
+    if (!stores.some(({ id }) => id === tablet.storeId)) tablet.storeId = stores[0]?.id ?? tablet.storeId;
+    const user = random.pick(await listStaff(till, tablet.storeId));
+    if (!user) return;
+    const { name, run } = random.weighted(user.role === 'cashier' ? cashierOperations : managerOperations);
+    const operator = { till, userId: user.id, storeId: tablet.storeId };
+    await run({ operator, random, shop, confirmSale: (id) => tablet.confirmed.set(id, 'sale') });
+    note(name);
+  });
+
+const sync: Step = async (tablet, _, { random, note }) => {
+  if (!tablet.signedOut) return tablet.startSync();
+  if (random.chance(0.5) && (await tablet.signIn())) note('sign-in');
+};
+
+const movePacket: Step = async (_, { tablets }, { random, note }) => {
+  const fate = await random.pick(tablets.filter(({ link }) => link.isBusy()))?.link.moveOne();
+  if (fate && fate !== 'arrives') note(`packet ${fate}`);
+};
+
+const steps: [weight: number, step: Step][] = [
+  [260, work],
+  [140, sync],
+  [540, movePacket],
+  [20, (tablet, _, { random }) => tablet.power.cutAfter(random.below(25), random.chance(0.5))],
+  [4, (_, __, { random, server }) => server.power.cutAfter(random.below(16), random.chance(0.5))],
+  [
+    8,
+    (tablet, _, { random }) =>
+      (tablet.clockError = random.pick([0, 0, -3, -1, 2, 9].map((days) => days * DAY_LENGTH)) ?? 0),
+  ],
+  // Longer than an access token lives.
+  [8, (_, __, { clock, random }) => (clock.now += random.pick([20 * MINUTE, 20 * MINUTE, DAY_LENGTH]) ?? 0)],
+  [5, (tablet, _, world) => dealWithFailures(tablet, world, 0.5)],
+];
+
+export async function takeStep(shop: Shop, world: World): Promise<void> {
+  const tablet = world.random.pick(shop.tablets);
+  world.clock.now += world.random.below(2000);
+  if (tablet) await world.random.weighted(steps)(tablet, shop, world);
+  for (const each of shop.tablets) if (await each.settle()) world.note('tablet power cut');
+}
+
+export async function restoreOlderBackup({ tablets, managerMoved }: Shop, { random, server, note }: World) {
+  // Only what some tablet holds can come back, and a tablet forgets a store that its account has lost.
+  if (managerMoved) await tablets[0]?.syncCalmly();
+  await server.restore(random.pick(server.backups) ?? '');
+  note('restore');
+}

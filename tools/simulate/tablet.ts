@@ -1,0 +1,128 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { LoginRequest } from '@point-sale/core/access/api';
+import { Refusal } from '@point-sale/core/refusal';
+import { adoptSession, logIn, resumeSession, type Session } from '@point-sale/till/access/session';
+import type { Device } from '@point-sale/till/ports';
+import { syncOnce } from '@point-sale/till/sync/engine';
+import { Outage, ServerRefusal } from '@point-sale/till/sync/http';
+import { changesIn } from '@point-sale/till/sync/outbox';
+import type { Till } from '@point-sale/till/till';
+import { nodeDevice } from '../harness/node-device';
+import { faultyLink, type Link } from './network';
+import { powerSupply } from './power';
+import { seededRandom } from './random';
+import type { World } from './world';
+
+const isSignedOut = (error: unknown) => error instanceof ServerRefusal && error.status === 401;
+
+/** A real till on a database file, with a clock, a power supply and a link that all go wrong. */
+export class Tablet {
+  till!: Till;
+  account!: LoginRequest;
+  storeId = '';
+  clockError = 0;
+  signedOut = false;
+  /** The kind of each change that the till told its user was saved, by id. */
+  readonly confirmed = new Map<string, string>();
+  readonly link: Link;
+  readonly power: ReturnType<typeof powerSupply>;
+  private readonly device: Device;
+  private syncing: Promise<void> | null = null;
+  private syncError: unknown;
+
+  constructor(
+    readonly name: string,
+    world: World,
+  ) {
+    const dir = join(world.dir, name);
+    mkdirSync(dir);
+    this.link = faultyLink(world.server, world.random);
+    this.power = powerSupply(dir);
+    this.device = {
+      ...nodeDevice({ dir, now: () => world.clock.now + this.clockError, instant: true }),
+      randomBytes: seededRandom(`${world.seed}:${name}`).bytes,
+    };
+  }
+
+  async adopt(account: LoginRequest, session: Session) {
+    await this.till?.db.destroy();
+    this.power.restore();
+    this.till = await adoptSession(this.device, session);
+    [this.account, this.signedOut] = [account, false];
+  }
+
+  /** False if the account has been deactivated. */
+  signIn(account = this.account): Promise<boolean> {
+    return this.calmly(async () => {
+      const session = await logIn(this.device, this.link.url, account).catch((error: unknown) => {
+        if (error instanceof ServerRefusal && error.status === 403) return null;
+        throw error;
+      });
+      if (session) await this.adopt(account, session);
+      return session !== null;
+    });
+  }
+
+  /** Starts a sync, which goes on as its packets are moved. */
+  async startSync() {
+    this.syncing ??= syncOnce(this.till)
+      .catch((error: unknown) => {
+        if (isSignedOut(error)) this.signedOut = true;
+        else if (!(error instanceof Outage) && !this.power.isOut()) this.syncError = error;
+      })
+      .finally(() => (this.syncing = null));
+    await nextTurn();
+  }
+
+  /** A whole sync with no faults, signing in again if need be. False if that is not possible. */
+  async syncCalmly(): Promise<boolean> {
+    try {
+      await this.calmly(() => syncOnce(this.till));
+      return true;
+    } catch (error) {
+      if (!isSignedOut(error)) throw error;
+      return (await this.signIn()) && this.syncCalmly();
+    }
+  }
+
+  async calmly<T>(work: () => Promise<T>): Promise<T> {
+    await this.link.hangUp(this.syncing);
+    await this.settle();
+    this.power.restore();
+    return this.link.reliably(work);
+  }
+
+  /** Runs a user's operation. As in a shop, the till may refuse it or the power may go. */
+  async attempt(operation: () => Promise<unknown>): Promise<boolean> {
+    try {
+      await operation();
+      const pending = await changesIn(this.till.db, 'pending').select(['id', 'kind']).execute();
+      for (const { id, kind } of pending) this.confirmed.set(id, kind);
+      return true;
+    } catch (error) {
+      if (error instanceof Refusal || this.power.isOut()) return false;
+      throw error;
+    }
+  }
+
+  /** Restarts the app if the power went, and reports whatever else went wrong in the background. */
+  async settle(): Promise<boolean> {
+    if (this.syncError) throw this.syncError;
+    if (!this.power.isOut()) return false;
+    await this.link.hangUp(this.syncing);
+    this.power.restore();
+    const till = await resumeSession(this.device);
+    if (!till) throw new Error(`${this.name} lost its session in a power cut.`);
+    this.till = till;
+    return true;
+  }
+
+  async close() {
+    await this.link.hangUp(this.syncing);
+    this.link.remove();
+    this.power.restore();
+    await this.till?.db.destroy();
+  }
+}
