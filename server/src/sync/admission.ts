@@ -1,10 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
 import { authorize } from '@point-sale/core/access/authorize';
 import type { Member } from '@point-sale/core/access/permissions';
 import { byId, groupBy } from '@point-sale/core/collections';
 import { currencyDigits } from '@point-sale/core/money/currency';
 import { Refusal } from '@point-sale/core/refusal';
-import { compareChanges, type Change } from '@point-sale/core/sync/changes';
+import { compareChanges, parseChange, type Change } from '@point-sale/core/sync/changes';
 import { checkChange } from '@point-sale/core/sync/check-change';
 import { subjectOf } from '@point-sale/core/sync/subjects';
 import { loadMembers } from '../accounts/members';
@@ -17,9 +16,9 @@ export interface Admitted {
   member: Member | null;
 }
 
-/** A change that is sent again may have gained an approver. */
+/** A change that is sent again may have gained an approver, or defaults that its schema has since been given. */
 const isRepeat = (stored: Change, change: Change) =>
-  isDeepStrictEqual(stored, JSON.parse(JSON.stringify({ ...change, approverId: stored.approverId })));
+  JSON.stringify(parseChange(stored)) === JSON.stringify({ ...change, approverId: stored.approverId });
 
 /**
  * Loads what a batch is judged by. The function that it returns takes the changes in order, each

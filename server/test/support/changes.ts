@@ -1,0 +1,244 @@
+import { randomUUID } from 'node:crypto';
+import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
+import { priceDelivery, priceReturn } from '@point-sale/core/purchasing/pricing';
+import { priceCart } from '@point-sale/core/sales/pricing';
+import { priceRefund } from '@point-sale/core/sales/refunds';
+import { businessWideKinds } from '@point-sale/core/sync/changes';
+
+const day = '2027-03-01';
+const vendorId = 'mill';
+const productId = 'flour';
+const rate = {
+  id: 'vat',
+  name: 'VAT',
+  kind: 'standard',
+  inclusive: false,
+  parts: [{ name: 'VAT', pct: 100_000 }],
+};
+const letterhead = {
+  businessName: 'Corner Shop',
+  storeName: 'Main',
+  taxNumber: '',
+  header: '',
+  footer: '',
+  timeZone: 'UTC',
+  servedBy: 'Cashier',
+};
+const receipt = { number: 'MAIN-20270301-A0001', day, letterhead, exemption: null, cashStep: 0, rounding: 0 };
+const packed = { productId, name: 'Flour', packSize: 1000, packCost: 10_000, rate };
+export const saleLine = {
+  productId,
+  name: 'Flour',
+  sku: 'F1',
+  unit: 'each',
+  qty: 2000,
+  unitPrice: 250,
+  unitCost: 10_000,
+  cost: 200,
+  rate,
+  discount: null,
+};
+
+export function saleOf(lines = [saleLine], discount = null) {
+  const priced = priceCart({ lines, discount, exemption: null });
+  return {
+    ...receipt,
+    ...priced,
+    discountLimit: 100_000,
+    payments: [{ method: 'card', amount: priced.total, tendered: null }],
+  };
+}
+
+/** Valid data for each kind. `target` is the last of the changes that the kind needs before it. */
+const samples = {
+  business: ({ businessId }) => ({
+    id: businessId,
+    name: 'Renamed',
+    currency: 'USD',
+    taxNumber: '',
+    defaultRateId: null,
+    taxSetupDone: true,
+  }),
+  store: ({ storeId }) => ({
+    id: storeId,
+    name: 'Branch',
+    code: 'BR',
+    timeZone: 'UTC',
+    defaultRateId: null,
+    active: true,
+  }),
+  storeSettings: ({ storeId }) => defaultStoreSettings(storeId),
+  user: ({ id, storeId }) => ({
+    id,
+    displayName: 'Cashier',
+    role: 'cashier',
+    storeIds: [storeId],
+    active: true,
+  }),
+  userPin: ({ target }) => ({ id: target?.data.id, hash: 'a'.repeat(64), salt: 'b'.repeat(32) }),
+  taxRate: ({ id }) => ({
+    id,
+    name: 'VAT',
+    kind: 'standard',
+    inclusive: false,
+    archived: false,
+    replacedById: null,
+  }),
+  taxPercent: ({ id }) => ({
+    id: `${id}:${day}`,
+    rateId: id,
+    from: day,
+    day,
+    parts: rate.parts,
+    withdrawn: false,
+  }),
+  category: ({ id }) => ({ id, name: 'Baking', sortOrder: 0, defaultRateId: null, archived: false }),
+  product: ({ id }) => ({
+    id,
+    name: 'Flour',
+    sku: 'F1',
+    barcode: null,
+    categoryId: null,
+    salePrice: 250,
+    taxRateId: null,
+    unit: 'each',
+    reorderLevel: 0,
+    photo: null,
+    archived: false,
+  }),
+  typedCost: () => ({ productId, unitCost: 10_000 }),
+  stockAdjustment: () => ({ productId, delta: 5000, reason: 'count', note: '' }),
+  expense: ({ id }) => ({
+    id,
+    day,
+    category: 'Rent',
+    rate: null,
+    amount: 90_000,
+    tax: 0,
+    note: '',
+    photo: null,
+    archived: false,
+  }),
+  sale: () => saleOf(),
+  refund: ({ target }) => ({
+    ...receipt,
+    ...priceRefund(target.data, [{ line: 0, qty: 2000, before: 0 }], 'card', 0),
+    saleId: target.id,
+    saleNumber: target.data.number,
+    method: 'card',
+    reason: '',
+  }),
+  saleVoid: ({ target }) => ({ saleId: target.id, day, reason: '' }),
+  vendor: ({ id }) => ({
+    id,
+    name: 'Mill',
+    contactName: '',
+    phone: '',
+    email: '',
+    notes: '',
+    termsDays: 30,
+    archived: false,
+  }),
+  order: ({ id }) => ({
+    id,
+    number: 'PO-1',
+    day,
+    vendorId,
+    expectedOn: null,
+    note: '',
+    keptDeliveryIds: [],
+    archived: false,
+  }),
+  orderLine: ({ id, target }) => ({
+    ...packed,
+    id,
+    orderId: target.data.id,
+    position: 0,
+    packs: 10_000,
+    removed: false,
+  }),
+  orderSent: ({ target }) => ({ orderId: target.data.id, vendorId, day, deliveryIds: [] }),
+  orderCancelled: ({ target }) => target.data,
+  delivery: ({ id }) => ({
+    ...{
+      vendorId,
+      day,
+      purchaseId: id,
+      number: 'GR-1',
+      invoiceNumber: 'INV-1',
+      invoiceTotal: null,
+      freight: 0,
+      freightTax: 0,
+    },
+    ...priceDelivery([{ ...packed, units: 6000, orderLineId: null, excess: 0, base: 0 }], 0, 2),
+  }),
+  vendorReturn: ({ target }) => ({
+    ...{
+      vendorId,
+      day,
+      purchaseId: target.id,
+      deliveryId: target.id,
+      number: 'RT-1',
+      replace: false,
+      reason: '',
+    },
+    ...priceReturn(target.data, [{ line: 0, units: 1000, before: 0 }]),
+  }),
+  vendorEntry: ({ id }) => ({
+    vendorId,
+    day,
+    purchaseId: id,
+    type: 'payment',
+    amount: 500,
+    tax: 0,
+    method: 'cash',
+    reference: '',
+    note: '',
+  }),
+  reversal: ({ target }) => ({
+    vendorId,
+    day,
+    purchaseId: target.id,
+    targetId: target.id,
+    differenceOnly: false,
+    reason: 'Typed twice',
+  }),
+  ledgerDigest: ({ target }) => toLedgerDigest(target).data,
+  withdrawal: () => ({ changeId: 'refused', summary: 'A sale', reason: 'Rung up twice' }),
+};
+
+const needs = {
+  userPin: 'user',
+  refund: 'sale',
+  saleVoid: 'sale',
+  orderLine: 'order',
+  orderSent: 'order',
+  orderCancelled: 'orderSent',
+  vendorReturn: 'delivery',
+  reversal: 'vendorEntry',
+  ledgerDigest: 'vendorEntry',
+};
+
+/** `make(kind, data, envelope)` gives a valid change, each stamped later than the last. */
+export function changeMaker({ businessId, ...defaults }) {
+  let clock = Date.parse('2100-01-01');
+  function make(kind, data = {}, { target = undefined, ...envelope } = {}) {
+    const stamp = {
+      id: randomUUID(),
+      tabletId: 'till',
+      approverId: null,
+      at: clock++,
+      ...defaults,
+      ...envelope,
+    };
+    const storeId = businessWideKinds.includes(kind) ? null : stamp.storeId;
+    return { ...stamp, kind, storeId, data: { ...samples[kind]({ ...stamp, businessId, target }), ...data } };
+  }
+  /** A change of the kind, last, after those that it needs. */
+  make.chain = (kind, storeId = defaults.storeId) => {
+    const before = needs[kind] ? make.chain(needs[kind], storeId) : [];
+    return [...before, make(kind, {}, { storeId, target: before.at(-1) })];
+  };
+  return make;
+}

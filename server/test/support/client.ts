@@ -1,0 +1,105 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { changeMaker } from './changes';
+
+export async function call(url, method, path, body?, headers = {}) {
+  const raw = typeof body === 'string' || Buffer.isBuffer(body);
+  const response = await fetch(url + path, {
+    method,
+    headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...headers },
+    body: raw ? body : JSON.stringify(body),
+  });
+  const isJson = response.headers.get('content-type')?.startsWith('application/json');
+  const answer = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+  return { status: response.status, headers: response.headers, body: answer };
+}
+
+export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+export const idsOf = (changes) => changes.map(({ id }) => id);
+
+/** A signed-in tablet that speaks plain HTTP, so that it can send what no till would. */
+export function tabletAt(url, session) {
+  const bearer = { authorization: `Bearer ${session.accessToken}` };
+  const send = (method, path, body?, headers?) => call(url, method, path, body, { ...bearer, ...headers });
+  const push = async (changes, options = {}) =>
+    (await send('POST', '/sync/push', { changes, ...options })).body;
+  return {
+    session,
+    bearer,
+    send,
+    push,
+    at: (otherUrl) => tabletAt(otherUrl, session),
+    async save(...changes) {
+      expect(await push(changes)).toMatchObject({ accepted: idsOf(changes), rejected: [] });
+    },
+    /** Every page from `since` to the end. */
+    async pull(since = '', limit = 500) {
+      const pages = [];
+      do {
+        const { status, body } = await send(
+          'GET',
+          `/sync/pull?since=${pages.at(-1)?.cursor ?? since}&limit=${limit}`,
+        );
+        expect(status).toBe(200);
+        pages.push(body);
+      } while (pages.at(-1).remaining > 0);
+      return {
+        ...pages[0],
+        cursor: pages.at(-1).cursor,
+        pages,
+        changes: pages.flatMap((page) => page.changes),
+      };
+    },
+    putPhoto: (bytes, hash = sha256(bytes)) =>
+      send('PUT', `/photos/${hash}`, bytes, { 'content-type': 'image/jpeg' }),
+    async listen() {
+      const response = await fetch(`${url}/sync/events`, { headers: bearer });
+      const stream = {
+        status: response.status,
+        text: '',
+        ended: false,
+        news: () => stream.text.split('event: changes').length - 1,
+      };
+      const collect = new WritableStream({ write: (text) => void (stream.text += text) });
+      void response.body
+        .pipeThrough(new TextDecoderStream())
+        .pipeTo(collect)
+        .finally(() => (stream.ended = true));
+      return stream;
+    },
+  };
+}
+
+export const newCredentials = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
+export const SHOP = { businessName: 'Corner Shop', storeName: 'Main', currency: 'USD' };
+
+export async function signIn(url, credentials) {
+  const { status, body } = await call(url, 'POST', '/auth/login', credentials);
+  expect(status).toBe(200);
+  return { ...tabletAt(url, body), credentials };
+}
+
+/** A business with two stores, `here` and `there`, and its owner's tablet. */
+export async function newBusiness(url, credentials = newCredentials()) {
+  const { body: session } = await call(url, 'POST', '/auth/register', { ...SHOP, ...credentials });
+  const owner = { ...tabletAt(url, session), credentials };
+  const { businessId, accountId: ownerId } = session;
+  const here = (await owner.pull()).changes.find(({ kind }) => kind === 'store').storeId;
+  const there = randomUUID();
+  const make = changeMaker({ businessId, actorId: ownerId, storeId: here });
+  await owner.save(make('store', {}, { storeId: there }));
+
+  async function addUser(role, storeIds = [here]) {
+    const change = make('user', { role, storeIds });
+    await owner.save(change);
+    return change.data;
+  }
+  async function addAccount(role, storeIds = [here]) {
+    const user = await addUser(role, storeIds);
+    const { email, password } = newCredentials();
+    const request = { userId: user.id, email, newPassword: password, password: credentials.password };
+    expect((await owner.send('POST', '/auth/account', request)).status).toBe(200);
+    return { ...(await signIn(url, { email, password })), user };
+  }
+  return { businessId, ownerId, owner, here, there, make, addUser, addAccount };
+}

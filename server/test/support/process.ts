@@ -1,0 +1,31 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { atEnd } from './storage';
+
+const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+
+function launch(environment, args) {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+    env: { ...process.env, ...environment },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  atEnd(() => child.kill('SIGKILL'));
+  return { child, output: () => output, ended: once(child, 'close').then(([code]) => ({ code, output })) };
+}
+
+/** Runs the `point-sale` command to its end. */
+export const command = (environment, ...args) => launch(environment, args).ended;
+
+export async function serveInChild(environment) {
+  const { child, output, ended } = launch(environment, []);
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const [, printed] = /Open (\S+)\n/.exec(output()) ?? [];
+      if (printed) resolve(printed);
+    });
+    void ended.then(() => reject(new Error(output())));
+  });
+  return { url, stop: (signal) => (child.kill(signal), ended) };
+}
