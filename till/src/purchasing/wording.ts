@@ -1,0 +1,33 @@
+import type { LedgerEntry, LedgerType } from '@point-sale/core/purchasing/ledger';
+import type { Translate } from '../exports/document';
+
+// The words that the screens and the shared files have in common.
+
+export const ledgerTypeName = (type: LedgerType, t: Translate) =>
+  ({
+    opening: t('Opening balance'),
+    delivery: t('Delivery'),
+    invoiceDifference: t('Invoice difference'),
+    vendorReturn: t('Return'),
+    charge: t('Charge'),
+    creditNote: t('Credit note'),
+    payment: t('Payment'),
+    vendorRefund: t('Refund from vendor'),
+    otherStore: t('Another store'),
+  })[type];
+
+export const entryName = ({ type, state }: Pick<LedgerEntry, 'type' | 'state'>, t: Translate) =>
+  state === 'reversal'
+    ? t('Reversal: {{entry}}', { entry: ledgerTypeName(type, t) })
+    : ledgerTypeName(type, t);
+
+export const ageingNames = (t: Translate) => [
+  t('Not late'),
+  t('1–30 days'),
+  t('31–60 days'),
+  t('61–90 days'),
+  t('Over 90 days'),
+];
+
+export const termsName = (days: number, t: Translate) =>
+  days === 0 ? t('Due on delivery') : t('Net {{days}}', { days });
