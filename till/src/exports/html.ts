@@ -4,6 +4,7 @@ import { escapeHtml } from './escape';
 import { rowSlicer } from './pacing';
 
 const MOST_PORTRAIT_COLUMNS = 8;
+const MOST_ROWS_KEPT_TOGETHER = 12;
 
 const styles = (landscape: boolean) => `
 @page {
@@ -19,7 +20,8 @@ dd { margin: 0; font-weight: bold; white-space: pre-line; overflow-wrap: anywher
 p { margin: 3pt 0; color: #52525B; white-space: pre-line; overflow-wrap: anywhere }
 table { width: 100%; border-collapse: collapse; font-size: ${landscape ? 8 : 9}pt }
 thead { display: table-header-group }
-tr { break-inside: avoid }
+tr, section.short { break-inside: avoid }
+table.narrow { max-width: 360pt }
 th, td { padding: 3pt 4pt; text-align: left; vertical-align: top }
 th:first-child, td:first-child { padding-left: 0 }
 th:last-child, td:last-child { padding-right: 0 }
@@ -78,12 +80,13 @@ export async function toHtml(document: ExportDocument, job: ExportJob): Promise<
           printed(column) ? cellHtml(row[index] ?? null, column.kind, job.formats) : '',
         )
         .join('');
+    page.push(table.rows.length <= MOST_ROWS_KEPT_TOGETHER ? '<section class="short">' : '<section>');
     if (table.title !== document.title) page.push(`<h2>${escapeHtml(table.title)}</h2>`);
-    page.push(`<table>${headHtml(table)}<tbody>`);
+    page.push(`<table${table.columns.length <= 2 ? ' class="narrow"' : ''}>${headHtml(table)}<tbody>`);
     await inSlices(table.rows, (slice) => page.push(...slice.map((row) => `<tr>${cells(row)}</tr>`)));
     page.push(
       ...(table.footer ?? []).map((row) => `<tr class="total">${cells(row)}</tr>`),
-      '</tbody></table>',
+      '</tbody></table></section>',
     );
   }
   return `${page.join('')}</body></html>`;
