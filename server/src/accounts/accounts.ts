@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { SetAccountRequest } from '@point-sale/core/access/api';
 import { mayManage } from '@point-sale/core/access/authorize';
 import type { Database, Tables } from '../database/tables';
@@ -6,6 +5,7 @@ import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
 import { mayHaveAccount, type Caller } from './caller';
 import { loadMembers } from './members';
+import { hashPassword } from './passwords';
 
 const isUniqueViolation = ({ code }: { code?: string }) =>
   code === 'SQLITE_CONSTRAINT_UNIQUE' || code === '23505';
@@ -63,5 +63,5 @@ export async function giveAccount(db: Database, { businessId, account }: Caller,
   if (!mayManage(account, member)) throw new HttpError(403, 'This account cannot manage that user.');
   if (!mayHaveAccount(member))
     throw new HttpError(403, 'Only an active manager or owner can have a sign-in.');
-  await saveAccount(db, { businessId, userId, email, passwordHash: await hash(newPassword) });
+  await saveAccount(db, { businessId, userId, email, passwordHash: await hashPassword(newPassword) });
 }

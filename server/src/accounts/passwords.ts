@@ -2,6 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { LIMITS } from '@point-sale/core/limits';
 import { MINUTE } from '@point-sale/core/time/days';
 import { HttpError } from '../http/errors';
+import { takingTurns } from '../turns';
 
 interface Attempt {
   address: string;
@@ -14,6 +15,15 @@ interface Attempt {
 export type PasswordGuard = (attempt: Attempt) => Promise<boolean>;
 
 const WINDOW = LIMITS.wrongPasswordMinutes * MINUTE;
+
+/** Each argon2id hash takes 19 MB and one of the four threads that files and compression also need. */
+const inTurn = takingTurns(2);
+
+export const hashPassword = (password: string) => inTurn(() => hash(password));
+
+/** An unknown account costs one hash too, so the time taken does not tell who has one. */
+const matches = (password: string, passwordHash: string | undefined) =>
+  passwordHash ? inTurn(() => verify(passwordHash, password)) : hashPassword(password).then(() => false);
 
 export const tooManyAttempts = (wait: number) =>
   new HttpError(429, `Too many attempts. Try again in ${Math.ceil(wait / MINUTE)} min.`, {
@@ -37,8 +47,7 @@ export function createPasswordGuard(now: () => number): PasswordGuard {
   return async ({ address, email, password, passwordHash }) => {
     const key = `${address} ${email}`;
     refuseIfSpent(key);
-    // An unknown account costs one hash too, so the time taken does not tell who has one.
-    const right = await (passwordHash ? verify(passwordHash, password) : hash(password).then(() => false));
+    const right = await matches(password, passwordHash);
     // Again, or guesses sent all at once would all be answered.
     refuseIfSpent(key);
     const { count, until } = wrong.get(key) ?? { count: 0, until: now() + WINDOW };

@@ -1,5 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import type { RegisterRequest } from '@point-sale/core/access/api';
 import type { User } from '@point-sale/core/access/schemas';
 import { suggestStoreCode } from '@point-sale/core/business/numbering';
@@ -11,6 +10,7 @@ import { newLogEpoch } from '../sync/cursor';
 import { appendToLog } from '../sync/log';
 import { saveAccount } from './accounts';
 import { saveMember } from './members';
+import { hashPassword } from './passwords';
 import { enrolTablet } from './tablets';
 
 const SERVER = 'server';
@@ -50,7 +50,7 @@ function foundingChanges(request: RegisterRequest, businessId: string, owner: Us
 
 export async function registerBusiness({ engine, config }: Services, request: RegisterRequest) {
   if (!config.signUpOpen) throw new HttpError(403, 'This server is not taking new businesses.');
-  const passwordHash = await hash(request.password);
+  const passwordHash = await hashPassword(request.password);
   const businessId = randomUUID();
   const owner: User = {
     id: randomUUID(),

@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import {
   accountsAnswer,
   changePasswordRequest,
@@ -12,6 +11,7 @@ import { answersDone, DONE } from '../http/done';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
 import { confirmPassword, giveAccount, listAccounts, saveAccount } from './accounts';
+import { hashPassword } from './passwords';
 import { listTablets, signOutTablet } from './tablets';
 
 const schemas = {
@@ -38,7 +38,7 @@ export const accountRoutes: FastifyPluginAsyncZod<Services> = async (app, servic
 
   app.post('/auth/password', { schema: schemas.password }, async (request) => {
     const account = await confirmPassword(services, request, request.body.password);
-    await saveAccount(engine.db, { ...account, passwordHash: await hash(request.body.newPassword) });
+    await saveAccount(engine.db, { ...account, passwordHash: await hashPassword(request.body.newPassword) });
     return DONE;
   });
 

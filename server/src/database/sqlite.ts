@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, Kysely, SqliteDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 import type { Engine, Scope } from './engine';
 import { migrate } from './migrations';
 import { guardedTables, installRules } from './rules';
@@ -29,6 +29,35 @@ const rules = () =>
     ...refuse(table, 'delete', 'true'),
   ]);
 
+/**
+ * Without statistics, SQLite takes a business for ten rows, and reads its whole log to find a push's ids.
+ * Fixed figures give the same plans to a new shop and an old one.
+ */
+const PLANNER_STATISTICS = `analyze sqlite_schema;
+  delete from sqlite_stat1;
+  insert into sqlite_stat1
+    select 'changes', name, '1000000 500000 1' from pragma_index_list('changes');
+  analyze sqlite_schema`;
+
+const STATEMENTS_KEPT = 128;
+const LONGEST_KEPT = 5000;
+
+/** Compiling the rules into a statement costs more than running it, so the most recently used are kept. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement<unknown[]>>();
+  return {
+    close: () => void database.close(),
+    prepare(text) {
+      const statement = kept.get(text) ?? database.prepare(text);
+      kept.delete(text);
+      if (text.length <= LONGEST_KEPT) kept.set(text, statement);
+      const [oldest] = kept.keys();
+      if (oldest && kept.size > STATEMENTS_KEPT) kept.delete(oldest);
+      return statement;
+    },
+  };
+}
+
 export async function openSqlite(file: string): Promise<Engine> {
   closeSync(openSync(file, 'a', 0o600));
   const database = new Sqlite(file);
@@ -37,7 +66,7 @@ export async function openSqlite(file: string): Promise<Engine> {
   database.function('scope_business', { deterministic: true }, () => scope?.businessId ?? null);
   database.function('scope_account', { deterministic: true }, () => scope?.accountId ?? null);
   const db = new Kysely<Tables>({
-    dialect: new SqliteDialect({ database }),
+    dialect: new SqliteDialect({ database: keepingStatements(database) }),
     plugins: [new CamelCasePlugin()],
   });
 
@@ -45,13 +74,15 @@ export async function openSqlite(file: string): Promise<Engine> {
     database.pragma('journal_mode = WAL');
     // In WAL mode SQLite skips the fsync on commit unless told otherwise.
     database.pragma('synchronous = FULL');
+    // Random ids touch the same index pages push after push. Rarer checkpoints write each of them fewer times.
+    database.pragma('wal_autocheckpoint = 10000');
     // Otherwise "insert or replace" removes a row without firing the delete trigger.
     database.pragma('recursive_triggers = ON');
     // Kysely runs SQLite's migrations outside a transaction, where a power cut would leave half of one.
     database.exec('begin immediate');
     await migrate(db, 'blob');
     await installRules(db, rules());
-    database.exec('commit');
+    database.exec(PLANNER_STATISTICS).exec('commit');
   } catch (error) {
     database.close();
     throw error;

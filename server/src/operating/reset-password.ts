@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
+import { hashPassword } from '../accounts/passwords';
 import { openDatabase, withEngine, type Storage } from '../database/open';
 import { SetupError } from '../setup-error';
 import { requireDatabase } from './backup';
@@ -8,7 +8,7 @@ import { requireDatabase } from './backup';
 export async function resetPassword(storage: Storage, email: string): Promise<string> {
   requireDatabase(storage);
   const password = randomBytes(12).toString('base64url');
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   const account = await withEngine(openDatabase(storage), ({ db }) =>
     db
       .updateTable('accounts')

@@ -3,6 +3,8 @@ import type { Change } from '@point-sale/core/sync/changes';
 import { subjectOf } from '@point-sale/core/sync/subjects';
 import type { Database } from '../database/tables';
 
+const ROWS_PER_INSERT = 100;
+
 export interface Sender {
   businessId: string;
   tabletId: string;
@@ -48,7 +50,12 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Change
   const rows = changes.flatMap((change) => rowsOf(change, sender));
   const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
   const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
-  await trx.insertInto('changes').values(numbered).execute();
+  for (let start = 0; start < numbered.length; start += ROWS_PER_INSERT) {
+    await trx
+      .insertInto('changes')
+      .values(numbered.slice(start, start + ROWS_PER_INSERT))
+      .execute();
+  }
   return lastSeq;
 }
 

@@ -3,10 +3,13 @@ import { LIMITS } from '@point-sale/core/limits';
 import { pullAnswer, pullRequest, pushAnswer, pushRequest, type PullAnswer } from '@point-sale/core/sync/api';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { noteSync } from '../accounts/tablets';
+import { queueCalls } from '../http/queue';
 import type { Services } from '../http/services';
 import { streamEvents } from './events';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+
+const CALLS_AT_ONCE = 4;
 
 const schemas = {
   push: {
@@ -23,7 +26,12 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
 
   app.post(
     '/sync/push',
-    { schema: schemas.push, bodyLimit: LIMITS.bodyBytes, compress: false },
+    {
+      schema: schemas.push,
+      bodyLimit: LIMITS.bodyBytes,
+      compress: false,
+      onRequest: queueCalls(CALLS_AT_ONCE),
+    },
     async ({ caller, body, log }, reply) => {
       const answer = await pushChanges(engine, caller, body, log);
       const refusedAll = answer.accepted.length === 0 && answer.rejected.length > 0;
@@ -31,15 +39,19 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     },
   );
 
-  app.get('/sync/pull', { schema: schemas.pull }, async ({ caller, query, log }, reply) => {
-    const page = await pullChanges(services, caller, query.since, query.limit);
-    // A full disk must not keep tablets from reading.
-    await noteSync(engine.db, caller, query.failed, config.now()).catch((err: unknown) =>
-      log.error({ err }, 'the time of a sync could not be saved'),
-    );
-    // Fastify sends text as it is, so the page reaches the tablet as the answer that it spells.
-    return reply.type('application/json').send(page as unknown as PullAnswer);
-  });
+  app.get(
+    '/sync/pull',
+    { schema: schemas.pull, onRequest: queueCalls(CALLS_AT_ONCE) },
+    async ({ caller, query, log }, reply) => {
+      const page = await pullChanges(services, caller, query.since, query.limit);
+      // A full disk must not keep tablets from reading.
+      await noteSync(engine.db, caller, query.failed, config.now()).catch((err: unknown) =>
+        log.error({ err }, 'the time of a sync could not be saved'),
+      );
+      // Fastify sends text as it is, so the page reaches the tablet as the answer that it spells.
+      return reply.type('application/json').send(page as unknown as PullAnswer);
+    },
+  );
 
   const streams = new Set<ServerResponse>();
   app.addHook('preClose', async () => streams.forEach((stream) => stream.end()));
