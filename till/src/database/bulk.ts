@@ -16,6 +16,7 @@ const list = (columns: readonly string[]) => sql.join(columns.map((column) => sq
 export const anyOf = (values: Iterable<string>) =>
   sql<string>`(select value from json_each(${JSON.stringify([...values])}))`;
 
+/** A value that is an object is stored as its JSON text. */
 export async function insertRows(
   db: Database,
   table: string,

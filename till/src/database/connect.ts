@@ -69,6 +69,8 @@ const databaseOn = (driver: Driver) =>
 export async function connect(sqlite: SqlConnection): Promise<Database> {
   await sqlite.query('pragma journal_mode = WAL', []);
   await sqlite.query('pragma synchronous = FULL', []);
+  // 16 MB, so that a page of a sync does not spill to disk before its commit.
+  await sqlite.query('pragma cache_size = -16000', []);
   const driver = queuedDriver(sqlite);
   const background: Background = { db: databaseOn(driver), lastUsedAt: -Infinity };
   const noteUse = () => void (background.lastUsedAt = performance.now());

@@ -1,51 +1,70 @@
 import { backgroundOf } from './connect';
 import type { Database } from './tables';
 
-/** How long one transaction may hold the database, in milliseconds. */
-const TURN = { inUse: 12, idle: 250 };
+/** How long one transaction should take, in milliseconds. */
+const TURN = { inUse: 12, idle: 400 };
 const IN_USE_FOR = 3000;
 /** A scan is several queries and a paint. This much silence means that it is over. */
 const QUIET = 40;
-const LONGEST_WAIT = 400;
-const SLICE = { least: 8, first: 100 };
+/** A till that is never quiet only slows a job down. */
+const LONGEST_WAIT = 500;
+const SMALLEST_SLICE = 8;
+
+/** One transaction's work, which may be rolled back and run again. It is called once even with no items. */
+type SliceWork<T> = (trx: Database, slice: T[], isLast: boolean) => Promise<void>;
+
+class Interrupted extends Error {}
 
 const sleep = (delay: number) => new Promise((resume) => setTimeout(resume, delay));
-
-export type Pacer = ReturnType<typeof createPacer>;
 
 /** Runs one long job in slices: large ones while the till is idle, and small ones between scans. */
 export function createPacer(foreground: Database) {
   const background = backgroundOf(foreground);
   const startedAt = performance.now();
-  let size = SLICE.first;
-  let done = 0;
+  let itemsPerMillisecond = 0.5;
 
   const usedWithin = (span: number) => background.lastUsedAt > Math.max(startedAt, performance.now() - span);
   const tillInUse = () => usedWithin(IN_USE_FOR);
 
-  /** A short job never waits, and a till that is never quiet only slows a long one. */
-  async function giveWay() {
-    if (done < SLICE.first) return;
-    const deadline = performance.now() + LONGEST_WAIT;
-    while (usedWithin(QUIET) && performance.now() < deadline) await sleep(QUIET / 2);
+  /** Once anything else asks for the database, the transaction's next statement rolls it back. */
+  function interruptible(trx: Database, began: number): Database {
+    return trx.withPlugin({
+      transformQuery({ node }) {
+        if (background.lastUsedAt > began) throw new Interrupted();
+        return node;
+      },
+      transformResult: async ({ result }) => result,
+    });
   }
 
-  /** Calls `work` in one transaction for each slice, and once if there are no items. */
-  async function inSlices<T>(
-    items: readonly T[],
-    work: (trx: Database, slice: T[], isLast: boolean) => Promise<void>,
-  ): Promise<void> {
-    let start = 0;
-    do {
-      await giveWay();
-      const slice = items.slice(start, (start += size));
+  /** Returns where the slice ended. */
+  async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>): Promise<number> {
+    const deadline = performance.now() + LONGEST_WAIT;
+    const givesWay = () => items.length > SMALLEST_SLICE && performance.now() < deadline;
+    for (;;) {
+      while (givesWay() && usedWithin(QUIET)) await sleep(QUIET / 2);
+      const size = Math.max(SMALLEST_SLICE, itemsPerMillisecond * (tillInUse() ? TURN.inUse : TURN.idle));
+      const slice = items.slice(start, start + size);
+      const end = start + slice.length;
       const began = performance.now();
-      await background.db.transaction().execute((trx) => work(trx, slice, start >= items.length));
-      const fits = (slice.length * (tillInUse() ? TURN.inUse : TURN.idle)) / (performance.now() - began + 1);
-      const leftover = slice.length < size && !tillInUse();
-      if (!leftover) size = Math.max(SLICE.least, Math.min(Math.floor(fits), 4 * size));
-      done += slice.length;
-    } while (start < items.length);
+      try {
+        await background.db
+          .transaction()
+          .execute((trx) => work(givesWay() ? interruptible(trx, began) : trx, slice, end === items.length));
+      } catch (error) {
+        if (error instanceof Interrupted) continue;
+        throw error;
+      }
+      // A page's last few items say little about the pace.
+      if (slice.length >= size / 2) itemsPerMillisecond = slice.length / (performance.now() - began + 1);
+      return end;
+    }
+  }
+
+  async function inSlices<T>(items: readonly T[], work: SliceWork<T>): Promise<void> {
+    let start = 0;
+    do start = await runSlice(items, start, work);
+    while (start < items.length);
   }
 
   return { db: background.db, inSlices, tillInUse };

@@ -42,7 +42,7 @@ export async function applyChanges(
     storeId: change.storeId,
     targetId: targetOf(change),
     state,
-    body: JSON.stringify(change),
+    body: change,
   }));
   await insertRows(
     trx,

@@ -5,6 +5,12 @@ import type { ProjectionContext, TableShape } from './projection';
 import { projections } from './projections';
 
 type Row = Record<string, unknown>;
+interface Totals {
+  /** The first row with this key. */
+  row: Row;
+  amounts: number[];
+  sources: number;
+}
 type RowsByTable = Record<string, Row[]>;
 
 export const derivedTables = Object.assign({}, ...projections.map(({ tables }) => tables)) as Record<
@@ -44,20 +50,29 @@ async function adjustTotals(
   before: Row[],
   after: Row[],
 ) {
-  const totals = new Map<string, Row>();
-  const columns = [...sums, 'sources'];
+  const totals = new Map<string, Totals>();
   function add(row: Row, sign: number) {
-    const id = key.map((column) => row[column]).join('\0');
-    const total = totals.get(id) ?? { ...row, ...Object.fromEntries(columns.map((column) => [column, 0])) };
-    for (const column of sums) total[column] = Number(total[column]) + sign * Number(row[column]);
-    total.sources = Number(total.sources) + sign;
-    totals.set(id, total);
+    let id = '';
+    for (const column of key) id += `${String(row[column])}\0`;
+    const total = totals.get(id) ?? { row, amounts: sums.map(() => 0), sources: 0 };
+    if (total.row === row) totals.set(id, total);
+    sums.forEach(
+      (column, index) =>
+        (total.amounts[index] = (total.amounts[index] ?? 0) + sign * (row[column] as number)),
+    );
+    total.sources += sign;
   }
   for (const row of before) add(row, -1);
   for (const row of after) add(row, 1);
 
-  const changed = [...totals.values()].filter((total) => columns.some((column) => total[column] !== 0));
-  const additions = columns.map((column) => `"${column}" = "${column}" + excluded."${column}"`);
+  const changed: Row[] = [];
+  for (const { row, amounts, sources } of totals.values()) {
+    if (sources === 0 && amounts.every((amount) => amount === 0)) continue;
+    const total: Row = Object.assign({ sources }, row);
+    sums.forEach((column, index) => (total[column] = amounts[index]));
+    changed.push(total);
+  }
+  const additions = [...sums, 'sources'].map((column) => `"${column}" = "${column}" + excluded."${column}"`);
   await insertRows(db, table, changed, `do update set ${additions.join()}`);
   await deleteRows(
     db,

@@ -1,3 +1,4 @@
+import { byId } from '@point-sale/core/collections';
 import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
 import type { Change } from '@point-sale/core/sync/changes';
 import { anyOf } from '../database/bulk';
@@ -33,12 +34,13 @@ async function withoutHeld(trx: Database, changes: Change[]): Promise<Change[]> 
   await markRestored(trx, ids);
   const rows = await trx
     .selectFrom('changes')
-    .select('id')
+    .select(['id', 'kind'])
     .where('id', 'in', anyOf(ids))
     .where((row) => row.and({ state: 'synced', counts: 1 }))
     .execute();
-  const held = new Set(rows.map(({ id }) => id));
-  return changes.filter(({ id }) => !held.has(id));
+  // A ledger digest has the id of the change that it replaces.
+  const held = byId(rows);
+  return changes.filter(({ id, kind }) => held.get(id)?.kind !== kind);
 }
 
 async function applyPage(round: Round, before: Bookmark, { page, clockError }: Fetched): Promise<Bookmark> {
