@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { syncOnce } from '@point-sale/till/sync/engine';
+
+export const OWNER_PIN = '2468';
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
+/** Screens further back in the history stay in the page, hidden. */
+export const text = (scope, content) =>
+  scope.getByText(content, { exact: typeof content === 'string' }).filter({ visible: true });
+
+export async function enterPin(page, pin, label = 'PIN') {
+  await field(page, label).fill(pin);
+  await field(page, label).press('Enter');
+}
+
+export async function unlock(page, { name = 'Owner', pin = OWNER_PIN } = {}) {
+  await page.getByRole('radio', { name, exact: true }).click();
+  await enterPin(page, pin);
+  await expect(button(page, 'Lock')).toBeVisible();
+}
+
+export async function signIn(page, { email, password }) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** Sends what the test has set up, signs the page in to that shop, unlocks it and opens `path`. */
+export async function openTill(page, shop, { path, ...user } = {}) {
+  await syncOnce(shop.owner.till);
+  await page.goto('/');
+  await signIn(page, shop.account);
+  await unlock(page, user);
+  if (path) await visit(page, path, user);
+}
+
+/** Types an address. That reloads the app, which locks it. */
+export async function visit(page, path, user = {}) {
+  await page.goto(path);
+  await unlock(page, user);
+}
+
+export async function choose(page, label, option) {
+  await button(page, new RegExp(`^${label}: `)).click();
+  const sheet = page.getByRole('dialog').last();
+  await expect(button(sheet, 'Close')).toBeVisible();
+  if (await field(sheet, 'Search').count()) await field(sheet, 'Search').fill(option);
+  await sheet.getByRole('button', { name: option }).first().click();
+}
+
+/** From a fresh install to an unlocked till. */
+export async function createBusiness(page, { currency = 'USD' } = {}) {
+  const account = { email: `${crypto.randomUUID()}@example.com`, password: 'a long password' };
+  await page.goto('/');
+  await button(page, 'Create business').click();
+  await field(page, 'Business name').fill('Corner Shop');
+  await field(page, 'First store').fill('Main');
+  await field(page, 'Your name').fill('Owner');
+  await choose(page, 'Currency', currency);
+  await field(page, 'E-mail').fill(account.email);
+  await field(page, 'Password').fill(account.password);
+  await button(page, 'Create business').click();
+  await enterPin(page, OWNER_PIN, 'New PIN');
+  await enterPin(page, OWNER_PIN, 'Repeat PIN');
+  await expect(button(page, 'Lock')).toBeVisible();
+  return account;
+}

@@ -1,0 +1,47 @@
+import '../global.css';
+import '@/lib/i18n';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { AppFrame } from '@/components/providers/AppFrame';
+import { Failure } from '@/components/shared/Loaded';
+import { stackOptions } from '@/constants/screens';
+import { queryClient } from '@/lib/query-client';
+import { startApp, useSession } from '@/stores/session';
+
+const fonts = { PlusJakartaSans_500Medium, PlusJakartaSans_700Bold, SpaceGrotesk_700Bold, ...Feather.font };
+
+export const ErrorBoundary = ({ error, retry }: ErrorBoundaryProps) => (
+  <AppFrame>
+    <Failure error={error} onRetry={retry} />
+  </AppFrame>
+);
+
+export default function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const { started, startError, open } = useSession();
+  useEffect(() => void startApp(), []);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AppFrame>
+        {!!startError && <Failure error={startError} onRetry={startApp} />}
+        {started && (fontsLoaded || fontError) && (
+          <Stack screenOptions={stackOptions}>
+            <Stack.Protected guard={open !== null}>
+              <Stack.Screen name="(shop)" />
+            </Stack.Protected>
+            <Stack.Protected guard={open === null}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+        )}
+      </AppFrame>
+    </QueryClientProvider>
+  );
+}

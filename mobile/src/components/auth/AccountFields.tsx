@@ -1,0 +1,55 @@
+import { serverAddress } from '@point-sale/till/sync/server-address';
+import type { FieldValues, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { TextField, type Bound } from '@/components/form/Fields';
+import { ownServerUrl } from '@/platform/host';
+import { usePreferences } from '@/stores/preferences';
+
+const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export const serverUrlField = ownServerUrl ? z.string() : serverAddress;
+
+export const accountDefaults = () => {
+  const { serverAddress: lastAddress, email } = usePreferences.getState();
+  return { serverUrl: ownServerUrl ?? lastAddress, email, password: '' };
+};
+
+interface AccountFieldsProps<V extends FieldValues, O> {
+  form: Bound<V, O>['form'];
+  isNew?: boolean;
+  askForServer?: boolean;
+}
+
+export function AccountFields<V extends ReturnType<typeof accountDefaults>, O>({
+  form,
+  isNew,
+  askForServer = !ownServerUrl,
+}: AccountFieldsProps<V, O>) {
+  const { t } = useTranslation();
+  const field = (name: keyof ReturnType<typeof accountDefaults>) => ({
+    form,
+    name: name as Path<V>,
+    ...verbatim,
+  });
+  return (
+    <>
+      {askForServer && (
+        <TextField
+          {...field('serverUrl')}
+          label={t('Server address')}
+          hint={t('For example shop.example.com or 192.168.1.20:8080')}
+          inputMode="url"
+        />
+      )}
+      <TextField {...field('email')} label={t('E-mail')} inputMode="email" autoComplete="email" />
+      <TextField
+        {...field('password')}
+        label={t('Password')}
+        hint={isNew ? t('At least 8 characters.') : undefined}
+        secureTextEntry
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+      />
+    </>
+  );
+}

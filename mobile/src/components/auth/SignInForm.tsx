@@ -1,0 +1,27 @@
+import { loginRequest } from '@point-sale/core/access/api';
+import { logIn } from '@point-sale/till/access/session';
+import { useTranslation } from 'react-i18next';
+import { Submit } from '@/components/form/Form';
+import { useZodForm } from '@/hooks/useZodForm';
+import { device } from '@/platform/device';
+import { savePreferences } from '@/stores/preferences';
+import { signIn } from '@/stores/session';
+import { accountDefaults, AccountFields, serverUrlField } from './AccountFields';
+
+const schema = loginRequest.pick({ email: true, password: true }).extend({ serverUrl: serverUrlField });
+
+/** With `resettingPin`, signing in leads to choosing a new PIN for the account's user. */
+export function SignInForm({ resettingPin }: { resettingPin?: boolean }) {
+  const { t } = useTranslation();
+  const form = useZodForm(schema, accountDefaults(), async ({ serverUrl, ...account }) => {
+    const session = await logIn(device, serverUrl, account);
+    await savePreferences({ serverAddress: serverUrl, email: account.email });
+    await signIn(session, { resettingPin });
+  });
+  return (
+    <>
+      <AccountFields form={form} askForServer={resettingPin ? false : undefined} />
+      <Submit form={form} submitLabel={t('Sign in')} />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DayPicker, type DayPickerProps } from '@/components/shared/DayPicker';
+import { ChipGroup } from '@/components/ui/Chips';
+import { FieldFrame, Input, type InputProps } from '@/components/ui/Input';
+import { Select, type SelectProps } from '@/components/ui/Select';
+import { Toggle, type ToggleProps } from '@/components/ui/Toggle';
+
+export interface Bound<Values extends FieldValues, Output> {
+  form: { control: Control<Values, unknown, Output>; submit: () => void };
+  name: Path<Values>;
+}
+
+type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'error'>;
+
+export function useField<Values extends FieldValues, Output>({ form, name }: Bound<Values, Output>) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const message = fieldState.error?.message;
+  return { ...field, error: message && t(message) };
+}
+
+export function TextField<V extends FieldValues, O>({
+  form,
+  name,
+  ...props
+}: Bound<V, O> & Unbound<InputProps>) {
+  const { ref, value, onChange, onBlur, error } = useField({ form, name });
+  const onSubmitEditing = props.multiline ? undefined : form.submit;
+  return <Input {...{ ref, value, onBlur, error, onSubmitEditing }} onChangeText={onChange} {...props} />;
+}
+
+/** Pair it with `typedNumber` in the schema. A decimal keypad has no minus sign, so say when one is needed. */
+export function NumberField<V extends FieldValues, O>({
+  signed,
+  ...props
+}: Bound<V, O> & Unbound<InputProps> & { signed?: boolean }) {
+  return (
+    <TextField
+      keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}
+
+export function SelectField<V extends FieldValues, O>({
+  form,
+  name,
+  ...props
+}: Bound<V, O> & Unbound<SelectProps<unknown>>) {
+  const { value, onChange, error } = useField({ form, name });
+  return <Select<unknown> {...{ value, onChange, error }} {...props} />;
+}
+
+/** For a few short options, all in view. */
+export function ChipsField<V extends FieldValues, O>({
+  form,
+  name,
+  options,
+  ...frame
+}: Bound<V, O> & Unbound<SelectProps<unknown>>) {
+  const { value, onChange, error } = useField({ form, name });
+  return (
+    <FieldFrame error={error} {...frame}>
+      <ChipGroup<unknown> label={frame.label} {...{ options, value, onChange }} />
+    </FieldFrame>
+  );
+}
+
+export function ToggleField<V extends FieldValues, O>({
+  form,
+  name,
+  ...props
+}: Bound<V, O> & Unbound<ToggleProps>) {
+  const { value, onChange } = useField({ form, name });
+  return <Toggle {...{ value, onChange }} {...props} />;
+}
+
+export function DayField<V extends FieldValues, O>({
+  form,
+  name,
+  optional,
+  ...props
+}: Bound<V, O> & Unbound<DayPickerProps> & { optional?: boolean }) {
+  const { value, onChange, error } = useField({ form, name });
+  return (
+    <DayPicker
+      {...{ value, onChange, error }}
+      onClear={optional ? () => onChange(null) : undefined}
+      {...props}
+    />
+  );
+}
+
+/** Fields side by side where there is room. Give each `className="grow basis-40"`. */
+export const FieldRow = ({ children }: { children: ReactNode }) => (
+  <View className="flex-row flex-wrap gap-4">{children}</View>
+);

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Gateway } from '@/components/auth/Gateway';
+import { SyncState } from '@/components/navigation/StatusStrip';
+import { Button } from '@/components/ui/Button';
+import { signOut, type OpenTill } from '@/stores/session';
+
+export function FirstSync({ sync }: Pick<OpenTill, 'sync'>) {
+  const { t } = useTranslation();
+  return (
+    <Gateway
+      headline={t('Almost there')}
+      tagline={t('This tablet keeps its own copy of the shop, so that it can sell offline.')}
+      title={t('Downloading your shop')}
+    >
+      <SyncState sync={sync} />
+      <Button variant="outline" label={t('Sign out')} onPress={() => void signOut()} />
+    </Gateway>
+  );
+}

@@ -1,0 +1,91 @@
+import type { User } from '@point-sale/core/access/schemas';
+import type { Store } from '@point-sale/core/business/schemas';
+import { verifyPin } from '@point-sale/till/access/pins';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gateway } from '@/components/auth/Gateway';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { SyncState } from '@/components/navigation/StatusStrip';
+import { PinPad } from '@/components/shared/PinPad';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { roleLabels } from '@/constants/labels';
+import { unlock, useSession, type OpenTill } from '@/stores/session';
+
+function UserTile({ user, selected, onPress }: { user: User; selected: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      label={user.displayName}
+      onPress={onPress}
+      className={`grow basis-36 gap-1 border p-3 ${selected ? 'border-primary bg-primary' : 'border-rule'}`}
+    >
+      <Text variant="strong" tone={selected ? 'inverse' : 'foreground'} numberOfLines={2}>
+        {user.displayName}
+      </Text>
+      <Text variant="tag" tone={selected ? 'inverse' : 'subtle'}>
+        {t(roleLabels[user.role])}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PinLock({
+  open: { till, sync },
+  store,
+  staff,
+}: {
+  open: OpenTill;
+  store: Store;
+  staff: User[];
+}) {
+  const { t } = useTranslation();
+  const [chosenId, setChosenId] = useState(useSession.getState().userId);
+  const [forgot, setForgot] = useState(false);
+  const chosen = staff.length === 1 ? staff[0] : staff.find(({ id }) => id === chosenId);
+  const frame = { headline: store.name, tagline: t('The till is locked.') };
+
+  if (forgot) {
+    return (
+      <Gateway {...frame} title={t('Forgot PIN')}>
+        <Text tone="subtle">
+          {t(
+            'Sign in to choose a new PIN. If you have no password, a manager can reset your PIN in Users & roles.',
+          )}
+        </Text>
+        <SignInForm resettingPin />
+        <Button variant="ghost" label={t('Back')} onPress={() => setForgot(false)} />
+      </Gateway>
+    );
+  }
+  return (
+    <Gateway {...frame} title={t('Who is at the till?')}>
+      <View role="radiogroup" aria-label={t('Who is at the till?')} className="flex-row flex-wrap gap-2">
+        {staff.map((user) => (
+          <UserTile
+            key={user.id}
+            user={user}
+            selected={user === chosen}
+            onPress={() => setChosenId(user.id)}
+          />
+        ))}
+      </View>
+      {chosen && (
+        <PinPad
+          key={chosen.id}
+          label={t('PIN')}
+          submitLabel={t('Unlock')}
+          onSubmit={(pin) => verifyPin(till, chosen.id, pin).then(() => unlock(chosen.id))}
+        />
+      )}
+      <View className="flex-row items-center justify-between gap-4">
+        <SyncState sync={sync} />
+        <Button variant="ghost" label={t('Forgot PIN')} onPress={() => setForgot(true)} />
+      </View>
+    </Gateway>
+  );
+}

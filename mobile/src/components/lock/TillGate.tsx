@@ -1,0 +1,78 @@
+import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { hasPin } from '@point-sale/till/access/pins';
+import { listStaff } from '@point-sale/till/access/users';
+import { currentStore } from '@point-sale/till/business/stores';
+import { readRecord } from '@point-sale/till/log/records';
+import type { Till } from '@point-sale/till/till';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { ShopProvider } from '@/components/providers/ShopProvider';
+import { Failure } from '@/components/shared/Loaded';
+import { useIdleLock } from '@/hooks/useIdleLock';
+import { dismissFeedback } from '@/stores/feedback';
+import { useSession, type OpenTill } from '@/stores/session';
+import { FirstSync } from './FirstSync';
+import { PinLock } from './PinLock';
+import { PinSetup } from './PinSetup';
+
+async function readGate(till: Till) {
+  const store = await currentStore(till);
+  if (!store) return null;
+  const { idleLockMin } =
+    (await readRecord(till.db, 'storeSettings', store.id)) ?? defaultStoreSettings(store.id);
+  const staff = await listStaff(till, store.id);
+  return { store, staff, idleLockMin, accountHasPin: await hasPin(till, till.session.accountId) };
+}
+
+function Locked({ open, gate }: { open: OpenTill; gate: NonNullable<Awaited<ReturnType<typeof readGate>>> }) {
+  const { till, sync } = open;
+  const { passwordProven, resettingPin } = useSession();
+  const synced = useStore(sync.status, ({ lastSyncAt }) => lastSyncAt !== null);
+  useEffect(dismissFeedback, []);
+
+  // Until the first sync ends, a missing PIN may only be missing here.
+  if (passwordProven && !synced) return <FirstSync sync={sync} />;
+  if (passwordProven && (resettingPin || !gate.accountHasPin)) {
+    return <PinSetup operator={{ till, userId: till.session.accountId, storeId: gate.store.id }} />;
+  }
+  return <PinLock open={open} store={gate.store} staff={gate.staff} />;
+}
+
+/** Shows its children to whoever unlocked the till. An idle lock only hides them, so that no typing is lost. */
+export function TillGate({ open, children }: { open: OpenTill; children: ReactNode }) {
+  const { userId, locked } = useSession();
+  const synced = useStore(open.sync.status, ({ lastSyncAt }) => lastSyncAt !== null);
+  const {
+    data: gate,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['gate', locked && synced],
+    queryFn: () => readGate(open.till),
+    placeholderData: (previous) => previous,
+  });
+  useIdleLock(gate?.idleLockMin ?? Infinity);
+
+  if (error) return <Failure error={error} onRetry={refetch} />;
+  if (gate === undefined) return null;
+  if (gate === null) return <FirstSync sync={open.sync} />;
+  return (
+    <>
+      {userId && (
+        <View className={locked ? 'hidden' : 'flex-1'}>
+          <ShopProvider
+            key={`${userId}:${gate.store.id}`}
+            open={open}
+            userId={userId}
+            storeId={gate.store.id}
+          >
+            {children}
+          </ShopProvider>
+        </View>
+      )}
+      {locked && <Locked open={open} gate={gate} />}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Button } from '@/components/ui/Button';
+import { permissionForRoute, stackOptions } from '@/constants/screens';
+import { useShop } from '@/hooks/useShop';
+import { StatusStrip } from './StatusStrip';
+import { switchTo, TabBar } from './TabBar';
+
+function RouteGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const { t } = useTranslation();
+  if (useShop().can(permissionForRoute(routeName))) return children;
+  return (
+    <EmptyState
+      icon="slash"
+      title={t('Not allowed')}
+      message={t('Your role does not include this screen. Ask a manager or the owner.')}
+    >
+      <Button label={t('Go to checkout')} onPress={() => switchTo('/checkout')} />
+    </EmptyState>
+  );
+}
+
+/** All that an unlocked till shows. */
+export function Workspace() {
+  return (
+    <>
+      <StatusStrip />
+      <Stack
+        screenOptions={stackOptions}
+        screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+      />
+      <TabBar />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { FeedbackOutlet } from '@/components/shared/FeedbackOutlet';
+import { useColors } from '@/hooks/useTheme';
+import { watchTouches } from '@/lib/activity';
+import { ThemeProvider } from './ThemeProvider';
+
+const fill = { flex: 1 };
+
+/** Keeps every screen themed, and clear of the system's bars and keyboard. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const { background } = useColors();
+  return (
+    <GestureHandlerRootView style={[fill, { backgroundColor: background }]}>
+      <ThemeProvider>
+        <KeyboardAvoidingView behavior="padding" style={fill} {...watchTouches}>
+          <SafeAreaView style={fill}>{children}</SafeAreaView>
+          <FeedbackOutlet />
+        </KeyboardAvoidingView>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { errorText } from '@/lib/errors';
+import { EmptyState } from './EmptyState';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+export function Failure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="alert-circle" title={t('Could not open this')} message={errorText(error)}>
+      <Button label={t('Try again')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+function Skeleton() {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('Loading')} className="gap-3 p-4 md:p-6">
+      {[0, 1, 2, 3].map((row) => (
+        <View key={row} className="h-14 bg-muted" />
+      ))}
+    </View>
+  );
+}
+
+/** A query's loading, failed and not-found states. `children` gets its data. */
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: QueryState<Data>;
+  children: (data: NonNullable<Data>) => ReactNode;
+}) {
+  const { t } = useTranslation();
+  if (query.error) return <Failure error={query.error} onRetry={() => query.refetch()} />;
+  if (query.data === undefined) return <Skeleton />;
+  if (query.data === null) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('Not found')}
+        message={t('It may belong to another store, or not have synced yet.')}
+      />
+    );
+  }
+  return children(query.data);
+}

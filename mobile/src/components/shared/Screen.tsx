@@ -1,0 +1,94 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+/** Back through the history, or to `fallback` when the screen was opened by its address. */
+export const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads when there is no history. A tab's own screen has none. */
+  back?: Href;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, back, actions }: HeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View className={`border-b border-rule px-4 pb-4 md:px-6 ${back ? '' : 'pt-4 md:pt-6'}`}>
+      {back && (
+        <Touchable
+          label={t('Back')}
+          onPress={() => goBack(back)}
+          className="h-12 flex-row items-center gap-2 self-start pr-4"
+        >
+          <Icon name="arrow-left" size={16} tone="subtle" />
+          <Text variant="label">{t('Back')}</Text>
+        </Touchable>
+      )}
+      <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-3">
+        <View className="max-w-full">
+          <Text variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="small" tone="subtle">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
+      </View>
+    </View>
+  );
+}
+
+const widths = { form: 'max-w-form', list: 'max-w-list', full: '' };
+
+interface BodyProps {
+  width?: keyof typeof widths;
+  children: ReactNode;
+}
+
+/** Scrolling content with the gutters, and an even gap between its children. */
+export function Body({ width = 'form', children }: BodyProps) {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow items-center"
+      keyboardShouldPersistTaps="handled"
+    >
+      <View className={`w-full grow gap-6 p-4 pb-10 md:px-6 md:pt-6 ${widths[width]}`}>{children}</View>
+    </ScrollView>
+  );
+}
+
+export interface ScreenProps extends HeaderProps, BodyProps {
+  /** The children scroll by themselves, as a `List` or a `SplitView` does, and get no gutters. */
+  fill?: boolean;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+}
+
+export function Screen({ width = 'form', fill, footer, children, ...header }: ScreenProps) {
+  return (
+    <View className="flex-1 bg-background">
+      <Header {...header} />
+      {fill ? (
+        <View className={`w-full flex-1 self-center ${widths[width]}`}>{children}</View>
+      ) : (
+        <Body width={width}>{children}</Body>
+      )}
+      {footer && (
+        <View className="items-center border-t border-rule">
+          <View className={`w-full gap-3 px-4 py-3 md:px-6 ${widths[width]}`}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}

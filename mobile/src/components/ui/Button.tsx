@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import theme from '@/constants/theme.json';
+import { useColors } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: 'primary' | 'outline' | 'ghost' | 'danger';
+  large?: boolean;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For its place in a layout, such as `flex-1`. */
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  large,
+  icon,
+  busy,
+  disabled,
+  className,
+}: ButtonProps) {
+  const colors = useColors();
+  const ink = {
+    primary: colors.inverse,
+    outline: colors.foreground,
+    ghost: colors.foreground,
+    danger: colors.danger,
+  }[variant];
+  const border = {
+    primary: colors.primary,
+    outline: colors.outline,
+    ghost: 'transparent',
+    danger: colors.danger,
+  }[variant];
+  return (
+    <View className={className}>
+      <PaperButton
+        mode={variant === 'primary' ? 'contained' : 'text'}
+        accessibilityLabel={label}
+        onPress={() => busy || onPress()}
+        icon={icon}
+        loading={busy}
+        disabled={disabled}
+        textColor={ink}
+        uppercase
+        style={{ borderRadius: 6, borderWidth: 1, borderColor: disabled ? colors.rule : border }}
+        contentStyle={{ minHeight: large ? 62 : 48, paddingHorizontal: variant === 'primary' ? 0 : 6 }}
+        labelStyle={{
+          fontFamily: theme.fonts.strong,
+          fontSize: large ? 17 : 13,
+          lineHeight: 22,
+          letterSpacing: 1,
+        }}
+      >
+        {label}
+      </PaperButton>
+    </View>
+  );
+}
+
+const iconButtonStyles = {
+  primary: 'bg-primary',
+  outline: 'border border-outline',
+  muted: 'bg-muted',
+  ghost: '',
+};
+
+export function IconButton({
+  icon,
+  variant = 'muted',
+  ...props
+}: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> & {
+  icon: IconName;
+  variant?: keyof typeof iconButtonStyles;
+}) {
+  return (
+    <Touchable
+      className={`h-12 w-12 items-center justify-center rounded-lg ${iconButtonStyles[variant]}`}
+      {...props}
+    >
+      <Icon name={icon} tone={variant === 'primary' ? 'inverse' : 'foreground'} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useColors } from '@/hooks/useTheme';
+import { noteActivity } from '@/lib/activity';
+import { Text } from './Text';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Where the surroundings already say what the field is. Screen readers still get the label. */
+  hideLabel?: boolean;
+  className?: string;
+}
+
+/** A label above, and an error or a hint beneath. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  hideLabel,
+  className = '',
+  children,
+}: FieldFrameProps & { children: ReactNode }) {
+  return (
+    <View className={`gap-2 ${className}`}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      {children}
+      {!!(error ?? hint) && (
+        <Text variant="small" tone={error ? 'danger' : 'subtle'} role={error ? 'alert' : undefined}>
+          {error ?? hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const fieldBox = (error?: string) =>
+  `min-h-12 flex-row items-center rounded-lg border bg-muted ${error ? 'border-danger' : 'border-outline'}`;
+
+export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** Inside the box: an icon before the text, a unit or a button after it. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Input({
+  label,
+  hint,
+  error,
+  hideLabel,
+  className,
+  leading,
+  trailing,
+  onChangeText,
+  ...props
+}: InputProps) {
+  const colors = useColors();
+  return (
+    <FieldFrame {...{ label, hint, error, hideLabel, className }}>
+      <View className={fieldBox(error)}>
+        {leading && <View className="pointer-events-none absolute left-4">{leading}</View>}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={colors.subtle}
+          selectionColor={colors.outline}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={`w-0 flex-1 rounded-lg py-3 pr-4 font-strong text-base text-foreground ${leading ? 'pl-12' : 'pl-4'} ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
+          onChangeText={(text) => {
+            noteActivity();
+            onChangeText?.(text);
+          }}
+          {...props}
+        />
+        {typeof trailing === 'string' ? (
+          <Text tone="subtle" className="px-3">
+            {trailing}
+          </Text>
+        ) : (
+          trailing
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

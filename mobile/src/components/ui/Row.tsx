@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  /** At the right, with `caption` beneath it. */
+  figure?: string;
+  figureTone?: Tone;
+  caption?: string;
+  leading?: ReactNode;
+  badges?: ReactNode;
+  /** A control of its own, beside the pressable part. */
+  trailing?: ReactNode;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** A ruled list row. */
+export function Row({
+  title,
+  subtitle,
+  figure,
+  figureTone,
+  caption,
+  leading,
+  badges,
+  trailing,
+  selected,
+  onPress,
+}: RowProps) {
+  const [tone, quiet] = selected ? (['inverse', 'inverse'] as const) : (['foreground', 'subtle'] as const);
+  const layout = 'min-h-16 flex-1 flex-row items-center gap-3 px-3 py-3';
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-1">
+        <Text variant="strong" tone={tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!(subtitle || badges) && (
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {!!subtitle && (
+              <Text variant="small" tone={quiet} numberOfLines={2} className="shrink">
+                {subtitle}
+              </Text>
+            )}
+            {badges}
+          </View>
+        )}
+      </View>
+      <View className="items-end">
+        {!!figure && (
+          <Text variant="figure" tone={selected ? tone : figureTone}>
+            {figure}
+          </Text>
+        )}
+        {!!caption && (
+          <Text variant="small" tone={quiet}>
+            {caption}
+          </Text>
+        )}
+      </View>
+      {onPress && !figure && !trailing && <Icon name={selected ? 'check' : 'chevron-right'} tone={quiet} />}
+    </>
+  );
+  return (
+    <View className={`flex-row items-center border-b border-rule ${selected ? 'bg-primary' : ''}`}>
+      {onPress ? (
+        <Touchable
+          label={[title, subtitle, figure, caption].filter(Boolean).join(', ')}
+          onPress={onPress}
+          className={layout}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function Toggle({ label, hint, value, onChange }: ToggleProps) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      label={label}
+      onPress={() => onChange(!value)}
+      className="min-h-12 flex-row items-center gap-3"
+    >
+      <View
+        className={`h-6 w-6 items-center justify-center rounded border ${value ? 'border-primary bg-primary' : 'border-outline'}`}
+      >
+        {value && <Icon name="check" size={16} tone="inverse" />}
+      </View>
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {!!hint && (
+          <Text variant="small" tone="subtle">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

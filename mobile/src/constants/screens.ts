@@ -1,0 +1,79 @@
+import type { Permission } from '@point-sale/core/access/permissions';
+import type { Href } from 'expo-router';
+import type { IconName } from '@/components/ui/Icon';
+
+/** What each route needs. The longest matching prefix decides, for menus and typed addresses alike. */
+const routePermissions: Record<string, Permission> = {
+  alerts: 'purchase',
+  categories: 'manageCatalog',
+  dashboard: 'viewReports',
+  deliveries: 'purchase',
+  expenses: 'manageExpenses',
+  orders: 'purchase',
+  products: 'manageCatalog',
+  'products/index': 'viewProducts',
+  reports: 'viewReports',
+  'sales/[id]/refund': 'undoSales',
+  settings: 'manageSettings',
+  'settings/business': 'manageBusiness',
+  'settings/tablets': 'manageBusiness',
+  'settings/taxes': 'manageTaxes',
+  stock: 'adjustStock',
+  stores: 'manageStores',
+  users: 'manageUsers',
+  vendors: 'purchase',
+};
+
+export function permissionForRoute(routeName: string): Permission {
+  const prefixes = Object.keys(routePermissions).filter((prefix) => `${routeName}/`.startsWith(`${prefix}/`));
+  return routePermissions[prefixes.sort().at(-1) ?? ''] ?? 'sell';
+}
+
+export interface Destination {
+  href: Href & string;
+  icon: IconName;
+  /** `label` and `hint` are translation keys. */
+  label: string;
+  hint?: string;
+}
+
+export const permissionToOpen = ({ href }: Destination) => permissionForRoute(`${href.slice(1)}/index`);
+
+export const tabs: Destination[] = [
+  { href: '/dashboard', icon: 'home', label: 'Dashboard' },
+  { href: '/products', icon: 'box', label: 'Products' },
+  { href: '/checkout', icon: 'shopping-cart', label: 'Checkout' },
+  { href: '/sales', icon: 'file-text', label: 'Sales' },
+  { href: '/menu', icon: 'menu', label: 'Menu' },
+];
+
+export const menuSections: { title: string; destinations: Destination[] }[] = [
+  {
+    title: 'Stock',
+    destinations: [
+      { href: '/alerts', icon: 'bell', label: 'Alerts', hint: 'Low and out of stock' },
+      { href: '/orders', icon: 'clipboard', label: 'Purchase orders', hint: 'Order and receive goods' },
+      { href: '/vendors', icon: 'truck', label: 'Vendors', hint: 'Balances and payments' },
+      { href: '/stock/adjust', icon: 'sliders', label: 'Adjust stock', hint: 'Counts, damage and theft' },
+      { href: '/categories', icon: 'grid', label: 'Categories', hint: 'Group and order products' },
+    ],
+  },
+  {
+    title: 'Money',
+    destinations: [
+      { href: '/reports', icon: 'bar-chart-2', label: 'Reports', hint: 'Tax report, Excel and PDF' },
+      { href: '/expenses', icon: 'credit-card', label: 'Expenses', hint: 'Rent, power and the rest' },
+      { href: '/settings/taxes', icon: 'percent', label: 'Taxes', hint: 'Rates and defaults' },
+    ],
+  },
+  {
+    title: 'Business',
+    destinations: [
+      { href: '/users', icon: 'users', label: 'Users & roles', hint: 'Staff, PINs and sign-ins' },
+      { href: '/stores', icon: 'map-pin', label: 'Stores', hint: 'Codes and time zones' },
+      { href: '/settings', icon: 'settings', label: 'Settings', hint: 'Receipts, printer and sync' },
+    ],
+  },
+];
+
+export const stackOptions = { headerShown: false, animation: 'none' } as const;

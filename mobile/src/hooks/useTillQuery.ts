@@ -1,0 +1,44 @@
+import type { Operator } from '@point-sale/till/access/operator';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useShop } from './useShop';
+
+const queryIds = new Map<unknown, number>();
+
+function idOf(query: unknown): number {
+  if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
+  return queryIds.get(query) ?? 0;
+}
+
+/**
+ * Reads through one of the till's queries, and again whenever stored data changes while the screen is in front.
+ * `query` must be a module-level function; `args` must be JSON.
+ */
+export function useTillQuery<Args extends unknown[], Result>(
+  query: (operator: Operator, ...args: Args) => Promise<Result>,
+  ...args: Args
+) {
+  const { operator, day } = useShop();
+  return useQuery({
+    queryKey: [idOf(query), operator.userId, operator.storeId, day, args],
+    queryFn: () => query(operator, ...args),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+  });
+}
+
+const PAGE = 40;
+
+/** For a list that grows as it scrolls. It starts again from one page when the filter changes. */
+export function usePagedQuery<Filter extends { limit?: number }, Row>(
+  query: (operator: Operator, filter: Filter) => Promise<Row[]>,
+  filter: NoInfer<Filter>,
+) {
+  const key = JSON.stringify(filter);
+  const [grown, setGrown] = useState({ key, limit: PAGE });
+  const limit = grown.key === key ? grown.limit : PAGE;
+  const result = useTillQuery(query, { ...filter, limit });
+  const loadMore = () => result.data?.length === limit && setGrown({ key, limit: limit * 2 });
+  return { data: result.data, error: result.error, refetch: result.refetch, loadMore };
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { NumberFormats, NumberKind } from '@point-sale/core/money/formats';
+import { Refusal } from '@point-sale/core/refusal';
+import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { z } from 'zod';
+import { errorText } from '@/lib/errors';
+import { useAction } from './useAction';
+
+export type ZodForm<Input extends FieldValues, Output> = ReturnType<typeof useZodForm<Input, Output>>;
+
+/** A form whose refusals, from its schema or from the till, appear beside their field and lose nothing typed. */
+export function useZodForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+  save: (values: Output) => Promise<unknown> | void,
+) {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+
+  function showError(error: unknown) {
+    const field = error instanceof Refusal ? error.field : undefined;
+    const isOnForm = field && typeof get(form.getValues(), field) === 'string';
+    form.setError(
+      isOnForm ? (field as Path<Input>) : 'root',
+      { message: errorText(error) },
+      { shouldFocus: true },
+    );
+  }
+  const { run } = useAction(form.handleSubmit((values) => (async () => save(values))().catch(showError)));
+  return { ...form, submit: () => void run() };
+}
+
+/** A number field's schema: text until it is submitted, then a scaled integer held to `rule`. Blank is `whenBlank`, if given. */
+export function typedNumber<Blank extends number | null = never>(
+  formats: NumberFormats,
+  kind: NumberKind,
+  rule: z.ZodType<number, number>,
+  whenBlank?: Blank,
+) {
+  return z.string().transform((text, context): number | Blank => {
+    if (whenBlank !== undefined && text.trim() === '') return whenBlank;
+    try {
+      return rule.parse(formats.parse(kind, text));
+    } catch (error) {
+      context.addIssue(error instanceof z.ZodError ? (error.issues[0]?.message ?? '') : errorText(error));
+      return z.NEVER;
+    }
+  });
+}

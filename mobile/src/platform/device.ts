@@ -1,0 +1,30 @@
+import type { Device, StreamRequest } from '@point-sale/till/ports';
+import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-crypto';
+import EventSource from 'react-native-sse';
+import { secrets } from './secrets';
+import { openDatabase } from './sqlite';
+
+function openStream({ url, headers, onEvent, onError }: StreamRequest) {
+  // The library's own retries would repeat a stale token for ever, so the till reconnects instead.
+  const source = new EventSource<'changes' | 'heartbeat'>(url, {
+    headers,
+    pollingInterval: 0,
+    timeoutBeforeConnection: 0,
+  });
+  source.addEventListener('changes', () => onEvent('changes'));
+  source.addEventListener('heartbeat', () => onEvent('heartbeat'));
+  source.addEventListener('error', onError);
+  return () => {
+    source.removeAllEventListeners();
+    source.close();
+  };
+}
+
+export const device: Device = {
+  openDatabase,
+  openStream,
+  secrets,
+  now: () => Date.now(),
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+  sha256Hex: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+};

@@ -1,0 +1,43 @@
+import { Refusal } from '@point-sale/core/refusal';
+import type * as native from './host';
+
+const WAIT_FOR_OTHER_TAB = 3000;
+let holdsLock = false;
+
+export const ownServerUrl: typeof native.ownServerUrl = window.location.origin;
+
+/** A second tab would break the database, so one tab holds a lock for as long as it lives. */
+const claimDatabase = () =>
+  new Promise<void>((resolve, reject) => {
+    const holdForever = () => new Promise(() => resolve());
+    navigator.locks
+      .request('point-sale', { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB) }, holdForever)
+      .catch(() =>
+        reject(new Refusal('otherTab', 'Point Sale is open in another tab. Close that one, then try again.')),
+      );
+  });
+
+export const prepareHost: typeof native.prepareHost = async () => {
+  if (!window.isSecureContext) {
+    throw new Refusal(
+      'insecure',
+      'A browser can keep a till only over HTTPS or on localhost. Open a secure address.',
+    );
+  }
+  if (!holdsLock) await claimDatabase();
+  holdsLock = true;
+  void navigator.storage.persist();
+  // Offline, the worker that is installed already keeps serving.
+  if (!__DEV__) navigator.serviceWorker.register('/service-worker.js').catch(() => {});
+};
+
+function listen(events: string[], listener: () => void) {
+  events.forEach((event) => document.addEventListener(event, listener, { capture: true, passive: true }));
+  return () => events.forEach((event) => document.removeEventListener(event, listener, { capture: true }));
+}
+
+export const onReturnToApp: typeof native.onReturnToApp = (listener) =>
+  listen(['visibilitychange'], () => !document.hidden && listener());
+
+export const onOtherInput: typeof native.onOtherInput = (listener) =>
+  listen(['keydown', 'pointerdown', 'wheel'], listener);

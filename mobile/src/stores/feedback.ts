@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { errorText } from '@/lib/errors';
+
+export interface Notice {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  danger?: boolean;
+}
+
+interface Feedback {
+  notice: Notice | null;
+  question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  /** The open sheets, innermost last. Feedback is drawn in the top one, or it would be covered. */
+  layers: string[];
+}
+
+export const useFeedback = create<Feedback>(() => ({ notice: null, question: null, layers: [] }));
+
+/** A snackbar, for when nothing needs deciding. */
+export const notify = (text: string, action?: Notice['action']) =>
+  useFeedback.setState({ notice: { text, action } });
+
+export const notifyError = (error: unknown) => notify(errorText(error));
+
+export const confirm = (question: Question) =>
+  new Promise<boolean>((resolve) => {
+    useFeedback.getState().question?.answer(false);
+    function answer(confirmed: boolean) {
+      useFeedback.setState({ question: null });
+      resolve(confirmed);
+    }
+    useFeedback.setState({ question: { ...question, answer } });
+  });
+
+/** What was meant for one person must not stay on the lock screen for the next. */
+export function dismissFeedback(): void {
+  useFeedback.getState().question?.answer(false);
+  useFeedback.setState({ notice: null });
+}
