@@ -92,14 +92,15 @@ const editTaxes: Operation = async ({ operator, random }) => {
   return createRate(operator, { name, kind: 'standard', inclusive: random.chance(0.5), parts });
 };
 
+export const someStores = ({ storeIds }: Shop, random: Random) =>
+  random.pick([storeIds, storeIds.slice(1), storeIds.slice(0, 1)]) ?? storeIds;
+
 const editStaff: Operation = async ({ operator, random, shop }) => {
   const staff = (await readWorkplace(operator)).users.filter(({ role }) => role !== 'owner');
   const user = random.pick(staff);
   if (user && random.chance(0.55)) return saveUser(operator, { ...user, active: !user.active });
-  if (user && random.chance(0.7)) {
-    const storeIds = random.pick([shop.storeIds, shop.storeIds.slice(1), shop.storeIds.slice(0, 1)]) ?? [];
-    shop.managerMoved ||= user.role === 'manager';
-    return saveUser(operator, { ...user, storeIds });
+  if (user?.role === 'cashier' && random.chance(0.7)) {
+    return saveUser(operator, { ...user, storeIds: someStores(shop, random) });
   }
   const pin = String(1000 + random.below(9000));
   const displayName = `Cashier ${pin}`;

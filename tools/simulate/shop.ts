@@ -15,8 +15,8 @@ export interface Shop {
   ownerAccount: LoginRequest;
   storeIds: string[];
   tablets: Tablet[];
-  /** A manager's stores have been changed. */
-  managerMoved: boolean;
+  /** Whether the owner moves managers between stores in this run. */
+  movesManagers: boolean;
 }
 
 const password = 'simulated password';
@@ -36,7 +36,7 @@ async function stockStore(owner: Operator, name: string): Promise<LoginRequest> 
 }
 
 /** Two stores. The owner has a tablet in each, and the managers' accounts have the other three. */
-export async function openSimulatedShop(tablets: Tablet[]): Promise<Shop> {
+export async function openSimulatedShop(tablets: Tablet[], movesManagers: boolean): Promise<Shop> {
   const [first, ...others] = tablets;
   if (!first) throw new Error('A shop needs a tablet.');
   const ownerAccount = { email: 'owner@example.com', password };
@@ -67,5 +67,5 @@ export async function openSimulatedShop(tablets: Tablet[]): Promise<Shop> {
     await tablet.signIn(accounts[index]);
     await tablet.syncCalmly();
   }
-  return { ownerAccount, storeIds: [north, south], tablets, managerMoved: false };
+  return { ownerAccount, storeIds: [north, south], tablets, movesManagers };
 }

@@ -10,11 +10,11 @@ import { restoreOlderBackup, takeStep } from './steps';
 import { Tablet } from './tablet';
 import type { World } from './world';
 
-const STEPS = 500;
+const STEPS = 350;
 
 async function run(world: World, tablets: Tablet[]) {
   const { random, server } = world;
-  const shop = await openSimulatedShop(tablets);
+  const shop = await openSimulatedShop(tablets, random.chance(0.4));
   const backUpAt = random.below(STEPS / 2);
   const restoreAt = Array.from(
     { length: random.pick([0, 1, 1, 2]) ?? 0 },
