@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { requirePermission, type Operator } from '../access/operator';
 import type { Till } from '../till';
 import { readSubjects } from './changes';
 import { derivedTables, rederive } from './derive';
@@ -28,4 +29,9 @@ export async function rebuildCaches(till: Till): Promise<void> {
     }
   });
   till.announce('sync');
+}
+
+export async function recomputeTotals(operator: Operator): Promise<void> {
+  await requirePermission(operator, 'manageSettings');
+  await rebuildCaches(operator.till);
 }

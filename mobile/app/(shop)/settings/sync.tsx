@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/shared/Screen';
+import { DuplicateCodes } from '@/components/sync/DuplicateCodes';
+import { FailedChanges } from '@/components/sync/FailedChanges';
+import { PendingChanges } from '@/components/sync/PendingChanges';
+import { Repair } from '@/components/sync/Repair';
+import { SyncNowButton, SyncOverview } from '@/components/sync/SyncOverview';
+import { Withdrawals } from '@/components/sync/Withdrawals';
+import { useShop } from '@/hooks/useShop';
+
+export default function Sync() {
+  const { t } = useTranslation();
+  const { letters, serverUrl } = useShop().operator.till.session;
+  return (
+    <Screen
+      title={t('Sync')}
+      subtitle={t('Tablet {{letters}} · {{serverUrl}}', { letters, serverUrl })}
+      back="/settings"
+      width="list"
+      actions={<SyncNowButton />}
+    >
+      <SyncOverview />
+      <FailedChanges />
+      <DuplicateCodes />
+      <PendingChanges />
+      <Withdrawals />
+      <Repair />
+    </Screen>
+  );
+}

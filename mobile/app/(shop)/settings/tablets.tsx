@@ -1,0 +1,37 @@
+import { listTablets, type Tablet } from '@point-sale/till/sync/tablets';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loaded } from '@/components/shared/Loaded';
+import { Screen } from '@/components/shared/Screen';
+import { SignOutTabletSheet } from '@/components/sync/SignOutTabletSheet';
+import { TabletRow } from '@/components/sync/TabletRow';
+import { IconButton } from '@/components/ui/Button';
+import { useTillQuery } from '@/hooks/useTillQuery';
+
+export default function Tablets() {
+  const { t } = useTranslation();
+  const query = useTillQuery(listTablets);
+  const [leaving, setLeaving] = useState<Tablet | null>(null);
+  const refresh = () => void query.refetch();
+  return (
+    <Screen
+      title={t('Tablets')}
+      subtitle={t("A tablet's letters are in the number of each receipt that it makes.")}
+      back="/settings"
+      width="list"
+      actions={<IconButton icon="refresh-cw" label={t('Refresh')} onPress={refresh} />}
+    >
+      <Loaded query={query}>
+        {(tablets) => (
+          <View>
+            {tablets.map((tablet) => (
+              <TabletRow key={tablet.id} tablet={tablet} onSignOut={() => setLeaving(tablet)} />
+            ))}
+          </View>
+        )}
+      </Loaded>
+      {leaving && <SignOutTabletSheet tablet={leaving} onClose={() => setLeaving(null)} onDone={refresh} />}
+    </Screen>
+  );
+}
