@@ -53,41 +53,44 @@ async function commit({ till }: Operator, { db, users }: Writer, changes: Change
   if (sale) await noteSaleTime(db, sale.at);
 }
 
+type Work<T> = (writer: Writer) => T | Promise<T>;
+
+/** For a long job that runs its own transactions, and announces when it chooses. */
+export async function writeWithin<T>(db: Database, operator: Operator, work: Work<T>) {
+  const { till, userId, storeId } = operator;
+  const { tabletId, letters } = till.session;
+  const changes: Change[] = [];
+  const workplace = await readWorkplace(operator, db);
+  const writer: Writer = {
+    ...workplace,
+    db,
+    newId: till.newId,
+    record(kind, data, { id = till.newId(), approverId = null, after = 0, ...options } = {}) {
+      const home = businessWideKinds.includes(kind) ? null : (options.storeId ?? storeId);
+      const at = Math.max(workplace.now, after + 1);
+      changes.push(parseChange({ id, kind, storeId: home, tabletId, actorId: userId, approverId, at, data }));
+      return id;
+    },
+    async nextNumber(prefix = '') {
+      const { store, day } = workplace;
+      const counter = localValue<number>(`sequence:${prefix}${store.code}:${day}:${letters}`);
+      const sequence = ((await counter.read(db)) ?? 0) + 1;
+      await counter.write(db, sequence);
+      return formatDocumentNumber({ prefix, storeCode: store.code, day, letters, sequence });
+    },
+  };
+  const outcome = await work(writer);
+  await commit(operator, writer, changes);
+  return { outcome, changes };
+}
+
 /**
  * Every operation runs through here: one transaction that checks its changes as the server will,
  * applies them and leaves them in the outbox. Inside `work`, query through `writer.db` only.
  */
-export async function write<T>(operator: Operator, work: (writer: Writer) => T | Promise<T>): Promise<T> {
-  const { till, userId, storeId } = operator;
-  const { tabletId, letters } = till.session;
-  const changes: Change[] = [];
-
-  const result = await till.db.transaction().execute(async (db) => {
-    const workplace = await readWorkplace(operator, db);
-    const writer: Writer = {
-      ...workplace,
-      db,
-      newId: till.newId,
-      record(kind, data, { id = till.newId(), approverId = null, after = 0, ...options } = {}) {
-        const home = businessWideKinds.includes(kind) ? null : (options.storeId ?? storeId);
-        const at = Math.max(workplace.now, after + 1);
-        changes.push(
-          parseChange({ id, kind, storeId: home, tabletId, actorId: userId, approverId, at, data }),
-        );
-        return id;
-      },
-      async nextNumber(prefix = '') {
-        const { store, day } = workplace;
-        const counter = localValue<number>(`sequence:${prefix}${store.code}:${day}:${letters}`);
-        const sequence = ((await counter.read(db)) ?? 0) + 1;
-        await counter.write(db, sequence);
-        return formatDocumentNumber({ prefix, storeCode: store.code, day, letters, sequence });
-      },
-    };
-    const outcome = await work(writer);
-    await commit(operator, writer, changes);
-    return outcome;
-  });
+export async function write<T>(operator: Operator, work: Work<T>): Promise<T> {
+  const { till } = operator;
+  const { outcome, changes } = await till.db.transaction().execute((db) => writeWithin(db, operator, work));
   if (changes.length > 0) till.announce('local');
-  return result;
+  return outcome;
 }
