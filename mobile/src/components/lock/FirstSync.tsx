@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Gateway } from '@/components/auth/Gateway';
 import { SyncState } from '@/components/navigation/StatusStrip';
 import { Button } from '@/components/ui/Button';
+import { Progress } from '@/components/ui/Progress';
 import { signOut, type OpenTill } from '@/stores/session';
 
 export function FirstSync({ sync }: Pick<OpenTill, 'sync'>) {
   const { t } = useTranslation();
+  const progress = useStore(sync.status, (status) => status.progress);
   return (
     <Gateway
       headline={t('Almost there')}
       tagline={t('This tablet keeps its own copy of the shop, so that it can sell offline.')}
       title={t('Downloading your shop')}
     >
+      <Progress label={t('Downloading your shop')} value={progress} />
       <SyncState sync={sync} />
       <Button variant="outline" label={t('Sign out')} onPress={() => void signOut()} />
     </Gateway>

@@ -3,6 +3,7 @@ import { hasPin } from '@point-sale/till/access/pins';
 import { listStaff } from '@point-sale/till/access/users';
 import { currentStore } from '@point-sale/till/business/stores';
 import { readRecord } from '@point-sale/till/log/records';
+import { hasFinishedFirstSync } from '@point-sale/till/sync/bookmark';
 import type { Till } from '@point-sale/till/till';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
@@ -18,7 +19,7 @@ import { PinLock } from './PinLock';
 import { PinSetup } from './PinSetup';
 
 async function readGate(till: Till) {
-  const store = await currentStore(till);
+  const store = (await hasFinishedFirstSync(till)) && (await currentStore(till));
   if (!store) return null;
   const { idleLockMin } =
     (await readRecord(till.db, 'storeSettings', store.id)) ?? defaultStoreSettings(store.id);
@@ -27,13 +28,10 @@ async function readGate(till: Till) {
 }
 
 function Locked({ open, gate }: { open: OpenTill; gate: NonNullable<Awaited<ReturnType<typeof readGate>>> }) {
-  const { till, sync } = open;
+  const { till } = open;
   const { passwordProven, resettingPin } = useSession();
-  const synced = useStore(sync.status, ({ lastSyncAt }) => lastSyncAt !== null);
   useEffect(dismissFeedback, []);
 
-  // Until the first sync ends, a missing PIN may only be missing here.
-  if (passwordProven && !synced) return <FirstSync sync={sync} />;
   if (passwordProven && (resettingPin || !gate.accountHasPin)) {
     return <PinSetup operator={{ till, userId: till.session.accountId, storeId: gate.store.id }} />;
   }
@@ -49,7 +47,7 @@ export function TillGate({ open, children }: { open: OpenTill; children: ReactNo
     error,
     refetch,
   } = useQuery({
-    queryKey: ['gate', locked && synced],
+    queryKey: ['gate', synced],
     queryFn: () => readGate(open.till),
     placeholderData: (previous) => previous,
   });

@@ -1,4 +1,5 @@
 import type { SyncStatus } from '@point-sale/till/sync/engine';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,15 +18,16 @@ const troubles: Partial<Record<SyncStatus['connection'], string>> = {
 
 export function SyncState({ sync }: Pick<OpenTill, 'sync'>) {
   const { t } = useTranslation();
-  const { connection, pending, failed, remaining } = useStore(sync.status);
+  const { connection, pending, failed, remaining, clockWarning } = useStore(sync.status);
   const trouble = troubles[connection];
   const parts = [
     trouble && t(trouble),
     pending > 0 && t('{{pending}} pending', { pending }),
     failed > 0 && t('{{failed}} failed', { failed }),
     remaining > 0 && t('{{remaining}} to download', { remaining }),
+    clockWarning && t('Check the date and time'),
   ].filter(Boolean);
-  const tone = failed > 0 ? 'danger' : trouble ? 'warning' : 'subtle';
+  const tone = failed > 0 ? 'danger' : trouble || clockWarning ? 'warning' : 'subtle';
   return (
     <View role="status" className="shrink flex-row items-center gap-2">
       <Icon name={trouble ? 'cloud-off' : parts.length > 0 ? 'refresh-cw' : 'cloud'} size={16} tone={tone} />
@@ -39,13 +41,23 @@ export function SyncState({ sync }: Pick<OpenTill, 'sync'>) {
 /** The strip along the top: the store, the state of sync, and who is at the till. */
 export function StatusStrip() {
   const { t } = useTranslation();
-  const { store, user, sync } = useShop();
+  const { store, user, sync, can } = useShop();
   return (
     <View className="flex-row items-center gap-4 border-b border-rule pl-4 md:pl-6">
       <Text variant="tag" numberOfLines={1} className="max-w-[30%]">
         {store.name}
       </Text>
-      <SyncState sync={sync} />
+      {can('manageSettings') ? (
+        <Touchable
+          label={t('Sync details')}
+          onPress={() => router.navigate('/settings/sync')}
+          className="min-h-12 shrink justify-center"
+        >
+          <SyncState sync={sync} />
+        </Touchable>
+      ) : (
+        <SyncState sync={sync} />
+      )}
       <Touchable
         label={t('Lock')}
         onPress={lock}

@@ -46,7 +46,7 @@ export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
   );
 
   return (
-    <View className="w-full max-w-[360px] gap-2 self-center">
+    <View className="gap-2">
       <Input
         label={label}
         error={error}

@@ -9,7 +9,11 @@ import { Touchable } from '@/components/ui/Touchable';
 /** Back through the history, or to `fallback` when the screen was opened by its address. */
 export const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
+const widths = { form: 'max-w-form', list: 'max-w-list', full: '' };
+
 export interface HeaderProps {
+  /** Of the content below, so that the title lines up with it. */
+  width?: keyof typeof widths;
   title: string;
   subtitle?: string;
   /** Where Back leads when there is no history. A tab's own screen has none. */
@@ -17,38 +21,38 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, back, actions }: HeaderProps) {
+export function Header({ title, subtitle, back, actions, width = 'full' }: HeaderProps) {
   const { t } = useTranslation();
   return (
-    <View className={`border-b border-rule px-4 pb-4 md:px-6 ${back ? '' : 'pt-4 md:pt-6'}`}>
-      {back && (
-        <Touchable
-          label={t('Back')}
-          onPress={() => goBack(back)}
-          className="h-12 flex-row items-center gap-2 self-start pr-4"
-        >
-          <Icon name="arrow-left" size={16} tone="subtle" />
-          <Text variant="label">{t('Back')}</Text>
-        </Touchable>
-      )}
-      <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-3">
-        <View className="max-w-full">
-          <Text variant="title" numberOfLines={2}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="small" tone="subtle">
-              {subtitle}
+    <View className="items-center border-b border-rule">
+      <View className={`w-full px-4 pb-4 md:px-6 ${widths[width]} ${back ? '' : 'pt-4 md:pt-6'}`}>
+        {back && (
+          <Touchable
+            label={t('Back')}
+            onPress={() => goBack(back)}
+            className="h-12 flex-row items-center gap-2 self-start pr-4"
+          >
+            <Icon name="arrow-left" size={16} tone="subtle" />
+            <Text variant="label">{t('Back')}</Text>
+          </Touchable>
+        )}
+        <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-3">
+          <View className="max-w-full">
+            <Text variant="title" numberOfLines={2}>
+              {title}
             </Text>
-          )}
+            {!!subtitle && (
+              <Text variant="small" tone="subtle">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
         </View>
-        {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
       </View>
     </View>
   );
 }
-
-const widths = { form: 'max-w-form', list: 'max-w-list', full: '' };
 
 interface BodyProps {
   width?: keyof typeof widths;
@@ -78,7 +82,7 @@ export interface ScreenProps extends HeaderProps, BodyProps {
 export function Screen({ width = 'form', fill, footer, children, ...header }: ScreenProps) {
   return (
     <View className="flex-1 bg-background">
-      <Header {...header} />
+      <Header {...header} width={width} />
       {fill ? (
         <View className={`w-full flex-1 self-center ${widths[width]}`}>{children}</View>
       ) : (

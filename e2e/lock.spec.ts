@@ -1,0 +1,86 @@
+import { saveUser } from '@point-sale/till/access/users';
+import { expect, test } from './support/fixtures';
+import { button, enterPin, field, openTill, OWNER_PIN, signIn, text, unlock } from './support/steps';
+
+const cashier = { name: 'Cashier', pin: '1357' };
+const addCashier = ({ owner }) =>
+  saveUser(owner, {
+    displayName: cashier.name,
+    role: 'cashier',
+    storeIds: [owner.storeId],
+    active: true,
+    pin: cashier.pin,
+  });
+
+test('acceptance 10: after 5 wrong PINs the user is locked for 5 minutes', async ({ page, shop }) => {
+  await page.clock.install();
+  await openTill(page, shop);
+  await button(page, 'Lock').click();
+  for (const left of [4, 3, 2, 1]) {
+    await enterPin(page, '0000');
+    await expect(text(page, `Wrong PIN. Tries left: ${left}.`)).toBeVisible();
+  }
+  await enterPin(page, '0000');
+  await expect(text(page, 'Too many wrong PINs. Try again in 5 min.')).toBeVisible();
+
+  await page.clock.fastForward('04:05');
+  await page.reload();
+  await enterPin(page, OWNER_PIN);
+  await expect(text(page, 'Too many wrong PINs. Try again in 1 min.')).toBeVisible();
+
+  await page.clock.fastForward('00:56');
+  await unlock(page);
+});
+
+test('each role lands on its own screen, whoever had the till before', async ({ page, shop }) => {
+  await addCashier(shop);
+  await openTill(page, shop, { path: '/vendors' });
+  await button(page, 'Lock').click();
+  await unlock(page, cashier);
+  await expect(page).toHaveURL(/\/checkout$/);
+  await button(page, 'Lock').click();
+  await unlock(page);
+  await expect(page).toHaveURL(/\/dashboard$/);
+});
+
+test('an idle till locks, keeps what was typed for the same user, and drops it for another', async ({
+  page,
+  shop,
+}) => {
+  await addCashier(shop);
+  await page.clock.install();
+  await openTill(page, shop, { path: '/products/create' });
+  await field(page, 'Name').fill('Half typed');
+  await page.clock.fastForward('05:01');
+  await expect(text(page, 'The till is locked.')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveCount(0);
+  await unlock(page);
+  await expect(field(page, 'Name')).toHaveValue('Half typed');
+
+  await page.clock.fastForward('05:01');
+  await unlock(page, cashier);
+  await expect(page).toHaveURL(/\/checkout$/);
+});
+
+test('the account password resets a forgotten PIN', async ({ page, shop }) => {
+  await openTill(page, shop);
+  await button(page, 'Lock').click();
+  await button(page, 'Forgot PIN').click();
+  await signIn(page, { ...shop.account, password: 'not the password' });
+  await expect(text(page, 'Wrong e-mail address or password.')).toBeVisible();
+  await signIn(page, shop.account);
+  await enterPin(page, '112233', 'New PIN');
+  await enterPin(page, '112233', 'Repeat PIN');
+  await button(page, 'Lock').click();
+  await unlock(page, { pin: '112233' });
+});
+
+test('a second tab says so, and opens once the first is closed', async ({ page, context, shop }) => {
+  await openTill(page, shop);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(text(second, /open in another tab/)).toBeVisible();
+  await page.close();
+  await button(second, 'Try again').click();
+  await unlock(second);
+});

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { resolve } from 'node:path';
+import { setOwnPin } from '@point-sale/till/access/pins';
+import { adoptSession } from '@point-sale/till/access/session';
+import { applyChanges } from '@point-sale/till/log/changes';
+import { readBookmark, writeBookmark } from '@point-sale/till/sync/bookmark';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { device } from '@/platform/device';
+import { signOut, useSession } from '@/stores/session';
+
+export const PIN = '2468';
+export const patiently = { timeout: 30_000 };
+const routes = requireContext(resolve('app'));
+
+/** A signed-in tablet that is offline. Returns its owner, to set the scene with the till's own operations. */
+export async function seedTablet() {
+  const [businessId, userId, storeId] = [randomUUID(), randomUUID(), randomUUID()];
+  const tokens = { accessToken: '', refreshToken: '', pinKey: 'key', email: 'owner@example.com' };
+  const till = await adoptSession(device, {
+    ...tokens,
+    businessId,
+    accountId: userId,
+    tabletId: 'tablet',
+    letters: 'A',
+    currency: 'USD',
+    serverUrl: 'http://127.0.0.1:0',
+  });
+  const change = (kind, data, inStore = null) => ({
+    id: randomUUID(),
+    kind,
+    data,
+    storeId: inStore,
+    tabletId: 'server',
+    actorId: userId,
+    approverId: null,
+    at: 1,
+  });
+  const founding = [
+    change('business', {
+      id: businessId,
+      name: 'Corner Shop',
+      currency: 'USD',
+      taxNumber: '',
+      defaultRateId: null,
+      taxSetupDone: true,
+    }),
+    change(
+      'store',
+      { id: storeId, name: 'Main', code: 'MAIN', timeZone: 'UTC', defaultRateId: null, active: true },
+      storeId,
+    ),
+    change('user', { id: userId, displayName: 'Owner', role: 'owner', storeIds: [], active: true }),
+  ];
+  await applyChanges(till.db, founding, 'synced', till);
+  await writeBookmark(till.db, { ...(await readBookmark(till.db)), syncedAt: 1 });
+  const owner = { till, userId, storeId };
+  await setOwnPin(owner, PIN);
+  return owner;
+}
+
+export const launchApp = () => render(<ExpoRoot context={routes} location="/" />);
+
+export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, patiently));
+
+export const goTo = (path) => act(async () => router.push(path));
+
+/** Starts the whole app on a tablet from `seedTablet`, unlocks it and opens `path`. */
+export async function openApp(path) {
+  launchApp();
+  fireEvent.changeText(await screen.findByLabelText('PIN', {}, patiently), PIN);
+  await press('Unlock');
+  await screen.findByLabelText('Lock', {}, patiently);
+  if (path) await goTo(path);
+}
+
+afterEach(async () => {
+  await signOut();
+  useSession.setState({ started: false });
+});

@@ -1,0 +1,26 @@
+import { execSync } from 'node:child_process';
+
+// npm also runs `prepare` after installing a checkout's own dependencies, when no package is being made.
+const { npm_command: command = '', INIT_CWD: startedIn = '' } = process.env;
+if (!['pack', 'publish'].includes(command) && startedIn.startsWith(process.cwd())) process.exit(0);
+
+// The outer install's settings, such as --global, are not meant for this checkout.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^npm_config_(global|location|prefix|dry_run)$/.test(name)),
+);
+execSync('npm run -s build', { env, stdio: ['ignore', 2, 2] });
+
+const { build } = await import('esbuild');
+await build({
+  entryPoints: ['server/src/main.ts'],
+  outfile: 'server/dist/point-sale.js',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
+  legalComments: 'linked',
+  banner: {
+    js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",
+  },
+});

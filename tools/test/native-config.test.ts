@@ -1,0 +1,60 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+let project;
+const read = (path) => readFileSync(join(project, path), 'utf8');
+
+beforeAll(() => {
+  // A copy inside the app's folder finds the same packages, and leaves a developer's own native folders alone.
+  mkdirSync('mobile/.expo', { recursive: true });
+  project = mkdtempSync('mobile/.expo/prebuild-');
+  for (const path of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(join('mobile', path), join(project, path), { recursive: true });
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: project, env, stdio: 'pipe' });
+}, 300_000);
+afterAll(() => rmSync(project, { recursive: true }));
+
+test('Android asks for only what the till uses, and keeps its data out of cloud backups', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const asked = [
+    ...manifest.matchAll(/<uses-permission[^>]*?android:name="android\.permission\.(\w+)"[^>]*>/g),
+  ]
+    .filter(([tag]) => !tag.includes('tools:node="remove"'))
+    .map(([, name]) => name);
+  expect([...new Set(asked)].sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
+    'CAMERA',
+    'INTERNET',
+    'VIBRATE',
+  ]);
+  expect(manifest).toMatch(/ACCESS_FINE_LOCATION" android:maxSdkVersion="30"/);
+  expect(manifest).toMatch(/BLUETOOTH_SCAN" android:usesPermissionFlags="neverForLocation"/);
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toContain('android:usesCleartextTraffic="true"');
+  expect(read('android/app/src/main/res/values/strings.xml')).toContain('>Point Sale<');
+  expect(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('monochrome');
+});
+
+test('iOS runs on iPads in any orientation, explains each permission, and has no push entitlement', () => {
+  const info = read('ios/PointSale/Info.plist');
+  const reasons = [...info.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>([^<]*)/g)];
+  expect(reasons.map(([, name]) => name).sort()).toEqual([
+    'BluetoothAlways',
+    'Camera',
+    'LocalNetwork',
+    'PhotoLibrary',
+  ]);
+  for (const [, , reason] of reasons) expect(reason).toMatch(/^Point Sale /);
+  expect(info).toContain('UIInterfaceOrientationLandscapeLeft');
+  expect(read('ios/PointSale.xcodeproj/project.pbxproj')).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
+  expect(read('ios/PointSale/PointSale.entitlements')).not.toContain('aps-environment');
+  expect(read('ios/PointSale/SplashScreen.storyboard')).toContain('SplashScreenLogo');
+});
