@@ -8,15 +8,16 @@ import type { Database } from './tables';
 
 /** A database's format version is how many of these it has had. A released one is never edited. */
 const migrations = [logAndCatalog, sales, purchasing, reports, alerts];
+export const FORMAT_VERSION = migrations.length;
 
 export async function migrate(db: Database): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
-  if (version > migrations.length) throw new Error('This data was saved by a newer version. Update the app.');
-  if (version === migrations.length) return;
+  if (version > FORMAT_VERSION) throw new Error('This data was saved by a newer version. Update the app.');
+  if (version === FORMAT_VERSION) return;
 
   await db.transaction().execute(async (trx) => {
     for (const statement of migrations.slice(version).flat()) await sql.raw(statement).execute(trx);
-    await sql.raw(`pragma user_version = ${migrations.length}`).execute(trx);
+    await sql.raw(`pragma user_version = ${FORMAT_VERSION}`).execute(trx);
   });
 }
