@@ -1,0 +1,18 @@
+import { readConfig } from '@point-sale/server/config';
+import { startScratchServer } from '../harness/shop';
+import { demoPins, seedDemoShop } from './shop';
+
+const { port, host, webDir } = readConfig(process.env);
+const server = await startScratchServer({ port, host, webDir });
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+
+console.log('Making the demo shop…');
+const { account } = await seedDemoShop(server.url);
+const pins = Object.entries(demoPins).map(([name, pin]) => `${name} ${pin}`);
+console.log(`
+Open      ${server.url}
+E-mail    ${account.email}
+Password  ${account.password}
+PINs      ${pins.join(', ')}
+
+The demo's data is deleted when it stops.`);
