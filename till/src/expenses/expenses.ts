@@ -41,24 +41,34 @@ export async function readExpense(operator: Operator, id: string): Promise<Expen
   return findExpense(operator.till.db, operator.storeId, id);
 }
 
-/** The newest `limit` of the store's expenses in a range, and the totals of all of them. */
-export async function listExpenses(operator: Operator, { range, limit }: { range: DayRange; limit: number }) {
+async function expensesIn(operator: Operator, range: DayRange) {
   await requirePermission(operator, 'manageExpenses');
   requireRange(range);
-  const inRange = operator.till.db
+  return within({ storeIds: [operator.storeId], range });
+}
+
+/** Newest first. */
+export async function listExpenses(
+  operator: Operator,
+  { range, limit = 50 }: { range: DayRange; limit?: number },
+) {
+  const rows = await operator.till.db
     .selectFrom('expenses')
-    .where(within({ storeIds: [operator.storeId], range }));
-  const rows = await inRange
     .select('data')
+    .where(await expensesIn(operator, range))
     .orderBy('day', 'desc')
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();
-  const totals = await inRange
-    .select([sql<number>`count(*)`.as('count'), sumOf('amount'), sumOf('tax')])
-    .executeTakeFirstOrThrow();
-  return { ...totals, expenses: rows.map(parseExpense) };
+  return rows.map(parseExpense);
 }
+
+export const sumExpenses = async (operator: Operator, range: DayRange) =>
+  operator.till.db
+    .selectFrom('expenses')
+    .select([sumOf('amount'), sumOf('tax')])
+    .where(await expensesIn(operator, range))
+    .executeTakeFirstOrThrow();
 
 /** Those that the store has used most, to offer in the editor. */
 export async function listExpenseCategories(operator: Operator): Promise<string[]> {

@@ -1,8 +1,9 @@
 import { sum } from '@point-sale/core/money/arithmetic';
-import type { PaymentMethod, RefundLine, SaleLine, SaleStatus } from '@point-sale/core/sales/schemas';
+import type { RefundLine, SaleLine, SaleStatus } from '@point-sale/core/sales/schemas';
 import type { ChangeOf } from '@point-sale/core/sync/changes';
 import { ratePct, withoutTax } from '@point-sale/core/tax/line-tax';
 import type { ColumnOf, Translate } from '../exports/document';
+import { methodLabels } from '../receipts/wording';
 
 /** What all the rows of one sale or refund share. */
 export interface Logged<Kind extends 'sale' | 'refund'> {
@@ -13,13 +14,6 @@ export interface Logged<Kind extends 'sale' | 'refund'> {
 export type LoggedLine = Logged<'sale'> & { status: SaleStatus; line: SaleLine };
 /** A refund's line, or with no line the cash rounding of a sale or a refund. */
 export type Adjustment = Logged<'sale' | 'refund'> & { line: RefundLine | null };
-
-const methodNames = (t: Translate): Record<PaymentMethod, string> => ({
-  cash: t('Cash'),
-  card: t('Card'),
-  wallet: t('Mobile wallet'),
-  other: t('Other'),
-});
 
 const documentColumns = (t: Translate): ColumnOf<Logged<'sale' | 'refund'>>[] => [
   { label: t('Date'), kind: 'day', cell: ({ change }) => change.data.day },
@@ -37,7 +31,6 @@ const appliedRate = ({ change, line }: LoggedLine) => (change.data.exemption ===
 
 /** A voided line counts for nothing, so its figures are zero and what it came to has a column of its own. */
 export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
-  const methods = methodNames(t);
   const statuses: Record<SaleStatus, string> = {
     completed: t('Completed'),
     voided: t('Voided'),
@@ -63,7 +56,7 @@ export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
       label: t('Paid by'),
       kind: 'text',
       cell: ({ change }) =>
-        [...new Set(change.data.payments.map(({ method }) => methods[method]))].join(', '),
+        [...new Set(change.data.payments.map(({ method }) => t(methodLabels[method])))].join(', '),
     },
   ];
   return [
@@ -84,7 +77,6 @@ export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
 
 /** Signed, so that each figure adds to its column on the first sheet. */
 export function adjustmentColumns(t: Translate): ColumnOf<Adjustment>[] {
-  const methods = methodNames(t);
   const rounding = ({ change }: Adjustment) => (change.kind === 'sale' ? 1 : -1) * change.data.rounding;
   const refund = ({ change }: Adjustment) => (change.kind === 'refund' ? change.data : null);
   const returned = (valueOf: (line: RefundLine) => number) => (row: Adjustment) =>
@@ -100,7 +92,7 @@ export function adjustmentColumns(t: Translate): ColumnOf<Adjustment>[] {
     { label: t('Tax'), kind: 'money', cell: returned(({ taxes }) => sum(taxes)) },
     { label: t('Total'), kind: 'money', cell: (row) => (row.line ? 0 - row.line.total : rounding(row)) },
     { label: t('Cost'), kind: 'money', sheetOnly: true, cell: returned(({ cost }) => cost) },
-    { label: t('Method'), kind: 'text', cell: (row) => methods[refund(row)?.method ?? 'cash'] },
+    { label: t('Method'), kind: 'text', cell: (row) => t(methodLabels[refund(row)?.method ?? 'cash']) },
     { label: t('Reason'), kind: 'text', sheetOnly: true, cell: (row) => refund(row)?.reason ?? null },
   ];
 }

@@ -43,13 +43,11 @@ async function paidEntries(db: Database, covered: Covered, by: PeriodUnit): Prom
     .where(within(covered))
     .where('tax', '>', 0)
     .execute();
-  const expenses = taxed
-    .map(parseExpense)
-    .map((expense) => ({
-      day: expense.day,
-      base: expense.amount - expense.tax,
-      ...splitExpenseTax(expense),
-    }));
+  const expenses = taxed.map(parseExpense).map((expense) => ({
+    day: expense.day,
+    base: expense.amount - expense.tax,
+    ...splitExpenseTax(expense),
+  }));
   return [
     ...purchases.map((row) => ({ ...row, source: 'purchase' as const })),
     ...expenses.map((row) => ({ ...row, source: 'expense' as const })),
