@@ -1,0 +1,52 @@
+import { readDashboard } from '@point-sale/till/reports/dashboard';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CashierTable } from '@/components/dashboard/CashierTable';
+import { Headline } from '@/components/dashboard/Headline';
+import { MethodPie } from '@/components/dashboard/MethodPie';
+import { TopProducts } from '@/components/dashboard/TopProducts';
+import { TrendChart } from '@/components/dashboard/TrendChart';
+import { ScopePicker, useReportScope } from '@/components/reports/ScopePicker';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Loaded } from '@/components/shared/Loaded';
+import { Screen } from '@/components/shared/Screen';
+import { useTillQuery } from '@/hooks/useTillQuery';
+
+export default function Dashboard() {
+  const { t } = useTranslation();
+  const { scope, picker } = useReportScope('Today');
+  const query = useTillQuery(readDashboard, scope);
+  return (
+    <Screen title={t('Dashboard')} width="full" actions={<ScopePicker {...picker} />}>
+      <Loaded query={query}>
+        {(figures) => (
+          <>
+            <Headline figures={figures} range={scope.range} />
+            {figures.trend.points.some(({ revenue }) => revenue !== 0) && (
+              <TrendChart trend={figures.trend} />
+            )}
+            {figures.cashiers.length === 0 ? (
+              <EmptyState
+                icon="bar-chart-2"
+                title={t('No sales in this range')}
+                message={t(
+                  'Sales from every tablet show here as they are made. Open checkout, or choose other dates.',
+                )}
+              />
+            ) : (
+              <View className="gap-8 lg:flex-row">
+                <View className="gap-8 lg:flex-1">
+                  <MethodPie byMethod={figures.byMethod} />
+                  <CashierTable cashiers={figures.cashiers} />
+                </View>
+                <View className="lg:flex-1">
+                  <TopProducts scope={scope} />
+                </View>
+              </View>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

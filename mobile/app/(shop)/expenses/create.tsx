@@ -1,0 +1,5 @@
+import { ExpenseEditor } from '@/components/expenses/ExpenseEditor';
+
+export default function NewExpense() {
+  return <ExpenseEditor />;
+}

@@ -1,0 +1,46 @@
+import { listReportStores, type ReportScope } from '@point-sale/till/reports/scope';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RangePicker, useRange } from '@/components/shared/RangePicker';
+import { Chip } from '@/components/ui/Chips';
+import { OptionSheet } from '@/components/ui/Select';
+import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
+
+/** The dates and stores of a report, starting from the till's own store. Spread `picker` on a `ScopePicker`. */
+export function useReportScope(initial: Parameters<typeof useRange>[0]) {
+  const { store } = useShop();
+  const { range, picker: dates } = useRange(initial);
+  const [chosenId, onStore] = useState<string | null>();
+  const storeId = chosenId === undefined ? store.id : chosenId;
+  const scope: ReportScope = { storeId, range };
+  return { scope, picker: { dates, storeId, onStore } };
+}
+
+type ScopePickerProps = ReturnType<typeof useReportScope>['picker'] & { children?: ReactNode };
+
+export function ScopePicker({ dates, storeId, onStore, children }: ScopePickerProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const stores = useTillQuery(listReportStores).data ?? [];
+  const all = { value: null, label: t('All stores') };
+  const options = [all, ...stores.map(({ id, name }) => ({ value: id, label: name }))];
+  const chosen = options.find(({ value }) => value === storeId) ?? all;
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-2">
+      <RangePicker {...dates} />
+      {stores.length > 1 && <Chip icon="map-pin" label={chosen.label} onPress={() => setOpen(true)} />}
+      {children}
+      {open && (
+        <OptionSheet<string | null>
+          title={t('Stores')}
+          options={options}
+          value={storeId}
+          onChange={onStore}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
