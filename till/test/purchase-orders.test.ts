@@ -15,7 +15,7 @@ import {
 import { previewDelivery, receiveDelivery } from '../src/purchasing/receiving';
 import { readReorderSuggestions, reorderAll, reorderProduct } from '../src/purchasing/reorder';
 import { readProductPurchases } from '../src/purchasing/supply';
-import { loadTally, saveTally } from '../src/purchasing/tally';
+import { openTally, saveTally } from '../src/purchasing/tally';
 import { returnToVendor, reverseDocument } from '../src/purchasing/undo';
 import { listVendors, saveVendor } from '../src/purchasing/vendors';
 import { withVendor } from './support/buying';
@@ -33,7 +33,7 @@ describe('an order', () => {
     await saveOrder(owner, { id, vendorId, removedLineIds: ['first'] });
     await expect(sendOrder(owner, id)).rejects.toThrow('Add at least one line.');
     await saveOrder(owner, { id, lines: [{ ...line, packCost: 30000 }], send: true });
-    expect(await listOrders(owner)).toMatchObject([
+    expect(await listOrders(owner, {})).toMatchObject([
       { number: 'PO-MAIN-20270301-A0001', status: 'ordered', total: 3000 },
     ]);
   });
@@ -50,7 +50,7 @@ describe('an order', () => {
     await amend({ packs: 916 });
     expect(await viewPurchase(owner, id)).toMatchObject({ status: 'received', flaggedDeliveryIds: [] });
     await amend({ packs: 2000 });
-    expect(await listOrders(owner)).toMatchObject([
+    expect(await listOrders(owner, {})).toMatchObject([
       { status: 'partially_received', receivedUnits: 22000, orderedUnits: 48000 },
     ]);
   });
@@ -63,9 +63,9 @@ describe('an order', () => {
     await saveOrder(owner, { id, lines: [line], send: true });
     await saveOrder(other, { id, lines: [line] });
     await discardDraft(other, id);
-    expect(await listOrders(other)).toEqual([]);
+    expect(await listOrders(other, {})).toEqual([]);
     await syncAll(owner, other);
-    expect(await listOrders(other)).toMatchObject([{ status: 'ordered', total: 7500 }]);
+    expect(await listOrders(other, {})).toMatchObject([{ status: 'ordered', total: 7500 }]);
   });
 
   test('is found by status, lateness, vendor, product and invoice number', async () => {
@@ -100,7 +100,7 @@ describe('an order', () => {
       () => reverseDocument(cashier, { targetId: deliveryId, reason: 'No' }),
       () => enter('payment', 100, { method: 'cash' }, cashier),
       () => listVendors(cashier),
-      () => listOrders(cashier),
+      () => listOrders(cashier, {}),
     ]) {
       await expect(attempt()).rejects.toThrow('Your role does not allow this');
     }
@@ -111,12 +111,12 @@ describe('a delivery', () => {
   test('is made once by a double tap, and clears the count that made it', async () => {
     const { owner, order, receive, balance } = await newBuyer();
     const orderId = await order();
-    const tally = { ...(await loadTally(owner, orderId)), invoiceNumber: 'half done' };
+    const tally = { ...(await openTally(owner, orderId)).tally, invoiceNumber: 'half done' };
     await saveTally(owner, orderId, tally);
-    expect(await loadTally(owner, orderId)).toEqual(tally);
+    expect(await openTally(owner, orderId)).tally.toEqual(tally);
     await Promise.all([1, 2].map(() => receive(orderId, 6000, { id: tally.id })));
     expect(await balance()).toBe(1500);
-    expect(await loadTally(owner, orderId)).toMatchObject({ invoiceNumber: '' });
+    expect(await openTally(owner, orderId)).tally.toMatchObject({ invoiceNumber: '' });
   });
 
   test('beyond what is outstanding needs a confirmation, and then raises no flag', async () => {
@@ -124,7 +124,7 @@ describe('a delivery', () => {
     const id = await order();
     await expect(receive(id, 11000)).rejects.toThrow('more of Green tea than is outstanding');
     await receive(id, 11000, { acceptExcess: true });
-    expect(await listOrders(owner)).toMatchObject([{ status: 'received', flagged: false }]);
+    expect(await listOrders(owner, {})).toMatchObject([{ status: 'received', flagged: false }]);
   });
 
   test('does what its preview showed, which warns of a repeated invoice', async () => {
@@ -200,7 +200,7 @@ describe('two offline tablets', () => {
     await syncAll(owner, other);
     expect(await listOrders(owner, { status: 'flagged' })).toHaveLength(1);
     await reverseDocument(owner, { targetId: duplicate, reason: 'Counted twice' });
-    expect(await listOrders(owner)).toMatchObject([{ status: 'received', flagged: false }]);
+    expect(await listOrders(owner, {})).toMatchObject([{ status: 'received', flagged: false }]);
   });
 
   test('that receive and cancel flag the order until the delivery is kept', async () => {

@@ -1,10 +1,11 @@
 import { HUNDRED_PERCENT, ONE_UNIT } from '@point-sale/core/money/arithmetic';
-import { MINUTE } from '@point-sale/core/time/days';
+import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
 import type { Operator } from '@point-sale/till/access/operator';
 import { refundSale, voidSale } from '@point-sale/till/sales/undo';
 import { ringUp, type WantedLine } from '../harness/selling';
 import type { Random } from '../simulate/random';
 import type { DemoProduct } from './catalog';
+import { buyStock } from './purchasing';
 
 const OPENS = 8 * 60 * MINUTE;
 const OPEN_FOR = 11 * 60 * MINUTE;
@@ -43,6 +44,10 @@ export async function tradeDay(
   // Whenever the demo starts, its last day has had its customers.
   const closes = Math.min(midnight + OPENS + OPEN_FOR, until);
   const opens = Math.max(closes - OPEN_FOR, midnight);
+
+  clock.now = opens;
+  const productIds = products.map(({ id }) => id);
+  await buyStock(manager, productIds, Math.floor((until - midnight) / DAY_LENGTH), random);
 
   for (let index = 0; index < count; index++) {
     clock.now = Math.floor(opens + ((index + random.next()) / count) * (closes - opens));

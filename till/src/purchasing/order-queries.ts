@@ -35,7 +35,7 @@ export type OrderSummary = Awaited<ReturnType<typeof listOrders>>[number];
 /** The store's orders, and its deliveries that had none, newest first. */
 export async function listOrders(
   operator: Operator,
-  { status, vendorId, text = '', limit = 50 }: OrderFilter = {},
+  { status, vendorId, text = '', limit = 50 }: OrderFilter,
 ) {
   const { day } = await requirePermission(operator, 'purchase');
   const { db } = operator.till;
@@ -79,7 +79,7 @@ export type PurchaseView = NonNullable<Awaited<ReturnType<typeof viewPurchase>>>
 
 /** An order with all that followed it. `id` is the order's, or that of any delivery, return or entry in it. */
 export async function viewPurchase(operator: Operator, id: string) {
-  const { can, day, users } = await requirePermission(operator, 'purchase');
+  const { can, day } = await requirePermission(operator, 'purchase');
   const { db, currencyDigits } = operator.till;
   const purchaseId = (await purchaseIdOf(db, id)) ?? id;
   const purchase = await readPurchase(db, purchaseId);
@@ -97,6 +97,5 @@ export async function viewPurchase(operator: Operator, id: string) {
     taxTotal: sumBy(lines, ({ taxes }) => sum(taxes)),
     total: sumBy(lines, ({ total }) => total),
     late: isLate(purchase.status, purchase.order?.data.expectedOn ?? null, day),
-    userNames: Object.fromEntries(users.map((user) => [user.id, user.displayName])),
   };
 }

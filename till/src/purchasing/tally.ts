@@ -1,7 +1,8 @@
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
-import { requirePermission, type Operator } from '../access/operator';
+import type { Operator } from '../access/operator';
 import { localValue } from '../database/local-values';
 import { hasChange } from '../log/changes';
+import { viewPurchase } from './order-queries';
 
 /** One line's fields, as they were typed. */
 export interface TallyLine {
@@ -15,8 +16,8 @@ export interface ExtraLine {
   id: string;
   productId: string;
   name: string;
-  unit: string;
-  packSize: number;
+  packSize: string;
+  /** What was last paid, which holds unless another cost is typed. */
   packCost: number;
   rateId: string | null;
 }
@@ -38,13 +39,15 @@ export interface Tally {
   paidBy: PaymentMethod | null;
 }
 
+export const uncounted: TallyLine = { packs: '', looseUnits: '', packCost: '' };
+
 export const storedTally = (storeId: string, orderId: string | null) =>
   localValue<Tally>(`tally:${storeId}:${orderId ?? 'no-order'}`);
 
-export const emptyTally = (id: string): Tally => ({
+export const emptyTally = (id: string, lineIds: readonly string[]): Tally => ({
   id,
   vendorId: null,
-  lines: {},
+  lines: Object.fromEntries(lineIds.map((lineId) => [lineId, { ...uncounted }])),
   extras: [],
   day: null,
   invoiceNumber: '',
@@ -54,11 +57,15 @@ export const emptyTally = (id: string): Tally => ({
   paidBy: null,
 });
 
-export async function loadTally(operator: Operator, orderId: string | null): Promise<Tally> {
-  await requirePermission(operator, 'purchase');
+/** The count so far, with the order that it is of. Null if there is no such order. */
+export async function openTally(operator: Operator, orderId: string | null) {
   const { till, storeId } = operator;
-  const tally = await storedTally(storeId, orderId).read(till.db);
-  return tally && !(await hasChange(till.db, tally.id)) ? tally : emptyTally(till.newId());
+  const purchase = await viewPurchase(operator, orderId ?? '');
+  if (orderId && !purchase?.order) return null;
+  const blank = emptyTally(till.newId(), purchase?.lines.map(({ id }) => id) ?? []);
+  const stored = await storedTally(storeId, orderId).read(till.db);
+  const unfinished = stored && !(await hasChange(till.db, stored.id));
+  return { purchase, tally: unfinished ? { ...stored, lines: { ...blank.lines, ...stored.lines } } : blank };
 }
 
 export const saveTally = ({ till, storeId }: Operator, orderId: string | null, tally: Tally) =>
