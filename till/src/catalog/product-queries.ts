@@ -5,6 +5,7 @@ import type { RateSource } from '@point-sale/core/tax/lookup';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { sql } from 'kysely';
 import { requirePermission, type Operator } from '../access/operator';
+import { severities } from '../alerts/projection';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { readStoreRates } from '../tax/rate-book';
@@ -59,38 +60,40 @@ async function readViews(
   });
 }
 
-export function listProducts(operator: Operator, filter: ProductFilter = {}): Promise<ProductView[]> {
+/** The ids that a filter finds. Each cross join keeps an index in front, so the search stops at `limit`. */
+function matchingIds(storeId: string, filter: ProductFilter) {
   const { text = '', categoryId, stock, archived = false, limit = 60 } = filter;
   const [longest, ...otherWords] = searchWords(text).sort((a, b) => b.length - a.length);
   const conditions = sql.join(
     [
       sql`archived = ${Number(archived)}`,
       ...(categoryId ? [sql`categoryId = ${categoryId}`] : []),
-      ...(stock === 'out' ? [sql`${stockQty} <= 0`] : []),
-      ...(stock === 'low' ? [sql`${stockQty} between 1 and reorderLevel`] : []),
+      ...(stock ? [sql`severity = ${severities[stock]}`] : []),
       ...otherWords.map((word) => sql`instr(searchText, ${` ${word}`})`),
     ],
     sql` and `,
   );
-  // The cross join keeps the term index in front, so the search stops at `limit` however large the catalog.
-  const found = sql<string>`(
-    select distinct products.id from productTerms
-    cross join products on products.id = productTerms.productId
-    left join stock on stock.productId = products.id
-    where productTerms.storeId = ${operator.storeId} and term >= ${longest} and term < ${longest + LAST_CHARACTER}
-      and ${conditions}
-    order by term limit ${limit})`;
-
-  return readViews(operator, (query) =>
-    (longest
-      ? query.where('id', 'in', found)
-      : query
-          .where('storeId', '=', operator.storeId)
-          .where(sql<boolean>`${conditions}`)
-          .limit(limit)
-    ).orderBy('sortName'),
-  );
+  if (longest) {
+    return sql<string>`(
+      select distinct products.id from productTerms
+      cross join products on products.id = productTerms.productId
+      ${sql.raw(stock ? 'cross join stockAlerts on stockAlerts.productId = products.id' : '')}
+      where productTerms.storeId = ${storeId} and term >= ${longest} and term < ${longest + LAST_CHARACTER}
+        and ${conditions}
+      order by term limit ${limit})`;
+  }
+  return stock
+    ? sql<string>`(
+      select id from stockAlerts cross join products on id = productId
+      where stockAlerts.storeId = ${storeId} and ${conditions} order by stockAlerts.sortName limit ${limit})`
+    : sql<string>`(
+      select id from products where storeId = ${storeId} and ${conditions} order by sortName limit ${limit})`;
 }
+
+export const listProducts = (operator: Operator, filter: ProductFilter = {}) =>
+  readViews(operator, (query) =>
+    query.where('id', 'in', matchingIds(operator.storeId, filter)).orderBy('sortName'),
+  );
 
 /** The unary plus stops SQLite from walking the store's whole index instead of looking up the ids. */
 export const readProducts = (operator: Operator, ids: readonly string[]) =>

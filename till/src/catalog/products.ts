@@ -54,6 +54,11 @@ async function requireUniqueCodes(writer: Writer, product: Product) {
     );
 }
 
+/** Call it before recording the product, so that no tablet ever holds the product without its stock. */
+export function recordOpeningStock({ record }: Writer, productId: string, delta = 0): void {
+  if (delta !== 0) record('stockAdjustment', { productId, delta, reason: 'count', note: '' });
+}
+
 /** Creates a product, or changes the given fields of the one with `id`. */
 export const saveProduct = (operator: Operator, { unitCost, openingStock, ...edit }: ProductInput) =>
   write(operator, async (writer) => {
@@ -67,6 +72,7 @@ export const saveProduct = (operator: Operator, { unitCost, openingStock, ...edi
     const product = parseOrRefuse(productSchema, { ...current, ...edit, id: productId });
     if (!product.archived) await requireUniqueCodes(writer, product);
 
+    if (!stored) recordOpeningStock(writer, productId, openingStock);
     if (JSON.stringify(product) !== stored?.data) writer.record('product', product);
     if (unitCost !== undefined) {
       writer.record(
@@ -75,7 +81,5 @@ export const saveProduct = (operator: Operator, { unitCost, openingStock, ...edi
         { after: await lastCostEventAt(writer.db, [productId]) },
       );
     }
-    if (openingStock && !stored)
-      writer.record('stockAdjustment', { productId, delta: openingStock, reason: 'count', note: '' });
     return productId;
   });

@@ -2,6 +2,7 @@ import type { ChangeKind } from '@point-sale/core/sync/changes';
 import type { Generated, Kysely } from 'kysely';
 import type { CatalogTables } from '../catalog/projection';
 import type { RecordTables } from '../log/records';
+import type { HeldPhotoTables, PhotoUseTables } from '../photos/projection';
 import type { PurchasingTables } from '../purchasing/projection';
 import type { ReportsTables } from '../reports/projection';
 import type { AlertsTables } from '../alerts/projection';
@@ -12,9 +13,16 @@ export type SyncState = 'pending' | 'synced' | 'failed';
 
 /** Computed from the changes, and can be rebuilt from them. */
 export interface DerivedTables
-  extends RecordTables, CatalogTables, StockTables, SalesTables, PurchasingTables, ReportsTables {}
+  extends
+    RecordTables,
+    CatalogTables,
+    StockTables,
+    SalesTables,
+    PurchasingTables,
+    ReportsTables,
+    PhotoUseTables {}
 
-export interface Tables extends DerivedTables, AlertsTables {
+export interface Tables extends DerivedTables, AlertsTables, HeldPhotoTables {
   /** Every change that this tablet holds. The pending ones are the outbox. */
   changes: {
     position: Generated<number>;

@@ -1,4 +1,5 @@
 import { catalogProjection } from '../catalog/projection';
+import { photosProjection } from '../photos/projection';
 import { purchasingProjection } from '../purchasing/projection';
 import { reportsProjection } from '../reports/projection';
 import { alertsProjection } from '../alerts/projection';
@@ -15,4 +16,5 @@ export const projections: Projection[] = [
   purchasingProjection,
   reportsProjection,
   alertsProjection,
+  photosProjection,
 ];

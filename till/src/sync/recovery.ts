@@ -3,6 +3,7 @@ import { compareChanges } from '@point-sale/core/sync/changes';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { backOutChanges, dropChanges, markRestored, parseBody } from '../log/changes';
+import { offerPhotosAgain } from '../photos/photos';
 import type { Till } from '../till';
 import { writeBookmark, type Bookmark } from './bookmark';
 import { outgoingColumns, recordVerdicts, requeueFailed, type Verdict } from './outbox';
@@ -34,6 +35,7 @@ export async function beginRecovery(trx: Database, restart: NonNullable<PullAnsw
   const digests = await trx.selectFrom('changes').select('id').where('kind', '=', 'ledgerDigest').execute();
   await dropChanges(trx, idsOf(digests), till);
   if (restart !== 'restored') return;
+  await offerPhotosAgain(trx);
   await trx
     .insertInto('unrestored')
     .orIgnore()
