@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
 import type { ReportScope } from '@point-sale/till/reports/scope';
 import { readTopProducts } from '@point-sale/till/reports/top-products';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,9 @@ export function TopProducts({ scope }: { scope: ReportScope }) {
                       <Text variant="strong" numberOfLines={1} className="flex-1">
                         {name ?? t('Unknown product')}
                       </Text>
-                      <Text variant="small" tone="subtle">{`${quantity(qty)} ${unit ?? ''}`}</Text>
+                      <Text variant="small" tone="subtle">
+                        {unit && unit !== DEFAULT_UNIT ? `${quantity(qty)} ${unit}` : `× ${quantity(qty)}`}
+                      </Text>
                       <Text variant="figure">{money(revenue)}</Text>
                     </View>
                     <Svg width="100%" height={6}>

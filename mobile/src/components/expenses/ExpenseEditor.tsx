@@ -74,8 +74,10 @@ export function ExpenseEditor({ expense }: { expense?: Expense }) {
       message: t('It leaves the list and the tax report.'),
     };
     if (!(await confirm({ ...question, confirmLabel: t('Delete'), danger: true }))) return;
-    goBack('/expenses');
+    // Its edits no longer need a question before leaving.
+    form.reset(form.getValues());
     await deleteExpense(operator, id);
+    goBack('/expenses');
   });
 
   // The rate that the expense stored stays on offer, whatever has become of it since.

@@ -16,9 +16,9 @@ export interface FigureRow {
   onPress?: () => void;
 }
 
-const TITLE_WIDTH = 170;
+const TITLE_WIDTH = 150;
 const DIGIT_WIDTH = 11;
-const LEAST_COLUMN = 92;
+const LEAST_COLUMN = 80;
 const GAP = 12;
 
 const spoken = ({ title, subtitle, figures }: FigureRow, columns: string[]) =>
@@ -42,7 +42,7 @@ function Figures({ row, columns, widths }: LineProps) {
       </View>
     ) : (
       figure !== null && (
-        <View key={index} className="min-w-[30%] justify-end">
+        <View key={index} className={`justify-end ${columns.length === 4 ? 'grow' : 'min-w-[30%]'}`}>
           <Text variant="small" tone="subtle">
             {columns[index]}
           </Text>

@@ -20,8 +20,8 @@ export function TaxHeadline({ report, range }: { report: TaxReport; range: DayRa
       <View className="flex-row flex-wrap gap-3">
         <Stat label={t('Tax collected')} value={money(report.collected)} />
         <Stat label={t('Tax paid')} value={money(report.paid)} />
-        <Stat label={t('Sales without tax')} value={money(report.base.net)} />
-        <Stat label={t('Bought without tax')} value={money(report.purchasesBase)} />
+        <Stat label={t('Sales ex. tax')} value={money(report.base.net)} />
+        <Stat label={t('Purchases ex. tax')} value={money(report.purchasesBase)} />
       </View>
     </>
   );
