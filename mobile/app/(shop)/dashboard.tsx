@@ -1,6 +1,7 @@
 import { readDashboard } from '@point-sale/till/reports/dashboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AlertChips } from '@/components/dashboard/AlertChips';
 import { CashierTable } from '@/components/dashboard/CashierTable';
 import { Headline } from '@/components/dashboard/Headline';
 import { MethodPie } from '@/components/dashboard/MethodPie';
@@ -22,6 +23,7 @@ export default function Dashboard() {
         {(figures) => (
           <>
             <Headline figures={figures} range={scope.range} />
+            <AlertChips />
             {figures.trend.points.some(({ revenue }) => revenue !== 0) && (
               <TrendChart trend={figures.trend} />
             )}

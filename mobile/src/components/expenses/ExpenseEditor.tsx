@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DayField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
+import { PhotoField } from '@/components/photos/PhotoField';
 import { goBack } from '@/components/shared/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
@@ -141,6 +142,7 @@ export function ExpenseEditor({ expense }: { expense?: Expense }) {
         />
       </FieldRow>
       <TextField form={form} name="note" label={t('Note')} multiline />
+      <PhotoField form={form} name="photo" label={t('Receipt photo')} />
     </FormScreen>
   );
 }
