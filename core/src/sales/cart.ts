@@ -4,6 +4,7 @@ import { Refusal } from '../refusal';
 import { discountLevels } from './approval';
 import { priceCart } from './pricing';
 import type { Discount, SaleLine } from './schemas';
+import type { Tender } from './settlement';
 
 /** A product as it is being offered: the sale is made at this price and rate. */
 export type CartItem = Pick<SaleLine, 'productId' | 'name' | 'sku' | 'unit' | 'unitPrice' | 'rate'>;
@@ -23,6 +24,8 @@ export interface Cart {
   discount: Discount | null;
   exemption: string | null;
   approval: Approval | null;
+  /** The parts of a split payment that have been taken so far. */
+  tenders: Tender[];
 }
 
 export const emptyCart = (id: string): Cart => ({
@@ -31,6 +34,7 @@ export const emptyCart = (id: string): Cart => ({
   discount: null,
   exemption: null,
   approval: null,
+  tenders: [],
 });
 
 export function changeLine(cart: Cart, productId: string, edit: Partial<CartLine>): Cart {
@@ -51,6 +55,15 @@ export function addToCart(cart: Cart, item: CartItem, qty = ONE_UNIT): Cart {
     });
   }
   return { ...cart, lines: [...cart.lines, { ...item, qty, discount: null }] };
+}
+
+/** Brings lines up to today's `offers`. `before` holds, as they were, the lines whose price or rate changed. */
+export function repriceCart(cart: Cart, offers: readonly CartItem[]): { cart: Cart; before: CartLine[] } {
+  const offered = new Map(offers.map((item) => [item.productId, item]));
+  const current = (line: CartLine) => ({ ...line, ...offered.get(line.productId) });
+  const charged = ({ unitPrice, rate }: CartLine) => JSON.stringify([unitPrice, rate]);
+  const before = cart.lines.filter((line) => charged(line) !== charged(current(line)));
+  return { cart: before.length > 0 ? { ...cart, lines: cart.lines.map(current) } : cart, before };
 }
 
 function levelsByProduct(cart: Cart): [productId: string, level: number][] {

@@ -31,6 +31,10 @@ export function saleHistory(changes: readonly Change[]): SaleHistory | null {
   return { sale, refunds, voided, refundedQty, status: voided ? 'voided' : refundStatus };
 }
 
+/** What can still come back of each of the sale's lines. */
+export const refundableQty = ({ sale, refundedQty }: SaleHistory) =>
+  sale.data.lines.map(({ qty }, line) => Math.max(qty - (refundedQty[line] ?? 0), 0));
+
 export function priceRefund(
   sale: Sale,
   returned: readonly Pick<RefundLine, 'line' | 'qty' | 'before'>[],

@@ -1,4 +1,15 @@
-import type { PaymentMethod } from '@point-sale/core/sales/schemas';
+import type { NumberFormats } from '@point-sale/core/money/formats';
+import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
+import { ratePct } from '@point-sale/core/tax/line-tax';
+import type { AppliedRate, TaxPart } from '@point-sale/core/tax/schemas';
+import type { Translate } from '../exports/document';
+
+// The words that the cart, a sale's page and its receipt share.
+
+export interface Wording {
+  t: Translate;
+  formats: NumberFormats;
+}
 
 /** Translation keys. */
 export const methodLabels: Record<PaymentMethod, string> = {
@@ -7,3 +18,19 @@ export const methodLabels: Record<PaymentMethod, string> = {
   wallet: 'Mobile wallet',
   other: 'Other',
 };
+
+export function partLabel({ name, pct }: TaxPart, { formats }: Wording): string {
+  const percent = formats.percent(pct);
+  return name.split(/\s+/).includes(percent) ? name : `${name} ${percent}`;
+}
+
+export function rateLabel(rate: AppliedRate, wording: Wording): string {
+  const { t } = wording;
+  if (rate.kind === 'exempt') return t('{{name}} (exempt)', { name: rate.name });
+  const name = partLabel({ name: rate.name, pct: ratePct(rate) }, wording);
+  if (rate.kind === 'zero') return name;
+  return rate.inclusive ? t('{{name}} included', { name }) : t('{{name}} added', { name });
+}
+
+export const discountLabel = (name: string, discount: Discount | null, { formats }: Wording) =>
+  discount && 'percent' in discount ? `${name} ${formats.percent(discount.percent)}` : name;

@@ -1,25 +1,45 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
 import { saleHistory, type SaleHistory } from '@point-sale/core/sales/refunds';
+import type { PaymentMethod } from '@point-sale/core/sales/schemas';
 import { saleSubject } from '@point-sale/core/sync/subjects';
+import type { DayRange } from '@point-sale/core/time/days';
 import { requirePermission, type Operator } from '../access/operator';
 import { readSubject } from '../log/changes';
+
+export interface SaleFilter {
+  range?: DayRange;
+  cashierId?: string | null;
+  method?: PaymentMethod | null;
+  limit?: number;
+}
 
 export type SaleSummary = Awaited<ReturnType<typeof listSales>>[number];
 
 /** Newest first. A cashier gets only their own. */
-export async function listSales(operator: Operator, { limit = 50 }: { limit?: number } = {}) {
+export async function listSales(
+  operator: Operator,
+  { range, method, limit = 50, ...filter }: SaleFilter = {},
+) {
   const { can } = await requirePermission(operator, 'sell');
-  return operator.till.db
+  const cashierId = can('viewAllSales') ? filter.cashierId : operator.userId;
+  let query = operator.till.db
     .selectFrom('sales')
-    .innerJoin('changes', 'changes.id', 'sales.id')
-    .selectAll('sales')
-    .select('changes.state as syncState')
-    .where('sales.storeId', '=', operator.storeId)
-    .$if(!can('viewAllSales'), (query) => query.where('cashierId', '=', operator.userId))
-    .orderBy('day', 'desc')
-    .orderBy('at', 'desc')
-    .limit(limit)
-    .execute();
+    .selectAll()
+    .select((row) =>
+      row
+        .selectFrom('changes')
+        .select('state')
+        .whereRef('changes.id', '=', 'sales.id')
+        .$asScalar()
+        .$notNull()
+        .as('syncState'),
+    )
+    .where('storeId', '=', operator.storeId);
+  if (range) query = query.where('day', '>=', range.from).where('day', '<=', range.to);
+  if (cashierId) query = query.where('cashierId', '=', cashierId);
+  if (method) query = query.where('methods', 'like', `%${method}%`);
+  const rows = await query.orderBy('day', 'desc').orderBy('at', 'desc').limit(limit).execute();
+  return rows.map((row) => ({ ...row, methods: row.methods.split(',').filter(Boolean) as PaymentMethod[] }));
 }
 
 export async function readSale(operator: Operator, saleId: string): Promise<SaleHistory | null> {
@@ -28,4 +48,17 @@ export async function readSale(operator: Operator, saleId: string): Promise<Sale
   if (history && history.sale.actorId !== operator.userId && !can('viewAllSales', history.sale.storeId ?? ''))
     throw notAllowed();
   return history;
+}
+
+export type SaleDetail = NonNullable<Awaited<ReturnType<typeof readSaleDetail>>>;
+
+export async function readSaleDetail(operator: Operator, saleId: string) {
+  const history = await readSale(operator, saleId);
+  if (!history) return null;
+  const { state } = await operator.till.db
+    .selectFrom('changes')
+    .select('state')
+    .where('id', '=', saleId)
+    .executeTakeFirstOrThrow();
+  return { ...history, syncState: state };
 }

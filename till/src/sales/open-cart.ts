@@ -1,4 +1,3 @@
-import { byId } from '@point-sale/core/collections';
 import { emptyCart, type Cart, type CartItem } from '@point-sale/core/sales/cart';
 import type { Operator } from '../access/operator';
 import { readProducts, type ProductView } from '../catalog/product-queries';
@@ -23,18 +22,6 @@ export async function loadCart({ till, storeId }: Operator): Promise<Cart> {
 
 export const saveCart = ({ till, storeId }: Operator, cart: Cart) => storedCart(storeId).write(till.db, cart);
 
-/** Today's offer for each of the cart's products whose price, rate or name is no longer the cart's. */
-export async function changedItems(operator: Operator, cart: Cart): Promise<CartItem[]> {
-  if (cart.lines.length === 0) return [];
-  const products = byId(
-    await readProducts(
-      operator,
-      cart.lines.map(({ productId }) => productId),
-    ),
-  );
-  return cart.lines.flatMap((line) => {
-    const product = products.get(line.productId);
-    const item = product && cartItemOf(product);
-    return item && JSON.stringify({ ...line, ...item }) !== JSON.stringify(line) ? item : [];
-  });
-}
+/** Today's price and rate of each product. */
+export const readOffers = async (operator: Operator, productIds: string[]): Promise<CartItem[]> =>
+  productIds.length === 0 ? [] : (await readProducts(operator, productIds)).map(cartItemOf);

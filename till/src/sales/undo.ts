@@ -22,6 +22,7 @@ export const refundSale = (operator: Operator, { id, saleId, lines, method, reas
     if (await hasChange(writer.db, id)) return id;
     const history = saleHistory(await readSubject(writer.db, saleSubject(saleId)));
     if (!history) throw targetMissing();
+    if (lines.length === 0) throw new Refusal('invalid', 'Enter a quantity for at least one item.');
     const { cashStep } = writer.settings;
     const returned = lines.map(({ line, qty }) => ({ line, qty, before: history.refundedQty[line] ?? 0 }));
     const refund = {

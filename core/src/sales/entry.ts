@@ -1,0 +1,31 @@
+import { foldText, searchWords } from '../catalog/search';
+
+const MEASURES = [
+  'kg',
+  'kilo',
+  'g',
+  'gram',
+  'lb',
+  'lbs',
+  'oz',
+  'l',
+  'litre',
+  'liter',
+  'ml',
+  'm',
+  'metre',
+  'meter',
+];
+
+/** Goods that are weighed or measured, so that one unit is seldom what the customer takes. */
+export const isMeasured = (unit: string) => MEASURES.includes(foldText(unit));
+
+/** `3*milk` and `0.45*CHE-1` carry a quantity. */
+export function splitEntry(entry: string): { qtyText: string | null; code: string } {
+  const [, qtyText = null, code = entry] = /^\s*([\d.,]+)\s*\*\s*(.*)$/.exec(entry) ?? [];
+  return { qtyText, code: code.trim() };
+}
+
+/** True for part of a name. A code that merely starts like another product's must never sell that product. */
+export const isPartOfName = (entry: string, name: string) =>
+  /[^\d\s]/.test(entry) && searchWords(entry).every((word) => foldText(name).includes(word));

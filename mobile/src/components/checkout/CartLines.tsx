@@ -1,0 +1,58 @@
+import type { CartLine } from '@point-sale/core/sales/cart';
+import type { Priced } from '@point-sale/core/sales/pricing';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { CartRow } from './CartRow';
+
+/** Of the lines above the latest, this much stays in view. */
+const LEAD = 128;
+
+interface CartLinesProps {
+  lines: CartLine[];
+  priced: Priced;
+  onEdit: (productId: string) => void;
+}
+
+export function CartLines({ lines, priced, onEdit }: CartLinesProps) {
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const list = useRef<View>(null);
+  const reveal = useCallback((row: View) => {
+    if (!list.current) return;
+    row.measureLayout(list.current, (_, top) =>
+      scroller.current?.scrollTo({ y: top - LEAD, animated: false }),
+    );
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      className="flex-1"
+      contentContainerClassName="grow"
+      keyboardShouldPersistTaps="handled"
+    >
+      {lines.length === 0 ? (
+        <EmptyState
+          icon="shopping-cart"
+          title={t('Cart is empty')}
+          message={t('Scan a barcode or tap a product.')}
+        />
+      ) : (
+        <View ref={list} role="list" aria-label={t('Cart')} collapsable={false}>
+          {lines.map((line, index) => (
+            <CartRow
+              key={line.productId}
+              line={line}
+              gross={priced.lines[index]?.gross ?? 0}
+              lineDiscount={priced.lines[index]?.lineDiscount ?? 0}
+              onEdit={onEdit}
+              onLatest={reveal}
+            />
+          ))}
+        </View>
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,60 @@
+import * as field from '@point-sale/core/fields';
+import type { NumberFormats } from '@point-sale/core/money/formats';
+import type { Discount } from '@point-sale/core/sales/schemas';
+import type { FieldValues, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChipsField, FieldRow, NumberField, useField, type Bound } from '@/components/form/Fields';
+import { useShop } from '@/hooks/useShop';
+import { typedNumber } from '@/hooks/useZodForm';
+
+/** Blank or zero is no discount. */
+export const typedDiscount = (formats: NumberFormats) =>
+  z
+    .discriminatedUnion('kind', [
+      z.object({ kind: z.literal('percent'), value: typedNumber(formats, 'percent', field.percent, 0) }),
+      z.object({ kind: z.literal('money'), value: typedNumber(formats, 'money', field.amount, 0) }),
+    ])
+    .transform(({ kind, value }): Discount | null => {
+      if (value === 0) return null;
+      return kind === 'percent' ? { percent: value } : { amount: value };
+    });
+
+export function discountText(discount: Discount | null, formats: NumberFormats) {
+  if (discount && 'amount' in discount)
+    return { kind: 'money' as const, value: formats.editable('money', discount.amount) };
+  return { kind: 'percent' as const, value: discount ? formats.editable('percent', discount.percent) : '' };
+}
+
+/** For a form whose `discount` is a `typedDiscount`. */
+export function DiscountFields<V extends FieldValues, O>({
+  form,
+  autoFocus,
+}: Pick<Bound<V, O>, 'form'> & { autoFocus?: boolean }) {
+  const { t } = useTranslation();
+  const { formats } = useShop();
+  const kindName = 'discount.kind' as Path<V>;
+  const kind = useField({ form, name: kindName }).value;
+  return (
+    <FieldRow>
+      <NumberField
+        form={form}
+        name={'discount.value' as Path<V>}
+        label={t('Discount')}
+        placeholder={t('None')}
+        trailing={kind === 'percent' ? '%' : formats.currency}
+        autoFocus={autoFocus}
+        className="grow basis-40"
+      />
+      <ChipsField
+        form={form}
+        name={kindName}
+        label={t('Given as')}
+        options={[
+          { value: 'percent', label: t('Percent') },
+          { value: 'money', label: t('Amount') },
+        ]}
+      />
+    </FieldRow>
+  );
+}

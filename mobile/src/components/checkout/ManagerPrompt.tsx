@@ -1,0 +1,36 @@
+import { approversIn, verifyApprover } from '@point-sale/till/sales/approve';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PinPad } from '@/components/shared/PinPad';
+import { ChipGroup } from '@/components/ui/Chips';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useShop } from '@/hooks/useShop';
+
+interface ManagerPromptProps {
+  /** What the manager is asked to allow. */
+  request: string;
+  onApproved: (approverId: string) => void;
+  onClose: () => void;
+}
+
+export function ManagerPrompt({ request, onApproved, onClose }: ManagerPromptProps) {
+  const { t } = useTranslation();
+  const { operator, users } = useShop();
+  const options = approversIn(users, operator.storeId)
+    .sort((a, b) => a.role.localeCompare(b.role) || a.displayName.localeCompare(b.displayName))
+    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const [approverId, setApproverId] = useState(options[0]?.value ?? '');
+  return (
+    <Sheet title={t('Manager approval')} onClose={onClose}>
+      <Text>{request}</Text>
+      <ChipGroup scroll label={t('Manager')} options={options} value={approverId} onChange={setApproverId} />
+      <PinPad
+        key={approverId}
+        label={t('Manager PIN')}
+        submitLabel={t('Approve')}
+        onSubmit={(pin) => verifyApprover(operator, approverId, pin).then(() => onApproved(approverId))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { isMeasured } from '@point-sale/core/sales/entry';
+import { listProducts, type ProductView } from '@point-sale/till/catalog/product-queries';
+import { cartItemOf } from '@point-sale/till/sales/open-cart';
+import { router } from 'expo-router';
+import { memo, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { List } from '@/components/shared/List';
+import { Button } from '@/components/ui/Button';
+import { useLayout } from '@/hooks/useLayout';
+import { useShop } from '@/hooks/useShop';
+import { usePagedQuery } from '@/hooks/useTillQuery';
+import { addItem } from '@/stores/cart';
+import { ProductTile } from './ProductTile';
+import { inTurn } from './useScanning';
+import { WeighSheet } from './WeighSheet';
+
+const NARROWEST_TILE = 180;
+const TILE_MARGIN = 6;
+const ROOM_FOR_CART_BAR = 104;
+
+function NoProducts({ filtered }: { filtered: boolean }) {
+  const { t } = useTranslation();
+  const { can } = useShop();
+  if (filtered) {
+    return (
+      <EmptyState icon="search" title={t('No match')} message={t('Try another name, SKU or barcode.')} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="box"
+      title={t('Nothing to sell yet')}
+      message={t('Products appear here once a manager adds them.')}
+    >
+      {can('manageCatalog') && (
+        <Button label={t('Add first product')} onPress={() => router.push('/products/create')} />
+      )}
+    </EmptyState>
+  );
+}
+
+interface ProductGridProps {
+  text: string;
+  categoryId: string | null;
+  width: number;
+}
+
+export const ProductGrid = memo(function ProductGrid({ text, categoryId, width }: ProductGridProps) {
+  const { gutter, isTablet } = useLayout();
+  // A search looks in every category.
+  const products = usePagedQuery(listProducts, text ? { text } : { categoryId });
+  const [weighing, setWeighing] = useState<ProductView | null>(null);
+  const choose = useCallback(
+    (product: ProductView) =>
+      isMeasured(product.unit) ? setWeighing(product) : inTurn(() => addItem(cartItemOf(product))),
+    [],
+  );
+  return (
+    <>
+      <List
+        query={products}
+        numColumns={Math.max(2, Math.min(4, Math.floor(width / NARROWEST_TILE)))}
+        contentContainerStyle={{
+          paddingHorizontal: gutter - TILE_MARGIN,
+          paddingBottom: isTablet ? gutter : ROOM_FOR_CART_BAR,
+        }}
+        renderRow={(product) => <ProductTile product={product} onPress={choose} />}
+        empty={<NoProducts filtered={!!(text || categoryId)} />}
+      />
+      {weighing && <WeighSheet product={weighing} onClose={() => setWeighing(null)} />}
+    </>
+  );
+});

@@ -1,0 +1,74 @@
+import { splitEntry } from '@point-sale/core/sales/entry';
+import { listCategories } from '@point-sale/till/catalog/categories';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { switchTo } from '@/components/navigation/TabBar';
+import { ScanButton } from '@/components/scanner/ScanButton';
+import { IconButton } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/Chips';
+import { Text } from '@/components/ui/Text';
+import { useTillQuery } from '@/hooks/useTillQuery';
+import { notify } from '@/stores/feedback';
+import { EntryField } from './EntryField';
+import { ProductGrid } from './ProductGrid';
+import { inTurn, useScanning } from './useScanning';
+
+/** A scanner types a whole code in less time than this per key, and the grid should not chase its digits. */
+const DIGIT_PAUSE = 60;
+
+function Categories({ value, onChange }: { value: string | null; onChange: (id: string | null) => void }) {
+  const { t } = useTranslation();
+  const { data: categories = [] } = useTillQuery(listCategories);
+  if (categories.length === 0) return null;
+  const options = [
+    { value: null, label: t('All') },
+    ...categories.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return <ChipGroup scroll label={t('Category')} {...{ options, value, onChange }} />;
+}
+
+export function ProductPane({ width, onCharge }: { width: number; onCharge: () => void }) {
+  const { t } = useTranslation();
+  const scan = useScanning();
+  const [text, setText] = useState('');
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function search(entry: string) {
+    const { code } = splitEntry(entry);
+    clearTimeout(pause.current);
+    if (/^\d/.test(code)) pause.current = setTimeout(() => setText(code), DIGIT_PAUSE);
+    else setText(code);
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="h-16 flex-row items-center gap-2 border-b border-rule px-4 md:px-6">
+        <Text variant="heading" numberOfLines={1} className="flex-1">
+          {t('Checkout')}
+        </Text>
+        <IconButton icon="file-text" label={t('Sales')} onPress={() => switchTo('/sales')} />
+        <IconButton icon="menu" label={t('Menu')} onPress={() => switchTo('/menu')} />
+      </View>
+      <View className="gap-3 px-4 pb-1.5 pt-4 md:px-6">
+        <View className="flex-row items-center gap-2">
+          <EntryField
+            label={t('Search or scan')}
+            className="flex-1"
+            onText={search}
+            onEntry={(entry, putBack) => scan(entry, { onSeveral: putBack })}
+            onEmptyEnter={() => inTurn(onCharge)}
+          />
+          <ScanButton
+            onCode={(code, close) =>
+              scan(code, { onAdded: (name) => notify(t('Added {{name}}', { name })), onLeave: close })
+            }
+          />
+        </View>
+        <Categories value={text ? null : categoryId} onChange={setCategoryId} />
+      </View>
+      <ProductGrid text={text} categoryId={categoryId} width={width} />
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ProductView } from '@point-sale/till/catalog/product-queries';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Photo } from '@/components/photos/Photo';
+import { StockBadge } from '@/components/stock/StockBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useShop } from '@/hooks/useShop';
+import { useCart } from '@/stores/cart';
+
+/** The only part of the grid that follows the cart. */
+function InCart({ productId }: { productId: string }) {
+  const { formats } = useShop();
+  const qty = useCart(({ cart }) => cart.lines.find((line) => line.productId === productId)?.qty);
+  if (!qty) return null;
+  return (
+    <View className="absolute right-0 top-0 h-9 min-w-9 items-center justify-center bg-primary px-2">
+      <Text variant="figure" tone="inverse">
+        {formats.quantity(qty)}
+      </Text>
+    </View>
+  );
+}
+
+interface ProductTileProps {
+  product: ProductView;
+  onPress: (product: ProductView) => void;
+}
+
+export const ProductTile = memo(function ProductTile({ product, onPress }: ProductTileProps) {
+  const price = useShop().formats.money(product.salePrice);
+  return (
+    <Touchable
+      label={`${product.name}, ${price}`}
+      onPress={() => onPress(product)}
+      className="m-1.5 grow border border-rule"
+    >
+      <Photo hash={product.photo} className="h-24 w-full" />
+      <View className="grow justify-between gap-1 p-3">
+        <Text variant="small" numberOfLines={2} className="min-h-10">
+          {product.name}
+        </Text>
+        <Text variant="figure">{price}</Text>
+      </View>
+      <View className="absolute left-2 top-2">
+        <StockBadge product={product} />
+      </View>
+      <InCart productId={product.id} />
+    </Touchable>
+  );
+});

@@ -1,0 +1,94 @@
+import type { Cart } from '@point-sale/core/sales/cart';
+import { sell } from '@point-sale/till/sales/sell';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Screen } from '@/components/shared/Screen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useAction } from '@/hooks/useAction';
+import { useShop } from '@/hooks/useShop';
+import { errorText } from '@/lib/errors';
+import { editCart, startNextCart, useCart } from '@/stores/cart';
+import { AmountDue } from './AmountDue';
+import { ChangeStrip } from './ChangeStrip';
+import { TapGuard } from './TapGuard';
+import { TenderFields } from './TenderFields';
+import { usePayment } from './usePayment';
+
+export function Payment() {
+  const { t } = useTranslation();
+  const { operator, formats } = useShop();
+  // Stays on screen until the receipt replaces it, though the next cart has begun.
+  const [selling, setSelling] = useState<Cart | null>(null);
+  const cart = useCart((state) => selling ?? state.cart);
+  const payment = usePayment(cart);
+  const { outcome } = payment;
+  const [failure, setFailure] = useState<string>();
+
+  const submit = useAction(
+    async () => {
+      if (!outcome || selling) return;
+      if (outcome.remaining > 0) {
+        editCart((current) => ({ ...current, tenders: outcome.tenders }));
+        return payment.choose(payment.method === 'cash' ? 'card' : 'cash');
+      }
+      setSelling(cart);
+      const id = await sell(operator, cart, outcome.tenders, payment.cashStep);
+      startNextCart(operator);
+      router.replace({ pathname: '/checkout/receipt/[id]', params: { id } });
+    },
+    (error) => {
+      setSelling(null);
+      setFailure(t('The sale was not saved, and the cart is kept. {{reason}}', { reason: errorText(error) }));
+    },
+  );
+
+  if (cart.lines.length === 0) {
+    return (
+      <Screen title={t('Payment')} back="/checkout">
+        <EmptyState
+          icon="shopping-cart"
+          title={t('Nothing to charge')}
+          message={t('Add products to the cart first.')}
+        />
+      </Screen>
+    );
+  }
+  const isPart = outcome !== null && outcome.remaining > 0;
+  const footer = (
+    <>
+      {!!failure && <Banner tone="danger" text={failure} />}
+      {isPart && <ChangeStrip label={t('Still to pay')} value={formats.money(outcome.remaining)} />}
+      {!isPart && payment.method === 'cash' && (
+        <ChangeStrip label={t('Change')} value={formats.money(outcome?.change ?? 0)} />
+      )}
+      <TapGuard key={cart.tenders.length}>
+        <Button
+          large
+          label={
+            isPart
+              ? t('Take {{amount}}', { amount: formats.money(outcome.amount) })
+              : t('Confirm {{amount}}', { amount: formats.money(payment.due) })
+          }
+          disabled={!outcome}
+          onPress={submit.run}
+        />
+      </TapGuard>
+    </>
+  );
+  return (
+    <Screen title={t('Payment')} back="/checkout" width="full" footer={footer}>
+      <View className="gap-6 lg:flex-row lg:gap-12">
+        <View className="lg:flex-1">
+          <AmountDue cart={cart} payment={payment} />
+        </View>
+        <View className="lg:flex-1">
+          <TenderFields payment={payment} onSubmit={submit.run} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { quickCash } from '@point-sale/core/sales/cash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Input } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useShop } from '@/hooks/useShop';
+import { useStandingFocus } from '@/hooks/useStandingFocus';
+import { MethodGrid } from './MethodGrid';
+import type { PaymentState } from './usePayment';
+
+export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onSubmit: () => void }) {
+  const { t } = useTranslation();
+  const { formats } = useShop();
+  const focus = useStandingFocus();
+  const isCash = payment.method === 'cash';
+  const refocus = () => focus.ref.current?.focus();
+  return (
+    <View className="gap-4">
+      <MethodGrid
+        value={payment.method}
+        onChange={(method) => {
+          payment.choose(method);
+          refocus();
+        }}
+      />
+      <Input
+        {...focus}
+        label={isCash ? t('Cash tendered') : t('Amount')}
+        hint={t('Enter less to split the payment.')}
+        error={payment.error}
+        value={payment.typed}
+        placeholder={formats.editable('money', payment.due)}
+        trailing={formats.currency}
+        keyboardType="decimal-pad"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={payment.type}
+        onSubmitEditing={onSubmit}
+      />
+      {isCash && (
+        <View className="flex-row flex-wrap gap-2">
+          {quickCash(payment.due, formats.digits).map((amount) => (
+            <Touchable
+              key={amount}
+              label={t('Tendered {{amount}}', { amount: formats.money(amount) })}
+              onPress={() => {
+                payment.type(formats.editable('money', amount));
+                refocus();
+              }}
+              className={`min-h-14 grow items-center justify-center rounded-md border px-2 ${amount === payment.outcome?.amount ? 'border-foreground bg-muted' : 'border-rule'}`}
+            >
+              <Text variant="figure">{formats.money(amount)}</Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

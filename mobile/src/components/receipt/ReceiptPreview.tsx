@@ -1,0 +1,48 @@
+import type { Receipt, ReceiptRow } from '@point-sale/till/receipts/receipt';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+
+function PreviewRow({ row }: { row: ReceiptRow }) {
+  if (row.kind === 'rule') return <View className="my-3 border-t border-rule" />;
+  if (row.kind !== 'pair') {
+    return (
+      <Text variant={row.kind === 'title' ? 'heading' : 'small'} className="text-center">
+        {row.text}
+      </Text>
+    );
+  }
+  const isDetail = row.style === 'detail';
+  const look = {
+    variant: row.style === 'total' ? 'figure' : 'small',
+    tone: isDetail ? 'subtle' : 'foreground',
+  } as const;
+  return (
+    <View className={`flex-row ${isDetail ? 'pl-3' : 'pt-1'}`}>
+      <Text {...look} className="flex-1">
+        {row.label}
+      </Text>
+      <Text {...look} className="max-w-[75%] pl-3 text-right">
+        {row.value}
+      </Text>
+      <Text {...look} className="w-5 text-right">
+        {row.mark}
+      </Text>
+    </View>
+  );
+}
+
+export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="region"
+      aria-label={t('Receipt')}
+      className="w-full max-w-[400px] self-center border border-outline bg-background py-6 pl-6 pr-3"
+    >
+      {receipt.rows.map((row, index) => (
+        <PreviewRow key={index} row={row} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { SaleHistory } from '@point-sale/core/sales/refunds';
+import { changeGiven } from '@point-sale/core/sales/settlement';
+import { saleReceipt } from '@point-sale/till/receipts/receipt';
+import { router } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { EntryField } from '@/components/checkout/EntryField';
+import { useScanning } from '@/components/checkout/useScanning';
+import { TapGuard } from '@/components/payment/TapGuard';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
+import { useWording } from '@/hooks/useWording';
+import { ReceiptActions } from './ReceiptActions';
+import { ReceiptPreview } from './ReceiptPreview';
+
+const newSale = () => router.dismissTo('/checkout');
+
+export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }) {
+  const wording = useWording();
+  const { t, formats } = wording;
+  const { isTablet } = useLayout();
+  const scan = useScanning();
+  const receipt = saleReceipt(sale, wording, { voided: voided !== null });
+  const change = changeGiven(sale.data.payments);
+  const paid = formats.money(sale.data.total + sale.data.rounding);
+  return (
+    <View className="flex-1 md:flex-row">
+      {isTablet && (
+        <ScrollView className="flex-1 bg-muted" contentContainerClassName="p-6" tabIndex={0}>
+          <ReceiptPreview receipt={receipt} />
+        </ScrollView>
+      )}
+      <View className="flex-1">
+        <ScrollView
+          contentContainerClassName="grow gap-6 p-4 md:justify-center md:p-6"
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="flex-row items-center gap-3">
+            <Icon name="check-circle" size={28} tone="success" />
+            <Text variant="heading">{t('Sale complete')}</Text>
+          </View>
+          <View>
+            <Text variant="label">{change > 0 ? t('Change to give') : t('Paid')}</Text>
+            <Text variant="hero">{change > 0 ? formats.money(change) : paid}</Text>
+            {change > 0 && <Text tone="subtle">{t('On a total of {{paid}}', { paid })}</Text>}
+          </View>
+          <ReceiptActions receipt={receipt} />
+          {!isTablet && <ReceiptPreview receipt={receipt} />}
+        </ScrollView>
+        <View className="gap-3 border-t border-rule p-4 md:px-6">
+          <EntryField
+            label={t('Scan to start the next sale')}
+            onEmptyEnter={newSale}
+            onEntry={(entry) => {
+              newSale();
+              scan(entry);
+            }}
+          />
+          <TapGuard>
+            <Button large label={t('New sale')} onPress={newSale} />
+          </TapGuard>
+        </View>
+      </View>
+    </View>
+  );
+}

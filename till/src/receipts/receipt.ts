@@ -1,0 +1,161 @@
+import { sumBy } from '@point-sale/core/money/arithmetic';
+import type { Letterhead, Refund, Sale } from '@point-sale/core/sales/schemas';
+import { changeGiven } from '@point-sale/core/sales/settlement';
+import type { ChangeOf } from '@point-sale/core/sync/changes';
+import type { AppliedRate } from '@point-sale/core/tax/schemas';
+import { summarizeTax, type RateSummary } from '@point-sale/core/tax/summary';
+import { wallClock } from '@point-sale/core/time/days';
+import { discountLabel, methodLabels, partLabel, rateLabel, type Wording } from './wording';
+
+export interface PairRow {
+  kind: 'pair';
+  label: string;
+  value: string;
+  /** The letter of a line's tax rate. */
+  mark?: string;
+  style?: 'total' | 'detail';
+}
+
+export type ReceiptRow = { kind: 'title' | 'centered'; text: string } | { kind: 'rule' } | PairRow;
+
+/** What the preview, the PDF and the printer all draw. It is made from stored figures alone. */
+export interface Receipt {
+  number: string;
+  rows: ReceiptRow[];
+}
+
+const rule: ReceiptRow = { kind: 'rule' };
+const title = (text: string): ReceiptRow => ({ kind: 'title', text });
+const pair = (label: string, value = '', style?: PairRow['style']): PairRow => ({
+  kind: 'pair',
+  label,
+  value,
+  style,
+});
+const centered = (text: string) =>
+  text
+    .split(/\r?\n/)
+    .flatMap((line): ReceiptRow[] => (line.trim() ? [{ kind: 'centered', text: line }] : []));
+const when = (condition: unknown, ...rows: ReceiptRow[]) => (condition ? rows : []);
+
+const letter = (index: number) => (index < 26 ? String.fromCharCode(65 + index) : String(index + 1));
+
+function markOf(rates: readonly RateSummary[], rate: AppliedRate | null): string | undefined {
+  const index = rates.findIndex((summary) => summary.rate.id === rate?.id);
+  return index < 0 ? undefined : letter(index);
+}
+
+/** An exempt sale's lines keep their rates, but none was charged. */
+export const chargedRates = ({
+  lines,
+  exemption,
+}: Pick<Sale | Refund, 'exemption'> & { lines: Parameters<typeof summarizeTax>[0] }) =>
+  exemption === null ? summarizeTax(lines) : [];
+
+const letterheadRows = ({ businessName, storeName, header, taxNumber }: Letterhead, { t }: Wording) => [
+  title(businessName),
+  ...centered(storeName),
+  ...centered(header),
+  ...when(taxNumber, ...centered(t('Tax number {{taxNumber}}', { taxNumber }))),
+  rule,
+];
+
+const originRows = ({ at, data: { letterhead } }: ChangeOf<'sale' | 'refund'>, { t }: Wording) => [
+  pair(t('Date'), wallClock(at, letterhead.timeZone)),
+  pair(t('Served by'), letterhead.servedBy),
+  rule,
+];
+
+function closingRows(document: Sale | Refund, rates: readonly RateSummary[], wording: Wording): ReceiptRow[] {
+  const { t, formats } = wording;
+  const taxRows = rates.flatMap(({ rate, base, parts }, index) => [
+    pair(`${letter(index)} ${rateLabel(rate, wording)}`),
+    pair(t('Base'), formats.amount(base), 'detail'),
+    ...when(
+      rate.kind === 'standard',
+      ...parts.map((part) => pair(partLabel(part, wording), formats.amount(part.tax), 'detail')),
+    ),
+  ]);
+  const { exemption, letterhead } = document;
+  return [
+    ...when(rates.length > 0, rule, ...taxRows),
+    ...when(exemption, rule, ...centered(t('Tax exempt: {{reason}}', { reason: exemption ?? '' }))),
+    ...when(letterhead.footer, rule, ...centered(letterhead.footer)),
+  ];
+}
+
+const totalRows = ({ total, rounding }: Sale | Refund, { t, formats }: Wording) => [
+  ...when(rounding, pair(t('Cash rounding'), formats.amount(rounding))),
+  pair(t('Total {{currency}}', { currency: formats.currency }), formats.amount(total + rounding), 'total'),
+];
+
+export function saleReceipt(change: ChangeOf<'sale'>, wording: Wording, { voided = false } = {}): Receipt {
+  const { t, formats } = wording;
+  const sale = change.data;
+  const rates = chargedRates(sale);
+  const cartDiscount = sumBy(sale.lines, (line) => line.cartDiscount);
+  const given = changeGiven(sale.payments);
+  const lines = sale.lines.flatMap((line) => [
+    { ...pair(line.name, formats.amount(line.gross)), mark: markOf(rates, line.rate) },
+    pair(`${formats.quantity(line.qty)} ${line.unit} x ${formats.amount(line.unitPrice)}`, '', 'detail'),
+    ...when(sale.exemption && line.rate?.inclusive, pair(t('Less included tax'), '', 'detail')),
+    ...when(
+      line.lineDiscount,
+      pair(
+        discountLabel(t('Discount'), line.discount, wording),
+        formats.amount(-line.lineDiscount),
+        'detail',
+      ),
+    ),
+  ]);
+  const rows = [
+    ...letterheadRows(sale.letterhead, wording),
+    ...when(voided, title(t('Voided'))),
+    pair(t('Receipt'), sale.number),
+    ...originRows(change, wording),
+    ...lines,
+    rule,
+    pair(t('Subtotal'), formats.amount(sale.subtotal)),
+    ...when(
+      sale.discountTotal > cartDiscount,
+      pair(t('Line discounts'), formats.amount(cartDiscount - sale.discountTotal)),
+    ),
+    ...when(
+      cartDiscount,
+      pair(discountLabel(t('Cart discount'), sale.discount, wording), formats.amount(-cartDiscount)),
+    ),
+    ...rates.flatMap(({ rate, tax }) =>
+      when(!rate.inclusive && tax, pair(rateLabel(rate, wording), formats.amount(tax))),
+    ),
+    ...totalRows(sale, wording),
+    ...sale.payments.map(({ method, amount, tendered }) =>
+      pair(t(methodLabels[method]), formats.amount(tendered ?? amount)),
+    ),
+    ...when(given, pair(t('Change'), formats.amount(given))),
+    ...closingRows(sale, rates, wording),
+  ];
+  return { number: sale.number, rows };
+}
+
+export function refundReceipt(change: ChangeOf<'refund'>, wording: Wording): Receipt {
+  const { t, formats } = wording;
+  const refund = change.data;
+  const rates = chargedRates(refund);
+  const rows = [
+    ...letterheadRows(refund.letterhead, wording),
+    title(t('Refund')),
+    pair(t('Number'), refund.number),
+    pair(t('For sale'), refund.saleNumber),
+    ...originRows(change, wording),
+    ...refund.lines.flatMap(({ name, qty, total, rate }) => [
+      { ...pair(name, formats.amount(total)), mark: markOf(rates, rate) },
+      pair(t('{{qty}} returned', { qty: formats.quantity(qty) }), '', 'detail'),
+    ]),
+    rule,
+    ...totalRows(refund, wording),
+    pair(t('Paid back by'), t(methodLabels[refund.method])),
+    ...centered(refund.reason),
+    ...closingRows(refund, rates, wording),
+  ];
+  return { number: refund.number, rows };
+}
