@@ -1,5 +1,5 @@
 import { isMeasured } from '@point-sale/core/sales/entry';
-import { listProducts, type ProductView } from '@point-sale/till/catalog/product-queries';
+import { listProducts, type ProductFilter, type ProductView } from '@point-sale/till/catalog/product-queries';
 import { cartItemOf } from '@point-sale/till/sales/open-cart';
 import { router } from 'expo-router';
 import { memo, useCallback, useState } from 'react';
@@ -49,7 +49,7 @@ interface ProductGridProps {
 export const ProductGrid = memo(function ProductGrid({ text, categoryId, width }: ProductGridProps) {
   const { gutter, isTablet } = useLayout();
   // A search looks in every category.
-  const products = usePagedQuery(listProducts, text ? { text } : { categoryId });
+  const products = usePagedQuery<ProductFilter, ProductView>(listProducts, text ? { text } : { categoryId });
   const [weighing, setWeighing] = useState<ProductView | null>(null);
   const choose = useCallback(
     (product: ProductView) =>
