@@ -1,0 +1,37 @@
+import { numberFormats } from '@point-sale/core/money/formats';
+import type { Crossing, StockNews } from '@point-sale/till/alerts/news';
+import { watchStock } from '@point-sale/till/alerts/watch';
+import type { SyncEngine } from '@point-sale/till/sync/engine';
+import type { Till } from '@point-sale/till/till';
+import { deviceLocale, i18n } from '@/lib/i18n';
+import { showNotification, type LocalNotification } from '@/platform/notifications';
+import { notify } from '@/stores/feedback';
+
+const summary = ({ low, out }: StockNews): LocalNotification => ({
+  id: 'stock',
+  title: i18n.t('Stock alerts'),
+  body: i18n.t('{{low}} low, {{out}} out of stock.', { low, out }),
+});
+
+export function startStockNotifications(till: Till, sync: SyncEngine): () => void {
+  const formats = numberFormats(till.session.currency, deviceLocale);
+  const single = ({ product: { id, name, unit }, state, stockQty }: Crossing): LocalNotification => ({
+    id,
+    title: state === 'low' ? i18n.t('Low stock') : i18n.t('Out of stock'),
+    body: i18n.t('{{name}} has {{quantity}} {{unit}} left.', {
+      name,
+      unit,
+      quantity: formats.quantity(stockQty),
+    }),
+  });
+
+  return watchStock(till, sync, async (news) => {
+    const notifications = news.crossings?.map(single) ?? [summary(news)];
+    let seen = true;
+    for (const notification of notifications) seen = await showNotification(notification).catch(() => false);
+    // The app has room for one message at a time.
+    const [only, another] = notifications;
+    const { title, body } = only && !another ? only : summary(news);
+    if (!seen) notify(`${title}: ${body}`);
+  });
+}

@@ -1,0 +1,100 @@
+import { listCategories } from '@point-sale/till/catalog/categories';
+import { useTranslation } from 'react-i18next';
+import { FieldRow, NumberField, SelectField, TextField } from '@/components/form/Fields';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { ScanButton } from '@/components/scanner/ScanButton';
+import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
+import type { ProductForm } from './useProductForm';
+
+const half = 'grow basis-40';
+const wideHalf = 'grow basis-60';
+
+export function ProductFields({ form, isNew }: { form: ProductForm; isNew: boolean }) {
+  const { t } = useTranslation();
+  const { currency } = useShop().formats;
+  const { data: categories = [] } = useTillQuery(listCategories);
+  const scan = (
+    <ScanButton
+      onCode={(code, close) => {
+        close();
+        form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true });
+      }}
+    />
+  );
+
+  return (
+    <>
+      <TextField form={form} name="name" label={t('Name')} />
+      <FieldRow>
+        <TextField
+          form={form}
+          name="sku"
+          label={t('SKU')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className={wideHalf}
+        />
+        <TextField
+          form={form}
+          name="barcode"
+          label={t('Barcode')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          // A keyboard-wedge scanner ends with Enter, which must not save a half-filled form.
+          onSubmitEditing={() => form.setFocus('salePrice')}
+          trailing={scan}
+          className={wideHalf}
+        />
+      </FieldRow>
+      <FieldRow>
+        <NumberField form={form} name="salePrice" label={t('Price')} trailing={currency} className={half} />
+        <NumberField
+          form={form}
+          name="unitCost"
+          label={t('Cost')}
+          hint={isNew ? undefined : t('Deliveries keep this as an average. Typing one restarts it.')}
+          trailing={currency}
+          className={half}
+        />
+      </FieldRow>
+      <SelectField
+        form={form}
+        name="categoryId"
+        label={t('Category')}
+        options={[
+          { value: null, label: t('No category') },
+          ...categories.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+      <FieldRow>
+        <TextField
+          form={form}
+          name="unit"
+          label={t('Unit')}
+          hint={t('Such as each, kg or box.')}
+          autoCapitalize="none"
+          className={half}
+        />
+        {isNew && (
+          <NumberField
+            form={form}
+            name="openingStock"
+            label={t('Opening stock')}
+            placeholder="0"
+            className={half}
+          />
+        )}
+        <NumberField
+          form={form}
+          name="reorderLevel"
+          label={t('Reorder level')}
+          hint={t('Stock at or below this is low.')}
+          placeholder="0"
+          className={half}
+        />
+      </FieldRow>
+      <PhotoField form={form} name="photo" label={t('Photo')} />
+    </>
+  );
+}

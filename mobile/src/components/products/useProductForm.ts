@@ -1,0 +1,60 @@
+import { product as rules } from '@point-sale/core/catalog/schemas';
+import * as field from '@point-sale/core/fields';
+import type { NumberFormats, NumberKind } from '@point-sale/core/money/formats';
+import type { ProductView } from '@point-sale/till/catalog/product-queries';
+import { blankProduct, saveProduct } from '@point-sale/till/catalog/products';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { goBack } from '@/components/shared/Screen';
+import { useShop } from '@/hooks/useShop';
+import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { notify } from '@/stores/feedback';
+
+const formSchema = (formats: NumberFormats) =>
+  rules.omit({ id: true, archived: true }).extend({
+    barcode: field.shortText.transform((text) => text || null),
+    salePrice: typedNumber(formats, 'money', rules.shape.salePrice),
+    unitCost: typedNumber(formats, 'cost', field.unitCost, 0),
+    reorderLevel: typedNumber(formats, 'quantity', rules.shape.reorderLevel, 0),
+    openingStock: typedNumber(formats, 'quantity', field.quantity, 0),
+  });
+
+export type ProductForm = ReturnType<typeof useProductForm>;
+type Typed = z.input<ReturnType<typeof formSchema>>;
+
+function asTyped(formats: NumberFormats, product?: ProductView, barcode = ''): Typed {
+  const { categoryId, taxRateId, unit, photo } = product ?? blankProduct;
+  const text = (kind: NumberKind, value?: number | null) => (value ? formats.editable(kind, value) : '');
+  return {
+    name: product?.name ?? '',
+    sku: product?.sku ?? '',
+    barcode: product?.barcode ?? barcode,
+    salePrice: product ? formats.editable('money', product.salePrice) : '',
+    unitCost: text('cost', product?.unitCost),
+    reorderLevel: text('quantity', product?.reorderLevel),
+    openingStock: '',
+    categoryId,
+    taxRateId,
+    unit,
+    photo,
+  };
+}
+
+export function useProductForm(product?: ProductView, barcode?: string) {
+  const { t } = useTranslation();
+  const { operator, formats } = useShop();
+  const [opened] = useState(() => asTyped(formats, product, barcode));
+
+  const form = useZodForm(formSchema(formats), opened, async (values): Promise<void> => {
+    // Only what was edited is saved, so that a delivery's cost or another tablet's edit is not undone.
+    const edited = Object.entries(values).filter(
+      ([name]) => form.getValues(name as keyof Typed) !== opened[name as keyof Typed],
+    );
+    const base = product ? { id: product.id } : { ...values, unitCost: undefined };
+    await saveProduct(operator, { ...base, ...Object.fromEntries(edited) });
+    notify(t('{{name}} is saved.', { name: values.name }));
+    goBack('/products');
+  });
+  return form;
+}

@@ -1,0 +1,104 @@
+import * as field from '@point-sale/core/fields';
+import { adjustmentReasons, stockAdjustment, type AdjustmentReason } from '@point-sale/core/stock/schemas';
+import type { ProductView } from '@point-sale/till/catalog/product-queries';
+import { adjustStock } from '@point-sale/till/stock/adjust';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChipsField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/Form';
+import { ProductRow } from '@/components/products/ProductRow';
+import { goBack } from '@/components/shared/Screen';
+import { ChipGroup } from '@/components/ui/Chips';
+import { FigureLine } from '@/components/ui/Figures';
+import { FieldFrame } from '@/components/ui/Input';
+import { movementLabels } from '@/constants/stock-labels';
+import { useShop } from '@/hooks/useShop';
+import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { notify } from '@/stores/feedback';
+
+// A decimal keypad has no minus sign, so the direction is a choice of its own.
+const directions = ['add', 'remove', 'set'] as const;
+type Direction = (typeof directions)[number];
+const directionLabels: Record<Direction, string> = { add: 'Add', remove: 'Remove', set: 'Set to' };
+const usualDirection: Record<AdjustmentReason, Direction> = {
+  count: 'set',
+  damage: 'remove',
+  theft: 'remove',
+  return: 'add',
+};
+
+export function AdjustmentForm({ product }: { product: ProductView }) {
+  const { t } = useTranslation();
+  const { operator, formats } = useShop();
+  const withUnit = (quantity: number) => `${formats.quantity(quantity)} ${product.unit}`;
+  const schema = stockAdjustment
+    .pick({ reason: true, note: true })
+    .extend({ direction: z.enum(directions), delta: typedNumber(formats, 'quantity', field.quantity) })
+    .transform(({ direction, delta: typed, ...rest }) => ({
+      ...rest,
+      delta: { add: typed, remove: -typed, set: typed - product.stockQty }[direction],
+    }));
+
+  const form = useZodForm(
+    schema,
+    { reason: 'count', direction: 'set', delta: '', note: '' },
+    async (adjustment) => {
+      await adjustStock(operator, { ...adjustment, productId: product.id });
+      notify(
+        t('{{name}} now has {{stock}}.', {
+          name: product.name,
+          stock: withUnit(product.stockQty + adjustment.delta),
+        }),
+      );
+      goBack('/stock/adjust');
+    },
+  );
+  const typed = useWatch({ control: form.control });
+  const delta = schema.safeParse(typed).data?.delta;
+
+  function chooseReason(reason: AdjustmentReason) {
+    form.setValue('reason', reason);
+    form.setValue('direction', usualDirection[reason]);
+  }
+
+  return (
+    <FormScreen form={form} back="/stock/adjust" title={t('Adjust stock')} submitLabel={t('Save adjustment')}>
+      <ProductRow product={product} />
+      <FieldFrame label={t('Reason')}>
+        <ChipGroup
+          label={t('Reason')}
+          options={adjustmentReasons.map((value) => ({ value, label: t(movementLabels[value]) }))}
+          value={typed.reason ?? 'count'}
+          onChange={chooseReason}
+        />
+      </FieldFrame>
+      <FieldRow>
+        <ChipsField
+          form={form}
+          name="direction"
+          label={t('Change')}
+          options={directions.map((value) => ({ value, label: t(directionLabels[value]) }))}
+        />
+        <NumberField
+          form={form}
+          name="delta"
+          label={t('Quantity')}
+          trailing={product.unit}
+          className="grow basis-40"
+        />
+      </FieldRow>
+      <TextField form={form} name="note" label={t('Note')} multiline />
+      {delta !== undefined && (
+        <FigureLine
+          total
+          label={t('Stock after {{change}}', {
+            change: `${delta > 0 ? '+' : ''}${formats.quantity(delta || 0)}`,
+          })}
+          value={withUnit(product.stockQty + delta)}
+          tone={product.stockQty + delta < 0 ? 'danger' : undefined}
+        />
+      )}
+    </FormScreen>
+  );
+}
