@@ -1,6 +1,8 @@
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { Photo } from '@/components/photos/Photo';
+import { StockBadge } from '@/components/stock/StockBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useShop } from '@/hooks/useShop';
@@ -33,11 +35,15 @@ export const ProductTile = memo(function ProductTile({ product, onPress }: Produ
       onPress={() => onPress(product)}
       className="m-1.5 grow border border-rule"
     >
+      <Photo hash={product.photo} className="h-24 w-full" />
       <View className="grow justify-between gap-1 p-3">
         <Text variant="small" numberOfLines={2} className="min-h-10">
           {product.name}
         </Text>
         <Text variant="figure">{price}</Text>
+      </View>
+      <View className="absolute left-2 top-2">
+        <StockBadge product={product} />
       </View>
       <InCart productId={product.id} />
     </Touchable>
