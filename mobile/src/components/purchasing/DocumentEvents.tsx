@@ -1,0 +1,140 @@
+import { signOf } from '@point-sale/core/purchasing/digest';
+import { stands, type DeliveryHistory, type Reversible } from '@point-sale/core/purchasing/history';
+import { deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
+import { ledgerTypeName } from '@point-sale/till/purchasing/wording';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { methodLabels } from '@/constants/payment-labels';
+import { useShop } from '@/hooks/useShop';
+import { formatDay } from '@/lib/dates';
+import { Clipped } from './Clipped';
+import { ReverseButton } from './ReverseButton';
+import { ReversalNote, TimelineEvent } from './TimelineEvent';
+import { useGoodsText } from './useGoodsText';
+
+const FIRST_LINES = 4;
+
+function AmountLine({ label, amount }: { label: string; amount: number }) {
+  const { money } = useShop().formats;
+  return (
+    <View className="flex-row justify-between gap-4">
+      <Text variant="small" tone="subtle" className="shrink">
+        {label}
+      </Text>
+      <Text variant="small">{money(amount)}</Text>
+    </View>
+  );
+}
+
+export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory; flagged: boolean }) {
+  const { t } = useTranslation();
+  const { store, formats } = useShop();
+  const { price } = useGoodsText();
+  const { id, data, differenceReversal, returnedUnits } = delivery;
+  const difference = invoiceDifference(data);
+  const canReturn =
+    delivery.storeId === store.id && data.lines.some(({ units }, line) => units > (returnedUnits[line] ?? 0));
+  return (
+    <TimelineEvent
+      icon="download"
+      title={t('Delivery')}
+      change={delivery}
+      amount={data.total + (differenceReversal ? 0 : difference)}
+      facts={[
+        data.number,
+        formatDay(data.day),
+        data.invoiceNumber && t('Invoice {{number}}', { number: data.invoiceNumber }),
+      ]}
+      actions={
+        <>
+          {canReturn && (
+            <Button
+              variant="outline"
+              label={t('Return goods')}
+              onPress={() => router.push(`/deliveries/${id}/return`)}
+            />
+          )}
+          {!delivery.returns.some(stands) && <ReverseButton label={t('Reverse delivery')} targetId={id} />}
+          {difference !== 0 && !differenceReversal && (
+            <ReverseButton label={t('Reverse difference')} targetId={id} differenceOnly />
+          )}
+        </>
+      }
+    >
+      {flagged && (
+        <View className="flex-row">
+          <Badge tone="danger" label={t('To check')} />
+        </View>
+      )}
+      <View className="gap-1">
+        <Clipped items={data.lines} first={FIRST_LINES}>
+          {(line, index) => (
+            <AmountLine
+              key={index}
+              label={`${formats.quantity(line.units)} × ${line.name}, ${price(line)}`}
+              amount={line.total}
+            />
+          )}
+        </Clipped>
+        {data.freight > 0 && <AmountLine label={t('Freight')} amount={data.freight} />}
+        {difference !== 0 && <AmountLine label={t('Invoice difference')} amount={difference} />}
+      </View>
+      {differenceReversal && <ReversalNote reversal={differenceReversal} />}
+    </TimelineEvent>
+  );
+}
+
+export function ReturnEvent({
+  made,
+  delivery,
+}: {
+  made: Reversible<'vendorReturn'>;
+  delivery: DeliveryHistory;
+}) {
+  const { t } = useTranslation();
+  const { quantity } = useShop().formats;
+  const { number, replace, reason, lines, total } = made.data;
+  return (
+    <TimelineEvent
+      icon="upload"
+      title={t('Return')}
+      change={made}
+      amount={0 - total}
+      facts={[number, replace && t('Replacement expected'), reason]}
+      actions={<ReverseButton label={t('Reverse return')} targetId={made.id} />}
+    >
+      <View className="gap-1">
+        <Clipped items={lines} first={FIRST_LINES}>
+          {({ line, units, total: credit }) => (
+            <AmountLine
+              key={line}
+              label={`${quantity(units)} × ${deliveredLine(delivery.data, line).name}`}
+              amount={0 - credit}
+            />
+          )}
+        </Clipped>
+      </View>
+    </TimelineEvent>
+  );
+}
+
+export function EntryEvent({ entry }: { entry: Reversible<'vendorEntry'> }) {
+  const { t } = useTranslation();
+  const { type, day, amount, tax, method, reference, note } = entry.data;
+  return (
+    <TimelineEvent
+      icon={method ? 'credit-card' : 'file-text'}
+      title={ledgerTypeName(type, t)}
+      change={entry}
+      amount={signOf(entry.data) * amount}
+      facts={[formatDay(day), method && t(methodLabels[method]), reference, note]}
+      actions={<ReverseButton label={t('Reverse entry')} targetId={entry.id} />}
+    >
+      {tax > 0 && <AmountLine label={t('Tax included')} amount={tax} />}
+    </TimelineEvent>
+  );
+}

@@ -1,0 +1,78 @@
+import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
+import type { LineProgress } from '@point-sale/core/purchasing/history';
+import type { AppliedRate } from '@point-sale/core/tax/schemas';
+import type { Supply } from '@point-sale/till/purchasing/supply';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NumberField } from '@/components/form/Fields';
+import { IconButton } from '@/components/ui/Button';
+import { useShop } from '@/hooks/useShop';
+import { lineField, LineFrame } from './LinesLayout';
+import type { OrderForm, TypedOrderLine } from './order-form';
+import { RateField } from './RateField';
+import { useGoodsText } from './useGoodsText';
+
+interface OrderLineEditorProps {
+  form: OrderForm;
+  index: number;
+  name: string;
+  supply?: Supply;
+  /** The line as the vendor has it. Only its quantity can then change. */
+  sent?: LineProgress;
+  rates: readonly AppliedRate[];
+  totalOf: (line: TypedOrderLine) => number | undefined;
+  onRemove: () => void;
+}
+
+export function OrderLineEditor({
+  form,
+  index,
+  name,
+  supply,
+  sent,
+  rates,
+  totalOf,
+  onRemove,
+}: OrderLineEditorProps) {
+  const { t } = useTranslation();
+  const { money, quantity } = useShop().formats;
+  const { price } = useGoodsText();
+  const total = totalOf(useWatch({ control: form.control, name: `lines.${index}` }));
+  const facts = [
+    supply && t('{{stock}} in stock', { stock: quantity(supply.product.stockQty) }),
+    !!supply?.onOrder && t('{{units}} on order', { units: quantity(supply.onOrder) }),
+    sent ? price(sent) : supply?.everDelivered && t('Last paid {{price}}', { price: price(supply) }),
+    !!sent?.receivedUnits && t('{{units}} arrived', { units: quantity(sent.receivedUnits) }),
+  ];
+  return (
+    <LineFrame
+      name={name}
+      facts={facts.filter(Boolean).join(' · ')}
+      figure={total === undefined ? undefined : money(total)}
+    >
+      <NumberField
+        form={form}
+        name={`lines.${index}.packs`}
+        label={sent && sent.packSize !== ONE_UNIT ? t('Packs') : t('Quantity')}
+        {...lineField}
+      />
+      {!sent && (
+        <>
+          <NumberField form={form} name={`lines.${index}.packSize`} label={t('Pack of')} {...lineField} />
+          <NumberField form={form} name={`lines.${index}.packCost`} label={t('Cost')} {...lineField} />
+          <RateField form={form} name={`lines.${index}.rateId`} rates={rates} />
+        </>
+      )}
+      <View className="self-end">
+        <IconButton
+          icon="trash-2"
+          variant="ghost"
+          label={t('Remove {{name}}', { name })}
+          disabled={!!sent?.receivedUnits}
+          onPress={onRemove}
+        />
+      </View>
+    </LineFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import { isOpen } from '@point-sale/core/purchasing/history';
+import type { OrderSummary } from '@point-sale/till/purchasing/order-queries';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { orderStatusLabels } from '@/constants/order-labels';
+import { useShop } from '@/hooks/useShop';
+import { useGoodsText } from './useGoodsText';
+
+type Standing = Pick<OrderSummary, 'status' | 'hasOrder' | 'closedShort' | 'late' | 'flagged'>;
+
+export function OrderBadges({ status, hasOrder, closedShort, late, flagged }: Standing) {
+  const { t } = useTranslation();
+  const label = closedShort
+    ? t('Closed short')
+    : !hasOrder && status === 'cancelled'
+      ? t('Reversed')
+      : t(orderStatusLabels[status]);
+  const tone =
+    status === 'partially_received'
+      ? 'warning'
+      : status === 'received' && !closedShort
+        ? 'success'
+        : 'subtle';
+  return (
+    <>
+      <Badge label={label} tone={tone} />
+      {late && <Badge label={t('Late')} tone="danger" />}
+      {flagged && <Badge label={t('To check')} tone="danger" />}
+    </>
+  );
+}
+
+export function OrderRow({
+  order,
+  ...row
+}: {
+  order: OrderSummary;
+  selected?: boolean;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const { money } = useShop().formats;
+  const { progress } = useGoodsText();
+  return (
+    <Row
+      title={order.vendorName ?? t('No vendor yet')}
+      subtitle={order.number}
+      badges={<OrderBadges {...order} />}
+      figure={money(order.total)}
+      caption={
+        isOpen(order.status) || order.closedShort
+          ? progress(order.receivedUnits, order.orderedUnits)
+          : undefined
+      }
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,171 @@
+import { foldText } from '@point-sale/core/catalog/search';
+import { isOpen } from '@point-sale/core/purchasing/history';
+import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
+import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
+import { openTally, saveTally, type Tally } from '@point-sale/till/purchasing/tally';
+import { listRates } from '@point-sale/till/tax/rates';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { goBack } from '@/components/shared/Screen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { VendorField } from '@/components/vendors/VendorField';
+import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
+import { useZodForm } from '@/hooks/useZodForm';
+import { notify, notifyError } from '@/stores/feedback';
+import { CountLine } from './CountLine';
+import { LinesLayout } from './LinesLayout';
+import { OrderTotals } from './OrderTotals';
+import { ProductFinder } from './ProductFinder';
+import { PurchaseScreen } from './PurchaseScreen';
+import { ReviewSheet } from './ReviewSheet';
+import { deliveryOf, tallyReader, type CountRow, type TallyForm, type TallyReader } from './tally-form';
+import { useCounting } from './useCounting';
+
+interface SummaryProps {
+  form: TallyForm;
+  reader: TallyReader;
+  rows: CountRow[];
+  orderId: string | null;
+  onReview: () => void;
+}
+
+/** The one part that follows every keystroke: it adds up the count, and keeps it on the tablet. */
+function Summary({ form, reader, rows, orderId, onReview }: SummaryProps) {
+  const { t } = useTranslation();
+  const { operator } = useShop();
+  const tally = useWatch({ control: form.control }) as Tally;
+  useEffect(() => void saveTally(operator, orderId, tally).catch(notifyError), [operator, orderId, tally]);
+  const counted = rows
+    .flatMap((row) => reader.figuresOf(row, tally.lines[row.id]) ?? [])
+    .filter(({ units }) => units > 0);
+  return (
+    <>
+      <OrderTotals
+        lines={counted}
+        label={t('{{counted}} of {{all}} lines', { counted: counted.length, all: rows.length })}
+      />
+      <Button label={t('Review')} icon="arrow-right" onPress={onReview} />
+    </>
+  );
+}
+
+function Counting({ purchase, tally }: { purchase: PurchaseView | null; tally: Tally }) {
+  const { t } = useTranslation();
+  const { operator, formats } = useShop();
+  const reader = useMemo(() => tallyReader(formats), [formats]);
+  const [search, setSearch] = useState('');
+  const [reviewing, setReviewing] = useState(false);
+  const ordered = purchase?.lines ?? [];
+
+  const form = useZodForm(reader.schema, tally, async (values) => {
+    // The review has shown any excess, and its button says so.
+    const id = await receiveDelivery(operator, { ...deliveryOf(values, purchase), acceptExcess: true });
+    setReviewing(false);
+    if (purchase) goBack(`/orders/${purchase.id}`);
+    else router.replace(`/orders/${id}`);
+    notify(t('Delivery received.'));
+  });
+  const { data: rates = [] } = useTillQuery(listRates);
+  const rows = reader.rowsOf(ordered, useWatch({ control: form.control, name: 'extras' }), rates);
+  const { fill, countOne, removeExtra, startAgain } = useCounting(form, reader, ordered);
+
+  async function review() {
+    const readable = await form.trigger(['lines', 'extras']);
+    const { lines, vendorId } = form.getValues();
+    if (!readable) {
+      const wrong = rows.find((row) => !reader.figuresOf(row, lines[row.id]));
+      if (wrong) setSearch(wrong.name);
+      return notify(t('Check the numbers that are marked.'));
+    }
+    if (!rows.some((row) => reader.figuresOf(row, lines[row.id])?.units))
+      return notify(t('Count at least one product first.'));
+    if (!purchase && !vendorId) return form.setError('vendorId', { message: 'Choose a vendor.' });
+    form.clearErrors();
+    setReviewing(true);
+  }
+
+  const details = (
+    <>
+      {!purchase && <VendorField form={form} name="vendorId" />}
+      {purchase && !isOpen(purchase.status) && !form.formState.isSubmitting && (
+        <Banner
+          tone="warning"
+          text={t('This order is not awaited any more. Amend it, or make a new delivery with no order.')}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {purchase && (
+          <Button
+            variant="outline"
+            label={t('Receive all')}
+            icon="check"
+            onPress={() => fill(ordered)}
+            className="grow"
+          />
+        )}
+        <Button variant="ghost" label={t('Start again')} onPress={startAgain} className="grow" />
+      </View>
+    </>
+  );
+  const wanted = foldText(search.trim());
+  return (
+    <>
+      <LinesLayout
+        title={purchase ? t('Receive') : t('New delivery')}
+        subtitle={
+          purchase
+            ? `${purchase.order?.data.number} · ${purchase.vendor?.name}`
+            : t('For goods that came with no order')
+        }
+        back="/orders"
+        finder={
+          <ProductFinder
+            text={search}
+            onText={setSearch}
+            onProduct={countOne}
+            isListed={(id) =>
+              rows.some(({ productId, name }) => productId === id && foldText(name).includes(wanted))
+            }
+          />
+        }
+        lines={wanted ? rows.filter(({ name }) => foldText(name).includes(wanted)) : rows}
+        renderLine={(row) => (
+          <CountLine
+            key={`${row.id}:${row.extraIndex}`}
+            {...{ form, reader, row, rates }}
+            onFill={() => fill(ordered.filter(({ id }) => id === row.id))}
+            onRemove={removeExtra}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="package"
+            title={wanted ? t('No line matches') : t('Nothing counted yet')}
+            message={t('Search or scan to add products.')}
+          />
+        }
+        details={details}
+        summary={<Summary {...{ form, reader, rows }} orderId={purchase?.id ?? null} onReview={review} />}
+      />
+      {reviewing && <ReviewSheet {...{ form, reader, purchase }} onClose={() => setReviewing(false)} />}
+    </>
+  );
+}
+
+/** Counts in a delivery, of an order or with none. */
+export function Receive({ orderId }: { orderId: string | null }) {
+  return (
+    <PurchaseScreen query={useTillQuery(openTally, orderId)}>
+      {({ purchase, tally }) => (
+        // Opens afresh, from the stored count, when another tablet adds a line to the order.
+        <Counting key={purchase?.lines.map(({ id }) => id).join()} purchase={purchase} tally={tally} />
+      )}
+    </PurchaseScreen>
+  );
+}

@@ -1,0 +1,155 @@
+import { foldText } from '@point-sale/core/catalog/search';
+import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
+import type { NumberFormats } from '@point-sale/core/money/formats';
+import type { DeliveryHistory } from '@point-sale/core/purchasing/history';
+import { unitsIn } from '@point-sale/core/purchasing/packs';
+import { vendorReturn } from '@point-sale/core/purchasing/schemas';
+import { draftReturn, returnToVendor } from '@point-sale/till/purchasing/undo';
+import { useMemo, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { NumberField, TextField, ToggleField } from '@/components/form/Fields';
+import { Submit } from '@/components/form/Form';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { goBack } from '@/components/shared/Screen';
+import { IconButton } from '@/components/ui/Button';
+import { FigureLine } from '@/components/ui/Figures';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useShop } from '@/hooks/useShop';
+import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
+import { notify } from '@/stores/feedback';
+import { lineField, LineFrame, LinesLayout } from './LinesLayout';
+import { countText, typedCount } from './tally-form';
+import { useGoodsText } from './useGoodsText';
+
+const schemaOf = (formats: NumberFormats) =>
+  vendorReturn.pick({ replace: true, reason: true }).extend({
+    lines: z
+      .array(typedCount(formats))
+      .transform((counts) =>
+        counts.map((count, line) => ({ ...count, line })).filter((count) => unitsIn(count, ONE_UNIT) > 0),
+      ),
+  });
+type Schema = ReturnType<typeof schemaOf>;
+
+interface SummaryProps {
+  form: ZodForm<z.input<Schema>, z.output<Schema>>;
+  schema: Schema;
+  delivery: DeliveryHistory;
+}
+
+function Summary({ form, schema, delivery }: SummaryProps) {
+  const { t } = useTranslation();
+  const { money } = useShop().formats;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useLeaveGuard(isDirty && !isSubmitting);
+  const lines = schema.shape.lines.safeParse(useWatch({ control: form.control, name: 'lines' })).data ?? [];
+  const possible = lines.filter((count) => {
+    const { units = 0, packSize = ONE_UNIT } = delivery.data.lines[count.line] ?? {};
+    const returned = unitsIn(count, packSize);
+    return returned > 0 && returned <= units - (delivery.returnedUnits[count.line] ?? 0);
+  });
+  return (
+    <>
+      <FigureLine
+        total
+        label={t('Credit')}
+        value={money(possible.length > 0 ? draftReturn(delivery, possible).total : 0)}
+      />
+      <Submit form={form} submitLabel={t('Return to vendor')} />
+    </>
+  );
+}
+
+export function ReturnForm({ delivery }: { delivery: DeliveryHistory }) {
+  const { t } = useTranslation();
+  const { operator, formats } = useShop();
+  const { price } = useGoodsText();
+  const { number, purchaseId, lines } = delivery.data;
+  const [id] = useState(operator.till.newId);
+  const [search, setSearch] = useState('');
+  const schema = useMemo(() => schemaOf(formats), [formats]);
+  const blank = { replace: false, reason: '', lines: lines.map(() => ({ packs: '', looseUnits: '' })) };
+  const form = useZodForm(schema, blank, async (values) => {
+    await returnToVendor(operator, { ...values, id, deliveryId: delivery.id });
+    goBack(`/orders/${purchaseId}`);
+    notify(t('Return recorded.'));
+  });
+  const rows = lines
+    .map((line, index) => ({
+      ...line,
+      id: String(index),
+      index,
+      left: line.units - (delivery.returnedUnits[index] ?? 0),
+    }))
+    .filter(({ name, left }) => left > 0 && foldText(name).includes(foldText(search.trim())));
+
+  const renderLine = ({ index, name, left, ...pack }: (typeof rows)[number]) => (
+    <LineFrame
+      key={index}
+      name={name}
+      facts={t('Up to {{left}} · {{price}}', { left: formats.quantity(left), price: price(pack) })}
+    >
+      {pack.packSize !== ONE_UNIT && (
+        <NumberField
+          form={form}
+          name={`lines.${index}.packs`}
+          label={t('Packs')}
+          placeholder="0"
+          {...lineField}
+        />
+      )}
+      <NumberField
+        form={form}
+        name={`lines.${index}.looseUnits`}
+        label={pack.packSize === ONE_UNIT ? t('Units') : t('Loose')}
+        placeholder="0"
+        {...lineField}
+      />
+      <View className="self-end">
+        <IconButton
+          icon="chevrons-up"
+          variant="outline"
+          label={t('Return all of {{name}}', { name })}
+          onPress={() =>
+            form.setValue(`lines.${index}`, countText(formats, left, pack.packSize), { shouldDirty: true })
+          }
+        />
+      </View>
+    </LineFrame>
+  );
+  return (
+    <LinesLayout
+      title={t('Return goods')}
+      subtitle={number}
+      back={`/orders/${purchaseId}`}
+      finder={<SearchInput label={t('Search this delivery')} value={search} onChangeText={setSearch} />}
+      lines={rows}
+      renderLine={renderLine}
+      empty={
+        <EmptyState
+          icon="search"
+          title={t('No line matches')}
+          message={t('Only what this delivery still holds can be returned.')}
+        />
+      }
+      details={
+        <>
+          <TextField form={form} name="reason" label={t('Reason')} onSubmitEditing={undefined} />
+          {purchaseId !== delivery.id && (
+            <ToggleField
+              form={form}
+              name="replace"
+              label={t('A replacement is expected')}
+              hint={t('The order awaits these units again.')}
+            />
+          )}
+        </>
+      }
+      summary={<Summary {...{ form, schema, delivery }} />}
+    />
+  );
+}

@@ -1,0 +1,168 @@
+import { invoiceDifference } from '@point-sale/core/purchasing/pricing';
+import { paymentMethods } from '@point-sale/core/sales/schemas';
+import type { Operator } from '@point-sale/till/access/operator';
+import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
+import {
+  previewDelivery,
+  type DeliveryInput,
+  type DeliveryPreview,
+} from '@point-sale/till/purchasing/receiving';
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipsField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { Submit } from '@/components/form/Form';
+import { DayPicker } from '@/components/shared/DayPicker';
+import { Banner } from '@/components/ui/Banner';
+import { FigureLine } from '@/components/ui/Figures';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { methodLabels } from '@/constants/payment-labels';
+import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
+import { formatDay } from '@/lib/dates';
+import { errorText } from '@/lib/errors';
+import { Clipped } from './Clipped';
+import { deliveryOf, type TallyForm, type TallyReader } from './tally-form';
+
+const FIRST_LINES = 6;
+/** Enter must not confirm: a scanner presses it after reading an invoice's barcode. */
+const half = { className: 'grow basis-36', onSubmitEditing: undefined };
+
+const previewOf = async (operator: Operator, input: DeliveryInput | null) =>
+  input && previewDelivery(operator, input);
+const change = (format: (value: number) => string, { before, after }: { before: number; after: number }) =>
+  before === after ? format(after) : `${format(before)} → ${format(after)}`;
+
+function InvoiceFields({ form }: { form: TallyForm }) {
+  const { t } = useTranslation();
+  const { day: today } = useShop();
+  const [day, freight, freightTax] = useWatch({
+    control: form.control,
+    name: ['day', 'freight', 'freightTax'],
+  });
+  const methods = paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) }));
+  return (
+    <>
+      <FieldRow>
+        <TextField
+          form={form}
+          name="invoiceNumber"
+          label={t('Invoice number')}
+          autoCapitalize="characters"
+          {...half}
+        />
+        <NumberField form={form} name="invoiceTotal" label={t('Invoice total')} {...half} />
+      </FieldRow>
+      <FieldRow>
+        <DayPicker
+          label={t('Date')}
+          value={day ?? today}
+          onChange={(chosen) => form.setValue('day', chosen)}
+          latest={today}
+          className={half.className}
+        />
+        <NumberField form={form} name="freight" label={t('Freight')} {...half} />
+        {!!(freight || freightTax) && (
+          <NumberField form={form} name="freightTax" label={t('Tax in freight')} {...half} />
+        )}
+      </FieldRow>
+      <ChipsField
+        form={form}
+        name="paidBy"
+        label={t('Paid now')}
+        options={[{ value: null, label: t('No') }, ...methods]}
+      />
+    </>
+  );
+}
+
+const StockEffects = memo(function StockEffects({ products }: Pick<DeliveryPreview, 'products'>) {
+  const { t } = useTranslation();
+  const formats = useShop().formats;
+  return (
+    <Section title={t('Stock and cost')}>
+      <Clipped items={products} first={FIRST_LINES}>
+        {({ productId, name, stock, cost }) => (
+          <View key={productId}>
+            <Text variant="strong">{name}</Text>
+            <Text variant="small" tone="subtle">
+              {t('Stock {{stock}} · Cost {{cost}}', {
+                stock: change(formats.quantity, stock),
+                cost: change(formats.cost, cost),
+              })}
+            </Text>
+          </View>
+        )}
+      </Clipped>
+    </Section>
+  );
+});
+
+function Warnings({ delivery, repeated }: DeliveryPreview) {
+  const { t } = useTranslation();
+  const { money, quantity } = useShop().formats;
+  const difference = invoiceDifference(delivery);
+  const amount = money(Math.abs(difference));
+  const extras = delivery.lines
+    .filter(({ excess }) => excess > 0)
+    .map(({ name, excess }) => `${name} +${quantity(excess)}`);
+  return [
+    extras.length > 0 && t('More than is outstanding: {{lines}}.', { lines: extras.join(', ') }),
+    repeated &&
+      t('This invoice number is already on {{number}} of {{day}}.', {
+        number: repeated.number,
+        day: formatDay(repeated.day),
+      }),
+    difference > 0 &&
+      t('The invoice is {{amount}} more than what came. That is owed until a credit note arrives.', {
+        amount,
+      }),
+    difference < 0 &&
+      t('The invoice is {{amount}} less than what came. That is entered as a credit.', { amount }),
+  ].map((text) => text && <Banner key={text} tone="warning" text={text} />);
+}
+
+interface ReviewSheetProps {
+  form: TallyForm;
+  reader: TallyReader;
+  purchase: PurchaseView | null;
+  onClose: () => void;
+}
+
+/** The invoice, and what the delivery will do to stock, cost and the vendor's balance. */
+export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProps) {
+  const { t } = useTranslation();
+  const { money } = useShop().formats;
+  const typed = useWatch({ control: form.control });
+  // A half-typed amount must not hide the warnings that the button answers to.
+  const values =
+    reader.schema.safeParse(typed).data ??
+    reader.schema.safeParse({ ...typed, invoiceNumber: '', invoiceTotal: '', freight: '', freightTax: '' })
+      .data;
+  const { data: preview, error } = useTillQuery(previewOf, values ? deliveryOf(values, purchase) : null);
+  const excessive = preview?.delivery.lines.some(({ excess }) => excess > 0);
+
+  const footer = preview && (
+    <>
+      <View>
+        <FigureLine label={t('Vendor’s balance')} value={change(money, preview.balance)} />
+        <FigureLine total label={values?.paidBy ? t('Paid now') : t('Total')} value={money(preview.owed)} />
+      </View>
+      <Submit form={form} submitLabel={excessive ? t('Accept the extra') : t('Confirm delivery')} />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('Review delivery')}
+      onClose={onClose}
+      footer={error ? <Banner tone="danger" text={errorText(error)} /> : footer}
+    >
+      <InvoiceFields form={form} />
+      {preview && <Warnings {...preview} />}
+      {preview && <StockEffects products={preview.products} />}
+    </Sheet>
+  );
+}

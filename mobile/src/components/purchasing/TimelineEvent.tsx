@@ -1,0 +1,94 @@
+import type { Change, ChangeOf } from '@point-sale/core/sync/changes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useShop } from '@/hooks/useShop';
+import { formatDateTime } from '@/lib/dates';
+
+function useByline() {
+  const { users, store } = useShop();
+  return ({ actorId, at }: Change) =>
+    [users.find(({ id }) => id === actorId)?.displayName, formatDateTime(at, store.timeZone)]
+      .filter(Boolean)
+      .join(' · ');
+}
+
+export function ReversalNote({ reversal }: { reversal: ChangeOf<'reversal'> }) {
+  const { t } = useTranslation();
+  const { reason, differenceOnly } = reversal.data;
+  return (
+    <View className="border-l-2 border-danger pl-3">
+      <Text variant="small" tone="danger">
+        {differenceOnly
+          ? t('Difference reversed: {{reason}}', { reason })
+          : t('Reversed: {{reason}}', { reason })}
+      </Text>
+      <Text variant="small" tone="subtle">
+        {useByline()(reversal)}
+      </Text>
+    </View>
+  );
+}
+
+interface TimelineEventProps {
+  icon: IconName;
+  title: string;
+  change: Change & { reversal?: ChangeOf<'reversal'> | null };
+  /** What it added to the vendor's balance. */
+  amount?: number;
+  /** Its number, reference and the like. Blank ones are left out. */
+  facts?: (string | false | null)[];
+  /** Offered until it is reversed. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Something that happened, with who did it and when. */
+export function TimelineEvent({
+  icon,
+  title,
+  change,
+  amount,
+  facts = [],
+  actions,
+  children,
+}: TimelineEventProps) {
+  const { money } = useShop().formats;
+  const struck = change.reversal ? 'line-through' : '';
+  return (
+    <View className="flex-row gap-3">
+      <View className="items-center gap-1">
+        <View className="h-10 w-10 items-center justify-center border border-rule bg-muted">
+          <Icon name={icon} size={18} />
+        </View>
+        <View className="w-px flex-1 bg-rule" />
+      </View>
+      <View className="flex-1 gap-2 pb-5">
+        <View className="flex-row justify-between gap-3">
+          <View className="flex-1">
+            <Text variant="strong" className={struck}>
+              {title}
+            </Text>
+            <Text variant="small" tone="subtle">
+              {useByline()(change)}
+            </Text>
+          </View>
+          {amount !== undefined && (
+            <Text variant="figure" className={struck}>
+              {money(amount)}
+            </Text>
+          )}
+        </View>
+        {facts.some(Boolean) && <Text variant="small">{facts.filter(Boolean).join(' · ')}</Text>}
+        {children}
+        {change.reversal ? (
+          <ReversalNote reversal={change.reversal} />
+        ) : (
+          actions && <View className="flex-row flex-wrap gap-2">{actions}</View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import * as field from '@point-sale/core/fields';
+import type { NumberFormats } from '@point-sale/core/money/formats';
+import { vendor as vendorSchema, type Vendor } from '@point-sale/core/purchasing/schemas';
+import { blankVendor, saveVendor } from '@point-sale/till/purchasing/vendors';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DayField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { FormSheet } from '@/components/form/Form';
+import { useShop } from '@/hooks/useShop';
+import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+
+const HALF = 'grow basis-40';
+
+const schemaOf = (formats: NumberFormats) =>
+  vendorSchema.omit({ id: true, archived: true }).extend({
+    termsDays: typedNumber(formats, 'whole', vendorSchema.shape.termsDays, 0),
+    amount: typedNumber(formats, 'money', field.signedAmount, 0),
+    day: field.day,
+  });
+
+interface VendorSheetProps {
+  /** Left out for a new vendor. */
+  vendor?: Vendor;
+  onSaved?: (vendorId: string) => void;
+  onClose: () => void;
+}
+
+export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
+  const { t } = useTranslation();
+  const { operator, formats, day: today } = useShop();
+  const [id] = useState(() => vendor?.id ?? operator.till.newId());
+  const { termsDays, ...texts } = vendor ?? { ...blankVendor, name: '' };
+  const form = useZodForm(
+    schemaOf(formats),
+    { ...texts, termsDays: String(termsDays), amount: '', day: today },
+    async ({ amount, day, ...edit }) => {
+      await saveVendor(operator, { ...edit, id, opening: { amount, day } });
+      onClose();
+      onSaved?.(id);
+    },
+  );
+  return (
+    <FormSheet form={form} title={vendor ? t('Edit vendor') : t('New vendor')} onClose={onClose}>
+      <TextField form={form} name="name" label={t('Name')} autoFocus={!vendor} />
+      <FieldRow>
+        <TextField form={form} name="contactName" label={t('Contact')} className={HALF} />
+        <TextField form={form} name="phone" label={t('Phone')} keyboardType="phone-pad" className={HALF} />
+      </FieldRow>
+      <FieldRow>
+        <TextField
+          form={form}
+          name="email"
+          label={t('E-mail')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          className={HALF}
+        />
+        <NumberField
+          form={form}
+          name="termsDays"
+          label={t('Days to pay')}
+          keyboardType="number-pad"
+          className={HALF}
+        />
+      </FieldRow>
+      {!vendor && (
+        <FieldRow>
+          <NumberField
+            form={form}
+            name="amount"
+            signed
+            label={t('Opening balance')}
+            hint={t('What you owe already. Negative is credit.')}
+            className={HALF}
+          />
+          <DayField form={form} name="day" label={t('Owed since')} latest={today} className={HALF} />
+        </FieldRow>
+      )}
+      <TextField form={form} name="notes" label={t('Notes')} multiline />
+    </FormSheet>
+  );
+}
