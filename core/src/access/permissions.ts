@@ -61,6 +61,9 @@ export type Member = Pick<User, 'id' | 'role' | 'storeIds' | 'active'>;
 export const worksIn = (member: Member, storeId: string) =>
   member.role === 'owner' || member.storeIds.includes(storeId);
 
+export const shareAStore = (a: Member, b: Member) =>
+  a.role === 'owner' || a.storeIds.some((storeId) => worksIn(b, storeId));
+
 /** A null `storeId` is for what belongs to the whole business. */
 export const may = (member: Member | undefined, permission: Permission, storeId: string | null) =>
   member !== undefined &&

@@ -77,3 +77,27 @@ export const menuSections: { title: string; destinations: Destination[] }[] = [
 ];
 
 export const stackOptions = { headerShown: false, animation: 'none' } as const;
+
+export const settingsSections: typeof menuSections = [
+  {
+    title: 'This store',
+    destinations: [
+      {
+        href: '/settings/till',
+        icon: 'shopping-cart',
+        label: 'Till & receipts',
+        hint: 'Header, idle lock, discount limit',
+      },
+      { href: '/settings/printer', icon: 'printer', label: 'Printer', hint: 'Pairing and a test print' },
+      { href: '/settings/sync', icon: 'refresh-cw', label: 'Sync', hint: 'Pending and failed changes' },
+    ],
+  },
+  {
+    title: 'Whole business',
+    destinations: [
+      { href: '/settings/business', icon: 'briefcase', label: 'Business', hint: 'Name and tax number' },
+      { href: '/settings/taxes', icon: 'percent', label: 'Taxes', hint: 'Rates and defaults' },
+      { href: '/settings/tablets', icon: 'tablet', label: 'Tablets', hint: 'Last sync and signing out' },
+    ],
+  },
+];

@@ -1,11 +1,18 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import theme from '@/constants/theme.json';
 import { usePreferences } from '@/stores/preferences';
 
 export type ColorName = keyof typeof theme.light;
 
+// On web, useColorScheme subscribes again on every render and can miss a change.
+function onAppearanceChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useScheme(): 'light' | 'dark' {
-  const system = useColorScheme();
+  const system = useSyncExternalStore(onAppearanceChange, Appearance.getColorScheme);
   const choice = usePreferences((preferences) => preferences.theme);
   return choice === 'system' ? (system === 'dark' ? 'dark' : 'light') : choice;
 }

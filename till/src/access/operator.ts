@@ -21,7 +21,7 @@ export async function readWorkplace({ till, userId, storeId }: Operator, db = ti
   const [store] = records.store;
   const user = records.user.find(({ id }) => id === userId);
   const account = records.user.find(({ id }) => id === till.session.accountId);
-  if (!business || !store || !user) throw notAllowed();
+  if (!business || !store || !user || !account) throw notAllowed();
 
   const now = till.device.now();
   const can = (permission: Permission, inStore = storeId) =>
@@ -31,6 +31,8 @@ export async function readWorkplace({ till, userId, storeId }: Operator, db = ti
     store,
     settings: records.storeSettings[0] ?? defaultStoreSettings(storeId),
     user,
+    /** The user whose account the tablet is signed in with. */
+    account,
     users: records.user,
     now,
     day: businessDay(now, store.timeZone),

@@ -1,4 +1,4 @@
-import { worksIn } from '@point-sale/core/access/permissions';
+import { shareAStore } from '@point-sale/core/access/permissions';
 import { pinDigits, type User, type UserPin } from '@point-sale/core/access/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
@@ -22,16 +22,31 @@ const hashPin = (till: Till, salt: string, pin: string) =>
 const matches = async (till: Till, stored: UserPin, pin: string) =>
   (await hashPin(till, stored.salt, pin)) === stored.hash;
 
-const shareAStore = (a: User, b: User) =>
-  a.role === 'owner' || b.role === 'owner' || a.storeIds.some((storeId) => worksIn(b, storeId));
+const colleaguesOf = (user: User, users: User[]) =>
+  user.active
+    ? users.filter((other) => other.id !== user.id && other.active && shareAStore(other, user))
+    : [];
+
+async function pinsOf({ db }: Writer, users: User[]) {
+  const { userPin: pins } = await readRecords(db, ['userPin']);
+  return pins.filter((pin) => users.some(({ id }) => id === pin.id));
+}
+
+/** Salted hashes cannot be compared, so a PIN must be typed again to check it against new colleagues'. */
+export async function requirePinStillUnique(writer: Writer, before: User, after: User): Promise<void> {
+  const known = colleaguesOf(before, writer.users);
+  const newcomers = colleaguesOf(after, writer.users).filter((user) => !known.includes(user));
+  if ((await pinsOf(writer, [after])).length > 0 && (await pinsOf(writer, newcomers)).length > 0) {
+    throw new Refusal('pinNeeded', 'Enter their PIN, old or new, to check that no colleague has it.').at(
+      'pin',
+    );
+  }
+}
 
 export async function recordPin(till: Till, writer: Writer, user: User, pin: string): Promise<void> {
   parseOrRefuse(z.object({ pin: pinDigits }), { pin });
-  const colleagues = writer.users.filter(
-    (other) => other.id !== user.id && other.active && shareAStore(other, user),
-  );
-  for (const stored of (await readRecords(writer.db, ['userPin'])).userPin) {
-    if (colleagues.some(({ id }) => id === stored.id) && (await matches(till, stored, pin))) {
+  for (const stored of await pinsOf(writer, colleaguesOf(user, writer.users))) {
+    if (await matches(till, stored, pin)) {
       throw new Refusal('pinTaken', 'Someone in this store already has that PIN. Choose another.').at('pin');
     }
   }

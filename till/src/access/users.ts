@@ -1,10 +1,11 @@
-import { worksIn } from '@point-sale/core/access/permissions';
+import { mayManage, notAllowed } from '@point-sale/core/access/authorize';
+import { shareAStore, worksIn } from '@point-sale/core/access/permissions';
 import { roles, type User } from '@point-sale/core/access/schemas';
 import { readRecords } from '../log/records';
 import { write } from '../log/write';
 import type { Till } from '../till';
-import type { Operator } from './operator';
-import { recordPin } from './pins';
+import { requirePermission, type Operator } from './operator';
+import { recordPin, requirePinStillUnique } from './pins';
 
 /** Creates a user, or edits one when `id` is given. A PIN is set only when one is given. */
 export const saveUser = (
@@ -13,17 +14,35 @@ export const saveUser = (
 ) =>
   write(operator, async (writer) => {
     const user = { ...input, id: input.id ?? writer.newId() };
-    writer.record('user', user);
+    const before = writer.users.find(({ id }) => id === user.id);
+    // First, or "that PIN is taken" would let anyone at the till test guesses.
+    writer.require('manageUsers');
+    if (JSON.stringify({ ...before, ...user }) !== JSON.stringify(before)) writer.record('user', user);
     if (pin !== undefined) await recordPin(operator.till, writer, user, pin);
+    else if (before) await requirePinStillUnique(writer, before, user);
     return user.id;
   });
+
+const byRoleAndName = (a: User, b: User) =>
+  roles.indexOf(a.role) - roles.indexOf(b.role) || a.displayName.localeCompare(b.displayName);
 
 /** Who can unlock the till in a store, owners first. */
 export async function listStaff(till: Till, storeId: string): Promise<User[]> {
   const { user: users } = await readRecords(till.db, ['user']);
+  return users.filter((user) => user.active && worksIn(user, storeId)).sort(byRoleAndName);
+}
+
+/** Everyone who shares a store with the operator, and whether the operator may change them. */
+export async function listUsers(operator: Operator) {
+  const { user: self, users, account } = await requirePermission(operator, 'manageUsers');
   return users
-    .filter((user) => user.active && worksIn(user, storeId))
-    .sort(
-      (a, b) => roles.indexOf(a.role) - roles.indexOf(b.role) || a.displayName.localeCompare(b.displayName),
-    );
+    .filter((user) => shareAStore(user, self))
+    .sort((a, b) => Number(b.active) - Number(a.active) || byRoleAndName(a, b))
+    .map((user) => ({ ...user, editable: mayManage(self, user) && mayManage(account, user) }));
+}
+
+export async function readUserToEdit(operator: Operator, userId: string): Promise<User | null> {
+  const user = (await listUsers(operator)).find(({ id }) => id === userId) ?? null;
+  if (user && !user.editable) throw notAllowed();
+  return user;
 }

@@ -1,8 +1,9 @@
+import { notAllowed } from '@point-sale/core/access/authorize';
 import { store as storeSchema, type Store, type StoreSettings } from '@point-sale/core/business/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
 import { isTimeZone } from '@point-sale/core/time/days';
-import type { Operator } from '../access/operator';
+import { readWorkplace, requirePermission, type Operator } from '../access/operator';
 import { localValue } from '../database/local-values';
 import { readRecords } from '../log/records';
 import { write } from '../log/write';
@@ -23,9 +24,24 @@ export async function currentStore(till: Till): Promise<Store | null> {
   return store;
 }
 
-export async function chooseStore(till: Till, storeId: string): Promise<void> {
-  await chosenStore.write(till.db, storeId);
-  till.announce('local');
+/** The active stores that the operator may switch this tablet to. */
+export async function listOwnStores(operator: Operator): Promise<Store[]> {
+  const { can } = await readWorkplace(operator);
+  return (await listStores(operator.till)).filter(({ id, active }) => active && can('manageSettings', id));
+}
+
+export async function listAllStores(operator: Operator): Promise<Store[]> {
+  await requirePermission(operator, 'manageStores');
+  return listStores(operator.till);
+}
+
+export const readStore = async (operator: Operator, storeId: string) =>
+  (await listAllStores(operator)).find(({ id }) => id === storeId) ?? null;
+
+export async function chooseStore(operator: Operator, storeId: string): Promise<void> {
+  if (!(await listOwnStores(operator)).some(({ id }) => id === storeId)) throw notAllowed();
+  await chosenStore.write(operator.till.db, storeId);
+  operator.till.announce('local');
 }
 
 export const saveStore = (operator: Operator, input: Omit<Store, 'id'> & { id?: string }) =>

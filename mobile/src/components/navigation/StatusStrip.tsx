@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { StoreSwitcher } from '@/components/stores/StoreSwitcher';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -41,12 +42,10 @@ export function SyncState({ sync }: Pick<OpenTill, 'sync'>) {
 /** The strip along the top: the store, the state of sync, and who is at the till. */
 export function StatusStrip() {
   const { t } = useTranslation();
-  const { store, user, sync, can } = useShop();
+  const { user, sync, can } = useShop();
   return (
     <View className="flex-row items-center gap-4 border-b border-rule pl-4 md:pl-6">
-      <Text variant="tag" numberOfLines={1} className="max-w-[30%]">
-        {store.name}
-      </Text>
+      <StoreSwitcher />
       {can('manageSettings') ? (
         <Touchable
           label={t('Sync details')}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { ThemeSection } from '@/components/settings/ThemeSection';
+import { MenuSection } from '@/components/shared/MenuRow';
+import { Screen } from '@/components/shared/Screen';
+import { settingsSections } from '@/constants/screens';
+
+export default function Settings() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('Settings')} back="/menu" width="list">
+      {settingsSections.map((section) => (
+        <MenuSection key={section.title} {...section} />
+      ))}
+      <ThemeSection />
+      <AccountSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { StoreEditor } from '@/components/stores/StoreEditor';
+
+export default function CreateStore() {
+  return <StoreEditor />;
+}

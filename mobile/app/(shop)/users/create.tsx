@@ -1,0 +1,5 @@
+import { UserEditor } from '@/components/users/UserEditor';
+
+export default function CreateUser() {
+  return <UserEditor />;
+}

@@ -1,0 +1,62 @@
+import { store as storeSchema, type Store } from '@point-sale/core/business/schemas';
+import { saveStore } from '@point-sale/till/business/stores';
+import { useTranslation } from 'react-i18next';
+import { SelectField, TextField, ToggleField } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/Form';
+import { goBack } from '@/components/shared/Screen';
+import { useShop } from '@/hooks/useShop';
+import { useZodForm } from '@/hooks/useZodForm';
+import { notify } from '@/stores/feedback';
+
+const schema = storeSchema.pick({ name: true, code: true, timeZone: true, active: true });
+/** Hermes has no such list, so there the zone is typed. */
+const knownZones = 'supportedValuesOf' in Intl ? Intl.supportedValuesOf('timeZone') : null;
+
+export function StoreEditor({ store }: { store?: Store }) {
+  const { t } = useTranslation();
+  const { operator, store: current } = useShop();
+  const start = store ?? { name: '', code: '', timeZone: current.timeZone, active: true };
+  const form = useZodForm(schema, start, async (edit) => {
+    await saveStore(operator, { defaultRateId: null, ...store, ...edit });
+    notify(t('{{name}} saved.', { name: edit.name }));
+    goBack('/stores');
+  });
+  const zone = { form, name: 'timeZone', label: t('Time zone') } as const;
+  const zones =
+    knownZones &&
+    [...new Set([start.timeZone, ...knownZones])].map((value) => ({
+      value,
+      label: value.replaceAll('_', ' '),
+    }));
+
+  return (
+    <FormScreen form={form} title={store ? t('Edit store') : t('New store')} back="/stores">
+      <TextField form={form} name="name" label={t('Name')} />
+      <TextField
+        form={form}
+        name="code"
+        label={t('Code')}
+        hint={t('It starts every receipt and order number.')}
+        autoCapitalize="characters"
+      />
+      {zones ? (
+        <SelectField {...zone} options={zones} hint={t("The store's day ends at midnight here.")} />
+      ) : (
+        <TextField
+          {...zone}
+          hint={t('For example Europe/London or Asia/Jakarta.')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+      {store && (
+        <ToggleField
+          form={form}
+          name="active"
+          label={t('Active')}
+          hint={t('Tablets leave an inactive store. Its records are kept.')}
+        />
+      )}
+    </FormScreen>
+  );
+}

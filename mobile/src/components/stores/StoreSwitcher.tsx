@@ -1,0 +1,48 @@
+import { chooseStore, listOwnStores } from '@point-sale/till/business/stores';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { OptionSheet } from '@/components/ui/Select';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAction } from '@/hooks/useAction';
+import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
+
+/** The store's name, which opens a list of the others for a user who has more than one. */
+export function StoreSwitcher() {
+  const { t } = useTranslation();
+  const { operator, store } = useShop();
+  const { data: stores = [] } = useTillQuery(listOwnStores);
+  const [open, setOpen] = useState(false);
+  const { run } = useAction((storeId: string) => chooseStore(operator, storeId));
+  const name = (className: string) => (
+    <Text variant="tag" numberOfLines={1} className={className}>
+      {store.name}
+    </Text>
+  );
+
+  if (stores.length < 2) return name('max-w-[35%]');
+  const options = stores.map(({ id, name: label, code }) => ({ value: id, label, hint: code }));
+  return (
+    <>
+      <Touchable
+        label={t('Switch store: {{name}}', { name: store.name })}
+        onPress={() => setOpen(true)}
+        className="h-12 max-w-[35%] flex-row items-center gap-1"
+      >
+        {name('shrink')}
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      {open && (
+        <OptionSheet
+          title={t('Switch store')}
+          options={options}
+          value={store.id}
+          onChange={run}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
