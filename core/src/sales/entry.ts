@@ -27,5 +27,7 @@ export function splitEntry(entry: string): { qtyText: string | null; code: strin
 }
 
 /** True for part of a name. A code that merely starts like another product's must never sell that product. */
-export const isPartOfName = (entry: string, name: string) =>
-  /[^\d\s]/.test(entry) && searchWords(entry).every((word) => foldText(name).includes(word));
+export function isPartOfName(entry: string, name: string): boolean {
+  const words = searchWords(entry);
+  return words.some((word) => /\D/.test(word)) && words.every((word) => foldText(name).includes(word));
+}

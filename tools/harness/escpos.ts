@@ -1,0 +1,41 @@
+const ESC = 0x1b;
+const FS = 0x1c;
+const GS = 0x1d;
+/** The commands that a receipt may hold, each with its count of parameters. Opening the drawer is not one. */
+const commands: Record<string, number> = {
+  [`${ESC}@`]: 0,
+  [`${FS}.`]: 0,
+  [`${ESC}M`]: 1,
+  [`${ESC}E`]: 1,
+  [`${ESC}a`]: 1,
+  [`${ESC}t`]: 1,
+  [`${GS}!`]: 1,
+  [`${GS}V`]: 1,
+};
+/** The start of code page 437's upper half. */
+const ACCENTS = 'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑ';
+
+/** What a printer would put on paper, line by line. Throws on any other command. */
+export function readPaper(bytes: ArrayLike<number>): { lines: string[]; cuts: number } {
+  let text = '';
+  let cuts = 0;
+  for (let at = 0; at < bytes.length; at += 1) {
+    const byte = bytes[at] ?? 0;
+    if (byte >= 0x80) text += ACCENTS[byte - 0x80] ?? '\ufffd';
+    else if (byte >= 0x20 || byte === 0x0a) text += String.fromCharCode(byte);
+    else if (byte !== 0x0d) {
+      const command = `${byte}${String.fromCharCode(bytes[at + 1] ?? 0)}`;
+      const parameters = commands[command];
+      if (parameters === undefined) throw new Error(`Unexpected command at byte ${at}.`);
+      if (command === `${GS}V`) cuts += 1;
+      at += 1 + parameters;
+    }
+  }
+  return {
+    lines: text
+      .trimEnd()
+      .split('\n')
+      .map((line) => line.trimEnd()),
+    cuts,
+  };
+}
