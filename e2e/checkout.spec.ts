@@ -1,29 +1,206 @@
+import { addDays, businessDay, DAY_LENGTH } from '@point-sale/core/time/days';
+import { saveStoreSettings } from '@point-sale/till/business/stores';
+import { saveProduct } from '@point-sale/till/catalog/products';
+import { listSales, readSale } from '@point-sale/till/sales/history';
+import { syncOnce } from '@point-sale/till/sync/engine';
+import { changePercent } from '@point-sale/till/tax/rates';
 import { expect, test } from './support/fixtures';
-import {
-  cartLine,
-  chargeButton,
-  discountLine,
-  pay,
-  receipt,
-  refundNewestSale,
-  saleRows,
-  scan,
-} from './support/selling';
-import { button, openTill } from './support/steps';
-import { addSalesTax, addTea } from './support/stocked-shop';
+import { cartLine, chargeButton, discountLine, pay, receipt, scan, searchBox } from './support/selling';
+import { button, enterPin, field, openTill, OWNER_PIN, text, unlock, visit } from './support/steps';
+import { addCashier, addOats, addSalesTax, addTea, cashier } from './support/stocked-shop';
+
+const path = '/checkout';
+/** Longer than the gap within which a second Enter or tap counts as an echo of the first. */
+const humanPause = (page) => page.waitForTimeout(450);
+
+async function syncedSales(page, { owner }) {
+  await expect(page.getByRole('status').first()).toHaveText(/Synced/);
+  await syncOnce(owner.till);
+  return listSales(owner);
+}
 
 test('acceptance 3', async ({ page, shop }) => {
   await addSalesTax(shop);
   await addTea(shop);
-  await openTill(page, shop, { path: '/checkout' });
-  await scan(page, 'TEA');
-  await expect(cartLine(page, 'Green tea')).toContainText('$100.00');
+  await openTill(page, shop, { path });
+  await button(page, 'Green tea, $100.00').click();
   await discountLine(page, 'Green tea', '5');
   await expect(chargeButton(page)).toHaveText('Charge $104.50');
   await pay(page);
   await expect(receipt(page)).toContainText('Total USD104.50');
+});
+
+test('acceptance 5', async ({ page, shop }) => {
+  await saveStoreSettings(shop.owner, { maxCashierDiscountPct: 100000 });
+  await addCashier(shop);
+  await addTea(shop);
+  await openTill(page, shop, cashier);
+  await scan(page, 'TEA');
+  await discountLine(page, 'Green tea', '10');
+  await expect(chargeButton(page)).toHaveText('Charge $90.00');
+
+  await discountLine(page, 'Green tea', '20');
+  await expect(text(page, 'A discount of 20% is over the cashier’s limit of 10%.')).toBeVisible();
+  await enterPin(page, cashier.pin, 'Manager PIN');
+  await expect(text(page, 'Wrong PIN. Tries left: 4.')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(chargeButton(page)).toHaveText('Charge $90.00');
+
+  await discountLine(page, 'Green tea', '20');
+  await enterPin(page, OWNER_PIN, 'Manager PIN');
+  await expect(chargeButton(page)).toHaveText('Charge $80.00');
+  await pay(page);
+  const [{ id }] = await syncedSales(page, shop);
+  expect((await readSale(shop.owner, id)).sale.approverId).toBe(shop.owner.userId);
+});
+
+test('an exempt sale takes a reason and a manager’s PIN', async ({ page, shop }) => {
+  await addSalesTax(shop);
+  await addCashier(shop);
+  await addTea(shop);
+  await openTill(page, shop, cashier);
+  await scan(page, 'TEA');
+  await expect(text(page, 'Sales tax 10% added')).toBeVisible();
+  await button(page, 'Tax exempt').click();
+  await button(page, 'Apply').click();
+  await expect(text(page, 'Enter a reason.')).toBeVisible();
+  await field(page, 'Reason or certificate number').fill('Cert. 77');
+  await button(page, 'Apply').click();
+  await enterPin(page, OWNER_PIN, 'Manager PIN');
+  await expect(chargeButton(page)).toHaveText('Charge $100.00');
+  await pay(page);
+  await expect(receipt(page)).toContainText('Tax exempt: Cert. 77');
+});
+
+test('a whole sale is rung up from the keyboard, and a scan starts the next', async ({ page, shop }) => {
+  await addTea(shop);
+  await addOats(shop);
+  await openTill(page, shop, { path });
+  await expect(searchBox(page)).toBeFocused();
+  await page.keyboard.type('4006381333931\n\n2*rolled\n');
+  await expect(chargeButton(page)).toHaveText('Charge $104.98');
+  await humanPause(page);
+  await page.keyboard.press('Enter');
+
+  await expect(field(page, 'Cash tendered')).toBeFocused();
+  await page.keyboard.type('96385074\n');
+  await expect(text(page, 'That looks like a barcode, not an amount.')).toBeVisible();
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.type('110\n');
+  await expect(text(page, '$5.02')).toBeVisible();
+
+  await expect(field(page, 'Scan to start the next sale')).toBeFocused();
+  await page.keyboard.type('5000108030904\n');
+  await expect(chargeButton(page)).toHaveText('Charge $2.49');
+  await expect(searchBox(page)).toBeFocused();
+});
+
+test('quick scans all count, also after a tap, and only a manager may add what is missing', async ({
+  page,
+  shop,
+}) => {
+  await addCashier(shop);
+  await addTea(shop);
+  await addOats(shop);
+  await openTill(page, shop, cashier);
+  await button(page, 'Green tea, $100.00').click();
+  await page.keyboard.type('5000108030904\n4006381333931\n'.repeat(10) + '96385074\n');
+  await expect(chargeButton(page)).toHaveText('Charge $1,124.90');
+  await expect(text(page, 'Not found: 96385074')).toBeVisible();
+  await expect(button(page, 'Add product')).toHaveCount(0);
+
+  await visit(page, path);
+  await scan(page, '96385074');
+  await expect(text(page, 'Not found — add product?')).toBeVisible();
+  await button(page, 'Add product').click();
+  await expect(page).toHaveURL(/products\/create\?barcode=96385074/);
+});
+
+test('the cart and a part payment survive a lock and a restart', async ({ page, shop }) => {
+  await saveStoreSettings(shop.owner, { cashStep: 5 });
+  await addOats(shop, { unit: 'kg' });
+  await openTill(page, shop, { path });
+  await button(page, 'Rolled oats, $2.49').click();
+  await field(page, 'Quantity').fill('1,25');
+  await button(page, 'Add to cart').click();
+  await button(page, 'Lock').click();
+  await unlock(page);
+  await visit(page, path);
+  await expect(cartLine(page, 'Rolled oats')).toContainText('1.25');
+
+  await chargeButton(page).click();
+  await page.getByRole('radio', { name: 'Card' }).click();
+  await field(page, 'Amount').fill('2');
+  await button(page, 'Take $2.00').click();
+  await button(page, 'Lock').click();
+  await unlock(page);
+  await visit(page, '/checkout/payment');
+  await button(page, 'Tendered $5.00').click();
+  await button(page, 'Confirm $1.10').click();
+  await expect(receipt(page)).toContainText('Cash rounding-0.01Total USD3.10Card2.00Cash5.00Change3.90');
   await button(page, 'New sale').click();
-  await button(page, 'Sales').click();
-  await expect(saleRows(page)).toHaveCount(1);
-  await refundNewestSale(page, { 'Green tea': 1 });
+  await expect(text(page, 'Cart is empty')).toBeVisible();
+});
+
+test('a double tap charges once, makes one sale and leaves the receipt in view', async ({ page, shop }) => {
+  await addTea(shop);
+  await openTill(page, shop, { path });
+  await scan(page, 'TEA');
+  await chargeButton(page).dblclick();
+  await button(page, 'Confirm $100.00').dblclick({ position: { x: 1000, y: 20 } });
+  await expect(text(page, 'Sale complete')).toBeVisible();
+  expect(await syncedSales(page, shop)).toHaveLength(1);
+  await expect(receipt(page)).toBeVisible();
+});
+
+test('a new price reprices the cart in view, but not the Payment screen', async ({ page, shop }) => {
+  const id = await addTea(shop);
+  const setPrice = (salePrice) =>
+    saveProduct(shop.owner, { id, salePrice }).then(() => syncOnce(shop.owner.till));
+  await openTill(page, shop, { path });
+  await scan(page, 'TEA');
+  await expect(chargeButton(page)).toHaveText('Charge $100.00');
+  await setPrice(12000);
+  await expect(cartLine(page, 'Green tea')).toContainText('Was $100.00');
+  await expect(text(page, 'The price or tax of 1 item changed.')).toBeVisible();
+
+  await chargeButton(page).click();
+  await expect(button(page, 'Confirm $120.00')).toBeVisible();
+  const pulled = page.waitForResponse(/sync\/pull/);
+  await setPrice(15000);
+  await pulled;
+  await page.waitForTimeout(1000);
+  await button(page, 'Confirm $120.00').click();
+  await expect(receipt(page)).toContainText('Total USD120.00');
+});
+
+test('a scheduled rate reprices the cart at midnight, offline', async ({ page, context, shop }) => {
+  const tomorrow = addDays(businessDay(Date.now(), 'UTC'), 1);
+  const rateId = await addSalesTax(shop);
+  await changePercent(shop.owner, { rateId, from: tomorrow, parts: [{ name: 'Sales tax', pct: 120000 }] });
+  await addTea(shop);
+  await page.clock.install();
+  await openTill(page, shop, { path });
+  await scan(page, 'TEA');
+  await expect(chargeButton(page)).toHaveText('Charge $110.00');
+  await context.setOffline(true);
+  await page.clock.fastForward(DAY_LENGTH);
+  await unlock(page);
+  await expect(chargeButton(page)).toHaveText('Charge $112.00');
+  await expect(cartLine(page, 'Green tea')).toContainText('New tax rate');
+});
+
+test('on a phone the cart opens from a floating bar', async ({ page, shop }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await addTea(shop);
+  await openTill(page, shop, { path });
+  await button(page, 'Green tea, $100.00').click();
+  await button(page, 'View cart, 1 item, $100.00').click();
+  await button(page, 'One more Green tea').click();
+  await button(page, 'Discount').click();
+  await page.getByRole('radio', { name: 'Amount' }).click();
+  await page.getByRole('textbox', { name: 'Discount' }).fill('15');
+  await button(page, 'Apply').click();
+  await pay(page, { method: 'Card' });
+  await expect(receipt(page)).toContainText('Total USD185.00');
 });

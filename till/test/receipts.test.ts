@@ -70,7 +70,7 @@ describe('a receipt', () => {
       Served by               Owner
       --------------------------------
       Soap                    20.00  A
-        2 each x 10.00
+        2 x 10.00
         Discount 5%           -1.00
       Crème fraîche            5.46  B
         0.455 kg x 12.00
@@ -84,11 +84,11 @@ describe('a receipt', () => {
       Cash                    20.00
       Change                   2.70
       --------------------------------
-      A Sales tax 14.975% added
+      A: Sales tax 14.975% added
         Base                  19.00
         GST 5%                 0.95
         QST 9.975%             1.90
-      B VAT 20% included
+      B: VAT 20% included
         Base                   4.55
         VAT 20%                0.91
       --------------------------------
@@ -126,7 +126,7 @@ describe('a receipt', () => {
       Paid back by                             Cash
                           Damaged
       ------------------------------------------------
-      A Sales tax 14.975% added
+      A: Sales tax 14.975% added
         Base                                   9.50
         GST 5%                                 0.48
         QST 9.975%                             0.95
@@ -149,7 +149,7 @@ describe('a receipt', () => {
     const { owner, cream } = await mixedSale();
     const saleId = await ringUp(owner, [{ productId: cream }], { exemption: 'Cert. 77' });
     const paper = paperOf(await receiptOf(owner, saleId)).join('\n');
-    expect(paper).toMatch(/Crème fraîche +10\.00\n.*\n  Less included tax[^]*Tax exempt: Cert\. 77/);
+    expect(paper).toMatch(/Crème fraîche +10\.00\n.*\n {2}Less included tax[^]*Tax exempt: Cert\. 77/);
     expect(paper).not.toMatch(/VAT/);
   });
 

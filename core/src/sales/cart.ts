@@ -42,8 +42,8 @@ export function changeLine(cart: Cart, productId: string, edit: Partial<CartLine
   const lines = cart.lines
     .map((line) => (line.productId === productId ? { ...line, ...edit } : line))
     .filter((line) => line.qty > 0);
-  // An emptied cart must not hand its discount or exemption to the next customer.
-  return lines.length > 0 ? { ...cart, lines } : emptyCart(cart.id);
+  // An emptied cart must not hand its discount or exemption to the next customer. Money taken stays in view.
+  return lines.length > 0 ? { ...cart, lines } : { ...emptyCart(cart.id), tenders: cart.tenders };
 }
 
 export function addToCart(cart: Cart, item: CartItem, qty = ONE_UNIT): Cart {

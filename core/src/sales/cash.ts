@@ -1,11 +1,11 @@
-const OFFERED = 4;
-const NOTES = [1, 5, 10, 20, 50];
+const OFFERED = 6;
+const NOTES = [1, 5, 10, 20, 50, 100];
 
 /** What a customer is likely to hand over: the exact amount, then the next round sums. */
 export function quickCash(due: number, currencyDigits: number): number[] {
   // Notes scale with the bill, so that this serves rupiah as well as dollars.
   const smallest = 10 ** Math.max(currencyDigits, String(due).length - 2);
-  const sums = [...NOTES, 100].map((note) => Math.ceil(due / (note * smallest)) * note * smallest);
+  const sums = NOTES.map((note) => Math.ceil(due / (note * smallest)) * note * smallest);
   return [...new Set([due, ...sums.sort((a, b) => a - b)])].slice(0, OFFERED);
 }
 

@@ -5,7 +5,7 @@ import type { ChangeOf } from '@point-sale/core/sync/changes';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { summarizeTax, type RateSummary } from '@point-sale/core/tax/summary';
 import { wallClock } from '@point-sale/core/time/days';
-import { discountLabel, methodLabels, partLabel, rateLabel, type Wording } from './wording';
+import { discountLabel, methodLabels, partLabel, quantityLabel, rateLabel, type Wording } from './wording';
 
 export interface PairRow {
   kind: 'pair';
@@ -69,7 +69,7 @@ const originRows = ({ at, data: { letterhead } }: ChangeOf<'sale' | 'refund'>, {
 function closingRows(document: Sale | Refund, rates: readonly RateSummary[], wording: Wording): ReceiptRow[] {
   const { t, formats } = wording;
   const taxRows = rates.flatMap(({ rate, base, parts }, index) => [
-    pair(`${letter(index)} ${rateLabel(rate, wording)}`),
+    pair(`${letter(index)}: ${rateLabel(rate, wording)}`),
     pair(t('Base'), formats.amount(base), 'detail'),
     ...when(
       rate.kind === 'standard',
@@ -97,7 +97,7 @@ export function saleReceipt(change: ChangeOf<'sale'>, wording: Wording, { voided
   const given = changeGiven(sale.payments);
   const lines = sale.lines.flatMap((line) => [
     { ...pair(line.name, formats.amount(line.gross)), mark: markOf(rates, line.rate) },
-    pair(`${formats.quantity(line.qty)} ${line.unit} x ${formats.amount(line.unitPrice)}`, '', 'detail'),
+    pair(`${quantityLabel(line, wording)} x ${formats.amount(line.unitPrice)}`, '', 'detail'),
     ...when(sale.exemption && line.rate?.inclusive, pair(t('Less included tax'), '', 'detail')),
     ...when(
       line.lineDiscount,

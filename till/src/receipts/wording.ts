@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
 import { ratePct } from '@point-sale/core/tax/line-tax';
@@ -31,6 +32,9 @@ export function rateLabel(rate: AppliedRate, wording: Wording): string {
   if (rate.kind === 'zero') return name;
   return rate.inclusive ? t('{{name}} included', { name }) : t('{{name}} added', { name });
 }
+
+export const quantityLabel = ({ qty, unit }: { qty: number; unit: string }, { formats }: Wording) =>
+  unit === DEFAULT_UNIT ? formats.quantity(qty) : `${formats.quantity(qty)} ${unit}`;
 
 export const discountLabel = (name: string, discount: Discount | null, { formats }: Wording) =>
   discount && 'percent' in discount ? `${name} ${formats.percent(discount.percent)}` : name;

@@ -1,3 +1,4 @@
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import { emptyCart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { discountLabel } from '@point-sale/till/receipts/wording';
@@ -25,6 +26,7 @@ export function CartPane({ action }: { action?: ReactNode }) {
   /** A product's id, or the part of the whole cart that is being edited. */
   const [editing, setEditing] = useState<string | null>(null);
   const priced = priceCart(cart);
+  const paid = sumBy(cart.tenders, ({ amount }) => amount);
   const isEmpty = cart.lines.length === 0;
   const line = cart.lines.find(({ productId }) => productId === editing);
   const editor = {
@@ -37,7 +39,7 @@ export function CartPane({ action }: { action?: ReactNode }) {
 
   async function clear() {
     const message =
-      cart.tenders.length > 0
+      paid > 0
         ? t('Part of this sale has been paid. Give that back first.')
         : t('Every line and discount is removed.');
     const question = { title: t('Clear the cart?'), message, confirmLabel: t('Clear'), danger: true };
@@ -50,7 +52,7 @@ export function CartPane({ action }: { action?: ReactNode }) {
         <Text variant="heading" className="flex-1">
           {t('Cart')}
         </Text>
-        <IconButton icon="trash-2" label={t('Clear cart')} disabled={isEmpty} onPress={clear} />
+        <IconButton icon="trash-2" label={t('Clear cart')} disabled={isEmpty && paid === 0} onPress={clear} />
         {action}
       </View>
       <RepricingNotice />
@@ -74,10 +76,11 @@ export function CartPane({ action }: { action?: ReactNode }) {
         <View>
           {!isEmpty && <Totals priced={priced} exemption={cart.exemption} />}
           <FigureLine total label={t('Total')} value={formats.money(priced.total)} />
+          {paid > 0 && <FigureLine label={t('Paid so far')} value={formats.money(paid)} tone="success" />}
         </View>
         <Button
           large
-          label={t('Charge {{amount}}', { amount: formats.money(priced.total) })}
+          label={t('Charge {{amount}}', { amount: formats.money(Math.max(priced.total - paid, 0)) })}
           disabled={isEmpty}
           onPress={charge}
         />

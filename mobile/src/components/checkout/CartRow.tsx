@@ -52,9 +52,13 @@ export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit
           label={qty > ONE_UNIT ? t('One less {{name}}', { name }) : t('Remove {{name}}', { name })}
           onPress={() => step(productId, -ONE_UNIT)}
         />
-        <Text variant="figure" className="min-w-6 text-center">
-          {formats.quantity(qty)}
-        </Text>
+        <Touchable
+          label={t('{{qty}} of {{name}}, type a quantity', { qty: formats.quantity(qty), name })}
+          onPress={() => onEdit(productId)}
+          className="h-12 min-w-12 items-center justify-center"
+        >
+          <Text variant="figure">{formats.quantity(qty)}</Text>
+        </Touchable>
         <IconButton
           variant="ghost"
           icon="plus"

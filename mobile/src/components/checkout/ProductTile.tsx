@@ -1,3 +1,4 @@
+import { isMeasured } from '@point-sale/core/sales/entry';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -22,6 +23,15 @@ function InCart({ productId }: { productId: string }) {
   );
 }
 
+/** In place of a photo, so that tiles can still be told apart at a glance. */
+const Monogram = ({ name }: { name: string }) => (
+  <View aria-hidden className="h-24 items-center justify-center bg-muted">
+    <Text variant="total" tone="subtle">
+      {[...name].slice(0, 2).join('')}
+    </Text>
+  </View>
+);
+
 interface ProductTileProps {
   product: ProductView;
   onPress: (product: ProductView) => void;
@@ -35,15 +45,24 @@ export const ProductTile = memo(function ProductTile({ product, onPress }: Produ
       onPress={() => onPress(product)}
       className="m-1.5 grow border border-rule"
     >
-      <Photo hash={product.photo} className="h-24 w-full" />
+      <View>
+        {product.photo ? (
+          <Photo hash={product.photo} className="h-24 w-full" />
+        ) : (
+          <Monogram name={product.name} />
+        )}
+        <View className="absolute bottom-1.5 left-1.5">
+          <StockBadge product={product} />
+        </View>
+      </View>
       <View className="grow justify-between gap-1 p-3">
         <Text variant="small" numberOfLines={2} className="min-h-10">
           {product.name}
         </Text>
-        <Text variant="figure">{price}</Text>
-      </View>
-      <View className="absolute left-2 top-2">
-        <StockBadge product={product} />
+        <Text variant="figure">
+          {price}
+          {isMeasured(product.unit) && <Text variant="small" tone="subtle">{` / ${product.unit}`}</Text>}
+        </Text>
       </View>
       <InCart productId={product.id} />
     </Touchable>

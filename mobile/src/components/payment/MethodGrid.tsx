@@ -25,7 +25,7 @@ export function MethodGrid({
             aria-checked={method === value}
             label={t(methodLabels[method])}
             onPress={() => onChange(method)}
-            className={`min-h-16 grow basis-2/5 items-center justify-center gap-1 border p-2 md:min-h-24 md:gap-2 ${method === value ? 'border-primary bg-primary' : 'border-outline'}`}
+            className={`min-h-16 grow basis-2/5 items-center justify-center gap-1 border p-2 md:min-h-20 md:gap-2 ${method === value ? 'border-primary bg-primary' : 'border-outline'}`}
           >
             <Icon name={methodIcons[method]} size={24} tone={tone} />
             <Text variant="label" tone={tone} className="text-center">

@@ -1,5 +1,5 @@
 import { changeGiven } from '@point-sale/core/sales/settlement';
-import { discountLabel } from '@point-sale/till/receipts/wording';
+import { discountLabel, quantityLabel } from '@point-sale/till/receipts/wording';
 import { readSaleDetail, type SaleDetail } from '@point-sale/till/sales/history';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -65,7 +65,7 @@ function Lines({ sale: { data: sale }, refundedQty }: SaleDetail) {
           <Row
             key={index}
             title={line.name}
-            subtitle={`${formats.quantity(line.qty)} ${line.unit} × ${formats.money(line.unitPrice)}`}
+            subtitle={`${quantityLabel(line, wording)} × ${formats.money(line.unitPrice)}`}
             figure={formats.money(line.gross)}
             caption={
               line.lineDiscount > 0

@@ -1,0 +1,57 @@
+import { saveProduct } from '@point-sale/till/catalog/products';
+import { listSales } from '@point-sale/till/sales/history';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { sql } from 'kysely';
+import { Dimensions } from 'react-native';
+import { StockBadge } from '@/components/stock/StockBadge';
+import { useSession } from '@/stores/session';
+import { openApp, patiently, press, seedTablet } from './support/app';
+
+// Drawn once by every tile, so its calls count the grid's redraws.
+jest.mock('@/components/stock/StockBadge', () => ({ StockBadge: jest.fn(() => null) }));
+
+async function openCheckout() {
+  Dimensions.set({ window: { width: 1280, height: 800, scale: 1, fontScale: 1 } });
+  const owner = await seedTablet();
+  await saveProduct(owner, { name: 'Green tea', sku: 'TEA', barcode: '4006381333931', salePrice: 1250 });
+  await saveProduct(owner, { name: 'Rolled oats', sku: 'OAT', barcode: '96385074', salePrice: 249 });
+  await openApp('/checkout');
+  await screen.findByLabelText('Green tea, $12.50', {}, patiently);
+  return owner;
+}
+
+const shows = (content) => screen.findByText(content, {}, patiently);
+
+test('scans stay apart when the field is cleared too late, and do not redraw the grid', async () => {
+  await openCheckout();
+  const search = screen.getByLabelText('Search or scan');
+  StockBadge.mockClear();
+  for (const fieldText of ['4006381333931', '400638133393196385074', '96385074']) {
+    fireEvent.changeText(search, fieldText);
+    fireEvent(search, 'submitEditing');
+  }
+  await shows('Charge $17.48');
+  await press('One more Green tea');
+  await shows('Charge $29.98');
+  expect(StockBadge).not.toHaveBeenCalled();
+});
+
+test('a sale that cannot be saved says so and keeps the cart, and is saved once on the next try', async () => {
+  const owner = await openCheckout();
+  const { db } = useSession.getState().open.till;
+  await press('Green tea, $12.50');
+  await press('Charge $12.50');
+  await sql`create trigger diskFull before insert on changes begin select raise(fail, 'database or disk is full'); end`.execute(
+    db,
+  );
+  await press('Confirm $12.50');
+  await shows(/^The sale was not saved, and the cart is kept\./);
+
+  await sql`drop trigger diskFull`.execute(db);
+  await press('Confirm $12.50');
+  await shows('Sale complete');
+  expect(await listSales(owner)).toMatchObject([{ total: 1250, syncState: 'pending' }]);
+  await press('Print');
+  await shows('Printer unavailable');
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
+});
