@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { SetupError } from './setup-error';
@@ -37,7 +39,7 @@ const environment = z
   .object({
     PORT: wholeNumber(0, 65535).default(8080),
     HOST: z.string().default('127.0.0.1'),
-    DATA_DIR: z.string().default('data'),
+    DATA_DIR: z.string().default(join(homedir(), '.point-sale')),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')

@@ -165,6 +165,43 @@ describe('fuzzing', () => {
     expect(outcomes).toEqual(new Set([0, 1]));
   });
 
+  test("whatever staff do to each other within a push, the database's rules agree with the checks", async () => {
+    const person = fc.integer({ min: 0, max: 2 });
+    const step = fc.record({
+      kind: fc.constantFrom('user', 'user', 'userPin', 'sale', 'expense', 'vendorEntry', 'taxRate'),
+      actor: person,
+      approver: fc.option(person),
+      target: person,
+      role: fc.constantFrom('owner', 'manager', 'cashier'),
+      active: fc.boolean(),
+      stores: fc.shuffledSubarray(['here', 'there'], { minLength: 1 }),
+    });
+    const pushes = fc.tuple(
+      fc.constantFrom('owner', 'manager'),
+      fc.boolean(),
+      fc.array(step, { minLength: 40, maxLength: 40 }),
+    );
+    const property = fc.asyncProperty(pushes, async ([accountRole, restoring, steps]) => {
+      const business = await newBusiness(url);
+      const tablet = await business.addAccount(accountRole);
+      const ids = [tablet.user.id, business.ownerId, (await business.addUser('cashier')).id];
+      const changes = steps.map(({ kind, actor, approver, target, role, active, stores }) => {
+        const storeIds = stores.map((store) => business[store]);
+        const data = { user: { id: ids[target], role, active, storeIds }, userPin: { id: ids[target] } }[
+          kind
+        ];
+        return business.make(kind, data, {
+          actorId: ids[actor],
+          approverId: ids[approver] ?? null,
+          storeId: storeIds[0],
+        });
+      });
+      const { accepted, rejected } = await tablet.push(changes, { restoring });
+      expect(accepted.length + rejected.length).toBe(changes.length);
+    });
+    await fc.assert(property, runs(40));
+  });
+
   test('no spoiled call gives a 500', async () => {
     const { owner, addUser } = await newBusiness(url);
     const { password } = owner.credentials;

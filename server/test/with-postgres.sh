@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Runs the server's tests against a throwaway PostgreSQL cluster on loopback. Arguments replace the test filter.
+# Runs a command with TEST_POSTGRES_URL naming a throwaway PostgreSQL cluster on loopback.
 set -euo pipefail
 cd "$(dirname "$0")/../.."
 
@@ -35,4 +35,4 @@ pg pg_ctl start --wait -l "$dir/log" -o "-h 127.0.0.1 -p $port -k $dir -c max_co
   exit 1
 }
 
-TEST_POSTGRES_URL="postgres://postgres:$password@127.0.0.1:$port/postgres" npx vitest run "${@:-server/test}"
+TEST_POSTGRES_URL="postgres://postgres:$password@127.0.0.1:$port/postgres" "$@"

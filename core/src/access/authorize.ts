@@ -48,7 +48,7 @@ export function authorize(change: Change, accountId: string, members: Members): 
       ? new Refusal('forbidden', 'The user who made this has been deactivated.')
       : notAllowed();
   }
-  if (!allows(accountId)) {
+  if (!approves(accountId)) {
     throw new Refusal('forbidden', 'The account that this tablet is signed in with does not allow this.');
   }
   if (removesLastOwner(change, members)) {

@@ -3,6 +3,9 @@ import { HEARTBEAT_INTERVAL } from '@point-sale/core/sync/api';
 import { findCaller, type Caller } from '../accounts/caller';
 import type { Engine, News } from '../database/engine';
 
+/** Each event prompts a pull, so the more tablets listen, the more pushes one event stands for. */
+const PAUSE_PER_LISTENER = 5;
+
 /** Events carry no records, only the news that there is something to pull. */
 export function streamEvents(response: ServerResponse, engine: Engine, { businessId, tabletId }: Caller) {
   function send(event: string, data: string) {
@@ -11,9 +14,19 @@ export function streamEvents(response: ServerResponse, engine: Engine, { busines
   async function endIfSignedOut() {
     if (!(await findCaller(engine.db, tabletId).catch(() => null))) response.end();
   }
+  let pause: NodeJS.Timeout | undefined;
+  let unsent = false;
+  function sendNews() {
+    pause = undefined;
+    if (!unsent) return;
+    unsent = false;
+    send('changes', 'changes available');
+    pause = setTimeout(sendNews, PAUSE_PER_LISTENER * engine.news.listenerCount(businessId));
+  }
   function onNews({ topic, byTabletId }: News) {
-    if (topic === 'access') void endIfSignedOut();
-    else if (byTabletId !== tabletId) send('changes', 'changes available');
+    if (topic === 'access') return void endIfSignedOut();
+    unsent ||= byTabletId !== tabletId;
+    if (!pause) sendNews();
   }
 
   response.writeHead(200, {
@@ -29,6 +42,7 @@ export function streamEvents(response: ServerResponse, engine: Engine, { busines
   engine.news.on(businessId, onNews);
   response.on('close', () => {
     clearInterval(heartbeat);
+    clearTimeout(pause);
     engine.news.off(businessId, onNews);
   });
 }

@@ -1,5 +1,5 @@
+import assert from 'node:assert/strict';
 import { createHash, randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
 import { changeMaker } from './changes';
 
 export async function call(url, method, path, body?, headers = {}) {
@@ -30,7 +30,8 @@ export function tabletAt(url, session) {
     push,
     at: (otherUrl) => tabletAt(otherUrl, session),
     async save(...changes) {
-      expect(await push(changes)).toMatchObject({ accepted: idsOf(changes), rejected: [] });
+      const { accepted, rejected } = await push(changes);
+      assert.deepEqual({ accepted, rejected }, { accepted: idsOf(changes), rejected: [] });
     },
     /** Every page from `since` to the end. */
     async pull(since = '', limit = 500) {
@@ -40,7 +41,7 @@ export function tabletAt(url, session) {
           'GET',
           `/sync/pull?since=${pages.at(-1)?.cursor ?? since}&limit=${limit}`,
         );
-        expect(status).toBe(200);
+        assert.equal(status, 200);
         pages.push(body);
       } while (pages.at(-1).remaining > 0);
       return {
@@ -75,7 +76,7 @@ export const SHOP = { businessName: 'Corner Shop', storeName: 'Main', currency: 
 
 export async function signIn(url, credentials) {
   const { status, body } = await call(url, 'POST', '/auth/login', credentials);
-  expect(status).toBe(200);
+  assert.equal(status, 200);
   return { ...tabletAt(url, body), credentials };
 }
 
@@ -98,7 +99,7 @@ export async function newBusiness(url, credentials = newCredentials()) {
     const user = await addUser(role, storeIds);
     const { email, password } = newCredentials();
     const request = { userId: user.id, email, newPassword: password, password: credentials.password };
-    expect((await owner.send('POST', '/auth/account', request)).status).toBe(200);
+    assert.equal((await owner.send('POST', '/auth/account', request)).status, 200);
     return { ...(await signIn(url, { email, password })), user };
   }
   return { businessId, ownerId, owner, here, there, make, addUser, addAccount };
