@@ -12,7 +12,7 @@ export type RateSource = (typeof rateSources)[number];
 export type RateChoices = Record<RateSource, string | null>;
 
 /** Follows "replaced by" links, and stops before a cycle. */
-export function currentRate(book: RateBook, rateId: string): TaxRate | undefined {
+export function currentRate(book: Pick<RateBook, 'rates'>, rateId: string): TaxRate | undefined {
   const seen = new Set([rateId]);
   let rate = book.rates.get(rateId);
   while (rate?.archived && rate.replacedById && !seen.has(rate.replacedById)) {

@@ -28,7 +28,8 @@ export type AppliedRate = z.infer<typeof appliedRate>;
 
 export const taxRate = appliedRate
   .omit({ parts: true })
-  .extend({ archived: z.boolean(), replacedById: field.id.nullable() });
+  .extend({ archived: z.boolean(), replacedById: field.id.nullable() })
+  .refine(({ id, replacedById }) => id !== replacedById, 'A rate cannot replace itself.');
 export type TaxRate = z.infer<typeof taxRate>;
 
 export const taxPercentId = (rateId: string, from: string) => `${rateId}:${from}`;
@@ -45,6 +46,10 @@ export const taxPercent = z
     withdrawn: z.boolean(),
   })
   .refine(({ id, rateId, from }) => id === taxPercentId(rateId, from), 'That is not a valid id.')
+  .refine(
+    ({ from, day, withdrawn }) => !withdrawn || from > day,
+    'Only a percentage that has not started can be withdrawn.',
+  )
   .refine(({ from, day }) => from >= day, { path: ['from'], message: 'Choose today or a later day.' });
 export type TaxPercent = z.infer<typeof taxPercent>;
 

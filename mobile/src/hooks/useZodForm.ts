@@ -8,6 +8,8 @@ import { useAction } from './useAction';
 
 export type ZodForm<Input extends FieldValues, Output> = ReturnType<typeof useZodForm<Input, Output>>;
 
+const isOneInput = (value: unknown) => value === null || typeof value === 'string';
+
 /** A form whose refusals, from its schema or from the till, appear beside their field and lose nothing typed. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
@@ -18,7 +20,7 @@ export function useZodForm<Input extends FieldValues, Output>(
 
   function showError(error: unknown) {
     const field = error instanceof Refusal ? error.field : undefined;
-    const isOnForm = field && typeof get(form.getValues(), field) === 'string';
+    const isOnForm = field && isOneInput(get(form.getValues(), field));
     form.setError(
       isOnForm ? (field as Path<Input>) : 'root',
       { message: errorText(error) },
@@ -45,4 +47,13 @@ export function typedNumber<Blank extends number | null = never>(
       return z.NEVER;
     }
   });
+}
+
+/** For a live preview of a field that may be half typed. */
+export function parsedOrNull(formats: NumberFormats, kind: NumberKind, text: string): number | null {
+  try {
+    return formats.parse(kind, text);
+  } catch {
+    return null;
+  }
 }

@@ -9,6 +9,7 @@ import { subjectOf } from '@point-sale/core/sync/subjects';
 import { loadMembers } from '../accounts/members';
 import type { Database } from '../database/tables';
 import { readChangesBy, type Sender } from './log';
+import { archivesWithoutReplacement, readRateChoices, requireUnused } from './rates-in-use';
 
 export interface Admitted {
   change: Change;
@@ -33,7 +34,13 @@ export async function prepareAdmission(
   const members = await loadMembers(trx, businessId);
   const known = byId(await readChangesBy(trx, businessId, 'id', ids));
   const subjects = changes.filter(({ id }) => !known.has(id)).map(subjectOf);
-  const groups = groupBy(await readChangesBy(trx, businessId, 'subject', subjects), subjectOf);
+  // A restore replays archives that were checked when they were made.
+  const needsRateCheck = (change: Change) => !vouchedBy && archivesWithoutReplacement(change);
+  const related = byId([
+    ...(await readChangesBy(trx, businessId, 'subject', subjects)),
+    ...(changes.some(needsRateCheck) ? await readRateChoices(trx, businessId) : []),
+  ]);
+  const groups = groupBy(related.values(), subjectOf);
 
   return (change: Change): Admitted | null => {
     const stored = known.get(change.id);
@@ -47,6 +54,12 @@ export async function prepareAdmission(
       throw new Refusal('forbidden', 'That record belongs to another business.');
     }
     checkChange(change, { currency, currencyDigits: currencyDigits(currency), earlier });
+    if (needsRateCheck(change)) {
+      requireUnused(
+        change,
+        [...groups.values()].flatMap((group) => group.sort(compareChanges).slice(-1)),
+      );
+    }
 
     known.set(change.id, change);
     groups.set(subject, [...earlier, change]);

@@ -1,9 +1,10 @@
 import type { Category } from '@point-sale/core/catalog/schemas';
 import { foldText } from '@point-sale/core/catalog/search';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '../access/operator';
+import { requirePermission, type Operator } from '../access/operator';
 import { readRecords } from '../log/records';
 import { write } from '../log/write';
+import { readStoreRates } from '../tax/rate-book';
 
 export async function listCategories({ till, storeId }: Operator, db = till.db): Promise<Category[]> {
   const { category: categories } = await readRecords(db, ['category'], storeId);
@@ -31,11 +32,32 @@ export const saveCategory = (
     return id;
   });
 
-export const reorderCategories = (operator: Operator, orderedIds: readonly string[]) =>
+/** Each category with how many products it holds, and the rate that they get by default. */
+export async function listCategoryViews(operator: Operator) {
+  const { db } = operator.till;
+  const { rateFor } = await readStoreRates(db, await requirePermission(operator, 'manageCatalog'));
+  const counts = await db
+    .selectFrom('products')
+    .select(({ fn }) => ['categoryId', fn.countAll<number>().as('count')])
+    .where((row) => row.and({ storeId: operator.storeId, archived: 0 }))
+    .groupBy('categoryId')
+    .execute();
+  return (await listCategories(operator)).map((category) => ({
+    ...category,
+    rate: rateFor({ taxRateId: null, categoryId: category.id }).rate,
+    productCount: counts.find(({ categoryId }) => categoryId === category.id)?.count ?? 0,
+  }));
+}
+
+/** Down the list by `places`, or up if that is negative. */
+export const moveCategory = (operator: Operator, id: string, places: number) =>
   write(operator, async ({ db, record }) => {
-    for (const category of await listCategories(operator, db)) {
-      const sortOrder = orderedIds.indexOf(category.id);
-      if (sortOrder >= 0 && sortOrder !== category.sortOrder) record('category', { ...category, sortOrder });
+    const categories = await listCategories(operator, db);
+    const from = categories.findIndex((category) => category.id === id);
+    if (from < 0) return;
+    categories.splice(Math.max(from + places, 0), 0, ...categories.splice(from, 1));
+    for (const [sortOrder, category] of categories.entries()) {
+      if (sortOrder !== category.sortOrder) record('category', { ...category, sortOrder });
     }
   });
 

@@ -1,30 +1,85 @@
+import { foldText } from '@point-sale/core/catalog/search';
+import { Refusal } from '@point-sale/core/refusal';
+import { needsReplacement } from '@point-sale/core/tax/archiving';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
-import { taxPercentId, type AppliedRate, type TaxPart } from '@point-sale/core/tax/schemas';
+import { taxPercentId, type AppliedRate, type TaxPart, type TaxRate } from '@point-sale/core/tax/schemas';
 import type { Day } from '@point-sale/core/time/days';
 import { readWorkplace, type Operator } from '../access/operator';
+import { readRecord, readRecords } from '../log/records';
 import { write, type Writer } from '../log/write';
 import { readStoreRates } from './rate-book';
+import { readRateUsage } from './usage';
 
 function recordPercent({ record, day }: Writer, rateId: string, parts: TaxPart[], from = day) {
   record('taxPercent', { id: taxPercentId(rateId, from), rateId, from, day, parts, withdrawn: false });
+}
+
+async function requireRate({ db }: Writer, id: string): Promise<TaxRate> {
+  const rate = await readRecord(db, 'taxRate', id);
+  if (!rate) throw new Refusal('noSuchRate', 'There is no such rate.');
+  return rate;
+}
+
+/** Receipts, reports and the catalog's CSV tell rates apart by name. */
+async function recordRate({ db, record }: Writer, rate: TaxRate) {
+  const { taxRate: rates } = await readRecords(db, ['taxRate']);
+  const isNamesake = (other: TaxRate) =>
+    other.id !== rate.id && !other.archived && foldText(other.name) === foldText(rate.name.trim());
+  if (!rate.archived && rates.some(isNamesake))
+    throw new Refusal('nameTaken', 'There is already a rate with that name.').at('name');
+  record('taxRate', rate);
 }
 
 export const createRate = (
   operator: Operator,
   { parts, isDefault, ...rate }: Omit<AppliedRate, 'id'> & { isDefault?: boolean },
 ) =>
-  write(operator, (writer) => {
+  write(operator, async (writer) => {
     const id = writer.newId();
     // The percentage goes first, so that no tablet sees the rate without one.
     recordPercent(writer, id, parts);
-    writer.record('taxRate', { ...rate, id, archived: false, replacedById: null });
-    if (isDefault) writer.record('business', { ...writer.business, defaultRateId: id });
+    await recordRate(writer, { ...rate, id, archived: false, replacedById: null });
+    const { business } = writer;
+    if (isDefault || !business.taxSetupDone) {
+      writer.record('business', {
+        ...business,
+        taxSetupDone: true,
+        defaultRateId: isDefault ? id : business.defaultRateId,
+      });
+    }
     return id;
+  });
+
+export const editRate = (
+  operator: Operator,
+  id: string,
+  edit: Partial<Pick<TaxRate, 'name' | 'kind' | 'inclusive'>>,
+) => write(operator, async (writer) => recordRate(writer, { ...(await requireRate(writer, id)), ...edit }));
+
+/** Whatever names the rate follows the link to its replacement, so no product is edited. */
+export const archiveRate = (operator: Operator, id: string, replacedById: string | null) =>
+  write(operator, async (writer) => {
+    const rate = await requireRate(writer, id);
+    if (replacedById === null) {
+      if ((await readRateUsage(writer.db, writer)).isInUse(id)) throw needsReplacement();
+    } else if ((await requireRate(writer, replacedById)).archived) {
+      throw new Refusal('invalid', 'Choose a rate that is not archived.').at('replacedById');
+    }
+    await recordRate(writer, { ...rate, archived: true, replacedById });
   });
 
 /** From today unless a later day is given. It replaces a percentage for the same day. */
 export const changePercent = (operator: Operator, change: { rateId: string; parts: TaxPart[]; from?: Day }) =>
-  write(operator, (writer) => recordPercent(writer, change.rateId, change.parts, change.from));
+  write(operator, async (writer) => {
+    await requireRate(writer, change.rateId);
+    recordPercent(writer, change.rateId, change.parts, change.from);
+  });
+
+export const withdrawPercent = (operator: Operator, percentId: string) =>
+  write(operator, async ({ db, record, day }) => {
+    const percent = await readRecord(db, 'taxPercent', percentId);
+    if (percent) record('taxPercent', { ...percent, day, withdrawn: true });
+  });
 
 /** The rates that can be chosen, as they stand today. */
 export async function listRates(operator: Operator): Promise<AppliedRate[]> {

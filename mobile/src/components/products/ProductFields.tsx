@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow, NumberField, SelectField, TextField } from '@/components/form/Fields';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { ScanButton } from '@/components/scanner/ScanButton';
+import { ProductTaxField } from '@/components/taxes/ProductTaxField';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import type { ProductForm } from './useProductForm';
@@ -67,6 +68,7 @@ export function ProductFields({ form, isNew }: { form: ProductForm; isNew: boole
           ...categories.map(({ id, name }) => ({ value: id, label: name })),
         ]}
       />
+      <ProductTaxField form={form} />
       <FieldRow>
         <TextField
           form={form}

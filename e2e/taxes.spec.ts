@@ -1,0 +1,106 @@
+import { saveCategory } from '@point-sale/till/catalog/categories';
+import { saveProduct } from '@point-sale/till/catalog/products';
+import { createRate } from '@point-sale/till/tax/rates';
+import { expect, test } from './support/fixtures';
+import { button, choose, createBusiness, field, openTill, text } from './support/steps';
+import { addRate } from './support/taxes';
+
+const vat = { name: 'VAT', kind: 'standard', inclusive: true, parts: [{ name: 'VAT', pct: 20_0000 }], isDefault: true };
+const dialog = (page) => page.getByRole('dialog').last();
+
+test('a new business is asked once how it charges tax', async ({ page }) => {
+  await createBusiness(page, { currency: 'CAD' });
+  await button(page, 'GST + QST').click();
+  await expect(text(page, /100\.00 on the shelf → customer pays \D*114\.98, of which tax \D*14\.98/)).toBeVisible();
+  for (const [typed, error] of [['101', 'Enter at most 100%.'], ['99', 'The parts add up to more than 100%.'], ['9.97501', 'Use at most 4 decimals.']]) {
+    await field(page, 'Percent 2').fill(typed);
+    await button(page, 'Save').click();
+    await expect(text(page, error)).toBeVisible();
+  }
+  await field(page, 'Percent 2').fill('9,9750');
+  await button(page, 'Save').click();
+  await expect(text(page, 'GST + QST saved.')).toBeVisible();
+  await expect(page).toHaveURL(/dashboard/);
+  await expect(text(page, 'How do you charge tax?')).toHaveCount(0);
+});
+
+test('a rate is scheduled, switched to exclusive after a preview, and archived for a replacement', async ({ page, shop }) => {
+  await createRate(shop.owner, vat);
+  await saveProduct(shop.owner, { name: 'Green tea', sku: 'T', salePrice: 1200 });
+  await openTill(page, shop, { path: '/settings/taxes' });
+  await addRate(page, { name: 'Reduced', parts: { Reduced: '5' } });
+  await button(page, /^VAT, .*1 product/).click();
+
+  await button(page, 'New percentage').click();
+  await button(page, /^From: /).click();
+  await button(page, 'Next month').click();
+  await button(dialog(page), /^\w+ 15, /).click();
+  await field(page, 'Percentage').fill('21');
+  await button(dialog(page), 'Save').click();
+  await expect(text(page, 'Scheduled')).toBeVisible();
+  await button(page, /^Withdraw the change/).click();
+  await button(page, 'Withdraw').click();
+  await expect(text(page, 'Scheduled')).toHaveCount(0);
+
+  await page.getByRole('radio', { name: 'Added at the till' }).click();
+  await expect(page.getByRole('group', { name: 'Green tea, Now $12.00, After $14.40, Tax after $2.40' })).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Change it').click();
+
+  await button(page, /^VAT, Added at the till/).click();
+  await button(page, 'Archive').click();
+  await button(dialog(page), 'Archive').click();
+  await expect(text(page, 'This rate is in use. Choose the rate that replaces it.')).toBeVisible();
+  await choose(page, 'Replaced by', 'Reduced');
+  await button(dialog(page), 'Archive').click();
+  await expect(button(page, /^Reduced, .*1 product/)).toBeVisible();
+  await expect(button(page, 'Whole business: Reduced 5%')).toBeVisible();
+});
+
+test('the Product Editor says which rate applies and why, and a rate is assigned to many', async ({ page, shop }) => {
+  const defaultRateId = await createRate(shop.owner, { ...vat, isDefault: false });
+  const categoryId = await saveCategory(shop.owner, { name: 'Drinks', defaultRateId });
+  const id = await saveProduct(shop.owner, { name: 'Cola', sku: 'C', salePrice: 120, unitCost: 6000, categoryId });
+  for (const sku of ['Mop', 'Soap']) await saveProduct(shop.owner, { name: sku, sku, salePrice: 100 });
+  await openTill(page, shop, { path: `/products/${id}` });
+  for (const shown of ['VAT 20%, from category Drinks', '$1.00', '40%']) await expect(text(page, shown)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await button(page, 'Taxes').click();
+  await expect(text(page, 'No tax is charged on 2 products.')).toBeVisible();
+  await button(page, 'Assign to products').click();
+  await button(page, 'Select all').click();
+  await page.getByRole('checkbox', { name: 'Soap' }).click();
+  await choose(page, 'Tax rate', 'VAT');
+  await button(page, 'Apply to 2 products').click();
+  await button(page, 'Back').click();
+  await expect(text(page, 'No tax is charged on 1 product.')).toBeVisible();
+});
+
+test('categories are added, dragged into order, and deleted only when empty', async ({ page, shop }) => {
+  const categoryId = await saveCategory(shop.owner, { name: 'Bakery' });
+  await saveProduct(shop.owner, { name: 'Roll', sku: 'R', salePrice: 50, categoryId });
+  await saveCategory(shop.owner, { name: 'Dairy' });
+  await openTill(page, shop, { path: '/categories' });
+  await button(page, 'Add category').click();
+  await field(page, 'Name').fill('Drinks');
+  await button(page, 'Save').click();
+  const rows = button(page, /, No tax, /);
+  await expect(rows).toHaveText([/^Bakery/, /^Dairy/, /^Drinks/]);
+
+  const [from, to] = [await field(page, 'Drag Drinks').boundingBox(), await field(page, 'Drag Bakery').boundingBox()];
+  await page.mouse.move(from.x + 20, from.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(to.x + 20, to.y + 20, { steps: 12 });
+  await page.mouse.up();
+  await expect(rows).toHaveText([/^Drinks/, /^Bakery/, /^Dairy/]);
+
+  await button(page, /^Bakery/).click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'This category has products. Move them first.')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, /^Dairy/).click();
+  await button(page, 'Delete').click();
+  await expect(rows).toHaveText([/^Drinks/, /^Bakery/]);
+});

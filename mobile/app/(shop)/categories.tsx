@@ -1,0 +1,65 @@
+import { listCategoryViews, moveCategory } from '@point-sale/till/catalog/categories';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CategorySheet } from '@/components/categories/CategorySheet';
+import { DraggableRows } from '@/components/categories/DraggableRows';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Loaded } from '@/components/shared/Loaded';
+import { Screen } from '@/components/shared/Screen';
+import { useRateText } from '@/components/taxes/useRateText';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { useAction } from '@/hooks/useAction';
+import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
+
+export default function Categories() {
+  const { t } = useTranslation();
+  const { operator } = useShop();
+  const text = useRateText();
+  const query = useTillQuery(listCategoryViews);
+  const [editing, setEditing] = useState<{ id?: string } | null>(null);
+  const { run: move } = useAction((id: string, places: number) => moveCategory(operator, id, places));
+
+  return (
+    <Screen
+      title={t('Categories')}
+      subtitle={t('Checkout shows them in this order.')}
+      back="/menu"
+      width="list"
+      actions={<Button icon="plus" label={t('Add category')} onPress={() => setEditing({})} />}
+    >
+      <Loaded query={query}>
+        {(categories) =>
+          categories.length === 0 ? (
+            <EmptyState
+              icon="grid"
+              title={t('No categories')}
+              message={t('Add one to group products at checkout, and to give them a tax rate together.')}
+            />
+          ) : (
+            <DraggableRows
+              items={categories}
+              onMove={move}
+              renderRow={({ id, name, rate, productCount }) => (
+                <Row
+                  title={name}
+                  subtitle={rate ? text.name(rate) : t('No tax')}
+                  caption={text.reach(productCount)}
+                  onPress={() => setEditing({ id })}
+                />
+              )}
+            />
+          )
+        }
+      </Loaded>
+      {editing && (
+        <CategorySheet
+          category={query.data?.find(({ id }) => id === editing.id)}
+          onMove={(places) => editing.id && move(editing.id, places)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

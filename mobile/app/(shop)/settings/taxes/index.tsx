@@ -1,0 +1,43 @@
+import { readTaxSetUp } from '@point-sale/till/tax/set-up';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/shared/Loaded';
+import { Screen } from '@/components/shared/Screen';
+import { DefaultRates } from '@/components/taxes/DefaultRates';
+import { ArchivedRates, RateList } from '@/components/taxes/RateList';
+import { TaxShapes } from '@/components/taxes/TaxQuestion';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { useTillQuery } from '@/hooks/useTillQuery';
+
+export default function Taxes() {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('Taxes')}
+      back="/settings"
+      width="list"
+      actions={
+        <Button icon="plus" label={t('Add rate')} onPress={() => router.push('/settings/taxes/create')} />
+      }
+    >
+      <Loaded query={useTillQuery(readTaxSetUp)}>
+        {({ rates, archived, ...defaults }) => (
+          <>
+            {rates.length === 0 ? (
+              <Section title={t('No tax is charged yet. Start from one of these')}>
+                <TaxShapes />
+              </Section>
+            ) : (
+              <>
+                <RateList rates={rates} />
+                <DefaultRates {...defaults} />
+              </>
+            )}
+            <ArchivedRates archived={archived} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { id } from '@point-sale/core/fields';
+import { archiveRate } from '@point-sale/till/tax/rates';
+import type { RateView } from '@point-sale/till/tax/set-up';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormSheet } from '@/components/form/Form';
+import { goBack } from '@/components/shared/Screen';
+import { Text } from '@/components/ui/Text';
+import { useShop } from '@/hooks/useShop';
+import { useZodForm } from '@/hooks/useZodForm';
+import { notify } from '@/stores/feedback';
+import { RateField } from './RateSelect';
+
+const schema = z.object({ replacedById: id.nullable() });
+
+export function ArchiveSheet({ rate, onClose }: { rate: RateView; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { operator } = useShop();
+  const form = useZodForm(schema, { replacedById: null }, async ({ replacedById }) => {
+    await archiveRate(operator, rate.id, replacedById);
+    notify(t('{{name}} archived.', { name: rate.name }));
+    goBack('/settings/taxes');
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('Archive {{name}}', { name: rate.name })}
+      submitLabel={t('Archive')}
+      onClose={onClose}
+    >
+      <Text>
+        {rate.inUse
+          ? t(
+              'Every product and default that uses it will use its replacement. Past sales and reports keep it.',
+            )
+          : t('Nothing uses it. Past sales and reports keep it.')}
+      </Text>
+      {rate.inUse && <RateField form={form} name="replacedById" label={t('Replaced by')} except={rate.id} />}
+    </FormSheet>
+  );
+}

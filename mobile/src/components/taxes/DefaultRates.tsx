@@ -1,0 +1,63 @@
+import { saveBusiness } from '@point-sale/till/business/business';
+import { saveStore } from '@point-sale/till/business/stores';
+import type { TaxSetUp } from '@point-sale/till/tax/set-up';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MenuRow } from '@/components/shared/MenuRow';
+import { Banner } from '@/components/ui/Banner';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useShop } from '@/hooks/useShop';
+import { notify } from '@/stores/feedback';
+import { RateSelect } from './RateSelect';
+import { useRateText } from './useRateText';
+
+export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' | 'untaxedCount'>) {
+  const { t } = useTranslation();
+  const { operator, business } = useShop();
+  const { reach } = useRateText();
+  const { run: save } = useAction((work: () => Promise<unknown>) =>
+    work().then(() => notify(t('Default saved.'))),
+  );
+  return (
+    <Section title={t('Defaults')}>
+      <Text tone="subtle">
+        {t("A product uses its own rate, or else its category's, its store's, or the business's.")}
+      </Text>
+      {untaxedCount > 0 && (
+        <Banner tone="warning" text={t('No tax is charged on {{reach}}.', { reach: reach(untaxedCount) })} />
+      )}
+      <RateSelect
+        label={t('Whole business')}
+        noneLabel={t('No tax')}
+        value={business.defaultRateId}
+        onChange={(defaultRateId) => save(() => saveBusiness(operator, { defaultRateId }))}
+      />
+      {stores.map((store) => (
+        <RateSelect
+          key={store.id}
+          label={t('Store {{name}}', { name: store.name })}
+          noneLabel={t('Same as the business')}
+          value={store.defaultRateId}
+          onChange={(defaultRateId) => save(() => saveStore(operator, { ...store, defaultRateId }))}
+        />
+      ))}
+      <View className="mt-2 flex-row flex-wrap gap-3">
+        <MenuRow
+          icon="grid"
+          label={t('Categories')}
+          hint={t('Give a category its own default')}
+          onPress={() => router.push('/categories')}
+        />
+        <MenuRow
+          icon="check-square"
+          label={t('Assign to products')}
+          hint={t('Set the rate of many at once')}
+          onPress={() => router.push('/settings/taxes/assign')}
+        />
+      </View>
+    </Section>
+  );
+}

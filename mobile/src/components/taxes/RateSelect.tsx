@@ -1,0 +1,41 @@
+import { listRates } from '@point-sale/till/tax/rates';
+import { explainRate } from '@point-sale/till/tax/set-up';
+import type { FieldValues } from 'react-hook-form';
+import { useField, type Bound } from '@/components/form/Fields';
+import { Select, type SelectProps } from '@/components/ui/Select';
+import { useTillQuery } from '@/hooks/useTillQuery';
+import { useRateText } from './useRateText';
+
+interface RateSelectProps extends Omit<SelectProps<string | null>, 'options'> {
+  /** What choosing no rate means. Without it, a rate must be chosen. */
+  noneLabel?: string;
+  except?: string;
+}
+
+export function RateSelect({ value, noneLabel, except, ...props }: RateSelectProps) {
+  const text = useRateText();
+  const { data: rates = [] } = useTillQuery(listRates);
+  // An archived rate is shown as the one that replaced it.
+  const { data: resolved } = useTillQuery(explainRate, { taxRateId: value, categoryId: null });
+  const shown =
+    value === null || rates.some(({ id }) => id === value) ? value : (resolved?.rate?.id ?? value);
+  const options = rates
+    .filter(({ id }) => id !== except)
+    .map((rate) => ({ value: rate.id, label: text.name(rate), hint: text.how(rate) }));
+  return (
+    <Select<string | null>
+      {...props}
+      value={shown}
+      options={noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
+    />
+  );
+}
+
+export function RateField<V extends FieldValues, O>({
+  form,
+  name,
+  ...props
+}: Bound<V, O> & Omit<RateSelectProps, 'value' | 'onChange'>) {
+  const { value, onChange, error } = useField({ form, name });
+  return <RateSelect {...{ value, onChange, error }} {...props} />;
+}

@@ -1,0 +1,77 @@
+import type { Product } from '@point-sale/core/catalog/schemas';
+import { rateOnDay } from '@point-sale/core/tax/lookup';
+import { requirePermission, type Operator } from '../access/operator';
+import { readStoreRates } from './rate-book';
+import { readRateUsage } from './usage';
+
+const SAMPLE_SIZE = 5;
+
+export type TaxSetUp = Awaited<ReturnType<typeof readTaxSetUp>>;
+export type RateView = TaxSetUp['rates'][number];
+
+/** Every rate that is not archived with its reach and history, and the archived ones by name. */
+export async function readTaxSetUp(operator: Operator) {
+  const workplace = await requirePermission(operator, 'manageTaxes');
+  const { business, day } = workplace;
+  const { book, stores, productCount, isInUse } = await readRateUsage(operator.till.db, workplace);
+  const all = [...book.rates.values()].sort((a, b) => a.name.localeCompare(b.name));
+  const defaultId = business.defaultRateId && rateOnDay(book, business.defaultRateId, day)?.id;
+
+  return {
+    rates: all.flatMap(({ id, archived }) => {
+      const today = archived ? null : rateOnDay(book, id, day);
+      if (!today) return [];
+      const percents = book.percents.get(id) ?? [];
+      // The first is in force even in a store whose day is behind the one where it was entered.
+      const scheduled = percents.filter(({ from }, index) => index > 0 && from > day);
+      return {
+        ...today,
+        isDefault: id === defaultId,
+        productCount: productCount(id),
+        inUse: isInUse(id),
+        /** Latest first, from the one in force. */
+        history: percents.filter((percent) => !scheduled.includes(percent)).reverse(),
+        scheduled,
+      };
+    }),
+    archived: all
+      .filter(({ archived }) => archived)
+      .map(({ id, name, replacedById }) => ({
+        id,
+        name,
+        replacedBy: book.rates.get(replacedById ?? '')?.name ?? null,
+      })),
+    stores: stores.filter(({ active }) => active),
+    untaxedCount: productCount(null),
+  };
+}
+
+export const readRate = async (operator: Operator, rateId: string) =>
+  (await readTaxSetUp(operator)).rates.find(({ id }) => id === rateId) ?? null;
+
+/** A few of the products that a rate reaches, to show what changing it would do. */
+export async function sampleProducts(operator: Operator, rateId: string): Promise<Product[]> {
+  const { db } = operator.till;
+  const { groupsOf } = await readRateUsage(db, await requirePermission(operator, 'manageTaxes'));
+  const groups = groupsOf(rateId).slice(0, SAMPLE_SIZE);
+  const rows = await db
+    .selectFrom('products')
+    .select('data')
+    .where((row) =>
+      row.or(
+        groups.map(({ storeId, categoryId, taxRateId }) =>
+          row.and({ storeId, categoryId, taxRateId, archived: 0 }),
+        ),
+      ),
+    )
+    .limit(SAMPLE_SIZE)
+    .execute();
+  return rows.map(({ data }) => JSON.parse(data) as Product);
+}
+
+/** The rate that a product with these choices would get in the operator's store, and why. */
+export async function explainRate(operator: Operator, choices: Pick<Product, 'taxRateId' | 'categoryId'>) {
+  const workplace = await requirePermission(operator, 'viewProducts');
+  const { rateFor, categories } = await readStoreRates(operator.till.db, workplace);
+  return { ...rateFor(choices), categoryName: categories.get(choices.categoryId ?? '')?.name ?? null };
+}
