@@ -5,14 +5,26 @@ import { expect, test } from './support/fixtures';
 import { button, choose, createBusiness, field, openTill, text } from './support/steps';
 import { addRate } from './support/taxes';
 
-const vat = { name: 'VAT', kind: 'standard', inclusive: true, parts: [{ name: 'VAT', pct: 20_0000 }], isDefault: true };
+const vat = {
+  name: 'VAT',
+  kind: 'standard',
+  inclusive: true,
+  parts: [{ name: 'VAT', pct: 20_0000 }],
+  isDefault: true,
+};
 const dialog = (page) => page.getByRole('dialog').last();
 
 test('a new business is asked once how it charges tax', async ({ page }) => {
   await createBusiness(page, { currency: 'CAD' });
   await button(page, 'GST + QST').click();
-  await expect(text(page, /100\.00 on the shelf → customer pays \D*114\.98, of which tax \D*14\.98/)).toBeVisible();
-  for (const [typed, error] of [['101', 'Enter at most 100%.'], ['99', 'The parts add up to more than 100%.'], ['9.97501', 'Use at most 4 decimals.']]) {
+  await expect(
+    text(page, /100\.00 on the shelf → customer pays \D*114\.98, of which tax \D*14\.98/),
+  ).toBeVisible();
+  for (const [typed, error] of [
+    ['101', 'Enter at most 100%.'],
+    ['99', 'The parts add up to more than 100%.'],
+    ['9.97501', 'Use at most 4 decimals.'],
+  ]) {
     await field(page, 'Percent 2').fill(typed);
     await button(page, 'Save').click();
     await expect(text(page, error)).toBeVisible();
@@ -24,7 +36,10 @@ test('a new business is asked once how it charges tax', async ({ page }) => {
   await expect(text(page, 'How do you charge tax?')).toHaveCount(0);
 });
 
-test('a rate is scheduled, switched to exclusive after a preview, and archived for a replacement', async ({ page, shop }) => {
+test('a rate is scheduled, switched to exclusive after a preview, and archived for a replacement', async ({
+  page,
+  shop,
+}) => {
   await createRate(shop.owner, vat);
   await saveProduct(shop.owner, { name: 'Green tea', sku: 'T', salePrice: 1200 });
   await openTill(page, shop, { path: '/settings/taxes' });
@@ -43,7 +58,9 @@ test('a rate is scheduled, switched to exclusive after a preview, and archived f
   await expect(text(page, 'Scheduled')).toHaveCount(0);
 
   await page.getByRole('radio', { name: 'Added at the till' }).click();
-  await expect(page.getByRole('group', { name: 'Green tea, Now $12.00, After $14.40, Tax after $2.40' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Green tea, Now $12.00, After $14.40, Tax after $2.40' }),
+  ).toBeVisible();
   await button(page, 'Save').click();
   await button(page, 'Change it').click();
 
@@ -57,13 +74,23 @@ test('a rate is scheduled, switched to exclusive after a preview, and archived f
   await expect(button(page, 'Whole business: Reduced 5%')).toBeVisible();
 });
 
-test('the Product Editor says which rate applies and why, and a rate is assigned to many', async ({ page, shop }) => {
+test('the Product Editor says which rate applies and why, and a rate is assigned to many', async ({
+  page,
+  shop,
+}) => {
   const defaultRateId = await createRate(shop.owner, { ...vat, isDefault: false });
   const categoryId = await saveCategory(shop.owner, { name: 'Drinks', defaultRateId });
-  const id = await saveProduct(shop.owner, { name: 'Cola', sku: 'C', salePrice: 120, unitCost: 6000, categoryId });
+  const id = await saveProduct(shop.owner, {
+    name: 'Cola',
+    sku: 'C',
+    salePrice: 120,
+    unitCost: 6000,
+    categoryId,
+  });
   for (const sku of ['Mop', 'Soap']) await saveProduct(shop.owner, { name: sku, sku, salePrice: 100 });
   await openTill(page, shop, { path: `/products/${id}` });
-  for (const shown of ['VAT 20%, from category Drinks', '$1.00', '40%']) await expect(text(page, shown)).toBeVisible();
+  for (const shown of ['VAT 20%, from category Drinks', '$1.00', '40%'])
+    await expect(text(page, shown)).toBeVisible();
 
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Menu' }).click();
@@ -89,7 +116,10 @@ test('categories are added, dragged into order, and deleted only when empty', as
   const rows = button(page, /, No tax, /);
   await expect(rows).toHaveText([/^Bakery/, /^Dairy/, /^Drinks/]);
 
-  const [from, to] = [await field(page, 'Drag Drinks').boundingBox(), await field(page, 'Drag Bakery').boundingBox()];
+  const [from, to] = [
+    await field(page, 'Drag Drinks').boundingBox(),
+    await field(page, 'Drag Bakery').boundingBox(),
+  ];
   await page.mouse.move(from.x + 20, from.y + 30);
   await page.mouse.down();
   await page.mouse.move(to.x + 20, to.y + 20, { steps: 12 });

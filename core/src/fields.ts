@@ -27,7 +27,10 @@ export const signedQuantity = z
   .max(LIMITS.quantity, TOO_LARGE);
 export const quantity = signedQuantity.min(0, NOT_NEGATIVE);
 export const positiveQuantity = signedQuantity.min(1, ABOVE_ZERO);
-export const percent = z.int('Use at most 4 decimals.').min(0, NOT_NEGATIVE).max(HUNDRED_PERCENT, 'Enter at most 100%.');
+export const percent = z
+  .int('Use at most 4 decimals.')
+  .min(0, NOT_NEGATIVE)
+  .max(HUNDRED_PERCENT, 'Enter at most 100%.');
 
 export const documentLines = <T extends z.ZodType>(line: T) =>
   z

@@ -14,14 +14,28 @@ import { realServer } from './support/server';
 const { newShop } = realServer();
 const DAY = 86_400_000;
 const parts = (...percents) => percents.map((pct, index) => ({ name: `Part ${index}`, pct: pct * 10_000 }));
-const addRate = (owner, name, pct, more = {}) => createRate(owner, { name, kind: 'standard', inclusive: false, parts: parts(pct), ...more });
-const addProduct = (owner, sku, more = {}) => saveProduct(owner, { name: sku, sku, salePrice: 1000, ...more });
+const addRate = (owner, name, pct, more = {}) =>
+  createRate(owner, { name, kind: 'standard', inclusive: false, parts: parts(pct), ...more });
+const addProduct = (owner, sku, more = {}) =>
+  saveProduct(owner, { name: sku, sku, salePrice: 1000, ...more });
 const pctOf = async (tablet, productId) => (await readProduct(tablet, productId)).rate.parts[0].pct / 10_000;
 
 /** Sends a change that the till itself would not make, and returns the server's reason for refusing it. */
 async function serverRefuses({ till, userId }, kind, data) {
-  const change = { id: till.newId(), kind, data, storeId: null, tabletId: 't', actorId: userId, approverId: null, at: Date.UTC(2028) };
-  const answer = await serverOf(till)({ method: 'POST', url: '/sync/push', data: { changes: [change] } }, pushAnswer);
+  const change = {
+    id: till.newId(),
+    kind,
+    data,
+    storeId: null,
+    tabletId: 't',
+    actorId: userId,
+    approverId: null,
+    at: Date.UTC(2028),
+  };
+  const answer = await serverOf(till)(
+    { method: 'POST', url: '/sync/push', data: { changes: [change] } },
+    pushAnswer,
+  );
   return answer.rejected[0]?.reason;
 }
 
@@ -30,7 +44,11 @@ describe('percentages', () => {
     const { owner, clock } = await newShop();
     const rateId = await addRate(owner, 'VAT', 10, { isDefault: true });
     const productId = await addProduct(owner, 'A');
-    for (const [from, pct] of [['2027-03-05', 15], ['2027-03-03', 11], ['2027-03-03', 12]]) {
+    for (const [from, pct] of [
+      ['2027-03-05', 15],
+      ['2027-03-03', 11],
+      ['2027-03-03', 12],
+    ]) {
       await changePercent(owner, { rateId, from, parts: parts(pct) });
     }
     const { scheduled } = await readRate(owner, rateId);
@@ -51,7 +69,8 @@ describe('percentages', () => {
     await changePercent(owner, { rateId, parts: parts(12) });
     await editRate(other, rateId, { name: 'PPN' });
     await syncAll(owner, other);
-    for (const tablet of [owner, other]) expect(await readRate(tablet, rateId)).toMatchObject({ name: 'PPN', parts: parts(12) });
+    for (const tablet of [owner, other])
+      expect(await readRate(tablet, rateId)).toMatchObject({ name: 'PPN', parts: parts(12) });
   });
 
   test.each([
@@ -69,12 +88,22 @@ describe('percentages', () => {
 });
 
 describe('archiving', () => {
-  const archived = (id) => ({ id, name: 'Old', kind: 'standard', inclusive: false, archived: true, replacedById: null });
+  const archived = (id) => ({
+    id,
+    name: 'Old',
+    kind: 'standard',
+    inclusive: false,
+    archived: true,
+    replacedById: null,
+  });
 
   test.each([
     ['a product', (owner, taxRateId) => addProduct(owner, 'A', { taxRateId })],
     ['an empty category', (owner, defaultRateId) => saveCategory(owner, { name: 'Food', defaultRateId })],
-    ['a rate that it replaced', async (owner, id) => archiveRate(owner, await addRate(owner, 'Older', 1, { isDefault: true }), id)],
+    [
+      'a rate that it replaced',
+      async (owner, id) => archiveRate(owner, await addRate(owner, 'Older', 1, { isDefault: true }), id),
+    ],
   ])('a rate used by %s needs a replacement, on the tablet and at the server', async (_, use) => {
     const { owner } = await newShop();
     const rateId = await addRate(owner, 'Old', 10);
@@ -92,7 +121,11 @@ describe('archiving', () => {
     await assignRate(owner, null, [productId]);
     await archiveRate(owner, rateId, null);
     await syncAll(owner);
-    expect(await readTaxSetUp(await addTablet())).toMatchObject({ rates: [], archived: [{ name: 'Old' }], untaxedCount: 1 });
+    expect(await readTaxSetUp(await addTablet())).toMatchObject({
+      rates: [],
+      archived: [{ name: 'Old' }],
+      untaxedCount: 1,
+    });
   });
 
   test('look-up follows replacements, and stops before a cycle made on two tablets', async () => {
@@ -111,14 +144,28 @@ describe('archiving', () => {
 
 test('a rate counts the products that it reaches, by whatever default', async () => {
   const { owner } = await newShop();
-  const [standard, low] = [await addRate(owner, 'Standard', 20, { isDefault: true }), await addRate(owner, 'Low', 5)];
+  const [standard, low] = [
+    await addRate(owner, 'Standard', 20, { isDefault: true }),
+    await addRate(owner, 'Low', 5),
+  ];
   const categoryId = await saveCategory(owner, { name: 'Food', defaultRateId: low });
-  const ids = [await addProduct(owner, 'A'), await addProduct(owner, 'B', { categoryId }), await addProduct(owner, 'C', { categoryId, taxRateId: standard })];
-  const counts = async () => (await readTaxSetUp(owner)).rates.map(({ name, productCount }) => [name, productCount]);
-  expect(await counts()).toEqual([['Low', 1], ['Standard', 2]]);
+  const ids = [
+    await addProduct(owner, 'A'),
+    await addProduct(owner, 'B', { categoryId }),
+    await addProduct(owner, 'C', { categoryId, taxRateId: standard }),
+  ];
+  const counts = async () =>
+    (await readTaxSetUp(owner)).rates.map(({ name, productCount }) => [name, productCount]);
+  expect(await counts()).toEqual([
+    ['Low', 1],
+    ['Standard', 2],
+  ]);
   expect((await sampleProducts(owner, standard)).map(({ sku }) => sku).sort()).toEqual(['A', 'C']);
   await assignRate(owner, low, ids);
-  expect(await counts()).toEqual([['Low', 3], ['Standard', 0]]);
+  expect(await counts()).toEqual([
+    ['Low', 3],
+    ['Standard', 0],
+  ]);
   await expect(addRate(owner, ' low ', 7)).rejects.toMatchObject({ code: 'nameTaken' });
 });
 

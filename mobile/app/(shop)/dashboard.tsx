@@ -11,6 +11,7 @@ import { ScopePicker, useReportScope } from '@/components/reports/ScopePicker';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
+import { TaxQuestion } from '@/components/taxes/TaxQuestion';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
 export default function Dashboard() {
@@ -19,6 +20,7 @@ export default function Dashboard() {
   const query = useTillQuery(readDashboard, scope);
   return (
     <Screen title={t('Dashboard')} width="full" actions={<ScopePicker {...picker} />}>
+      <TaxQuestion />
       <Loaded query={query}>
         {(figures) => (
           <>
