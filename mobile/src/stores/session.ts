@@ -2,6 +2,8 @@ import { adoptSession, forgetSession, resumeSession, type Session } from '@point
 import { startSync, type SyncEngine } from '@point-sale/till/sync/engine';
 import type { Till } from '@point-sale/till/till';
 import { create } from 'zustand';
+import { startStockNotifications } from '@/components/alerts/stock-notifications';
+import { startPhotos } from '@/components/photos/photo-library';
 import { noteActivity } from '@/lib/activity';
 import { refreshQueriesWith } from '@/lib/query-client';
 import { device } from '@/platform/device';
@@ -46,6 +48,8 @@ function run(till: Till): OpenTill {
   const syncNow = () => void sync.syncNow();
   const subscriptions = [
     refreshQueriesWith(till),
+    startPhotos(till, sync),
+    startStockNotifications(till, sync),
     onNetworkChange(syncNow),
     onReturnToApp(syncNow),
     sync.status.subscribe(({ connection }) => connection === 'signedOut' && void signOut({ expired: true })),

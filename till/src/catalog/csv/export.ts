@@ -1,0 +1,54 @@
+import { byId } from '@point-sale/core/collections';
+import { numberFormats, type NumberKind } from '@point-sale/core/money/formats';
+import Papa from 'papaparse';
+import { requirePermission, type Operator } from '../../access/operator';
+import { readProducts, type ProductView } from '../product-queries';
+import { guardText } from './cells';
+import { columns, headings, type Column } from './columns';
+import { unambiguous } from './numbers';
+import { inTurns, type Progress } from './turns';
+
+/** It tells Excel that the file is UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+// Quoted, because a spreadsheet may split at a semicolon too.
+const asLines = (rows: string[][]) =>
+  `${Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })}\r\n`;
+
+/** The store's active products, in the columns that an import reads. */
+export async function exportCatalog(operator: Operator, onProgress?: Progress): Promise<string> {
+  const { business } = await requirePermission(operator, 'manageCatalog');
+  const { plain } = numberFormats(business.currency, 'en');
+  const number = (kind: NumberKind, value: number) => unambiguous(plain(kind, value));
+  const cellsOf = (product: ProductView): Record<Column, string> => ({
+    name: guardText(product.name),
+    sku: guardText(product.sku),
+    barcode: guardText(product.barcode ?? ''),
+    category: guardText(product.categoryName ?? ''),
+    cost: number('cost', product.unitCost ?? 0),
+    price: number('money', product.salePrice),
+    taxRate: guardText((product.taxRateId && product.rate?.name) ?? ''),
+    unit: guardText(product.unit),
+    stock: number('quantity', product.stockQty),
+    reorderLevel: number('quantity', product.reorderLevel),
+  });
+
+  const listed = await operator.till.db
+    .selectFrom('products')
+    .select('id')
+    .where((row) => row.and({ storeId: operator.storeId, archived: 0 }))
+    .orderBy('sortName')
+    .execute();
+  const parts = [BYTE_ORDER_MARK, asLines([Object.values(headings)])];
+  async function add(ids: string[]) {
+    const products = byId(await readProducts(operator, ids));
+    const cells = ids.flatMap((id) => products.get(id) ?? []).map(cellsOf);
+    parts.push(asLines(cells.map((row) => columns.map((column) => row[column]))));
+  }
+  await inTurns(
+    listed.map(({ id }) => id),
+    add,
+    onProgress,
+  );
+  return parts.join('');
+}
