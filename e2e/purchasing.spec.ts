@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { readProduct } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listOrders } from '@point-sale/till/purchasing/order-queries';
@@ -5,7 +6,6 @@ import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { readVendor, saveVendor } from '@point-sale/till/purchasing/vendors';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { read, utils } from 'xlsx';
-import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
 import { button, choose, field, openTill, text, unlock } from './support/steps';
 
@@ -114,6 +114,7 @@ test('from an alert to an order, two deliveries, a return, a payment and a state
   await button(page, 'Reverse entry').click();
   await field(page, 'Reason').fill('Wrong vendor');
   await button(page, 'Reverse').click();
+  await expect(button(page, 'Close')).toHaveCount(1);
   await button(page, 'Close').click();
   await expect(button(page, /^Reversal: Payment, .*Balance \$25\.00$/)).toBeVisible();
 });
@@ -131,6 +132,8 @@ test('a 200-line count draws only the lines in view, and survives a restart', as
   }
   await saveProduct(shop.owner, { ...tea, unitCost: 20000 });
   const orderId = await saveOrder(shop.owner, { vendorId, lines, send: true });
+  // The first sync brings 400 changes.
+  page.setDefaultTimeout(90_000);
   await openTill(page, shop, { path: `/orders/${orderId}/receive` });
 
   await field(line(page, 'Item 1'), 'Packs').fill('2');

@@ -35,14 +35,14 @@ test('the server refuses what the till would have, with the reason', async () =>
   });
   const withUnits = (units) => altered(delivery, { lines: [{ ...delivery.data.lines[0], units }] });
   const attempts = [
-    [withUnits(0), 'Enter more than zero.'],
-    [withUnits(-1000), 'Enter more than zero.'],
+    [withUnits(0), 'lines.0.units: Enter more than zero.'],
+    [withUnits(-1000), 'lines.0.units: Enter more than zero.'],
     [withUnits(7000), 'The figures of this document do not add up.'],
     [altered(delivery, { purchaseId: draftId }), 'This order is still a draft. Send it first.'],
     [altered(delivery, { vendorId: 'another' }), 'That document belongs to another vendor.'],
     [altered(delivery, {}, { actorId: cashierId }), 'Your role does not allow this in this store.'],
     [altered(vendorReturn, {}), 'Only 2 of Green tea can be returned.'],
-    [altered(payment, { amount: -1 }), 'Enter more than zero.'],
+    [altered(payment, { amount: -1 }), 'amount: Enter more than zero.'],
   ];
   const answer = await serverOf(owner.till)(
     {

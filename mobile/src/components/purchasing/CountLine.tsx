@@ -47,7 +47,9 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
   return (
     <LineFrame
       name={name}
-      facts={facts}
+      facts={
+        inPacks && ordered ? `${facts} · ${t('Packs of {{size}}', { size: quantity(packSize) })}` : facts
+      }
       remark={
         remarks.length > 0 && {
           text: remarks.join(' · '),
@@ -60,8 +62,7 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
         <NumberField
           form={form}
           name={`lines.${id}.packs`}
-          label={t('× {{size}}', { size: quantity(packSize) })}
-          aria-label={t('Packs')}
+          label={t('Packs')}
           placeholder="0"
           {...lineField}
         />

@@ -25,7 +25,7 @@ interface LinesLayoutProps<Line> extends HeaderProps {
 export function LinesLayout<Line extends { id: string }>(props: LinesLayoutProps<Line>) {
   const { finder, lines, renderLine, empty, details, summary, ...header } = props;
   const wide = useLayout().width >= SIDE_PANE_FROM;
-  const fields = <View className="gap-4 p-4 md:px-6">{details}</View>;
+  const fields = <View className={`gap-4 p-4 md:px-6 ${wide ? '' : 'border-b border-rule'}`}>{details}</View>;
   return (
     <Screen {...header} width="full" fill>
       <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
@@ -64,21 +64,21 @@ export function LineFrame({ name, facts, remark, figure, children }: LineFramePr
       aria-label={name}
       className="flex-row flex-wrap gap-x-4 gap-y-2 border-b border-rule px-4 py-3 md:px-6"
     >
-      <View className="shrink grow-[999] basis-60 flex-row justify-between gap-3">
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+      <View className="shrink grow-[999] basis-60">
+        <View className="flex-row items-baseline justify-between gap-3">
+          <Text variant="strong" numberOfLines={2} className="shrink">
             {name}
           </Text>
-          <Text variant="small" tone="subtle">
-            {facts}
-          </Text>
-          {remark && (
-            <Text variant="small" tone={remark.tone}>
-              {remark.text}
-            </Text>
-          )}
+          {!!figure && <Text variant="figure">{figure}</Text>}
         </View>
-        {!!figure && <Text variant="figure">{figure}</Text>}
+        <Text variant="small" tone="subtle">
+          {facts}
+        </Text>
+        {remark && (
+          <Text variant="small" tone={remark.tone}>
+            {remark.text}
+          </Text>
+        )}
       </View>
       <View className="max-w-full grow flex-row flex-wrap items-start gap-2">{children}</View>
     </View>

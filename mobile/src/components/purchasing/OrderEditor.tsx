@@ -78,7 +78,7 @@ function Summary({ form, sent, priceOf, onSave }: SummaryProps) {
     <>
       <RefusalBanner control={form.control} />
       {wrong && <Banner tone="danger" text={t('Check the numbers of {{name}}.', { name: wrong.name })} />}
-      <OrderTotals lines={lines.flatMap((line) => priceOf(line) ?? [])} />
+      <OrderTotals pinned lines={lines.flatMap((line) => priceOf(line) ?? [])} />
       {sent ? (
         <Button label={t('Save changes')} busy={isSubmitting} onPress={() => onSave(false)} />
       ) : (

@@ -4,12 +4,21 @@ import { summarizeTax } from '@point-sale/core/tax/summary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureLine } from '@/components/ui/Figures';
+import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 
-export function OrderTotals({ lines, label }: { lines: readonly TaxedLine[]; label?: string }) {
+interface OrderTotalsProps {
+  lines: readonly TaxedLine[];
+  label?: string;
+  /** It stays in view, so a phone leaves out the taxes to keep room for the lines. */
+  pinned?: boolean;
+}
+
+export function OrderTotals({ lines, label, pinned }: OrderTotalsProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
-  const taxes = summarizeTax(lines);
+  const { isTablet } = useLayout();
+  const taxes = pinned && !isTablet ? [] : summarizeTax(lines);
   return (
     <View>
       {taxes.length > 0 && <FigureLine label={t('Without tax')} value={money(sumBy(lines, withoutTax))} />}

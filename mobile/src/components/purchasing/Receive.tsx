@@ -47,6 +47,7 @@ function Summary({ form, reader, rows, orderId, onReview }: SummaryProps) {
   return (
     <>
       <OrderTotals
+        pinned
         lines={counted}
         label={t('{{counted}} of {{all}} lines', { counted: counted.length, all: rows.length })}
       />

@@ -1,4 +1,5 @@
 import * as field from '@point-sale/core/fields';
+import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import type { LineProgress } from '@point-sale/core/purchasing/history';
 import { countOf, unitsIn } from '@point-sale/core/purchasing/packs';
@@ -71,7 +72,7 @@ export function tallyReader(formats: NumberFormats) {
         .map((extra, extraIndex) => ({
           ...extra,
           extraIndex,
-          packSize: packSize.safeParse(extra.packSize).data ?? 1,
+          packSize: packSize.safeParse(extra.packSize).data ?? ONE_UNIT,
           rate: rates.find(({ id }) => id === extra.rateId) ?? null,
         }))
         .reverse(),
