@@ -1,16 +1,6 @@
-import { saveUser } from '@point-sale/till/access/users';
 import { expect, test } from './support/fixtures';
 import { button, enterPin, field, openTill, OWNER_PIN, signIn, text, unlock } from './support/steps';
-
-const cashier = { name: 'Cashier', pin: '1357' };
-const addCashier = ({ owner }) =>
-  saveUser(owner, {
-    displayName: cashier.name,
-    role: 'cashier',
-    storeIds: [owner.storeId],
-    active: true,
-    pin: cashier.pin,
-  });
+import { addCashier, cashier } from './support/stocked-shop';
 
 test('acceptance 10: after 5 wrong PINs the user is locked for 5 minutes', async ({ page, shop }) => {
   await page.clock.install();

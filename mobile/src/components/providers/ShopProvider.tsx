@@ -6,7 +6,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ShopContext, type Shop } from '@/hooks/useShop';
 import { deviceLocale } from '@/lib/i18n';
-import { lock, type OpenTill } from '@/stores/session';
+import { onReturnToApp } from '@/platform/host';
+import { lock, useSession, type OpenTill } from '@/stores/session';
 
 /** Plain data, so that the app redraws only when some of it differs. */
 async function readShop(operator: Operator) {
@@ -28,7 +29,7 @@ interface ShopProviderProps {
 export function ShopProvider({ open: { till, sync }, userId, storeId, children }: ShopProviderProps) {
   const operator = useMemo(() => ({ till, userId, storeId }), [till, userId, storeId]);
   const formats = useMemo(() => numberFormats(till.session.currency, deviceLocale), [till]);
-  const { data, isError } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['shop', userId, storeId],
     queryFn: () => readShop(operator),
     refetchInterval: untilNextMinute,
@@ -39,6 +40,13 @@ export function ShopProvider({ open: { till, sync }, userId, storeId, children }
       data && { ...data, operator, sync, formats, can: (permission) => data.allowed.includes(permission) },
     [data, operator, sync, formats],
   );
+
+  // Timers stop while a tablet sleeps, and it may wake on another day.
+  const locked = useSession((session) => session.locked);
+  useEffect(() => {
+    if (!locked) void refetch({ cancelRefetch: false });
+    return onReturnToApp(() => void refetch());
+  }, [locked, refetch]);
 
   const lostAccess = isError || shop?.can('sell') === false;
   useEffect(() => {

@@ -1,0 +1,88 @@
+import AxeBuilder from '@axe-core/playwright';
+import { saveUser } from '@point-sale/till/access/users';
+import { expect, test } from './support/fixtures';
+import { furnish, routesIn } from './support/routes';
+import { button, openTill, text, visit } from './support/steps';
+import { cashier } from './support/stocked-shop';
+
+const routes = routesIn('mobile/app');
+const manager = { name: 'Manager', pin: '8642' };
+const forCashiers = [
+  '/checkout',
+  '/checkout/payment',
+  '/checkout/receipt/[id]',
+  '/menu',
+  '/products',
+  '/sales',
+  '/sales/[id]',
+  '/sales/[id]/receipt',
+];
+const forOwnersOnly = /^\/(stores|settings\/(business|tablets|taxes))/;
+
+test.describe.configure({ timeout: 600_000 });
+
+async function expectLoaded(page, route) {
+  await expect(page.getByRole('heading').first(), route).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
+}
+
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+for (const [user, may] of [
+  [cashier, (route) => forCashiers.includes(route)],
+  [manager, (route) => !forOwnersOnly.test(route)],
+]) {
+  test(`a ${user.name} who types an address gets only the screens of their role`, async ({ page, shop }) => {
+    const addressOf = await furnish(shop);
+    await saveUser(shop.owner, {
+      displayName: manager.name,
+      role: 'manager',
+      storeIds: [shop.owner.storeId],
+      active: true,
+      pin: manager.pin,
+    });
+    await openTill(page, shop, user);
+    for (const route of routes) {
+      await visit(page, addressOf(route), user);
+      await expectLoaded(page, route);
+      await expect(text(page, 'Not allowed'), route).toHaveCount(may(route) ? 0 : 1);
+      await expect(text(page, 'Could not open this'), route).toHaveCount(0);
+    }
+  });
+}
+
+for (const [colorScheme, viewport] of [
+  ['light', { width: 1280, height: 800 }],
+  ['dark', { width: 390, height: 844 }],
+]) {
+  test(`axe finds nothing serious on any screen, ${colorScheme} at ${viewport.width}`, async ({
+    page,
+    shop,
+  }) => {
+    const addressOf = await furnish(shop);
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    const scan = async (route) => {
+      await expectLoaded(page, route);
+      expect.soft(await seriousViolations(page), route).toEqual([]);
+    };
+    for (const route of ['/welcome', '/create-business']) {
+      await page.goto(route);
+      await scan(route);
+    }
+    await openTill(page, shop);
+    for (const route of routes) {
+      await visit(page, addressOf(route));
+      await scan(route);
+      await expect(text(page, /^(Could not open this|Not found|Not allowed)$/), route).toHaveCount(0);
+    }
+    await button(page, 'Lock').click();
+    await page.getByRole('radio', { name: 'Owner' }).click();
+    await scan('PIN Lock');
+  });
+}

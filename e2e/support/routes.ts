@@ -1,0 +1,57 @@
+import { readdirSync } from 'node:fs';
+import { readWorkplace } from '@point-sale/till/access/operator';
+import { saveCategory } from '@point-sale/till/catalog/categories';
+import { saveExpense } from '@point-sale/till/expenses/expenses';
+import { saveOrder } from '@point-sale/till/purchasing/orders';
+import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
+import { saveVendor } from '@point-sale/till/purchasing/vendors';
+import { ringUp } from '../../tools/harness/selling';
+import { addCashier, addOats, addSalesTax, addTea } from './stocked-shop';
+
+/** Every signed-in route, read from the app's files so that a new screen cannot be missed. */
+export const routesIn = (appDir) =>
+  readdirSync(`${appDir}/(shop)`, { recursive: true })
+    .filter((file) => file.endsWith('.tsx') && !/^(_layout|index|\[\.\.\.)/.test(file))
+    .map((file) => `/${file.replace(/(\/index)?\.tsx$/, '')}`)
+    .sort();
+
+/** Gives a shop one of everything, and returns what turns a route into an address that shows it. */
+export async function furnish(shop) {
+  const { owner } = shop;
+  const { newId } = owner.till;
+  const rateId = await addSalesTax(shop);
+  const categoryId = await saveCategory(owner, { name: 'Drinks' });
+  const productId = await addTea(shop, { categoryId, reorderLevel: 20_000 });
+  await addOats(shop);
+  const userId = await addCashier(shop);
+  const saleId = await ringUp({ ...owner, userId }, [{ productId }]);
+  const vendorId = await saveVendor(owner, { name: 'Wholesaler' });
+  const line = { id: newId(), productId, packs: 10_000, packSize: 1000, packCost: 50_000 };
+  const orderId = await saveOrder(owner, { vendorId, lines: [line], send: true });
+  const deliveryId = await receiveDelivery(owner, {
+    id: newId(),
+    orderId,
+    lines: [{ orderLineId: line.id, packs: 6000 }],
+  });
+  const expenseId = newId();
+  await saveExpense(owner, {
+    id: expenseId,
+    day: (await readWorkplace(owner)).day,
+    category: 'Rent',
+    amount: 50_000,
+  });
+
+  const ids = {
+    checkout: saleId,
+    deliveries: deliveryId,
+    expenses: expenseId,
+    orders: orderId,
+    products: productId,
+    sales: saleId,
+    settings: rateId,
+    stores: owner.storeId,
+    users: userId,
+    vendors: vendorId,
+  };
+  return (route) => route.replace('[id]', ids[route.split('/')[1]]);
+}
