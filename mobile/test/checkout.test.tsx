@@ -1,11 +1,11 @@
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listSales } from '@point-sale/till/sales/history';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import { Dimensions } from 'react-native';
 import { StockBadge } from '@/components/stock/StockBadge';
 import { useSession } from '@/stores/session';
-import { openApp, patiently, press, seedTablet } from './support/app';
+import { openApp, patiently, seedTablet } from './support/app';
 
 // Drawn once by every tile, so its calls count the grid's redraws.
 jest.mock('@/components/stock/StockBadge', () => ({ StockBadge: jest.fn(() => null) }));
@@ -18,6 +18,12 @@ async function openCheckout() {
   await openApp('/checkout');
   await screen.findByLabelText('Green tea, $12.50', {}, patiently);
   return owner;
+}
+
+/** Waits for the work that the press starts, too. */
+async function press(name) {
+  const button = await screen.findByRole('button', { name }, patiently);
+  await act(async () => fireEvent.press(button));
 }
 
 const shows = (content) => screen.findByText(content, {}, patiently);

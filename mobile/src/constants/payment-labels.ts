@@ -1,14 +1,6 @@
-import type { PaymentMethod, SaleStatus } from '@point-sale/core/sales/schemas';
+import type { PaymentMethod } from '@point-sale/core/sales/schemas';
 
-export { methodLabels } from '@point-sale/till/receipts/wording';
-
-/** Translation keys. */
-export const saleStatusLabels: Record<SaleStatus, string> = {
-  completed: 'Completed',
-  voided: 'Voided',
-  refunded: 'Refunded',
-  partially_refunded: 'Partly refunded',
-};
+export { methodLabels, saleStatusLabels } from '@point-sale/till/receipts/wording';
 
 export const methodIcons = {
   cash: 'dollar-sign',

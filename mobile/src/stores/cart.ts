@@ -51,6 +51,7 @@ export function applyOffers(offers: readonly CartItem[]): void {
 export const dismissRepricing = () => useCart.setState({ repriced: {} });
 
 /** After a sale, which took the stored cart with it. */
-export function startNextCart(operator: Operator): void {
-  if (useCart.getState().operator === operator) openCart(operator, emptyCart(operator.till.newId()));
+export function startNextCart(soldId: string): void {
+  const { operator, cart } = useCart.getState();
+  if (operator && cart.id === soldId) openCart(operator, emptyCart(operator.till.newId()));
 }

@@ -1,6 +1,6 @@
 import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
+import type { Discount, PaymentMethod, SaleStatus } from '@point-sale/core/sales/schemas';
 import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate, TaxPart } from '@point-sale/core/tax/schemas';
 import type { Translate } from '../exports/document';
@@ -18,6 +18,14 @@ export const methodLabels: Record<PaymentMethod, string> = {
   card: 'Card',
   wallet: 'Mobile wallet',
   other: 'Other',
+};
+
+/** Translation keys. */
+export const saleStatusLabels: Record<SaleStatus, string> = {
+  completed: 'Completed',
+  voided: 'Voided',
+  refunded: 'Refunded',
+  partially_refunded: 'Partly refunded',
 };
 
 export function partLabel({ name, pct }: TaxPart, { formats }: Wording): string {

@@ -3,7 +3,7 @@ import type { RefundLine, SaleLine, SaleStatus } from '@point-sale/core/sales/sc
 import type { ChangeOf } from '@point-sale/core/sync/changes';
 import { ratePct, withoutTax } from '@point-sale/core/tax/line-tax';
 import type { ColumnOf, Translate } from '../exports/document';
-import { methodLabels } from '../receipts/wording';
+import { methodLabels, saleStatusLabels } from '../receipts/wording';
 
 /** What all the rows of one sale or refund share. */
 export interface Logged<Kind extends 'sale' | 'refund'> {
@@ -31,12 +31,6 @@ const appliedRate = ({ change, line }: LoggedLine) => (change.data.exemption ===
 
 /** A voided line counts for nothing, so its figures are zero and what it came to has a column of its own. */
 export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
-  const statuses: Record<SaleStatus, string> = {
-    completed: t('Completed'),
-    voided: t('Voided'),
-    refunded: t('Refunded'),
-    partially_refunded: t('Partly refunded'),
-  };
   const counted = (label: string, valueOf: (line: SaleLine) => number): ColumnOf<LoggedLine> => ({
     label,
     kind: 'money',
@@ -61,7 +55,7 @@ export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
   ];
   return [
     ...documentColumns(t),
-    { label: t('Status'), kind: 'text', cell: ({ status }) => statuses[status] },
+    { label: t('Status'), kind: 'text', cell: ({ status }) => t(saleStatusLabels[status]) },
     { label: t('Cashier'), kind: 'text', cell: ({ change }) => change.data.letterhead.servedBy },
     { label: t('Product'), kind: 'text', cell: ({ line }) => line.name },
     { label: t('SKU'), kind: 'text', sheetOnly: true, cell: ({ line }) => line.sku },

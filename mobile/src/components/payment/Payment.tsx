@@ -37,7 +37,7 @@ export function Payment() {
       }
       setSelling(cart);
       const id = await sell(operator, cart, outcome.tenders, payment.cashStep);
-      startNextCart(operator);
+      startNextCart(id);
       router.replace({ pathname: '/checkout/receipt/[id]', params: { id } });
     },
     (error) => {
