@@ -8,7 +8,8 @@ const IN_USE_FOR = 3000;
 const QUIET = 40;
 /** A till that is never quiet only slows a job down. */
 const LONGEST_WAIT = 500;
-const SMALLEST_SLICE = 8;
+/** On slow storage a commit alone outlasts the turn, and ever smaller slices would only add commits. */
+const SMALLEST_SLICE = { inUse: 8, idle: 250 };
 
 /** One transaction's work, which may be rolled back and run again. It is called once even with no items. */
 type SliceWork<T> = (trx: Database, slice: T[], isLast: boolean) => Promise<void>;
@@ -40,10 +41,11 @@ export function createPacer(foreground: Database) {
   /** Returns where the slice ended. */
   async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>): Promise<number> {
     const deadline = performance.now() + LONGEST_WAIT;
-    const givesWay = () => items.length > SMALLEST_SLICE && performance.now() < deadline;
+    const givesWay = () => items.length > SMALLEST_SLICE.inUse && performance.now() < deadline;
     for (;;) {
       while (givesWay() && usedWithin(QUIET)) await sleep(QUIET / 2);
-      const size = Math.max(SMALLEST_SLICE, itemsPerMillisecond * (tillInUse() ? TURN.inUse : TURN.idle));
+      const mode = tillInUse() ? 'inUse' : 'idle';
+      const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
       const slice = items.slice(start, start + size);
       const end = start + slice.length;
       const began = performance.now();
