@@ -223,11 +223,12 @@ describe('after the server is restored from a backup', () => {
       inclusive: true,
       parts: [{ name: 'VAT', pct: 1 }],
     });
+    const { pending: ownersChanges } = await countUnsynced(owner.till.db);
     await syncAll(owner, manager);
     await restore();
     await syncOnce(manager.till);
     expect(await countUnsynced(manager.till.db)).toEqual(nothingUnsynced);
-    expect(await countAwaitingRestore(manager)).toBe(2);
+    expect(await countAwaitingRestore(manager)).toBe(ownersChanges);
     expect(await listRates(manager)).toHaveLength(1);
 
     await syncAll(owner, manager);

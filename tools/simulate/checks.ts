@@ -5,6 +5,7 @@ import { rebuildCaches } from '@point-sale/till/log/rebuild';
 import { serverOf } from '@point-sale/till/sync/client';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { changesIn, countUnsynced, withDependants } from '@point-sale/till/sync/outbox';
+import { countUnrestored } from '@point-sale/till/sync/recovery';
 import { openTill, type Till } from '@point-sale/till/till';
 import { nodeDevice } from '../harness/node-device';
 import { readCaches } from '../harness/snapshot';
@@ -34,20 +35,29 @@ async function readServerLog({ tablets: [owners] }: Shop): Promise<Change[]> {
   return log;
 }
 
-/** Each confirmed change is on the server exactly once, is listed as failed on its tablet, or was withdrawn. */
-export async function checkNothingLost(shop: Shop): Promise<void> {
+/**
+ * Each confirmed change is on the server exactly once, was withdrawn, or is listed on its tablet:
+ * as failed, or as waiting for an owner after a restore.
+ */
+export async function checkNothingLost(shop: Shop, { settled = false } = {}): Promise<void> {
   const log = await readServerLog(shop);
   const copies = groupBy(log, ({ id }) => id);
   for (const { name, confirmed, till } of shop.tablets) {
     const failed = withDependants(changesIn(till.db, 'failed').select('id'));
-    const listed = await till.db.selectFrom('changes').select('id').where('id', 'in', failed).execute();
+    const listed = await till.db
+      .selectFrom('changes')
+      .select('id')
+      .where((row) =>
+        row('id', 'in', failed).or('position', 'in', row.selectFrom('unrestored').select('position')),
+      )
+      .execute();
     const withdrawals = await till.db
       .selectFrom('changes')
       .select('body')
       .where('kind', '=', 'withdrawal')
       .execute();
     const explained = new Set([
-      ...listed.map(({ id }) => id),
+      ...(settled ? [] : listed.map(({ id }) => id)),
       ...ofKind([...log, ...withdrawals.map(({ body }) => JSON.parse(body) as Change)], 'withdrawal').map(
         ({ data }) => data.changeId,
       ),
@@ -96,6 +106,8 @@ export async function checkTabletsAgree({ tablets }: Shop): Promise<void> {
     const { pending, failed } = await countUnsynced(till.db);
     if (pending + failed > 0)
       throw new Error(`${name} is left with ${pending} pending and ${failed} failed.`);
+
+    if ((await countUnrestored(till.db)) > 0) throw new Error(`${name} holds changes that the server lacks.`);
 
     const { accountId } = till.session;
     if (!expected.has(accountId)) {

@@ -1,7 +1,7 @@
 import type { Operator } from '@point-sale/till/access/operator';
 import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/sync/failed';
 import { countUnsynced } from '@point-sale/till/sync/outbox';
-import { countUnrestored } from '@point-sale/till/sync/recovery';
+import { hasUnrestored } from '@point-sale/till/sync/recovery';
 import { listUnsynced } from '@point-sale/till/sync/unsynced';
 import type { Shop } from './shop';
 import type { Tablet } from './tablet';
@@ -44,7 +44,7 @@ export async function dealWithFailures(tablet: Tablet, { random, note }: World, 
 }
 
 const needsAttention = async ({ till }: Tablet) =>
-  (await countUnsynced(till.db)).failed + (await countUnrestored(till.db)) > 0;
+  (await countUnsynced(till.db)).failed > 0 || hasUnrestored(till.db);
 
 export async function dealWithAllFailures(shop: Shop, world: World): Promise<void> {
   for (let round = 0; round < ROUNDS; round++) {

@@ -33,7 +33,7 @@ async function run(world: World, tablets: Tablet[]) {
   await syncEverything(shop);
   await checkNothingLost(shop);
   await dealWithAllFailures(shop, world);
-  await checkNothingLost(shop);
+  await checkNothingLost(shop, { settled: true });
   await checkTabletsAgree(shop);
 }
 

@@ -35,7 +35,10 @@ const changeAccount: Step = async (tablet, shop, { random, note }) => {
     if (manager?.role !== 'manager') return;
     const storeIds = shop.movesManagers ? someStores(shop, random) : manager.storeIds;
     const active = !manager.active || random.chance(0.8);
-    await saveUser({ till, storeId, userId: till.session.accountId }, { ...manager, storeIds, active });
+    await saveUser(
+      { till, storeId, userId: till.session.accountId },
+      { ...manager, storeIds, active, pin: String(100_000 + random.below(900_000)) },
+    );
     if (storeIds.join() !== manager.storeIds.join()) note('manager moved');
     if (!active) note('account deactivated');
   });

@@ -1,9 +1,8 @@
-import { doneAnswer } from '@point-sale/core/access/api';
 import { byId } from '@point-sale/core/collections';
 import { tabletsAnswer } from '@point-sale/core/sync/api';
+import { postWithPassword } from '../access/accounts';
 import { requirePermission, type Operator } from '../access/operator';
 import { serverOf } from './client';
-import { ServerRefusal } from './http';
 
 export type Tablet = Awaited<ReturnType<typeof listTablets>>[number];
 
@@ -22,8 +21,6 @@ export async function listTablets(operator: Operator) {
 /** `password` is that of the account that this tablet is signed in with. */
 export async function signOutTablet(operator: Operator, tabletId: string, password: string): Promise<void> {
   await requirePermission(operator, 'manageBusiness');
-  const request = { method: 'POST', url: '/tablets/sign-out', data: { tabletId, password } };
-  await serverOf(operator.till)(request, doneAnswer).catch((error: unknown) => {
-    throw error instanceof ServerRefusal && error.status === 403 ? error.at('password') : error;
-  });
+  const request = { tabletId, password };
+  await postWithPassword(operator.till, '/tablets/sign-out', request);
 }

@@ -1,8 +1,8 @@
 import { signOutTabletRequest } from '@point-sale/core/access/api';
 import { signOutTablet, type Tablet } from '@point-sale/till/sync/tablets';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
+import { AccountPassword } from '@/components/settings/AccountPassword';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -37,16 +37,7 @@ export function SignOutTabletSheet({ tablet: { id, letters }, onClose, onDone }:
           'It stops syncing now, and asks for a sign-in when it next reaches the server. Sales that it has not sent stay on it until then.',
         )}
       </Text>
-      <TextField
-        form={form}
-        name="password"
-        label={t('Password')}
-        hint={t('The password of {{email}}.', { email: operator.till.session.email })}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
-        autoFocus
-      />
+      <AccountPassword form={form} />
     </FormSheet>
   );
 }
