@@ -69,6 +69,7 @@ export const goTo = (path) => act(async () => router.push(path));
 /** Starts the whole app on a tablet from `seedTablet`, unlocks it and opens `path`. */
 export async function openApp(path) {
   launchApp();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Owner' }, patiently));
   fireEvent.changeText(await screen.findByLabelText('PIN', {}, patiently), PIN);
   await press('Unlock');
   await screen.findByLabelText('Lock', {}, patiently);
