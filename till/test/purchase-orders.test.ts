@@ -113,10 +113,10 @@ describe('a delivery', () => {
     const orderId = await order();
     const tally = { ...(await openTally(owner, orderId)).tally, invoiceNumber: 'half done' };
     await saveTally(owner, orderId, tally);
-    expect(await openTally(owner, orderId)).tally.toEqual(tally);
+    expect((await openTally(owner, orderId)).tally).toEqual(tally);
     await Promise.all([1, 2].map(() => receive(orderId, 6000, { id: tally.id })));
     expect(await balance()).toBe(1500);
-    expect(await openTally(owner, orderId)).tally.toMatchObject({ invoiceNumber: '' });
+    expect((await openTally(owner, orderId)).tally).toMatchObject({ invoiceNumber: '' });
   });
 
   test('beyond what is outstanding needs a confirmation, and then raises no flag', async () => {

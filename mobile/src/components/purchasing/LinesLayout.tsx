@@ -86,4 +86,4 @@ export function LineFrame({ name, facts, remark, figure, children }: LineFramePr
 }
 
 /** For a field in a `LineFrame`. Enter, which a keyboard-wedge scanner presses, must not submit the document. */
-export const lineField = { className: 'w-24 grow', onSubmitEditing: undefined };
+export const lineField = { className: 'w-20 grow md:w-24', onSubmitEditing: undefined };
