@@ -2,7 +2,7 @@ import { headings, type LineError } from '@point-sale/till/catalog/csv/columns';
 import type { PlannedRow } from '@point-sale/till/catalog/csv/plan';
 import type { ImportPreview } from '@point-sale/till/catalog/csv/preview';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -92,8 +92,8 @@ function Summary({ preview: { planned, errors, ignoredColumns } }: { preview: Im
   );
 }
 
-/** The errors first, then what each other line would do. */
-export function ImportPreviewList({ preview }: { preview: ImportPreview }) {
+/** The errors first, then what each other line would do. Progress does not redraw it. */
+export const ImportPreviewList = memo(function ImportPreviewList({ preview }: { preview: ImportPreview }) {
   const { gutter } = useLayout();
   const [shown, setShown] = useState(PAGE);
   const items = useMemo(() => [...preview.errors, ...preview.planned].slice(0, shown), [preview, shown]);
@@ -110,4 +110,4 @@ export function ImportPreviewList({ preview }: { preview: ImportPreview }) {
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
     />
   );
-}
+});

@@ -45,16 +45,14 @@ export function useProductForm(product?: ProductView, barcode?: string) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
   const [opened] = useState(() => asTyped(formats, product, barcode));
+  const schema = formSchema(formats);
 
-  const form = useZodForm(formSchema(formats), opened, async (values): Promise<void> => {
+  return useZodForm(schema, opened, async (values) => {
     // Only what was edited is saved, so that a delivery's cost or another tablet's edit is not undone.
-    const edited = Object.entries(values).filter(
-      ([name]) => form.getValues(name as keyof Typed) !== opened[name as keyof Typed],
-    );
-    const base = product ? { id: product.id } : { ...values, unitCost: undefined };
-    await saveProduct(operator, { ...base, ...Object.fromEntries(edited) });
+    const before: Record<string, unknown> = product ? (schema.safeParse(opened).data ?? {}) : { unitCost: 0 };
+    const edited = Object.entries(values).filter(([name, value]) => value !== before[name]);
+    await saveProduct(operator, { ...Object.fromEntries(edited), id: product?.id });
     notify(t('{{name}} is saved.', { name: values.name }));
     goBack('/products');
   });
-  return form;
 }

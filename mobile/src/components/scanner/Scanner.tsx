@@ -8,7 +8,7 @@ import { Camera } from './Camera';
 
 const barcodeTypes: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'qr'];
 /** The camera reports a code for as long as it sees it. The same code counts again after this long out of view. */
-const REPEAT_GAP = 1200;
+const REPEAT_GAP = { ticks: 8, every: 200 };
 const CORNERS = [
   'left-0 top-0 border-l-4 border-t-4',
   'right-0 top-0 border-r-4 border-t-4',
@@ -28,12 +28,18 @@ export function Scanner({ onCode, onClose }: ScannerProps) {
   // On web the camera keeps the first callback that it was given.
   const handler = useRef(onCode);
   useEffect(() => void (handler.current = onCode));
-  // By code, because two codes in view are reported in turn.
-  const lastSeen = useRef(new Map<string, number>());
+  // By code, because two codes in view are reported in turn. In ticks, not by the clock, so that
+  // a busy tablet that missed some frames does not take the code for gone and add it twice.
+  const seen = useRef({ tick: 0, codes: new Map<string, number>() });
+  useEffect(() => {
+    const timer = setInterval(() => seen.current.tick++, REPEAT_GAP.every);
+    return () => clearInterval(timer);
+  }, []);
 
   function onBarcodeScanned({ data: code }: { data: string }) {
-    const isRepeat = Date.now() - (lastSeen.current.get(code) ?? 0) < REPEAT_GAP;
-    lastSeen.current.set(code, Date.now());
+    const { tick, codes } = seen.current;
+    const isRepeat = tick - (codes.get(code) ?? -Infinity) < REPEAT_GAP.ticks;
+    codes.set(code, tick);
     if (isRepeat) return;
     noteActivity();
     handler.current(code);

@@ -15,6 +15,9 @@ import { previewFile, type ImportPreview } from './preview';
 import type { ImportRow } from './rows';
 import type { Progress } from './turns';
 
+/** The pacer's smallest slice is a few of these, enough to be worth a commit on slow storage. */
+const ROWS_PER_STEP = 8;
+
 async function readCatalog(db: Database, workplace: Workplace, rows: ImportRow[]): Promise<StoreCatalog> {
   const { book, categories, rateFor } = await readStoreRates(db, workplace);
   const holding = (column: 'skuKey' | 'barcodeKey', keys: string[]) =>
@@ -93,12 +96,13 @@ async function recordRows(writer: Writer, rows: ImportRow[]): Promise<number> {
 export async function applyImport(operator: Operator, { planned }: ImportPreview, onProgress?: Progress) {
   await requirePermission(operator, 'manageCatalog');
   const rows = planned.filter(({ action }) => action !== 'none').map(({ row }) => row);
-  const places = new Map(rows.map((row, place) => [row, place]));
+  const starts = rows.map((_, place) => place).filter((place) => place % ROWS_PER_STEP === 0);
   // By where each slice starts, because a slice that gave way runs again.
   const skippedAt = new Map<number, number>();
   try {
-    await createPacer(operator.till.db).inSlices(rows, async (trx, slice) => {
-      const start = (slice[0] && places.get(slice[0])) ?? 0;
+    await createPacer(operator.till.db).inSlices(starts, async (trx, steps) => {
+      const [start = 0] = steps;
+      const slice = rows.slice(start, start + steps.length * ROWS_PER_STEP);
       onProgress?.(start / Math.max(rows.length, 1));
       skippedAt.set(start, (await writeWithin(trx, operator, (writer) => recordRows(writer, slice))).outcome);
     });

@@ -1,0 +1,192 @@
+import { readFile } from 'node:fs/promises';
+import { saveUser } from '@point-sale/till/access/users';
+import { findByCode } from '@point-sale/till/catalog/product-queries';
+import { saveProduct } from '@point-sale/till/catalog/products';
+import { adjustStock } from '@point-sale/till/stock/adjust';
+import { syncOnce } from '@point-sale/till/sync/engine';
+import { expect, test } from './support/fixtures';
+import { sellAtCheckout } from './support/selling';
+import { button, createBusiness, field, openTill, text, visit } from './support/steps';
+
+const milk = {
+  name: 'Milk',
+  sku: 'MILK',
+  salePrice: 129,
+  unitCost: 8500,
+  openingStock: 3000,
+  reorderLevel: 2000,
+};
+const LOW_MILK = 'Low stock: Milk has 2 each left.';
+
+const notifications = (page) =>
+  page.evaluate(async () =>
+    (await (await navigator.serviceWorker.ready).getNotifications()).map(
+      ({ title, body }) => `${title}: ${body}`,
+    ),
+  );
+
+async function pickFile(page, label, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles(file);
+}
+
+test('acceptance 1: a new business has an empty Products screen with "Add first product"', async ({
+  page,
+}) => {
+  await createBusiness(page);
+  await page.getByLabel('Products', { exact: true }).click();
+  await expect(text(page, 'No products yet')).toBeVisible();
+  await button(page, 'Add first product').click();
+
+  await field(page, 'Name').fill('Milk');
+  await field(page, 'Price').fill('1.299');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter a SKU.')).toBeVisible();
+  await expect(text(page, 'Use at most 2 decimals.')).toBeVisible();
+  await field(page, 'SKU').fill('MILK');
+  await field(page, 'Price').fill('1,29');
+  await field(page, 'Opening stock').fill('12');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Milk, MILK, $1.29, 12 each')).toBeVisible();
+});
+
+test('acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a notification', async ({
+  page,
+  context,
+  shop,
+}) => {
+  await context.grantPermissions(['notifications']);
+  await saveProduct(shop.owner, milk);
+  await openTill(page, shop, { path: '/checkout' });
+  expect(await notifications(page)).toEqual([]);
+  await sellAtCheckout(page, ['MILK']);
+  await expect.poll(() => notifications(page)).toEqual([LOW_MILK]);
+
+  await visit(page, '/products');
+  await page.getByRole('checkbox', { name: 'Low stock' }).click();
+  await expect(button(page, 'Milk, MILK, $1.29, 2 each')).toContainText('Low: 2');
+  await visit(page, '/alerts');
+  await expect(text(page, '1 low, 0 out of stock.')).toBeVisible();
+});
+
+test("without the notification permission, another tablet's crossing shows in the app", async ({
+  page,
+  shop,
+}) => {
+  const productId = await saveProduct(shop.owner, milk);
+  await openTill(page, shop, { path: '/alerts' });
+  await expect(text(page, /Notifications are off/)).toBeVisible();
+  await adjustStock(shop.owner, { productId, delta: -1000, reason: 'damage', note: '' });
+  await syncOnce(shop.owner.till);
+  await expect(text(page, LOW_MILK)).toBeVisible();
+  await expect(button(page, 'Reorder')).toBeVisible();
+});
+
+test('stock is adjusted, and a product is archived and restored', async ({ page, shop }) => {
+  await saveProduct(shop.owner, milk);
+  await openTill(page, shop, { path: '/products' });
+  await button(page, /^Milk/).click();
+  await button(page, 'Adjust stock').click();
+  await page.getByRole('radio', { name: 'Damage' }).click();
+  await field(page, 'Quantity').fill('4');
+  await field(page, 'Note').fill('Dropped');
+  await button(page, 'Save adjustment').click();
+  await expect(text(page, 'Damage: Dropped')).toBeVisible();
+  await expect(text(page, 'Negative: -1')).toBeVisible();
+
+  await button(page, 'Archive').click();
+  await button(page.getByRole('dialog'), 'Archive').click();
+  await expect(button(page, 'Restore')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
+  await button(page, /^Milk/).click();
+  await button(page, 'Restore').click();
+  await expect(button(page, 'Archive')).toBeVisible();
+});
+
+test('an edit keeps a cost and a name that changed elsewhere while the editor was open', async ({
+  page,
+  shop,
+}) => {
+  const id = await saveProduct(shop.owner, milk);
+  await openTill(page, shop, { path: `/products/${id}` });
+  await field(page, 'Price').fill('1.49');
+  await saveProduct(shop.owner, { id, name: 'Whole milk', unitCost: 9000 });
+  await syncOnce(shop.owner.till);
+  await expect(page.getByRole('heading', { name: 'Whole milk' })).toBeVisible();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => syncOnce(shop.owner.till).then(() => findByCode(shop.owner, 'MILK')))
+    .toMatchObject({ name: 'Whole milk', salePrice: 149, unitCost: 9000 });
+});
+
+test('a cashier looks a product up, with no cost and nothing to edit', async ({ page, shop }) => {
+  await saveProduct(shop.owner, milk);
+  const cashier = { name: 'Cashier', pin: '1357' };
+  await saveUser(shop.owner, {
+    displayName: cashier.name,
+    pin: cashier.pin,
+    role: 'cashier',
+    storeIds: [shop.owner.storeId],
+    active: true,
+  });
+  await openTill(page, shop, { path: '/products', ...cashier });
+  await expect(button(page, /^Milk/)).toBeVisible();
+  await expect(button(page, 'New product')).toHaveCount(0);
+  await button(page, /^Milk/).click();
+  await expect(page.getByRole('dialog')).toContainText('$1.29');
+  await expect(page.getByRole('dialog')).not.toContainText('0.85');
+});
+
+test('a photo chosen offline is shrunk, reaches a second tablet, and stays there offline', async ({
+  page,
+  otherPage,
+  context,
+  shop,
+}) => {
+  await saveProduct(shop.owner, milk);
+  await openTill(otherPage, shop, { path: '/products' });
+  await openTill(page, shop, { path: '/products' });
+  const picture = { name: 'milk.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  await context.setOffline(true);
+  await button(page, /^Milk/).click();
+  await pickFile(page, 'Choose photo', { ...picture, buffer: Buffer.from('not a picture') });
+  await expect(text(page, /That picture could not be read/)).toBeVisible();
+  await pickFile(page, 'Choose photo', picture);
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await button(page, 'Save').click();
+  await context.setOffline(false);
+
+  const photo = button(otherPage, /^Milk/).locator('img');
+  await expect(photo).toHaveJSProperty('naturalWidth', 1024);
+  await otherPage.evaluate(() => navigator.serviceWorker.ready);
+  await otherPage.context().setOffline(true);
+  await visit(otherPage, '/products');
+  await expect(photo).toHaveJSProperty('naturalWidth', 1024);
+});
+
+test('a file is previewed and imported, gives one alert, and its export changes nothing', async ({
+  page,
+  shop,
+}) => {
+  const lines = [
+    'Price list',
+    '',
+    'sku;NAME;Price;Barcode;Stock',
+    'A;Apples;2,50 €;036000291452;0',
+    'B;Bread;1,20 €;;0',
+    'C;Cheese;4,00 €;4.00638E+12;1',
+  ];
+  const csv = (buffer) => ({ name: 'products.csv', mimeType: 'text/csv', buffer });
+  await openTill(page, shop, { path: '/products/import' });
+  await pickFile(page, 'Choose file', csv(Buffer.from(lines.join('\r\n'))));
+  await expect(text(page, 'Line 6, Barcode: 4.00638E+12')).toBeVisible();
+  await expect(text(page, '$2.50')).toBeVisible();
+  await button(page, 'Import 2 products').click();
+  await expect(text(page, 'Stock alerts: 0 low, 2 out of stock.')).toBeVisible();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
+  await pickFile(page, 'Choose file', csv(await readFile(await download.path())));
+  await expect(text(page, 'A · 036000291452')).toBeVisible();
+  await expect(button(page, 'Nothing to import')).toBeDisabled();
+});
