@@ -145,13 +145,13 @@ describe('importing', () => {
 
   test('the till is answered in the middle of a long import, which still saves each row once', async () => {
     const { owner } = await newShop();
-    const rows = Array.from({ length: 2000 }, (_, index) => `Tea ${index},T${index},,Drinks,,1.00,,2`);
+    const rows = Array.from({ length: 3000 }, (_, index) => `Tea ${index},T${index},,Drinks,,1.00,,2`);
     const preview = await previewImport(owner, file(header, ...rows));
     let midway;
-    await applyImport(owner, preview, (done) => done > 0 && (midway ??= findByCode(owner, 'T1999')));
+    await applyImport(owner, preview, (done) => done > 0 && (midway ??= findByCode(owner, 'T2999')));
     expect(await midway).toBeNull();
     expect((await listProducts(owner, { limit: 5000 })).map(({ stockQty }) => stockQty)).toEqual(
-      Array(2000).fill(2000),
+      Array(3000).fill(2000),
     );
     expect(await listCategories(owner)).toHaveLength(1);
   });
