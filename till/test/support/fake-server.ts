@@ -47,9 +47,9 @@ export function fakeServer() {
     /** Milliseconds before each answer. */
     slow: 0,
     /** Given a pushed change, a reason to refuse it with 403. */
-    forbid: (_change) => null,
+    forbid: () => null,
     /** Given a call, an answer in place of the usual one. */
-    override: (_call) => undefined,
+    override: () => undefined,
     accessToken: randomUUID(),
     expireToken: () => void (server.accessToken = randomUUID()),
     fire: (name = 'changes') => [...streams].forEach((stream) => stream.onEvent(name)),
