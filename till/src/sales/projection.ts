@@ -49,7 +49,12 @@ export const salesProjection: Projection = {
         ],
       },
       movementRows(sale, id, 'sale', moves(data.lines, -1)),
-      ...refunds.map((refund) => movementRows(refund, id, 'refund', moves(refund.data.lines, 1))),
+      ...refunds.map((refund, index) => {
+        const rows = movementRows(refund, id, 'refund', moves(refund.data.lines, 1));
+        // Two tablets can stamp their refunds alike, so each refund gets line numbers of its own.
+        for (const movement of rows.stockMovements ?? []) movement.line += index * data.lines.length;
+        return rows;
+      }),
       ...(voided ? [movementRows(voided, id, 'void', moves(data.lines, 1))] : []),
     ];
   },
