@@ -5,7 +5,16 @@ import { listSales, readSale } from '@point-sale/till/sales/history';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { changePercent } from '@point-sale/till/tax/rates';
 import { expect, test } from './support/fixtures';
-import { cartLine, chargeButton, discountLine, pay, receipt, scan, searchBox } from './support/selling';
+import {
+  cartLine,
+  chargeButton,
+  discountLine,
+  pay,
+  receipt,
+  scan,
+  searchBox,
+  sellAtCheckout,
+} from './support/selling';
 import { button, enterPin, field, openTill, OWNER_PIN, text, unlock, visit } from './support/steps';
 import { addCashier, addOats, addSalesTax, addTea, cashier } from './support/stocked-shop';
 
@@ -203,4 +212,13 @@ test('on a phone the cart opens from a floating bar', async ({ page, shop }) => 
   await button(page, 'Apply').click();
   await pay(page, { method: 'Card' });
   await expect(receipt(page)).toContainText('Total USD185.00');
+});
+
+test('the grid does not grow from sale to sale', async ({ page, shop }) => {
+  for (let n = 0; n < 100; n += 1)
+    await saveProduct(shop.owner, { name: `Item ${n}`, sku: `I${n}`, salePrice: 100 });
+  await openTill(page, shop, { path });
+  for (let sales = 0; sales < 3; sales += 1) await sellAtCheckout(page, ['I1']);
+  await expect(button(page, 'Item 1, $1.00')).toBeVisible();
+  expect(await button(page, /^Item \d+, /).count()).toBeLessThanOrEqual(40);
 });
