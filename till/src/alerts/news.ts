@@ -5,6 +5,7 @@ import { anyOf } from '../database/bulk';
 import { backgroundOf } from '../database/connect';
 import { createPacer } from '../database/pacer';
 import type { Database } from '../database/tables';
+import { movementsOf } from '../stock/movements';
 import type { Till } from '../till';
 import { severities } from './projection';
 
@@ -95,15 +96,10 @@ export async function meetNewProducts(till: Till, storeId: string): Promise<numb
 export async function takeShortArrivals(till: Till, storeId: string): Promise<StockNews | null> {
   const { db } = backgroundOf(till.db);
   const short = (await readUntold(db, storeId, 'new')).filter(([, severity]) => severity > severities.ok);
-  const hasLostStock = () =>
-    db
-      .selectFrom('stockMovements')
-      .select('at')
-      .where('productId', 'in', idsOf(short))
-      .where('delta', '<', 0)
-      .limit(1)
-      .executeTakeFirst();
-  const news = short.length > 1 || (await hasLostStock()) ? await newsOf(db, short, 1) : null;
+  const hasLostStock = (productId: string) =>
+    movementsOf(db, productId).select('at').where('delta', '<', 0).limit(1).executeTakeFirst();
+  const [first, second] = idsOf(short);
+  const news = second || (first && (await hasLostStock(first))) ? await newsOf(db, short, 1) : null;
   await markTold(till, short);
   return news;
 }

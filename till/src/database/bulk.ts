@@ -7,7 +7,9 @@ type Row = Record<string, unknown>;
 
 function fromJson(columns: readonly string[], rows: readonly Row[]) {
   const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
-  return sql`select ${sql.raw(columns.map((_, index) => `value ->> ${index}`).join())} from json_each(${tuples})`;
+  // The offset keeps SQLite from merging the two queries, which would make a row's text again for each column.
+  return sql`select ${sql.raw(columns.map((_, index) => `tuple ->> ${index}`).join())}
+    from (select jsonb(value) as tuple from json_each(${tuples}) limit -1 offset 0)`;
 }
 
 const list = (columns: readonly string[]) => sql.join(columns.map((column) => sql.id(column)));

@@ -1,11 +1,14 @@
 import type { CostEvent } from '@point-sale/core/stock/moving-average';
 import type { MovementReason } from '@point-sale/core/stock/schemas';
 import type { Change } from '@point-sale/core/sync/changes';
+import { DAY_LENGTH } from '@point-sale/core/time/days';
 import type { Projection, Rows } from '../log/projection';
 import { refreshCosts } from './costs';
 
 export interface StockTables {
   stockMovements: {
+    /** Days since 1970. It leads the key so that a sync writes a few pages, and not one for each product. */
+    epochDay: number;
     productId: string;
     at: number;
     /** The document to open: for a void or a reversal, the one that it undoes. */
@@ -39,6 +42,7 @@ export function movementRows(
   const fromVendor = vendorReasons.includes(reason);
   return {
     stockMovements: moves.map(({ productId, delta }, line) => ({
+      epochDay: Math.floor(at / DAY_LENGTH),
       productId,
       at,
       refId,
@@ -71,7 +75,7 @@ export const costRows = (
 
 export const stockProjection: Projection = {
   tables: {
-    stockMovements: { key: ['productId', 'at', 'refId', 'reason', 'line'] },
+    stockMovements: { key: ['epochDay', 'productId', 'at', 'refId', 'reason', 'line'] },
     stock: { key: ['productId'], sums: ['qty', 'purchased'] },
     costEvents: { key: ['productId', 'at', 'tabletId', 'changeId', 'line'] },
   },

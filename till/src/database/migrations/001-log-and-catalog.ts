@@ -42,6 +42,7 @@ export const logAndCatalog = [
     primary key (storeId, term, productId)
   ) without rowid`,
   `create table stockMovements (
+    epochDay integer not null,
     productId text not null,
     at integer not null,
     refId text not null,
@@ -49,7 +50,7 @@ export const logAndCatalog = [
     line integer not null,
     delta integer not null,
     userId text not null,
-    primary key (productId, at, refId, reason, line)
+    primary key (epochDay, productId, at, refId, reason, line)
   ) without rowid`,
   `create table stock (
     productId text primary key, qty integer not null, purchased integer not null, sources integer not null
