@@ -37,6 +37,17 @@ describe('a sale', () => {
     }
   });
 
+  test.each([
+    ['line', { percent: 1500000 }, null],
+    ['cart', null, { percent: 1000001 }],
+  ])('stops at zero when more than the whole is taken off the %s', async (_, onLine, onCart) => {
+    const { owner } = await newShop();
+    const productId = await saveProduct(owner, tea);
+    await ringUp(owner, [{ productId, discount: onLine }], { discount: onCart });
+    await syncAll(owner);
+    expect(await listSales(owner)).toMatchObject([{ total: 0, syncState: 'synced' }]);
+  });
+
   test('is made once when its cart is charged twice', async () => {
     const { owner } = await newShop();
     const cart = await fillCart(owner, [{ productId: await saveProduct(owner, tea) }]);

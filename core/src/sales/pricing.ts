@@ -16,7 +16,7 @@ export interface Priced<Line extends LineToPrice = LineToPrice> {
 
 function discountOn(amount: number, discount: Discount | null): number {
   if (!discount) return 0;
-  return 'percent' in discount ? percentOf(amount, discount.percent) : Math.min(discount.amount, amount);
+  return Math.min('percent' in discount ? percentOf(amount, discount.percent) : discount.amount, amount);
 }
 
 /** The one function that prices a cart. The server runs it again on every sale it receives. */

@@ -1,13 +1,20 @@
 import { z } from 'zod';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
+import { HUNDRED_PERCENT } from '../money/arithmetic';
 import { appliedRate, partTaxes } from '../tax/schemas';
 
 export const paymentMethods = ['cash', 'card', 'wallet', 'other'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
 export type SaleStatus = 'completed' | 'voided' | 'refunded' | 'partially_refunded';
 
-export const discount = z.union([z.object({ percent: field.percent }), z.object({ amount: field.amount })]);
+/** More than the whole is the whole, as it is for a fixed amount. */
+export const discountPercent = z
+  .number()
+  .transform((percent) => Math.min(percent, HUNDRED_PERCENT))
+  .pipe(field.percent);
+
+export const discount = z.union([z.object({ percent: discountPercent }), z.object({ amount: field.amount })]);
 export type Discount = z.infer<typeof discount>;
 
 const payment = z.object({

@@ -1,6 +1,6 @@
 import * as field from '@point-sale/core/fields';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import type { Discount } from '@point-sale/core/sales/schemas';
+import { discountPercent, type Discount } from '@point-sale/core/sales/schemas';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import { typedNumber } from '@/hooks/useZodForm';
 export const typedDiscount = (formats: NumberFormats) =>
   z
     .discriminatedUnion('kind', [
-      z.object({ kind: z.literal('percent'), value: typedNumber(formats, 'percent', field.percent, 0) }),
+      z.object({ kind: z.literal('percent'), value: typedNumber(formats, 'percent', discountPercent, 0) }),
       z.object({ kind: z.literal('money'), value: typedNumber(formats, 'money', field.amount, 0) }),
     ])
     .transform(({ kind, value }): Discount | null => {
