@@ -39,6 +39,8 @@ export function usePagedQuery<Filter extends { limit?: number }, Row>(
   const [grown, setGrown] = useState({ key, limit: PAGE });
   const limit = grown.key === key ? grown.limit : PAGE;
   const result = useTillQuery(query, { ...filter, limit });
-  const loadMore = () => result.data?.length === limit && setGrown({ key, limit: limit * 2 });
+  // Under another screen a list has no height, and would think that its end is always in view.
+  const inFront = useIsFocused();
+  const loadMore = () => inFront && result.data?.length === limit && setGrown({ key, limit: limit * 2 });
   return { data: result.data, error: result.error, refetch: result.refetch, loadMore };
 }

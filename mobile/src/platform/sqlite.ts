@@ -5,6 +5,8 @@ const STATEMENTS_KEPT = 200;
 
 export async function openDatabase(name: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(name);
+  // As the only connection, it can keep its lock, which is also what lets a browser use the write-ahead log.
+  await database.execAsync('pragma locking_mode = exclusive');
   // Preparing and finalizing each cross the bridge, so the statements in recent use are kept.
   const statements = new Map<string, SQLiteStatement>();
 

@@ -24,7 +24,7 @@ export function FigureLine({ label, value, tone, total }: FigureProps & { total?
 /** A labelled figure in a bordered tile. Put several in a `flex-row flex-wrap gap-3` view. */
 export function Stat({ label, value, tone }: FigureProps) {
   return (
-    <View className="min-w-[160px] grow basis-0 gap-1 border border-rule p-4">
+    <View className="min-w-[140px] grow gap-1 border border-rule p-4">
       <Text variant="label">{label}</Text>
       <Text variant="total" tone={tone}>
         {value}
