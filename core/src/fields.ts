@@ -20,7 +20,7 @@ export const photoHash = z.string().regex(/^[0-9a-f]{64}$/);
 export const signedAmount = z.int(TOO_LARGE).min(-LIMITS.amount, TOO_LARGE).max(LIMITS.amount, TOO_LARGE);
 export const amount = signedAmount.min(0, NOT_NEGATIVE);
 export const positiveAmount = signedAmount.min(1, ABOVE_ZERO);
-export const unitCost = amount;
+export const unitCost = z.int(TOO_LARGE).min(0, NOT_NEGATIVE).max(LIMITS.unitCost, TOO_LARGE);
 export const signedQuantity = z
   .int(TOO_LARGE)
   .min(-LIMITS.quantity, TOO_LARGE)

@@ -1,6 +1,8 @@
 /** Set well above real use, and low enough that sums stay exact in a 53-bit integer. */
 export const LIMITS = {
   amount: 10 ** 13,
+  /** A unit cost has four decimals in every currency, and must reach as high as a price in rials can. */
+  unitCost: 10 ** 15,
   quantity: 10 ** 9,
   linesPerDocument: 1000,
   paymentsPerSale: 20,

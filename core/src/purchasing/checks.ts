@@ -66,7 +66,7 @@ const checkDelivery: Check<'delivery'> = ({ id, data: delivery }, { earlier, cur
   const unitCosts = landedCosts(delivery).map(({ event }) =>
     movingAverageCost([{ ...event, base: 0 }], currencyDigits),
   );
-  if (unitCosts.some((unitCost) => unitCost > LIMITS.amount)) throw tooLarge();
+  if (unitCosts.some((unitCost) => unitCost > LIMITS.unitCost)) throw tooLarge();
 };
 
 const checkReturn: Check<'vendorReturn'> = ({ data }, { earlier }) => {
