@@ -36,7 +36,6 @@ export type LoginRequest = z.infer<typeof loginRequest>;
 export const refreshRequest = z.object({ refreshToken: z.string().min(1).max(200) });
 
 export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
-export type Tokens = z.infer<typeof tokens>;
 
 export const signInAnswer = tokens.extend({
   businessId: field.id,

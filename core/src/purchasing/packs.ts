@@ -20,5 +20,3 @@ export const wholePacksFor = (units: number, packSize: number) => Math.ceil(unit
 
 /** The most packs, to three decimals, that `units` fill. */
 export const packsFilledBy = (units: number, packSize: number) => Math.floor((units * ONE_UNIT) / packSize);
-
-export const costPerUnit = ({ packCost, packSize }: Pack) => scale(packCost, ONE_UNIT, packSize);

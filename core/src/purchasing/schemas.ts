@@ -39,7 +39,6 @@ export const pack = z.object({ packSize: field.positiveQuantity, packCost: field
 export type Pack = z.infer<typeof pack>;
 
 const packedProduct = pack.extend({ productId: field.id, name: field.name, rate: appliedRate.nullable() });
-export type PackedProduct = z.infer<typeof packedProduct>;
 
 export const orderLine = packedProduct.extend({
   id: field.id,
@@ -121,7 +120,6 @@ export const vendorReturn = z.object({
   lines: field.documentLines(returnedUnits.extend(movedGoods)),
   total: field.amount,
 });
-export type VendorReturn = z.infer<typeof vendorReturn>;
 
 export const vendorEntryTypes = ['opening', 'charge', 'creditNote', 'payment', 'vendorRefund'] as const;
 export type VendorEntryType = (typeof vendorEntryTypes)[number];

@@ -3,8 +3,6 @@ import { Appearance } from 'react-native';
 import theme from '@/constants/theme.json';
 import { usePreferences } from '@/stores/preferences';
 
-export type ColorName = keyof typeof theme.light;
-
 // On web, useColorScheme subscribes again on every render and can miss a change.
 function onAppearanceChange(listener: () => void) {
   const subscription = Appearance.addChangeListener(listener);

@@ -5,8 +5,6 @@ import type { Workplace } from '../access/operator';
 import type { Database } from '../database/tables';
 import { readRecords } from '../log/records';
 
-export type StoreRates = Awaited<ReturnType<typeof readStoreRates>>;
-
 /** The business's rates, and how one store's products resolve to them today. */
 export async function readStoreRates(db: Database, { business, store, day }: Workplace) {
   const records = await readRecords(db, ['taxRate', 'taxPercent', 'category'], store.id);
