@@ -71,6 +71,8 @@ export async function connect(sqlite: SqlConnection): Promise<Database> {
   await sqlite.query('pragma synchronous = FULL', []);
   // 16 MB, so that a page of a sync does not spill to disk before its commit.
   await sqlite.query('pragma cache_size = -16000', []);
+  // Otherwise each bulk statement copies the pages that it changes to a file, in case it alone must be undone.
+  await sqlite.query('pragma temp_store = MEMORY', []);
   const driver = queuedDriver(sqlite);
   const background: Background = { db: databaseOn(driver), lastUsedAt: -Infinity };
   const noteUse = () => void (background.lastUsedAt = performance.now());

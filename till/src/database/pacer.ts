@@ -4,6 +4,8 @@ import type { Database } from './tables';
 /** How long one transaction should take, in milliseconds. */
 const TURN = { inUse: 12, idle: 400 };
 const IN_USE_FOR = 3000;
+/** After an announcement the screens read again for this long, with nobody at them. */
+const ECHO = 1000;
 /** A scan is several queries and a paint. This much silence means that it is over. */
 const QUIET = 40;
 /** A till that is never quiet only slows a job down. */
@@ -22,10 +24,15 @@ const sleep = (delay: number) => new Promise((resume) => setTimeout(resume, dela
 export function createPacer(foreground: Database) {
   const background = backgroundOf(foreground);
   const startedAt = performance.now();
+  let echoEndsAt = startedAt;
   let itemsPerMillisecond = 0.5;
 
   const usedWithin = (span: number) => background.lastUsedAt > Math.max(startedAt, performance.now() - span);
-  const tillInUse = () => usedWithin(IN_USE_FOR);
+  const tillInUse = () => usedWithin(IN_USE_FOR) && background.lastUsedAt > echoEndsAt;
+  /** Call it on announcing changes, so that the reads which follow do not pass for someone at the till. */
+  function expectEcho() {
+    if (!tillInUse()) echoEndsAt = performance.now() + ECHO;
+  }
 
   /** Once anything else asks for the database, the transaction's next statement rolls it back. */
   function interruptible(trx: Database, began: number): Database {
@@ -39,13 +46,14 @@ export function createPacer(foreground: Database) {
   }
 
   /** Returns where the slice ended. */
-  async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>): Promise<number> {
+  async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>, whole: boolean) {
     const deadline = performance.now() + LONGEST_WAIT;
     const givesWay = () => items.length > SMALLEST_SLICE.inUse && performance.now() < deadline;
     for (;;) {
       while (givesWay() && usedWithin(QUIET)) await sleep(QUIET / 2);
       const mode = tillInUse() ? 'inUse' : 'idle';
-      const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
+      const paced = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
+      const size = whole && mode === 'idle' ? items.length : paced;
       const slice = items.slice(start, start + size);
       const end = start + slice.length;
       const began = performance.now();
@@ -63,11 +71,12 @@ export function createPacer(foreground: Database) {
     }
   }
 
-  async function inSlices<T>(items: readonly T[], work: SliceWork<T>): Promise<void> {
+  /** With `whole`, an idle till takes all the items in one transaction, however long that is. */
+  async function inSlices<T>(items: readonly T[], work: SliceWork<T>, { whole = false } = {}): Promise<void> {
     let start = 0;
-    do start = await runSlice(items, start, work);
+    do start = await runSlice(items, start, work, whole);
     while (start < items.length);
   }
 
-  return { db: background.db, inSlices, tillInUse };
+  return { db: background.db, inSlices, tillInUse, expectEcho };
 }

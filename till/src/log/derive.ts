@@ -35,10 +35,19 @@ function without(rows: Row[], others: Row[]): Row[] {
   return rows.filter((row) => !unchanged.has(JSON.stringify(row)));
 }
 
+/** Written in this order, each page of a table is visited once, however small the cache. */
+const inKeyOrder = (rows: Row[], key: string[]) =>
+  rows.sort((a, b) => {
+    for (const column of key) {
+      if (a[column] !== b[column]) return (a[column] as string) < (b[column] as string) ? -1 : 1;
+    }
+    return 0;
+  });
+
 async function replaceRows(db: Database, table: string, key: string[], before: Row[], after: Row[]) {
   const [removed, added] = [without(before, after), without(after, before)];
   await deleteRows(db, table, key, removed);
-  await insertRows(db, table, added);
+  await insertRows(db, table, inKeyOrder(added, key));
   return [...removed, ...added];
 }
 
@@ -73,7 +82,7 @@ async function adjustTotals(
     changed.push(total);
   }
   const additions = [...sums, 'sources'].map((column) => `"${column}" = "${column}" + excluded."${column}"`);
-  await insertRows(db, table, changed, `do update set ${additions.join()}`);
+  await insertRows(db, table, inKeyOrder(changed, key), `do update set ${additions.join()}`);
   await deleteRows(
     db,
     table,

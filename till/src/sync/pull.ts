@@ -10,6 +10,9 @@ import { countUnsynced } from './outbox';
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import { together, type Round } from './round';
 
+/** Totals and indexes are written once for each commit, so a first sync gathers this many changes into one. */
+const GATHERED = 8000;
+
 interface Fetched {
   page: PullAnswer;
   clockError: number;
@@ -46,6 +49,7 @@ async function withoutHeld(trx: Database, changes: Change[]): Promise<Change[]> 
 async function applyPage(round: Round, before: Bookmark, { page, clockError }: Fetched): Promise<Bookmark> {
   const { till, db } = round;
   const now = till.device.now();
+  const isFirstSync = before.syncedAt === null;
   const bookmark = bookmarkAfter(before, page, now);
   const mayRepeat = page.changes.length > 0 && (bookmark.recovering || (await hasUnrestored(db)));
 
@@ -65,9 +69,9 @@ async function applyPage(round: Round, before: Bookmark, { page, clockError }: F
     });
     await dropLostStores(round, page.storeIds);
   } else {
-    await round.inSlices(page.changes, applySlice);
+    await round.inSlices(page.changes, applySlice, { whole: isFirstSync });
   }
-  if (restart || page.changes.length > 0 || before.remaining > 0) round.noteChanges();
+  if (restart || page.changes.length > 0 || before.remaining > 0) round.noteChanges({ quietly: isFirstSync });
   round.onPage?.(page, bookmark, clockError);
   return bookmark;
 }
@@ -82,10 +86,27 @@ export async function pullChanges(round: Round): Promise<Bookmark> {
     return { page, clockError: round.till.device.now() - page.serverTime };
   }
 
+  async function gatherPages(since: string): Promise<Fetched> {
+    let gathered = await fetchPage(since);
+    const wantsMore = ({ changes, remaining, restart }: PullAnswer) =>
+      remaining > 0 && !restart && changes.length < GATHERED && !round.tillInUse();
+    while (wantsMore(gathered.page)) {
+      // What has come is kept. The next call meets the failure or the restart again.
+      const next = await fetchPage(gathered.page.cursor).catch(() => null);
+      if (!next || next.page.restart) break;
+      gathered = {
+        ...next,
+        page: { ...next.page, changes: [...gathered.page.changes, ...next.page.changes] },
+      };
+    }
+    return gathered;
+  }
+
   let bookmark = await readBookmark(round.db);
+  const fetchNext = bookmark.syncedAt === null ? gatherPages : fetchPage;
   let fetched = await fetchPage(bookmark.cursor);
   while (fetched.page.remaining > 0) {
-    [bookmark, fetched] = await together(applyPage(round, bookmark, fetched), fetchPage(fetched.page.cursor));
+    [bookmark, fetched] = await together(applyPage(round, bookmark, fetched), fetchNext(fetched.page.cursor));
   }
   return applyPage(round, bookmark, fetched);
 }

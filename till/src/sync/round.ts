@@ -27,7 +27,10 @@ export function startRound(till: Till, { signal, onPage, onProgress }: RoundOpti
   let unannounced = false;
 
   function announce() {
-    if (unannounced) till.announce('sync');
+    if (unannounced) {
+      pacer.expectEcho();
+      till.announce('sync');
+    }
     unannounced = false;
     announcedAt = performance.now();
   }
@@ -42,10 +45,11 @@ export function startRound(till: Till, { signal, onPage, onProgress }: RoundOpti
     /** How many changes the call after `calls` earlier ones should carry. */
     callSize: (calls: number) =>
       Math.min(CALL.first * 2 ** calls, pacer.tillInUse() ? CALL.inUse : CALL.most),
-    noteChanges() {
+    /** `quietly` leaves the announcement to the end of the round. */
+    noteChanges({ quietly = false } = {}) {
       unannounced = true;
       onProgress?.();
-      if (performance.now() - announcedAt > ANNOUNCE_EVERY) announce();
+      if (!quietly && performance.now() - announcedAt > ANNOUNCE_EVERY) announce();
     },
   };
 }
