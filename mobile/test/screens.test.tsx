@@ -11,7 +11,7 @@ test('every screen renders with its data', async () => {
   await openApp();
   for (const route of routesIn('app')) {
     await act(async () => router.replace(addressOf(route)));
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toEqual([]), patiently);
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0), patiently);
     const failed = screen.queryAllByText(/^(Could not open this|Not found|No such page)$/).length > 0;
     expect({ route, failed, titled: screen.queryAllByRole('heading').length > 0 }).toEqual({
       route,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import * as field from '../fields';
-import { ONE_UNIT, scale, timesQuantity } from '../money/arithmetic';
-import type { Pack } from './schemas';
+import { ONE_UNIT, timesQuantity } from '../money/arithmetic';
 
 /** Goods as they are counted at the door: packs, loose units, or both. */
 export const count = z.object({ packs: field.quantity.default(0), looseUnits: field.quantity.default(0) });

@@ -80,3 +80,8 @@ afterEach(async () => {
   await signOut();
   useSession.setState({ started: false });
 });
+
+// The database and the sync engine update screens in their own time, which no `act` can wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
