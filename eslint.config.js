@@ -25,7 +25,7 @@ const boundary = (files, group) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'mobile/{android,ios}', 'test-results', 'playwright-report', 'data']),
+  globalIgnores(['**/dist', '**/.expo', 'mobile/{android,ios}', 'test-results', 'playwright-report']),
   {
     ignores: ['mobile/**'],
     extends: [js.configs.recommended, typescript.configs.recommended],
