@@ -34,7 +34,7 @@ test('it logs JSON without secrets, and on SIGTERM finishes the call under way a
   const lines = output
     .trim()
     .split('\n')
-    .filter((line) => !line.startsWith('Point Sale is running'));
+    .filter((line) => !/^(Point Sale is running|Its data is in)/.test(line));
   expect(lines.map((line) => JSON.parse(line))).toContainEqual(
     expect.objectContaining({
       status: 200,

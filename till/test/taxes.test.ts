@@ -87,6 +87,16 @@ describe('percentages', () => {
   });
 });
 
+test("a rate added on a tablet that is behind leaves the business's default alone", async () => {
+  const { owner, addTablet, clock } = await newShop();
+  const other = await addTablet();
+  await addRate(owner, 'VAT', 20, { isDefault: true });
+  clock.now += 1000;
+  await addRate(other, 'Reduced', 5);
+  await syncAll(owner, other);
+  expect(await pctOf(other, await addProduct(other, 'A'))).toBe(20);
+});
+
 describe('archiving', () => {
   const archived = (id) => ({
     id,

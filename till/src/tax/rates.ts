@@ -39,14 +39,7 @@ export const createRate = (
     // The percentage goes first, so that no tablet sees the rate without one.
     recordPercent(writer, id, parts);
     await recordRate(writer, { ...rate, id, archived: false, replacedById: null });
-    const { business } = writer;
-    if (isDefault || !business.taxSetupDone) {
-      writer.record('business', {
-        ...business,
-        taxSetupDone: true,
-        defaultRateId: isDefault ? id : business.defaultRateId,
-      });
-    }
+    if (isDefault) writer.record('business', { ...writer.business, defaultRateId: id });
     return id;
   });
 

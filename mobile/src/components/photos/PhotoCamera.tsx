@@ -5,6 +5,19 @@ import { Camera } from '@/components/scanner/Camera';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 
+const FRAME_WAIT = 100;
+
+/** A browser calls its camera ready before the first frame, so an early tap waits for that. */
+async function takePicture(camera: CameraView, triesLeft = 50): Promise<{ uri: string }> {
+  try {
+    return await camera.takePictureAsync();
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY' || triesLeft === 0) throw error;
+    await new Promise((resume) => setTimeout(resume, FRAME_WAIT));
+    return takePicture(camera, triesLeft - 1);
+  }
+}
+
 interface PhotoCameraProps {
   onPhoto: (uri: string) => Promise<void>;
   onClose: () => void;
@@ -15,7 +28,7 @@ export function PhotoCamera({ onPhoto, onClose }: PhotoCameraProps) {
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
   const shoot = useAction(async () => {
-    const picture = await camera.current?.takePictureAsync();
+    const picture = camera.current && (await takePicture(camera.current));
     if (picture) await onPhoto(picture.uri);
     onClose();
   });

@@ -1,4 +1,5 @@
 import { saveBusiness } from '@point-sale/till/business/business';
+import { listRates } from '@point-sale/till/tax/rates';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { taxShapes } from '@/constants/tax-shapes';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
 
 export function TaxShapes() {
   const { t } = useTranslation();
@@ -31,7 +33,8 @@ export function TaxQuestion() {
   const { t } = useTranslation();
   const { operator, business, can } = useShop();
   const skip = useAction(() => saveBusiness(operator, { taxSetupDone: true }));
-  if (business.taxSetupDone || !can('manageTaxes')) return null;
+  const { data: rates } = useTillQuery(listRates);
+  if (business.taxSetupDone || rates?.length !== 0 || !can('manageTaxes')) return null;
   return (
     <Section
       title={t('How do you charge tax?')}
