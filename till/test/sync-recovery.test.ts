@@ -133,6 +133,26 @@ describe('a sale by a cashier who was deactivated meanwhile', () => {
     await expect(withdrawFailed(manager, saleId, 'Again')).rejects.toMatchObject({ code: 'notFailed' });
   });
 
+  test('is still reported to the owner when its withdrawal fails and is withdrawn in turn', async () => {
+    const deputy = { displayName: 'Deputy', role: 'manager', storeIds: [owner.storeId], active: true };
+    const id = await saveUser(owner, deputy);
+    await syncAll(owner, manager);
+    await withdrawFailed({ ...manager, userId: id }, saleId, 'Rung up twice');
+    await saveUser(owner, { ...deputy, id, active: false });
+    await syncAll(owner, manager);
+
+    for (const refused of await failedAt(manager)) await withdrawFailed(manager, refused.id, 'Deputy left');
+    await syncAll(manager, owner);
+    expect(await countUnsynced(manager.till.db)).toEqual(nothingUnsynced);
+    const withdrawals = await listWithdrawals(owner);
+    expect(withdrawals.filter(({ reason }) => reason === 'Deputy left')).toHaveLength(2);
+    expect(withdrawals.find(({ changeId }) => changeId === saleId)).toMatchObject({
+      summary: expect.stringMatching(/^Sale MAIN-\d{8}-B0001 · 5\.00 USD · The cashier$/),
+      reason: 'Rung up twice',
+      withdrawnBy: 'The manager',
+    });
+  });
+
   test('is not for a cashier to see or settle', async () => {
     const userId = await saveUser(manager, { ...staff.cashier, id: undefined, active: true });
     const cashier = { ...manager, userId };

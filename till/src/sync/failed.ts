@@ -67,9 +67,12 @@ export const withdrawFailed = (operator: Operator, id: string, reason: string) =
       .orderBy('position')
       .execute();
     const summaries = await summarize(writer.db, writer, rows.map(parseBody));
+    const home = { storeId: change.storeId ?? operator.storeId };
+    // A withdrawal is the last trace of what it removed, so the operator takes it over.
+    if (change.kind === 'withdrawal') writer.record('withdrawal', change.data, home);
     for (const summary of summaries) {
       const withdrawal = { changeId: summary.id, summary: inWords(operator.till, summary), reason };
-      writer.record('withdrawal', withdrawal, { storeId: change.storeId ?? operator.storeId });
+      writer.record('withdrawal', withdrawal, home);
     }
     await dropChanges(
       writer.db,
