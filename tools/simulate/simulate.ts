@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree } from './checks';
 import { seededRandom } from './random';
+import { makeReplayable } from './replay';
 import { dealWithAllFailures, syncEverything } from './resolve';
 import { startSimulatedServer } from './server';
 import { openSimulatedShop } from './shop';
@@ -46,11 +47,13 @@ export async function simulate(seed: number, note: World['note'] = () => {}): Pr
     () => clock.now,
     () => note('server power cut'),
   );
-  const world = { seed, dir, clock, server, note, random: seededRandom(String(seed)) };
+  const { endStep, release } = makeReplayable(seed);
+  const world = { seed, dir, clock, server, note, endStep, random: seededRandom(String(seed)) };
   const tablets = [1, 2, 3, 4, 5].map((number) => new Tablet(`tablet-${number}`, world));
   try {
     await run(world, tablets);
   } finally {
+    release();
     for (const tablet of tablets) await tablet.close();
     await server.close();
     server.power.restore();

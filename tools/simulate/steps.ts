@@ -75,6 +75,7 @@ export async function takeStep(shop: Shop, world: World): Promise<void> {
   const tablet = world.random.pick(shop.tablets);
   world.clock.now += world.random.below(2000);
   if (tablet) await world.random.weighted(steps)(tablet, shop, world);
+  world.endStep();
   for (const each of shop.tablets) if (await each.settle()) world.note('tablet power cut');
 }
 

@@ -9,6 +9,8 @@ export interface World {
   /** The true time, which is also the server's. */
   clock: { now: number };
   server: SimulatedServer;
+  /** Moves the stopwatch that paces the tablets' syncs. */
+  endStep: () => void;
   /** Counts what happened, for the run's report. */
   note: (event: string) => void;
 }

@@ -6,3 +6,10 @@ test.each([1, 2, 3])('seed %i of the simulation loses nothing, and its tablets a
   await simulate(seed, (event) => events.add(event));
   expect([...events]).toEqual(expect.arrayContaining(['sale', 'packet dropped', 'tablet power cut']));
 });
+
+test('a seed replays exactly', async () => {
+  const runs = [[], []];
+  for (const events of runs) await simulate(78, (event) => events.push(event));
+  expect(runs[0]).toContain('restore');
+  expect(runs[1]).toEqual(runs[0]);
+});
