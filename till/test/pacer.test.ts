@@ -36,3 +36,29 @@ test('a till that is never quiet cannot stop the job', async () => {
   await pacer.inSlices(items.slice(0, 16), addUp).finally(() => clearInterval(scanning));
   expect(await total.read(db)).toBe(16);
 });
+
+async function sliceSizes(pacer, options) {
+  const sizes = [];
+  await pacer.inSlices(Array(2000).fill(1), async (_, slice) => void sizes.push(slice.length), options);
+  return sizes;
+}
+
+test('an idle till takes a job whole when asked to, and one in use does not', async () => {
+  const db = await newDatabase();
+  const pacer = createPacer(db);
+  expect(await sliceSizes(pacer, { whole: true })).toEqual([2000]);
+
+  const busy = createPacer(db);
+  await total.read(db);
+  expect((await sliceSizes(busy, { whole: true }))[0]).toBe(8);
+});
+
+test('reads that echo an announcement are not someone at the till, unless someone was there before', async () => {
+  const db = await newDatabase();
+  const [unattended, attended] = [createPacer(db), createPacer(db)];
+  unattended.expectEcho();
+  await total.read(db);
+  attended.expectEcho();
+  await total.read(db);
+  expect([unattended.tillInUse(), attended.tillInUse()]).toEqual([false, true]);
+});
