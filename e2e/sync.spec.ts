@@ -1,4 +1,5 @@
 import { saveUser } from '@point-sale/till/access/users';
+import { saveStore } from '@point-sale/till/business/stores';
 import { readProduct } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { syncOnce } from '@point-sale/till/sync/engine';
@@ -68,4 +69,31 @@ test('the owner signs a tablet out with the password', async ({ page, shop }) =>
   await button(page, 'Sign out').click();
   await expect(text(page, 'Tablet A')).toBeHidden();
   await expect(syncOnce(shop.owner.till)).rejects.toMatchObject({ status: 401 });
+});
+
+test('a step through the history that remounts the app starts no second sync', async ({ page, shop }) => {
+  await openTill(page, shop);
+  await expect(page.getByRole('status').first()).toHaveText(/Synced/);
+  // A browser allows six connections to a server, and each sync holds one open.
+  for (const [path, title] of Array(4)
+    .fill([
+      ['/users', 'Users & Roles'],
+      ['/stores', 'Stores'],
+    ])
+    .flat()) {
+    await page.evaluate((address) => {
+      history.pushState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  }
+  await saveStore(shop.owner, {
+    name: 'Harbour',
+    code: 'HAR',
+    timeZone: 'UTC',
+    defaultRateId: null,
+    active: true,
+  });
+  await syncOnce(shop.owner.till);
+  await expect(text(page, 'Harbour')).toBeVisible();
 });

@@ -25,7 +25,10 @@ export const ErrorBoundary = ({ error, retry }: ErrorBoundaryProps) => (
 export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const { started, startError, open } = useSession();
-  useEffect(() => void startApp(), []);
+  // The router can mount this again, and a second start would leave two tills syncing one database.
+  useEffect(() => {
+    if (!useSession.getState().started) void startApp();
+  }, []);
 
   return (
     <QueryClientProvider client={queryClient}>
