@@ -66,7 +66,7 @@ test('acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a n
   await page.getByRole('checkbox', { name: 'Low stock' }).click();
   await expect(button(page, 'Milk, MILK, $1.29, 2 each')).toContainText('Low: 2');
   await visit(page, '/alerts');
-  await expect(text(page, '1 low, 0 out of stock.')).toBeVisible();
+  await expect(text(page, '1 running low.')).toBeVisible();
 });
 
 test("without the notification permission, another tablet's crossing shows in the app", async ({
@@ -183,7 +183,7 @@ test('a file is previewed and imported, gives one alert, and its export changes 
   await expect(text(page, 'Line 6, Barcode: 4.00638E+12')).toBeVisible();
   await expect(text(page, '$2.50')).toBeVisible();
   await button(page, 'Import 2 products').click();
-  await expect(text(page, 'Stock alerts: 0 low, 2 out of stock.')).toBeVisible();
+  await expect(text(page, 'Stock alerts: 2 out of stock.')).toBeVisible();
 
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
   await pickFile(page, 'Choose file', csv(await readFile(await download.path())));

@@ -2,6 +2,7 @@ import { countAlerts, listAlerts, reorderAlerts } from '@point-sale/till/alerts/
 import { reorderProduct } from '@point-sale/till/purchasing/reorder';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { alertCounts } from '@/components/alerts/alert-counts';
 import { AlertRow } from '@/components/alerts/AlertRow';
 import { NotificationAccess } from '@/components/alerts/NotificationAccess';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -34,7 +35,7 @@ export default function Alerts() {
       width="list"
       back="/menu"
       title={t('Alerts')}
-      subtitle={any ? t('{{low}} low, {{out}} out of stock.', { low, out }) : undefined}
+      subtitle={any ? alertCounts({ low, out }) : undefined}
       actions={any && <Button label={t('Reorder all')} busy={reorderAll.busy} onPress={reorderAll.run} />}
     >
       <List

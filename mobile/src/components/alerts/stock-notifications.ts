@@ -6,11 +6,12 @@ import type { Till } from '@point-sale/till/till';
 import { deviceLocale, i18n } from '@/lib/i18n';
 import { showNotification, type LocalNotification } from '@/platform/notifications';
 import { notify } from '@/stores/feedback';
+import { alertCounts } from './alert-counts';
 
-const summary = ({ low, out }: StockNews): LocalNotification => ({
+const summary = (news: StockNews): LocalNotification => ({
   id: 'stock',
   title: i18n.t('Stock alerts'),
-  body: i18n.t('{{low}} low, {{out}} out of stock.', { low, out }),
+  body: alertCounts(news),
 });
 
 export function startStockNotifications(till: Till, sync: SyncEngine): () => void {
