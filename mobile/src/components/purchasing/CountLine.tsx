@@ -37,7 +37,7 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
     costChange < 0 && t('{{cost}} cheaper than ordered', { cost: cost(-costChange) }),
   ].filter(Boolean);
   const facts = ordered
-    ? t('Ordered {{ordered}} · Received {{received}} · Outstanding {{outstanding}}', {
+    ? t('{{received}} of {{ordered}} received · {{outstanding}} to come', {
         ordered: quantity(ordered.orderedUnits),
         received: quantity(ordered.receivedUnits),
         outstanding: quantity(ordered.outstandingUnits),

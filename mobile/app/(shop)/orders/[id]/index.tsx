@@ -7,7 +7,7 @@ export default function OrderScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen title={t('Purchase')} back="/orders" width="full" fill>
+    <Screen title={t('Purchase')} back="/orders" width="list" fill>
       <OrderDetail key={id} id={id} />
     </Screen>
   );
