@@ -52,8 +52,10 @@ test('duplicate codes are flagged, and each opens its product', async ({ page, s
   await syncAll(shop.owner, other);
   await openTill(page, shop, { path: '/settings/sync' });
 
-  await expect(button(page, /^Black tea, SKU tea/i)).toBeVisible();
-  await button(page, /^Green tea, SKU tea/i).click();
+  await expect(text(page, '1 code belongs to more than one product.')).toBeVisible();
+  await button(page, 'Review').click();
+  await expect(button(page, 'Black tea, tea')).toBeVisible();
+  await button(page, 'Green tea, TEA').click();
   await expect(page).toHaveURL(new RegExp(`/products/${id}`));
 });
 

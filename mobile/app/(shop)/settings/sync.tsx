@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { DuplicateCodes } from '@/components/products/DuplicateCodes';
 import { Screen } from '@/components/shared/Screen';
-import { DuplicateCodes } from '@/components/sync/DuplicateCodes';
 import { FailedChanges } from '@/components/sync/FailedChanges';
 import { PendingChanges } from '@/components/sync/PendingChanges';
 import { Repair } from '@/components/sync/Repair';

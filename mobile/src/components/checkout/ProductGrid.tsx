@@ -1,7 +1,7 @@
 import { isMeasured } from '@point-sale/core/sales/entry';
 import { listProducts, type ProductFilter, type ProductView } from '@point-sale/till/catalog/product-queries';
 import { cartItemOf } from '@point-sale/till/sales/open-cart';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -50,8 +50,6 @@ export const ProductGrid = memo(function ProductGrid({ text, categoryId, width }
   const { gutter, isTablet } = useLayout();
   // A search looks in every category.
   const products = usePagedQuery<ProductFilter, ProductView>(listProducts, text ? { text } : { categoryId });
-  // In a browser a hidden list has no height, so it is always at its end and would grow with every sale.
-  const loadMore = useIsFocused() ? products.loadMore : undefined;
   const [weighing, setWeighing] = useState<ProductView | null>(null);
   const choose = useCallback(
     (product: ProductView) =>
@@ -61,7 +59,7 @@ export const ProductGrid = memo(function ProductGrid({ text, categoryId, width }
   return (
     <>
       <List
-        query={{ ...products, loadMore }}
+        query={products}
         numColumns={Math.max(2, Math.min(4, Math.floor(width / NARROWEST_TILE)))}
         contentContainerStyle={{
           paddingHorizontal: gutter - TILE_MARGIN,

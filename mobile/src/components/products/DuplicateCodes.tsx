@@ -34,7 +34,11 @@ export function DuplicateCodes() {
       <Button variant="outline" label={t('Review')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('Duplicate codes')} onClose={() => setOpen(false)}>
-          <Text tone="subtle">{t('Change the code of one product in each group, or archive it.')}</Text>
+          <Text tone="subtle">
+            {t(
+              'Two tablets gave out the same code while apart. Change it on one product in each group, or archive that product.',
+            )}
+          </Text>
           {duplicates.slice(0, MOST_SHOWN).map(({ field, code, products }) => (
             <Section
               key={`${field}:${code}`}

@@ -6,11 +6,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useExport } from '@/components/exports/useExport';
+import { MoreButton } from '@/components/shared/MoreButton';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { confirm } from '@/stores/feedback';
-import { MoreButton } from './MoreButton';
 
 export function OrderActions({ purchase }: { purchase: PurchaseView }) {
   const { t } = useTranslation();

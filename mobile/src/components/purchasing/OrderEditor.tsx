@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DayField, FieldRow, TextField } from '@/components/form/Fields';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { RefusalBanner } from '@/components/shared/RefusalBanner';
 import { goBack } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -34,7 +35,6 @@ import {
 import { OrderLineEditor } from './OrderLineEditor';
 import { OrderTotals } from './OrderTotals';
 import { ProductFinder } from './ProductFinder';
-import { RefusalBanner } from './RefusalBanner';
 
 function Details({ form, sent }: { form: OrderForm; sent: boolean }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MoreButton } from '@/components/purchasing/MoreButton';
+import { MoreButton } from '@/components/shared/MoreButton';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
