@@ -23,6 +23,8 @@ import { listDuplicateCodes } from '../src/sync/duplicate-codes';
 import { syncOnce } from '../src/sync/engine';
 import { approveFailed, listWithdrawals, retryFailed, withdrawFailed } from '../src/sync/failed';
 import { countUnsynced } from '../src/sync/outbox';
+import { pushPending } from '../src/sync/push';
+import { startRound } from '../src/sync/round';
 import { listTablets, signOutTablet } from '../src/sync/tablets';
 import { countAwaitingRestore, listUnsynced } from '../src/sync/unsynced';
 import { createRate, listRates } from '../src/tax/rates';
@@ -214,6 +216,22 @@ describe("when the account's stores change", () => {
     await syncAll(owner, manager);
     expect(await countUnsynced(manager.till.db)).toEqual(nothingUnsynced);
     expect(await readCaches(manager.till)).toEqual(await readCaches(owner.till));
+  });
+
+  test('a sale of the lost store is dropped once it is accepted, however late', async () => {
+    const saleId = await sellOne(manager);
+    await edit('manager', { storeIds: [south] });
+    await syncAll(owner, manager);
+    await retryFailed({ ...manager, storeId: south });
+
+    // The store is given back only for as long as the push takes, so no pull hears of it.
+    await edit('manager', { storeIds: [owner.storeId, south] });
+    await syncOnce(owner.till);
+    await pushPending(startRound(manager.till, {}));
+    await edit('manager', { storeIds: [south] });
+    await syncAll(owner, manager);
+    expect(await salesAt(owner)).toEqual([saleId]);
+    expect(await salesAt(manager)).toEqual([]);
   });
 });
 

@@ -5,6 +5,7 @@ import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { applyChanges, backOutChanges, hasChange, parseBody } from '../log/changes';
 import type { Till } from '../till';
+import { readBookmark, writeBookmark } from './bookmark';
 
 export const outgoingColumns = ['changes.position', 'id', 'targetId', 'counts', 'body'] as const;
 
@@ -72,6 +73,21 @@ export async function requeueFailed(db: Database, id?: string): Promise<void> {
   await (id === undefined ? failed : failed.where('id', '=', id)).execute();
 }
 
+/** A change of a lost store can be accepted long after the rest was dropped. The next pull then drops it too. */
+async function noteLostStores(trx: Database, accepted: Outgoing[]): Promise<void> {
+  const bookmark = await readBookmark(trx);
+  if (bookmark.storeIds === null || bookmark.recovering) return;
+  const stray = await trx
+    .selectFrom('changes')
+    .select('id')
+    .where('id', 'in', anyOf(accepted.map(({ id }) => id)))
+    .where('storeId', 'is not', null)
+    .where('storeId', 'not in', anyOf(bookmark.storeIds))
+    .limit(1)
+    .executeTakeFirst();
+  if (stray) await writeBookmark(trx, { ...bookmark, recovering: true });
+}
+
 export async function recordVerdicts(trx: Database, verdicts: Verdict[], till: Till): Promise<void> {
   const accepted = verdicts.filter(({ rejection }) => !rejection).map(({ change }) => change);
   await trx
@@ -80,6 +96,7 @@ export async function recordVerdicts(trx: Database, verdicts: Verdict[], till: T
     .where('id', 'in', anyOf(accepted.map(({ id }) => id)))
     .execute();
   await applyChanges(trx, accepted.filter(({ counts }) => !counts).map(parseBody), 'synced', till);
+  await noteLostStores(trx, accepted);
 
   for (const { change, rejection } of verdicts) {
     if (!rejection) continue;
