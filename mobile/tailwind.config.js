@@ -9,7 +9,11 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: mapEntries(light, ([name]) => [name, `var(--${name})`]),
+      colors: {
+        ...mapEntries(light, ([name]) => [name, `var(--${name})`]),
+        // Tailwind's reset draws placeholders in this grey, which is too faint to read.
+        gray: { 400: 'var(--subtle)' },
+      },
       fontFamily: mapEntries(fonts, ([name, family]) => [name, [family]]),
       maxWidth: { form: '720px', list: '800px' },
     },

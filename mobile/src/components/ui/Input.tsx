@@ -67,7 +67,7 @@ export function Input({
           placeholderTextColor={colors.subtle}
           selectionColor={colors.outline}
           textAlignVertical={props.multiline ? 'top' : 'center'}
-          className={`w-0 flex-1 rounded-lg py-3 pr-4 font-strong text-base text-foreground placeholder:text-subtle ${leading ? 'pl-12' : 'pl-4'} ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`w-0 flex-1 rounded-lg py-3 pr-4 font-strong text-base text-foreground ${leading ? 'pl-12' : 'pl-4'} ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
           onChangeText={(text) => {
             noteActivity();
             onChangeText?.(text);
