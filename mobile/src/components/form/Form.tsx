@@ -1,7 +1,7 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RefusalBanner } from '@/components/shared/RefusalBanner';
 import { Screen, type ScreenProps } from '@/components/shared/Screen';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { OverlayProps } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
@@ -17,11 +17,10 @@ interface Submittable<V extends FieldValues, O> {
 /** The form's button, under any error that belongs to no one field. */
 export function Submit<V extends FieldValues, O>({ form, submitLabel }: Submittable<V, O>) {
   const { t } = useTranslation();
-  const { errors, isSubmitting } = useFormState({ control: form.control });
-  const message = errors.root?.message;
+  const { isSubmitting } = useFormState({ control: form.control });
   return (
     <>
-      {!!message && <Banner tone="danger" text={t(message)} />}
+      <RefusalBanner control={form.control} />
       <Button large label={submitLabel ?? t('Save')} busy={isSubmitting} onPress={form.submit} />
     </>
   );
