@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { saveProduct } from '@point-sale/till/catalog/products';
+import { saveOrder } from '@point-sale/till/purchasing/orders';
+import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { barcodeVideo } from './support/fake-camera';
 import { expect, test as base } from './support/fixtures';
 import { cartLine, chargeButton, searchBox } from './support/selling';
@@ -44,6 +46,32 @@ test.describe('with the camera allowed', () => {
     await page.keyboard.press('Escape');
     await expect(cartLine(page, 'Highlighter')).toHaveCount(1);
     await expect(chargeButton(page)).toHaveAccessibleName('Charge $2.50');
+  });
+
+  test('scanning counts a delivery up from zero', async ({ page, shop }) => {
+    const line = {
+      productId: await saveProduct(shop.owner, pen),
+      packs: 10_000,
+      packSize: 1000,
+      packCost: 10_000,
+    };
+    const vendorId = await saveVendor(shop.owner, { name: 'Stationer' });
+    const orderId = await saveOrder(shop.owner, { vendorId, lines: [line], send: true });
+    await openTill(page, shop, { path: `/orders/${orderId}/receive` });
+    await button(page, 'Scan barcode').click();
+    await expect(page.getByLabel('Units', { exact: true })).toHaveValue('1');
+  });
+
+  test('an expense keeps the photo of its receipt', async ({ page, shop }) => {
+    await openTill(page, shop, { path: '/expenses/create' });
+    await field(page, 'Amount').fill('12');
+    await field(page, 'Category').fill('Stamps');
+    await button(page, 'Take photo').click();
+    await button(page, 'Capture').click();
+    await expect(button(page, 'View photo')).toBeVisible();
+    await button(page, 'Save').click();
+    await button(page, /^Stamps, /).click();
+    await expect(button(page, 'View photo').locator('img')).toHaveJSProperty('naturalWidth', 640);
   });
 
   test('a barcode is scanned and a photo taken in the Product Editor', async ({ page, shop }) => {
