@@ -14,3 +14,7 @@ export const byId = <T extends { id: string }>(items: readonly T[]) =>
 
 /** Code-point order, which is the same on every device. */
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+export function* inBatches<T>(items: readonly T[], size: number): Generator<T[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}

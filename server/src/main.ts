@@ -1,3 +1,5 @@
+// First, so that it compiles every schema: checking a pushed sale then takes a fraction of the time.
+import 'zod/compile';
 import { runCommand } from './operating/commands';
 import { SetupError } from './setup-error';
 

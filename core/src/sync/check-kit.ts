@@ -25,9 +25,8 @@ function holds(stated: unknown, computed: unknown): boolean {
   if (typeof stated !== 'object' || stated === null) return false;
   if (stated === computed) return true;
   if (Array.isArray(computed) && (stated as unknown[]).length !== computed.length) return false;
-  return Object.entries(computed).every(([key, value]) =>
-    holds((stated as Record<string, unknown>)[key], value),
-  );
+  for (const key in computed) if (!holds(stated[key as never], computed[key as never])) return false;
+  return true;
 }
 
 /** Refuses a document unless it states every figure that was computed for it. */

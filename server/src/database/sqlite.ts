@@ -71,11 +71,11 @@ export async function openSqlite(file: string): Promise<Engine> {
   });
 
   try {
+    // A sale is about 2 KB, and would have a page of the default size to itself.
+    database.pragma('page_size = 16384');
     database.pragma('journal_mode = WAL');
     // In WAL mode SQLite skips the fsync on commit unless told otherwise.
     database.pragma('synchronous = FULL');
-    // Random ids touch the same index pages push after push. Rarer checkpoints write each of them fewer times.
-    database.pragma('wal_autocheckpoint = 10000');
     // Otherwise "insert or replace" removes a row without firing the delete trigger.
     database.pragma('recursive_triggers = ON');
     // Kysely runs SQLite's migrations outside a transaction, where a power cut would leave half of one.

@@ -1,3 +1,4 @@
+import { inBatches } from '@point-sale/core/collections';
 import { isLedgerChange, toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import type { Change } from '@point-sale/core/sync/changes';
 import { subjectOf } from '@point-sale/core/sync/subjects';
@@ -50,12 +51,8 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Change
   const rows = changes.flatMap((change) => rowsOf(change, sender));
   const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
   const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
-  for (let start = 0; start < numbered.length; start += ROWS_PER_INSERT) {
-    await trx
-      .insertInto('changes')
-      .values(numbered.slice(start, start + ROWS_PER_INSERT))
-      .execute();
-  }
+  for (const batch of inBatches(numbered, ROWS_PER_INSERT))
+    await trx.insertInto('changes').values(batch).execute();
   return lastSeq;
 }
 
