@@ -18,17 +18,20 @@ const list = (columns: readonly string[]) => sql.join(columns.map((column) => sq
 export const anyOf = (values: Iterable<string>) =>
   sql<string>`(select value from json_each(${JSON.stringify([...values])}))`;
 
-/** A value that is an object is stored as its JSON text. */
+/** With `order` as the table's key, each of its pages is visited once, however small the cache. */
 export async function insertRows(
   db: Database,
   table: string,
   rows: readonly Row[],
   onConflict = 'do nothing',
+  order: readonly string[] = [],
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
+  const ordering =
+    order.length > 0 ? `order by ${order.map((column) => columns.indexOf(column) + 1).join()}` : '';
   await sql`insert into ${sql.id(table)} (${list(columns)}) ${fromJson(columns, rows)}
-    where true on conflict ${sql.raw(onConflict)}`.execute(db);
+    where true ${sql.raw(ordering)} on conflict ${sql.raw(onConflict)}`.execute(db);
 }
 
 export async function deleteRows(

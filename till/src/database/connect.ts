@@ -67,6 +67,8 @@ const databaseOn = (driver: Driver) =>
   });
 
 export async function connect(sqlite: SqlConnection): Promise<Database> {
+  // Each page is one call to the file system, which is slow in a browser, and a sale alone is about 2 KB.
+  await sqlite.query('pragma page_size = 16384', []);
   await sqlite.query('pragma journal_mode = WAL', []);
   await sqlite.query('pragma synchronous = FULL', []);
   // 16 MB, so that a page of a sync does not spill to disk before its commit.

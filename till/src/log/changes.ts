@@ -1,10 +1,12 @@
-import { byId, groupBy } from '@point-sale/core/collections';
+import { byId, groupBy, inBatches } from '@point-sale/core/collections';
 import { compareChanges, type Change } from '@point-sale/core/sync/changes';
 import { subjectOf, targetOf } from '@point-sale/core/sync/subjects';
-import { anyOf, insertRows } from '../database/bulk';
+import { anyOf } from '../database/bulk';
 import type { Database, SyncState } from '../database/tables';
 import { rederive } from './derive';
 import type { ProjectionContext } from './projection';
+
+const CHANGES_PER_INSERT = 100;
 
 export const parseBody = ({ body }: { body: string }) => JSON.parse(body) as Change;
 
@@ -25,6 +27,37 @@ export const readSubject = async (db: Database, subject: string) =>
 export const hasChange = async (db: Database, id: string) =>
   (await db.selectFrom('changes').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
 
+/** A body is bound as a parameter: inside one JSON parameter, SQLite would parse and print it twice over. */
+async function storeChanges(trx: Database, changes: readonly Change[], state: SyncState) {
+  const rows = changes.map((change) => ({
+    id: change.id,
+    subject: subjectOf(change),
+    kind: change.kind,
+    storeId: change.storeId,
+    targetId: targetOf(change),
+    state,
+    body: JSON.stringify(change),
+  }));
+  for (const batch of inBatches(rows, CHANGES_PER_INSERT)) {
+    await trx
+      .insertInto('changes')
+      .values(batch)
+      .onConflict((conflict) =>
+        // A ledger digest has the id of the change that it stands for.
+        conflict.column('id').doUpdateSet(({ ref }) => ({
+          kind: ref('excluded.kind'),
+          storeId: ref('excluded.storeId'),
+          targetId: ref('excluded.targetId'),
+          state: ref('excluded.state'),
+          body: ref('excluded.body'),
+          counts: 1,
+          failure: null,
+        })),
+      )
+      .execute();
+  }
+}
+
 /** The one way in, for changes made here and changes pulled, in any order and any number of times. */
 export async function applyChanges(
   trx: Database,
@@ -35,23 +68,7 @@ export async function applyChanges(
   if (changes.length === 0) return;
   const arriving = groupBy(changes, subjectOf);
   const held = await readSubjects(trx, arriving.keys());
-  const rows = changes.map((change) => ({
-    id: change.id,
-    subject: subjectOf(change),
-    kind: change.kind,
-    storeId: change.storeId,
-    targetId: targetOf(change),
-    state,
-    body: change,
-  }));
-  await insertRows(
-    trx,
-    'changes',
-    rows,
-    // A ledger digest has the id of the change that it stands for.
-    `do update set kind = excluded.kind, storeId = excluded.storeId, targetId = excluded.targetId,
-      state = excluded.state, body = excluded.body, counts = 1, failure = null`,
-  );
+  await storeChanges(trx, changes, state);
   const after = [...arriving].map(([subject, group]) => [
     ...byId([...(held.get(subject) ?? []), ...group]).values(),
   ]);

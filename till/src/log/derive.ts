@@ -5,12 +5,6 @@ import type { ProjectionContext, TableShape } from './projection';
 import { projections } from './projections';
 
 type Row = Record<string, unknown>;
-interface Totals {
-  /** The first row with this key. */
-  row: Row;
-  amounts: number[];
-  sources: number;
-}
 type RowsByTable = Record<string, Row[]>;
 
 export const derivedTables = Object.assign({}, ...projections.map(({ tables }) => tables)) as Record<
@@ -22,8 +16,10 @@ function project(groups: readonly (readonly Change[])[], context: ProjectionCont
   const tables: RowsByTable = {};
   for (const group of groups.filter(({ length }) => length > 0)) {
     const changes = [...group].sort(compareChanges);
-    for (const part of projections.flatMap(({ rowsOf }) => rowsOf(changes, context))) {
-      for (const [table, rows] of Object.entries(part as RowsByTable)) (tables[table] ??= []).push(...rows);
+    for (const { rowsOf } of projections) {
+      for (const part of rowsOf(changes, context) as RowsByTable[]) {
+        for (const table in part) (tables[table] ??= []).push(...(part[table] ?? []));
+      }
     }
   }
   return tables;
@@ -35,54 +31,37 @@ function without(rows: Row[], others: Row[]): Row[] {
   return rows.filter((row) => !unchanged.has(JSON.stringify(row)));
 }
 
-/** Written in this order, each page of a table is visited once, however small the cache. */
-const inKeyOrder = (rows: Row[], key: string[]) =>
-  rows.sort((a, b) => {
-    for (const column of key) {
-      if (a[column] !== b[column]) return (a[column] as string) < (b[column] as string) ? -1 : 1;
-    }
-    return 0;
-  });
-
 async function replaceRows(db: Database, table: string, key: string[], before: Row[], after: Row[]) {
   const [removed, added] = [without(before, after), without(after, before)];
   await deleteRows(db, table, key, removed);
-  await insertRows(db, table, inKeyOrder(added, key));
+  await insertRows(db, table, added, 'do nothing', key);
   return [...removed, ...added];
 }
 
-async function adjustTotals(
-  db: Database,
-  table: string,
-  key: string[],
-  sums: string[],
-  before: Row[],
-  after: Row[],
-) {
-  const totals = new Map<string, Totals>();
+/** The sum of `after` less the sum of `before`, for each key where that is not zero. */
+function netTotals(key: string[], sums: string[], before: Row[], after: Row[]): Row[] {
+  const totals = new Map<string, Record<string, number>>();
   function add(row: Row, sign: number) {
     let id = '';
-    for (const column of key) id += `${String(row[column])}\0`;
-    const total = totals.get(id) ?? { row, amounts: sums.map(() => 0), sources: 0 };
-    if (total.row === row) totals.set(id, total);
-    sums.forEach(
-      (column, index) =>
-        (total.amounts[index] = (total.amounts[index] ?? 0) + sign * (row[column] as number)),
-    );
-    total.sources += sign;
+    for (const column of key) id += `${row[column] as string}\0`;
+    let total = totals.get(id);
+    if (!total) {
+      totals.set(id, (total = Object.assign({ sources: 0 }, row as object)));
+      for (const column of sums) total[column] = 0;
+    }
+    for (const column of sums) (total[column] as number) += sign * (row[column] as number);
+    (total.sources as number) += sign;
   }
   for (const row of before) add(row, -1);
   for (const row of after) add(row, 1);
+  return [...totals.values()].filter(
+    (total) => total.sources !== 0 || sums.some((column) => total[column] !== 0),
+  );
+}
 
-  const changed: Row[] = [];
-  for (const { row, amounts, sources } of totals.values()) {
-    if (sources === 0 && amounts.every((amount) => amount === 0)) continue;
-    const total: Row = Object.assign({ sources }, row);
-    sums.forEach((column, index) => (total[column] = amounts[index]));
-    changed.push(total);
-  }
+async function adjustTotals(db: Database, table: string, key: string[], sums: string[], changed: Row[]) {
   const additions = [...sums, 'sources'].map((column) => `"${column}" = "${column}" + excluded."${column}"`);
-  await insertRows(db, table, inKeyOrder(changed, key), `do update set ${additions.join()}`);
+  await insertRows(db, table, changed, `do update set ${additions.join()}`, key);
   await deleteRows(
     db,
     table,
@@ -104,7 +83,7 @@ export async function rederive(
   for (const [table, { key, sums }] of Object.entries(derivedTables)) {
     const [old, current] = [before[table] ?? [], after[table] ?? []];
     touched[table] = sums
-      ? await adjustTotals(db, table, key, sums, old, current)
+      ? await adjustTotals(db, table, key, sums, netTotals(key, sums, old, current))
       : await replaceRows(db, table, key, old, current);
   }
   for (const { afterWrite } of projections) await afterWrite?.(db, touched, context);
