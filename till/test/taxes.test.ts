@@ -2,13 +2,16 @@ import { marginOn } from '@point-sale/core/tax/breakdown';
 import { pushAnswer } from '@point-sale/core/sync/api';
 import { describe, expect, test } from 'vitest';
 import { syncAll } from '../../tools/harness/shop';
+import { readWorkplace } from '../src/access/operator';
+import { saveBusiness } from '../src/business/business';
 import { deleteCategory, listCategories, moveCategory, saveCategory } from '../src/catalog/categories';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
 import { serverOf } from '../src/sync/client';
 import { assignRate } from '../src/tax/assign';
+import { isTaxQuestionOpen, skipTaxQuestion } from '../src/tax/question';
 import { archiveRate, changePercent, createRate, editRate, withdrawPercent } from '../src/tax/rates';
-import { readRate, readTaxSetUp, sampleProducts } from '../src/tax/set-up';
+import { explainRate, readRate, readTaxSetUp, sampleProducts } from '../src/tax/set-up';
 import { realServer } from './support/server';
 
 const { newShop } = realServer();
@@ -73,7 +76,24 @@ describe('percentages', () => {
       expect(await readRate(tablet, rateId)).toMatchObject({ name: 'PPN', parts: parts(12) });
   });
 
+  test('a lone part follows its rate through a rename, unless it has a name of its own', async () => {
+    const { owner, clock } = await newShop();
+    const named = (name) => ({ parts: [{ name, pct: 5_0000 }] });
+    const rateIds = [
+      await addRate(owner, 'VAT', 5, named('VAT')),
+      await addRate(owner, 'Books', 5, named('GST')),
+    ];
+    await changePercent(owner, { rateId: rateIds[0], from: '2027-03-02', ...named('VAT') });
+    await editRate(owner, rateIds[0], { name: 'PPN' });
+    await editRate(owner, rateIds[1], { name: 'Printed books' });
+    const partNames = async () => (await readTaxSetUp(owner)).rates.map((rate) => rate.parts[0].name);
+    expect(await partNames()).toEqual(['PPN', 'GST']);
+    clock.now += DAY;
+    expect(await partNames()).toEqual(['PPN', 'GST']);
+  });
+
   test.each([
+    ['with an unnamed part among several', { parts: [{ name: '', pct: 1 }, ...parts(5)] }, 'Enter a name'],
     ['over 100', { parts: parts(101) }, 'at most 100%'],
     ['whose parts add up to over 100', { parts: parts(60, 41) }, 'more than 100%'],
     ['with too many decimals', { parts: [{ name: 'VAT', pct: 0.5 }] }, 'at most 4 decimals'],
@@ -95,6 +115,18 @@ test("a rate added on a tablet that is behind leaves the business's default alon
   await addRate(other, 'Reduced', 5);
   await syncAll(owner, other);
   expect(await pctOf(other, await addProduct(other, 'A'))).toBe(20);
+});
+
+test('the tax question is asked on the first tablet, and skipping it there undoes no edit', async () => {
+  const { owner, addTablet, clock } = await newShop();
+  const other = await addTablet();
+  expect([await isTaxQuestionOpen(owner), await isTaxQuestionOpen(other)]).toEqual([true, false]);
+  await saveBusiness(other, { taxNumber: 'GB 123' });
+  clock.now += 1000;
+  await skipTaxQuestion(owner);
+  await syncAll(owner, other);
+  expect(await isTaxQuestionOpen(owner)).toBe(false);
+  expect((await readWorkplace(owner)).business.taxNumber).toBe('GB 123');
 });
 
 describe('archiving', () => {
@@ -136,6 +168,26 @@ describe('archiving', () => {
       archived: [{ name: 'Old' }],
       untaxedCount: 1,
     });
+  });
+
+  test('a rate chosen while another tablet archived it is charged and flagged until it is replaced', async () => {
+    const { owner, addTablet } = await newShop();
+    const [old, standard] = [await addRate(owner, 'Old', 10), await addRate(owner, 'Standard', 20)];
+    await syncAll(owner);
+    const other = await addTablet();
+    await archiveRate(owner, old, null);
+    const productId = await addProduct(other, 'A', { taxRateId: old });
+    await syncAll(owner, other);
+    expect(await pctOf(owner, productId)).toBe(10);
+    expect((await readTaxSetUp(owner)).archived).toMatchObject([{ inUse: true, productCount: 1 }]);
+    expect(await explainRate(owner, { taxRateId: old, categoryId: null })).toMatchObject({
+      isArchived: true,
+    });
+
+    await archiveRate(owner, old, standard);
+    await syncAll(owner, other);
+    expect(await pctOf(other, productId)).toBe(20);
+    expect((await readTaxSetUp(other)).archived).toMatchObject([{ inUse: false, replacedBy: 'Standard' }]);
   });
 
   test('look-up follows replacements, and stops before a cycle made on two tablets', async () => {

@@ -30,7 +30,10 @@ export function rateOnDay(book: RateBook, rateId: string, day: Day): AppliedRate
   // A store whose day is behind the one where the rate was made takes its first percentage.
   const percent = history.findLast(({ from }) => from <= day) ?? history[0];
   if (!rate || !percent) return null;
-  const parts = rate.kind === 'standard' ? percent.parts : [{ name: rate.name, pct: 0 }];
+  const parts =
+    rate.kind === 'standard'
+      ? percent.parts.map(({ name, pct }) => ({ name: name || rate.name, pct }))
+      : [{ name: rate.name, pct: 0 }];
   return { id: rate.id, name: rate.name, kind: rate.kind, inclusive: rate.inclusive, parts };
 }
 

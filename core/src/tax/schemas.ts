@@ -6,15 +6,23 @@ import { HUNDRED_PERCENT, sumBy } from '../money/arithmetic';
 export const rateKinds = ['standard', 'zero', 'exempt'] as const;
 export type RateKind = (typeof rateKinds)[number];
 
-export const taxParts = z
-  .array(z.object({ name: field.name, pct: field.percent }))
-  .min(1)
-  .max(LIMITS.partsPerRate, `Use at most ${LIMITS.partsPerRate} parts.`)
-  .refine(
-    (parts) => sumBy(parts, (part) => part.pct) <= HUNDRED_PERCENT,
-    'The parts add up to more than 100%.',
-  );
-export type TaxPart = z.infer<typeof taxParts>[number];
+const partsWith = (name: z.ZodString) =>
+  z
+    .array(z.object({ name, pct: field.percent }))
+    .min(1)
+    .max(LIMITS.partsPerRate, `Use at most ${LIMITS.partsPerRate} parts.`)
+    .refine(
+      (parts) => sumBy(parts, (part) => part.pct) <= HUNDRED_PERCENT,
+      'The parts add up to more than 100%.',
+    );
+
+/** A lone part with no name goes by its rate's, and so follows a rename. */
+export function requirePartNames(parts: readonly { name: string }[], context: z.RefinementCtx): void {
+  for (const [index, { name }] of parts.entries()) {
+    if (parts.length > 1 && !name)
+      context.addIssue({ code: 'custom', path: [index, 'name'], message: 'Enter a name.' });
+  }
+}
 
 /** A rate as it stood on one day. Documents store this, and never look at the rate again. */
 export const appliedRate = z.object({
@@ -22,9 +30,10 @@ export const appliedRate = z.object({
   name: field.name,
   kind: z.enum(rateKinds),
   inclusive: z.boolean(),
-  parts: taxParts,
+  parts: partsWith(field.name),
 });
 export type AppliedRate = z.infer<typeof appliedRate>;
+export type TaxPart = AppliedRate['parts'][number];
 
 export const taxRate = appliedRate
   .omit({ parts: true })
@@ -42,7 +51,7 @@ export const taxPercent = z
     from: field.day,
     /** The business day on which it was entered. */
     day: field.day,
-    parts: taxParts,
+    parts: partsWith(field.shortText).superRefine(requirePartNames),
     withdrawn: z.boolean(),
   })
   .refine(({ id, rateId, from }) => id === taxPercentId(rateId, from), 'That is not a valid id.')

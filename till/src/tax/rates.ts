@@ -10,7 +10,12 @@ import { write, type Writer } from '../log/write';
 import { readStoreRates } from './rate-book';
 import { readRateUsage } from './usage';
 
-function recordPercent({ record, day }: Writer, rateId: string, parts: TaxPart[], from = day) {
+/** A lone part does not keep a copy of its rate's name, which a rename would leave behind. */
+function recordPercent({ record, day }: Writer, rate: TaxRate, given: TaxPart[], from = day) {
+  const parts = given.map((part) =>
+    given.length === 1 && part.name.trim() === rate.name.trim() ? { ...part, name: '' } : part,
+  );
+  const rateId = rate.id;
   record('taxPercent', { id: taxPercentId(rateId, from), rateId, from, day, parts, withdrawn: false });
 }
 
@@ -32,13 +37,14 @@ async function recordRate({ db, record }: Writer, rate: TaxRate) {
 
 export const createRate = (
   operator: Operator,
-  { parts, isDefault, ...rate }: Omit<AppliedRate, 'id'> & { isDefault?: boolean },
+  { parts, isDefault, ...details }: Omit<AppliedRate, 'id'> & { isDefault?: boolean },
 ) =>
   write(operator, async (writer) => {
     const id = writer.newId();
+    const rate = { ...details, id, archived: false, replacedById: null };
     // The percentage goes first, so that no tablet sees the rate without one.
-    recordPercent(writer, id, parts);
-    await recordRate(writer, { ...rate, id, archived: false, replacedById: null });
+    recordPercent(writer, rate, parts);
+    await recordRate(writer, rate);
     if (isDefault) writer.record('business', { ...writer.business, defaultRateId: id });
     return id;
   });
@@ -63,10 +69,9 @@ export const archiveRate = (operator: Operator, id: string, replacedById: string
 
 /** From today unless a later day is given. It replaces a percentage for the same day. */
 export const changePercent = (operator: Operator, change: { rateId: string; parts: TaxPart[]; from?: Day }) =>
-  write(operator, async (writer) => {
-    await requireRate(writer, change.rateId);
-    recordPercent(writer, change.rateId, change.parts, change.from);
-  });
+  write(operator, async (writer) =>
+    recordPercent(writer, await requireRate(writer, change.rateId), change.parts, change.from),
+  );
 
 export const withdrawPercent = (operator: Operator, percentId: string) =>
   write(operator, async ({ db, record, day }) => {

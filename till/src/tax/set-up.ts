@@ -8,8 +8,12 @@ const SAMPLE_SIZE = 5;
 
 export type TaxSetUp = Awaited<ReturnType<typeof readTaxSetUp>>;
 export type RateView = TaxSetUp['rates'][number];
+export type ArchivedRate = TaxSetUp['archived'][number];
 
-/** Every rate that is not archived with its reach and history, and the archived ones by name. */
+/**
+ * The rates with their reach and history. An archived one is still in use, and still charged, if one tablet
+ * chose it while another archived it with no replacement.
+ */
 export async function readTaxSetUp(operator: Operator) {
   const workplace = await requirePermission(operator, 'manageTaxes');
   const { business, day } = workplace;
@@ -39,6 +43,8 @@ export async function readTaxSetUp(operator: Operator) {
       .map(({ id, name, replacedById }) => ({
         id,
         name,
+        inUse: isInUse(id),
+        productCount: productCount(id),
         replacedBy: book.rates.get(replacedById ?? '')?.name ?? null,
       })),
     stores: stores.filter(({ active }) => active),
@@ -72,6 +78,12 @@ export async function sampleProducts(operator: Operator, rateId: string): Promis
 /** The rate that a product with these choices would get in the operator's store, and why. */
 export async function explainRate(operator: Operator, choices: Pick<Product, 'taxRateId' | 'categoryId'>) {
   const workplace = await requirePermission(operator, 'viewProducts');
-  const { rateFor, categories } = await readStoreRates(operator.till.db, workplace);
-  return { ...rateFor(choices), categoryName: categories.get(choices.categoryId ?? '')?.name ?? null };
+  const { book, rateFor, categories } = await readStoreRates(operator.till.db, workplace);
+  const { rate, rateSource } = rateFor(choices);
+  return {
+    rate,
+    rateSource,
+    isArchived: book.rates.get(rate?.id ?? '')?.archived ?? false,
+    categoryName: categories.get(choices.categoryId ?? '')?.name ?? null,
+  };
 }

@@ -4,7 +4,6 @@ import type { RateView } from '@point-sale/till/tax/set-up';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '@/components/form/Form';
-import { goBack } from '@/components/shared/Screen';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -13,13 +12,19 @@ import { RateField } from './RateSelect';
 
 const schema = z.object({ replacedById: id.nullable() });
 
-export function ArchiveSheet({ rate, onClose }: { rate: RateView; onClose: () => void }) {
+interface ArchiveSheetProps {
+  rate: Pick<RateView, 'id' | 'name' | 'inUse'>;
+  onArchived: () => void;
+  onClose: () => void;
+}
+
+export function ArchiveSheet({ rate, onArchived, onClose }: ArchiveSheetProps) {
   const { t } = useTranslation();
   const { operator } = useShop();
   const form = useZodForm(schema, { replacedById: null }, async ({ replacedById }) => {
     await archiveRate(operator, rate.id, replacedById);
     notify(t('{{name}} archived.', { name: rate.name }));
-    goBack('/settings/taxes');
+    onArchived();
   });
   return (
     <FormSheet

@@ -11,7 +11,7 @@ import type { TaxShape } from '@/constants/tax-shapes';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
-import { PartsFields, typedParts, useTypedParts, withNames } from './PartsFields';
+import { PartsFields, typedParts, useTypedParts } from './PartsFields';
 import { RateExample, RateFields } from './RateFields';
 
 const NO_TAX = [{ name: '', pct: 0 }];
@@ -39,7 +39,7 @@ export function NewRate({ shape }: { shape?: TaxShape }) {
     isDefault: business.defaultRateId === null,
   };
   const form = useZodForm(schemaFor(formats), start, async (rate) => {
-    await createRate(operator, { ...rate, parts: withNames(rate.parts, rate.name) });
+    await createRate(operator, rate);
     notify(t('{{name}} saved.', { name: rate.name }));
     goBack('/settings/taxes');
   });

@@ -1,13 +1,14 @@
 import * as field from '@point-sale/core/fields';
 import { LIMITS } from '@point-sale/core/limits';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import type { TaxPart } from '@point-sale/core/tax/schemas';
+import { requirePartNames, type TaxPart } from '@point-sale/core/tax/schemas';
 import { useFieldArray, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { NumberField, TextField, type Bound } from '@/components/form/Fields';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { parsedOrNull, typedNumber } from '@/hooks/useZodForm';
 
@@ -15,19 +16,10 @@ export interface TypedParts {
   parts: { name: string; pct: string }[];
 }
 
-/** A lone part needs no name of its own: it takes the rate's. */
 export const typedParts = (formats: NumberFormats) =>
   z
     .array(z.object({ name: field.shortText, pct: typedNumber(formats, 'percent', field.percent) }))
-    .superRefine((parts, context) => {
-      for (const [index, { name }] of parts.entries()) {
-        if (parts.length > 1 && !name)
-          context.addIssue({ code: 'custom', path: [index, 'name'], message: 'Enter a name.' });
-      }
-    });
-
-export const withNames = (parts: TaxPart[], rateName: string) =>
-  parts.map((part) => ({ ...part, name: part.name || rateName }));
+    .superRefine(requirePartNames);
 
 type PartsForm<V extends FieldValues, O> = Pick<Bound<V, O>, 'form'>;
 // react-hook-form cannot follow paths through a generic form, so it is narrowed to the field that is needed.
@@ -75,7 +67,7 @@ export function PartsFields<V extends FieldValues & TypedParts, O>(props: PartsF
               trailing="%"
               className="flex-1"
             />
-            {several && (
+            {several ? (
               <View className="pt-6 md:pt-7">
                 <IconButton
                   icon="trash-2"
@@ -83,10 +75,21 @@ export function PartsFields<V extends FieldValues & TypedParts, O>(props: PartsF
                   onPress={() => remove(index)}
                 />
               </View>
+            ) : (
+              <TextField
+                form={form}
+                name="parts.0.name"
+                label={t('Reported as')}
+                placeholder={t('Its name')}
+                className="flex-1"
+              />
             )}
           </View>
         );
       })}
+      <Text variant="small" tone="subtle">
+        {t('The tax report adds up each tax, such as VAT or GST, over all the rates that name it.')}
+      </Text>
       {fields.length < LIMITS.partsPerRate && (
         <Button
           variant="outline"

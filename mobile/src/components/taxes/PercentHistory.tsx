@@ -18,7 +18,7 @@ import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay } from '@/lib/dates';
 import { confirm } from '@/stores/feedback';
-import { PartsFields, typedParts, useTypedParts, withNames } from './PartsFields';
+import { PartsFields, typedParts, useTypedParts } from './PartsFields';
 import { RateExample } from './RateFields';
 import { useRateText } from './useRateText';
 
@@ -33,7 +33,7 @@ function PercentSheet({ rate, onClose }: { rate: RateView; onClose: () => void }
     z.object({ from: dayField, parts: typedParts(formats) }),
     start,
     async ({ from, parts }) => {
-      await changePercent(operator, { rateId: rate.id, from, parts: withNames(parts, rate.name) });
+      await changePercent(operator, { rateId: rate.id, from, parts });
       onClose();
     },
   );

@@ -29,7 +29,7 @@ export function ProductTaxField({ form }: { form: ProductForm }) {
     control: form.control,
     name: ['taxRateId', 'categoryId', 'salePrice', 'unitCost'],
   });
-  const { data: { rate = null, rateSource, categoryName } = {} } = useTillQuery(explainRate, {
+  const { data: { rate = null, rateSource, isArchived, categoryName } = {} } = useTillQuery(explainRate, {
     taxRateId,
     categoryId,
   });
@@ -47,6 +47,11 @@ export function ProductTaxField({ form }: { form: ProductForm }) {
             ? t(reasons[rateSource], { rate: text.name(rate), category: categoryName })
             : t('No tax: neither this product nor a default has a rate')}
         </Text>
+        {isArchived && (
+          <Text variant="small" tone="warning">
+            {t('This rate is archived. It is charged until another is chosen.')}
+          </Text>
+        )}
         {figures && (
           <>
             <FigureLine label={t('Customer pays')} value={formats.money(figures.withTax)} />

@@ -62,7 +62,13 @@ export function RateEditor({ rate }: { rate: RateView }) {
       {changesPrices(edited) && <PricePreview before={rate} after={kind === 'standard' ? edited : null} />}
       <RateExample {...edited} />
       {kind === 'standard' && <PercentHistory rate={edited} />}
-      {archiving && <ArchiveSheet rate={rate} onClose={() => setArchiving(false)} />}
+      {archiving && (
+        <ArchiveSheet
+          rate={rate}
+          onArchived={() => goBack('/settings/taxes')}
+          onClose={() => setArchiving(false)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -48,21 +48,3 @@ export function RateList({ rates }: Pick<TaxSetUp, 'rates'>) {
     </Section>
   );
 }
-
-export function ArchivedRates({ archived }: Pick<TaxSetUp, 'archived'>) {
-  const { t } = useTranslation();
-  if (archived.length === 0) return null;
-  return (
-    <Section title={t('Archived')}>
-      <View>
-        {archived.map(({ id, name, replacedBy }) => (
-          <Row
-            key={id}
-            title={name}
-            subtitle={replacedBy ? t('Replaced by {{name}}', { name: replacedBy }) : undefined}
-          />
-        ))}
-      </View>
-    </Section>
-  );
-}

@@ -1,6 +1,7 @@
 import { listRates } from '@point-sale/till/tax/rates';
 import { explainRate } from '@point-sale/till/tax/set-up';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useField, type Bound } from '@/components/form/Fields';
 import { Select, type SelectProps } from '@/components/ui/Select';
 import { useTillQuery } from '@/hooks/useTillQuery';
@@ -13,15 +14,24 @@ interface RateSelectProps extends Omit<SelectProps<string | null>, 'options'> {
 }
 
 export function RateSelect({ value, noneLabel, except, ...props }: RateSelectProps) {
+  const { t } = useTranslation();
   const text = useRateText();
   const { data: rates = [] } = useTillQuery(listRates);
-  // An archived rate is shown as the one that replaced it.
+  // An archived rate is shown as the one that replaced it, or else as archived.
   const { data: resolved } = useTillQuery(explainRate, { taxRateId: value, categoryId: null });
   const shown =
     value === null || rates.some(({ id }) => id === value) ? value : (resolved?.rate?.id ?? value);
   const options = rates
     .filter(({ id }) => id !== except)
     .map((rate) => ({ value: rate.id, label: text.name(rate), hint: text.how(rate) }));
+  if (resolved?.isArchived && resolved.rate?.id === shown) {
+    const { rate } = resolved;
+    options.push({
+      value: rate.id,
+      label: t('{{name}} (archived)', { name: text.name(rate) }),
+      hint: text.how(rate),
+    });
+  }
   return (
     <Select<string | null>
       {...props}

@@ -1,5 +1,4 @@
-import { saveBusiness } from '@point-sale/till/business/business';
-import { listRates } from '@point-sale/till/tax/rates';
+import { isTaxQuestionOpen, skipTaxQuestion } from '@point-sale/till/tax/question';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,13 +27,11 @@ export function TaxShapes() {
   );
 }
 
-/** Asked of a new business's owner until they add a rate or skip. */
 export function TaxQuestion() {
   const { t } = useTranslation();
-  const { operator, business, can } = useShop();
-  const skip = useAction(() => saveBusiness(operator, { taxSetupDone: true }));
-  const { data: rates } = useTillQuery(listRates);
-  if (business.taxSetupDone || rates?.length !== 0 || !can('manageTaxes')) return null;
+  const { operator } = useShop();
+  const skip = useAction(() => skipTaxQuestion(operator));
+  if (!useTillQuery(isTaxQuestionOpen).data) return null;
   return (
     <Section
       title={t('How do you charge tax?')}

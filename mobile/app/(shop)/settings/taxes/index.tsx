@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
+import { ArchivedRates, StillChargedWarning } from '@/components/taxes/ArchivedRates';
 import { DefaultRates } from '@/components/taxes/DefaultRates';
-import { ArchivedRates, RateList } from '@/components/taxes/RateList';
+import { RateList } from '@/components/taxes/RateList';
 import { TaxShapes } from '@/components/taxes/TaxQuestion';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
@@ -24,8 +25,9 @@ export default function Taxes() {
       <Loaded query={useTillQuery(readTaxSetUp)}>
         {({ rates, archived, ...defaults }) => (
           <>
+            {archived.map((rate) => rate.inUse && <StillChargedWarning key={rate.id} rate={rate} />)}
             {rates.length === 0 ? (
-              <Section title={t('No tax is charged yet. Start from one of these')}>
+              <Section title={t('No rates yet. Start from one of these')}>
                 <TaxShapes />
               </Section>
             ) : (
