@@ -22,7 +22,7 @@ test('acceptance 6', async ({ page, context, otherPage, shop }) => {
   await context.setOffline(true);
   await sellAtCheckout(page, ['TEA']);
   await button(page, 'Sales').click();
-  await expect(saleRows(page)).toContainText('Pending');
+  await expect(saleRows(page)).toHaveAccessibleDescription(/^Pending$/i);
   await expect(text(page, 'Offline · 1 pending')).toBeVisible();
   await expect(text(otherPage, 'No sales')).toBeVisible();
 

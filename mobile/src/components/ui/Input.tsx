@@ -38,6 +38,9 @@ export function FieldFrame({
 export const fieldBox = (error?: string) =>
   `min-h-12 flex-row items-center rounded-lg border bg-muted ${error ? 'border-danger' : 'border-outline'}`;
 
+/** A browser would ring only the text, and not the unit or button beside it. */
+const FOCUS_RING = 'web:outline-2 web:-outline-offset-1 web:outline-foreground web:focus-within:outline';
+
 export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   /** Inside the box: an icon before the text, a unit or a button after it. */
@@ -59,7 +62,7 @@ export function Input({
   const colors = useColors();
   return (
     <FieldFrame {...{ label, hint, error, hideLabel, className }}>
-      <View className={fieldBox(error)}>
+      <View className={`${fieldBox(error)} ${FOCUS_RING}`}>
         {leading && <View className="pointer-events-none absolute left-4">{leading}</View>}
         <TextInput
           aria-label={label}
@@ -67,7 +70,7 @@ export function Input({
           placeholderTextColor={colors.subtle}
           selectionColor={colors.outline}
           textAlignVertical={props.multiline ? 'top' : 'center'}
-          className={`w-0 flex-1 rounded-lg py-3 pr-4 font-strong text-base text-foreground ${leading ? 'pl-12' : 'pl-4'} ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`w-0 flex-1 py-3 pr-4 font-strong text-base text-foreground web:outline-none ${leading ? 'pl-12' : 'pl-4'} ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
           onChangeText={(text) => {
             noteActivity();
             onChangeText?.(text);

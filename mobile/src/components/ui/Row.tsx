@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text, type Tone } from './Text';
@@ -19,6 +19,8 @@ interface RowProps {
   onPress?: () => void;
 }
 
+const noBox = { display: 'contents' } as const;
+
 /** A ruled list row. */
 export function Row({
   title,
@@ -32,6 +34,7 @@ export function Row({
   selected,
   onPress,
 }: RowProps) {
+  const badgesId = useId();
   const [tone, quiet] = selected ? (['inverse', 'inverse'] as const) : (['foreground', 'subtle'] as const);
   const layout = 'min-h-16 flex-1 flex-row items-center gap-3 px-3 py-3';
   const content = (
@@ -48,7 +51,11 @@ export function Row({
                 {subtitle}
               </Text>
             )}
-            {badges}
+            {!!badges && (
+              <View id={badgesId} style={noBox}>
+                {badges}
+              </View>
+            )}
           </View>
         )}
       </View>
@@ -72,6 +79,7 @@ export function Row({
       {onPress ? (
         <Touchable
           label={[title, subtitle, figure, caption].filter(Boolean).join(', ')}
+          describedBy={badges ? badgesId : undefined}
           onPress={onPress}
           className={layout}
         >
