@@ -1,5 +1,6 @@
 import { addDays, businessDay, DAY_LENGTH } from '@point-sale/core/time/days';
 import { saveStoreSettings } from '@point-sale/till/business/stores';
+import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listSales, readSale } from '@point-sale/till/sales/history';
 import { syncOnce } from '@point-sale/till/sync/engine';
@@ -119,10 +120,64 @@ test('quick scans all count, also after a tap, and only a manager may add what i
   await expect(button(page, 'Add product')).toHaveCount(0);
 
   await visit(page, path);
-  await scan(page, '96385074');
+  await scan(page, '2*96385074');
   await expect(text(page, 'Not found — add product?')).toBeVisible();
   await button(page, 'Add product').click();
-  await expect(page).toHaveURL(/products\/create\?barcode=96385074/);
+  await expect(field(page, 'Barcode')).toHaveValue('96385074');
+  await field(page, 'Name').fill('Honey');
+  await field(page, 'SKU').fill('HON');
+  await field(page, 'Price').fill('5');
+  await button(page, 'Save').click();
+  await expect(chargeButton(page)).toHaveText('Charge $1,134.90');
+
+  await scan(page, 'plum jam');
+  await button(page, 'Add product').click();
+  await expect(field(page, 'Barcode')).toHaveValue('');
+});
+
+test('a search gives way to the next scan once a tile is tapped, and to a category', async ({
+  page,
+  shop,
+}) => {
+  await addTea(shop, { openingStock: 0 });
+  await addOats(shop, { categoryId: await saveCategory(shop.owner, { name: 'Pantry' }) });
+  await openTill(page, shop, { path });
+  const [tea, oats] = [button(page, 'Green tea, $100.00'), button(page, 'Rolled oats, $2.49')];
+  await searchBox(page).fill('gre');
+  await expect(oats).toBeHidden();
+  await tea.click();
+  await page.keyboard.type('5000108030904\n');
+  await expect(chargeButton(page)).toHaveText('Charge $102.49');
+  await expect(tea).toHaveAccessibleDescription(/^Out of stock 1 in the cart$/i);
+
+  await searchBox(page).fill('gre');
+  await page.getByRole('radio', { name: 'Pantry' }).click();
+  await expect(searchBox(page)).toHaveValue('');
+  await expect(oats).toBeVisible();
+  await expect(tea).toBeHidden();
+});
+
+test('an amount in the hundreds of millions stays on one line of a phone', async ({ page, shop }) => {
+  const price = '$124,990,000.00';
+  const lineCounts = () =>
+    text(page, price).evaluateAll((figures) =>
+      figures.map((figure) => {
+        const range = document.createRange();
+        range.selectNodeContents(figure);
+        return range.getClientRects().length;
+      }),
+    );
+  await page.setViewportSize({ width: 360, height: 740 });
+  await addTea(shop, { salePrice: 12_499_000_000 });
+  await openTill(page, shop, { path });
+  await expect.poll(lineCounts).toEqual([1]);
+  await scan(page, 'TEA');
+  await button(page, /^View cart/).click();
+  await chargeButton(page).click();
+  await expect.poll(lineCounts).toEqual([1, 1]);
+  await button(page, /^Confirm /).click();
+  await expect(text(page, 'Sale complete')).toBeVisible();
+  await expect.poll(lineCounts).toEqual([1]);
 });
 
 test('the cart and a part payment survive a lock and a restart', async ({ page, shop }) => {

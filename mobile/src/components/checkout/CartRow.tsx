@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWording } from '@/hooks/useWording';
 import { editCart, useCart } from '@/stores/cart';
-import { inTurn } from './useScanning';
+import { inTurn } from './in-turn';
 
 interface CartRowProps {
   line: CartLine;

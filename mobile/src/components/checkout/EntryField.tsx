@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useStandingFocus } from '@/hooks/useStandingFocus';
 import { clearsAtOnce } from '@/platform/keyboard';
@@ -6,7 +6,14 @@ import { clearsAtOnce } from '@/platform/keyboard';
 /** Some scanners end a code with two Enters. The second comes sooner than a person's would. */
 const ECHO_TIME = 250;
 
+export interface EntryHandle {
+  clear: () => void;
+  /** Leaves the text in view, for the next scan or search to replace. */
+  select: () => void;
+}
+
 interface EntryFieldProps {
+  ref?: Ref<EntryHandle>;
   label: string;
   className?: string;
   onText?: (text: string) => void;
@@ -16,9 +23,10 @@ interface EntryFieldProps {
 }
 
 /** Takes typing and keyboard-wedge scans. Enter hands the text over and empties the field at once. */
-export function EntryField({ onText, onEntry, onEmptyEnter, ...input }: EntryFieldProps) {
+export function EntryField({ ref, onText, onEntry, onEmptyEnter, ...input }: EntryFieldProps) {
   const focus = useStandingFocus();
   const [value, setValue] = useState('');
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
   const typed = useRef('');
   /** Text that was handed over, but may still be in the field in front of the next scan. */
   const handedOver = useRef('');
@@ -27,6 +35,7 @@ export function EntryField({ onText, onEntry, onEmptyEnter, ...input }: EntryFie
 
   function show(text: string) {
     setValue(text);
+    setSelection(undefined);
     typed.current = text.slice(handedOver.current.length);
     onText?.(typed.current);
   }
@@ -43,6 +52,19 @@ export function EntryField({ onText, onEntry, onEmptyEnter, ...input }: EntryFie
     if (entry) onEntry(entry, () => typed.current === '' && type(entry));
     else if (!isEcho) onEmptyEnter();
   }
+  useImperativeHandle(ref, () => ({
+    clear: () => type(''),
+    select: () => setSelection(value ? { start: 0, end: value.length } : undefined),
+  }));
 
-  return <SearchInput {...input} {...focus} value={value} onChangeText={type} onSubmitEditing={submit} />;
+  return (
+    <SearchInput
+      {...input}
+      {...focus}
+      {...{ value, selection }}
+      onTouchEnd={() => setSelection(undefined)}
+      onChangeText={type}
+      onSubmitEditing={submit}
+    />
+  );
 }

@@ -11,12 +11,11 @@ import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery } from '@/hooks/useTillQuery';
 import { addItem } from '@/stores/cart';
-import { ProductTile } from './ProductTile';
-import { inTurn } from './useScanning';
+import { inTurn } from './in-turn';
+import { ProductTile, TILE_MARGIN } from './ProductTile';
 import { WeighSheet } from './WeighSheet';
 
 const NARROWEST_TILE = 180;
-const TILE_MARGIN = 6;
 const ROOM_FOR_CART_BAR = 104;
 
 function NoProducts({ filtered }: { filtered: boolean }) {
@@ -44,28 +43,37 @@ interface ProductGridProps {
   text: string;
   categoryId: string | null;
   width: number;
+  /** After any tile is tapped. */
+  onPick: () => void;
 }
 
-export const ProductGrid = memo(function ProductGrid({ text, categoryId, width }: ProductGridProps) {
+export const ProductGrid = memo(function ProductGrid({ text, categoryId, width, onPick }: ProductGridProps) {
   const { gutter, isTablet } = useLayout();
   // A search looks in every category.
   const products = usePagedQuery<ProductFilter, ProductView>(listProducts, text ? { text } : { categoryId });
   const [weighing, setWeighing] = useState<ProductView | null>(null);
   const choose = useCallback(
-    (product: ProductView) =>
-      isMeasured(product.unit) ? setWeighing(product) : inTurn(() => addItem(cartItemOf(product))),
-    [],
+    (product: ProductView) => {
+      onPick();
+      if (isMeasured(product.unit)) setWeighing(product);
+      else inTurn(() => addItem(cartItemOf(product)));
+    },
+    [onPick],
   );
+  const columns = Math.max(2, Math.min(4, Math.floor(width / NARROWEST_TILE)));
+  const inset = gutter - TILE_MARGIN;
   return (
     <>
       <List
         query={products}
-        numColumns={Math.max(2, Math.min(4, Math.floor(width / NARROWEST_TILE)))}
+        numColumns={columns}
         contentContainerStyle={{
-          paddingHorizontal: gutter - TILE_MARGIN,
+          paddingHorizontal: inset,
           paddingBottom: isTablet ? gutter : ROOM_FOR_CART_BAR,
         }}
-        renderRow={(product) => <ProductTile product={product} onPress={choose} />}
+        renderRow={(product) => (
+          <ProductTile product={product} width={(width - 2 * inset) / columns} onPress={choose} />
+        )}
         empty={<NoProducts filtered={!!(text || categoryId)} />}
       />
       {weighing && <WeighSheet product={weighing} onClose={() => setWeighing(null)} />}

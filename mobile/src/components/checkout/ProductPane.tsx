@@ -1,6 +1,6 @@
 import { splitEntry } from '@point-sale/core/sales/entry';
 import { listCategories } from '@point-sale/till/catalog/categories';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { switchTo } from '@/components/navigation/TabBar';
@@ -10,9 +10,10 @@ import { ChipGroup } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { notify } from '@/stores/feedback';
-import { EntryField } from './EntryField';
+import { EntryField, type EntryHandle } from './EntryField';
+import { inTurn } from './in-turn';
 import { ProductGrid } from './ProductGrid';
-import { inTurn, useScanning } from './useScanning';
+import { useAddedProduct, useScanning } from './useScanning';
 
 /** A scanner types a whole code in less time than this per key, and the grid should not chase its digits. */
 const DIGIT_PAUSE = 60;
@@ -34,7 +35,14 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
   const [text, setText] = useState('');
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const entryField = useRef<EntryHandle>(null);
+  const selectEntry = useCallback(() => entryField.current?.select(), []);
+  useAddedProduct();
 
+  function browse(id: string | null) {
+    entryField.current?.clear();
+    setCategoryId(id);
+  }
   function search(entry: string) {
     const { code } = splitEntry(entry);
     clearTimeout(pause.current);
@@ -54,6 +62,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
       <View className="gap-3 px-4 pb-1.5 pt-4 md:px-6">
         <View className="flex-row items-center gap-2">
           <EntryField
+            ref={entryField}
             label={t('Search or scan')}
             className="flex-1"
             onText={search}
@@ -66,9 +75,9 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
             }
           />
         </View>
-        <Categories value={text ? null : categoryId} onChange={setCategoryId} />
+        <Categories value={text ? null : categoryId} onChange={browse} />
       </View>
-      <ProductGrid text={text} categoryId={categoryId} width={width} />
+      <ProductGrid text={text} categoryId={categoryId} width={width} onPick={selectEntry} />
     </View>
   );
 }

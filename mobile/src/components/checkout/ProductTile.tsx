@@ -1,21 +1,34 @@
 import { isMeasured } from '@point-sale/core/sales/entry';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { memo } from 'react';
+import { memo, useId } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { StockBadge } from '@/components/stock/StockBadge';
+import { sizeToFit } from '@/components/ui/fit';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useShop } from '@/hooks/useShop';
 import { useCart } from '@/stores/cart';
 
+export const TILE_MARGIN = 6;
+/** A tile's margins, borders and padding. */
+const AROUND_TEXT = 2 * (TILE_MARGIN + 13);
+const PRICE_SIZE = 18;
+
 /** The only part of the grid that follows the cart. */
-function InCart({ productId }: { productId: string }) {
+function InCart({ productId, id }: { productId: string; id: string }) {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const qty = useCart(({ cart }) => cart.lines.find((line) => line.productId === productId)?.qty);
   if (!qty) return null;
   return (
-    <View className="absolute right-0 top-0 h-9 min-w-9 items-center justify-center bg-primary px-2">
+    <View
+      id={id}
+      role="img"
+      aria-label={t('{{qty}} in the cart', { qty: formats.quantity(qty) })}
+      className="absolute right-0 top-0 h-9 min-w-9 items-center justify-center bg-primary px-2"
+    >
       <Text variant="figure" tone="inverse">
         {formats.quantity(qty)}
       </Text>
@@ -34,14 +47,18 @@ const Monogram = ({ name }: { name: string }) => (
 
 interface ProductTileProps {
   product: ProductView;
+  /** Of its column. */
+  width: number;
   onPress: (product: ProductView) => void;
 }
 
-export const ProductTile = memo(function ProductTile({ product, onPress }: ProductTileProps) {
+export const ProductTile = memo(function ProductTile({ product, width, onPress }: ProductTileProps) {
   const price = useShop().formats.money(product.salePrice);
+  const id = useId();
   return (
     <Touchable
       label={`${product.name}, ${price}`}
+      describedBy={`${id}stock ${id}cart`}
       onPress={() => onPress(product)}
       className="m-1.5 grow border border-rule"
     >
@@ -51,7 +68,7 @@ export const ProductTile = memo(function ProductTile({ product, onPress }: Produ
         ) : (
           <Monogram name={product.name} />
         )}
-        <View className="absolute bottom-1.5 left-1.5">
+        <View id={`${id}stock`} className="absolute bottom-1.5 left-1.5">
           <StockBadge product={product} />
         </View>
       </View>
@@ -59,12 +76,12 @@ export const ProductTile = memo(function ProductTile({ product, onPress }: Produ
         <Text variant="small" numberOfLines={2} className="min-h-10">
           {product.name}
         </Text>
-        <Text variant="figure">
+        <Text variant="figure" size={sizeToFit(price, width - AROUND_TEXT, PRICE_SIZE)}>
           {price}
-          {isMeasured(product.unit) && <Text variant="small" tone="subtle">{` / ${product.unit}`}</Text>}
+          {isMeasured(product.unit) && <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>}
         </Text>
       </View>
-      <InCart productId={product.id} />
+      <InCart id={`${id}cart`} productId={product.id} />
     </Touchable>
   );
 });

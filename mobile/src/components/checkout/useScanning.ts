@@ -2,18 +2,35 @@ import { parseOrRefuse, positiveQuantity } from '@point-sale/core/fields';
 import { splitEntry } from '@point-sale/core/sales/entry';
 import { findForSale } from '@point-sale/till/sales/lookup';
 import { cartItemOf } from '@point-sale/till/sales/open-cart';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/useShop';
 import { addItem } from '@/stores/cart';
-import { notify, notifyError } from '@/stores/feedback';
+import { notify } from '@/stores/feedback';
+import { inTurn } from './in-turn';
 
-let queue = Promise.resolve();
+/** What the manager left for the Product Editor to add. */
+let awaited: { code: string; qty?: number } | null = null;
 
-/** Runs after every scan that came before it, so that lines keep their order and none misses the sale. */
-export function inTurn(step: () => Promise<void> | void): void {
-  queue = queue.then(step).catch(notifyError);
+/** Puts that product in the cart on the way back, so that it need not be scanned again. */
+export function useAddedProduct(): void {
+  const { operator } = useShop();
+  useFocusEffect(
+    useCallback(() => {
+      if (!awaited) return;
+      const { code, qty } = awaited;
+      awaited = null;
+      inTurn(async () => {
+        const [product, another] = await findForSale(operator, code);
+        if (product && !another) addItem(cartItemOf(product), qty);
+      });
+    }, [operator]),
+  );
 }
+
+/** A name that was searched for is no barcode. */
+const mayBeBarcode = (code: string) => /^\S*\d\S*$/.test(code);
 
 interface Outcomes {
   onAdded?: (name: string) => void;
@@ -28,13 +45,14 @@ export function useScanning() {
   const { t } = useTranslation();
   const { operator, formats, can } = useShop();
 
-  function notFound(barcode: string, onLeave?: () => void) {
-    if (!can('manageCatalog')) return notify(t('Not found: {{barcode}}', { barcode }));
+  function notFound(code: string, qty?: number, onLeave?: () => void) {
+    if (!can('manageCatalog')) return notify(t('Not found: {{code}}', { code }));
     notify(t('Not found — add product?'), {
       label: t('Add product'),
       onPress() {
         onLeave?.();
-        router.push({ pathname: '/products/create', params: { barcode } });
+        awaited = { code, qty };
+        router.push({ pathname: '/products/create', params: mayBeBarcode(code) ? { barcode: code } : {} });
       },
     });
   }
@@ -45,7 +63,7 @@ export function useScanning() {
       const qty = qtyText ? parseOrRefuse(positiveQuantity, formats.parse('quantity', qtyText)) : undefined;
       const [product, another] = code ? await findForSale(operator, code) : [];
       if (another && onSeveral) return onSeveral();
-      if (!product || another) return notFound(code, onLeave);
+      if (!product || another) return notFound(code, qty, onLeave);
       addItem(cartItemOf(product), qty);
       onAdded?.(product.name);
     });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Totals } from '@/components/checkout/Totals';
 import { IconButton } from '@/components/ui/Button';
-import { FigureLine } from '@/components/ui/Figures';
+import { FigureLine, Hero } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { methodLabels } from '@/constants/payment-labels';
@@ -25,7 +25,7 @@ export function AmountDue({ cart, payment: { priced, left, due } }: { cart: Cart
     <View className="gap-4">
       <View>
         <Text variant="label">{isSplit ? t('Left to pay') : t('To pay')}</Text>
-        <Text variant="hero">{formats.money(due)}</Text>
+        <Hero value={formats.money(due)} />
       </View>
       {(isTablet || isSplit || rounding !== 0) && (
         <View className="gap-1 border-t border-rule pt-4">

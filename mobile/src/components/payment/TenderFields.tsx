@@ -48,7 +48,7 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
                 payment.type(formats.editable('money', amount));
                 refocus();
               }}
-              className={`min-h-12 grow basis-1/4 items-center justify-center rounded-md border px-2 ${amount === payment.outcome?.amount ? 'border-foreground bg-muted' : 'border-rule'}`}
+              className={`min-h-12 min-w-[30%] grow items-center justify-center rounded-md border px-2 ${amount === payment.outcome?.amount ? 'border-foreground bg-muted' : 'border-rule'}`}
             >
               <Text variant="figure">{formats.money(amount)}</Text>
             </Touchable>

@@ -19,10 +19,10 @@ function PreviewRow({ row }: { row: ReceiptRow }) {
   } as const;
   return (
     <View className={`flex-row ${isDetail ? 'pl-3' : 'pt-1'}`}>
-      <Text {...look} className="flex-1">
+      <Text {...look} className="min-w-0 flex-1">
         {row.label}
       </Text>
-      <Text {...look} className="max-w-[75%] pl-3 text-right">
+      <Text {...look} className="max-w-[68%] pl-3 text-right">
         {row.value}
       </Text>
       <Text {...look} className="w-5 text-right">

@@ -7,6 +7,7 @@ import { EntryField } from '@/components/checkout/EntryField';
 import { useScanning } from '@/components/checkout/useScanning';
 import { TapGuard } from '@/components/payment/TapGuard';
 import { Button } from '@/components/ui/Button';
+import { Hero } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
@@ -42,7 +43,7 @@ export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }
           </View>
           <View>
             <Text variant="label">{change > 0 ? t('Change to give') : t('Paid')}</Text>
-            <Text variant="hero">{change > 0 ? formats.money(change) : paid}</Text>
+            <Hero value={change > 0 ? formats.money(change) : paid} />
             {change > 0 && <Text tone="subtle">{t('On a total of {{paid}}', { paid })}</Text>}
           </View>
           <ReceiptActions receipt={receipt} />

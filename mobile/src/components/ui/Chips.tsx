@@ -29,7 +29,7 @@ export function Chip({ label, onPress, role, selected = false, icon }: ChipProps
       className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-md border px-4 ${selected ? 'border-primary bg-primary' : 'border-rule'}`}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="tag" tone={tone} numberOfLines={1} className="shrink">
+      <Text variant="tag" tone={tone} numberOfLines={1} className="max-w-[260px] shrink">
         {label}
       </Text>
     </Touchable>

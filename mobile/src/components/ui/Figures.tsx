@@ -1,4 +1,7 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
+import { sizeToFit } from './fit';
 import { Text, type Tone } from './Text';
 
 interface FigureProps {
@@ -10,11 +13,24 @@ interface FigureProps {
 /** A line of a summary: its name at the left, its figure at the right. */
 export function FigureLine({ label, value, tone, total }: FigureProps & { total?: boolean }) {
   return (
-    <View className="flex-row items-baseline justify-between gap-4">
+    <View className={`flex-row items-baseline gap-x-4 ${total ? 'flex-wrap' : ''}`}>
       <Text variant={total ? 'label' : 'small'} tone={total ? 'foreground' : 'subtle'} className="shrink">
         {label}
       </Text>
-      <Text variant={total ? 'total' : 'figure'} tone={tone}>
+      <Text variant={total ? 'total' : 'figure'} tone={tone} className="ml-auto">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** A screen's one huge amount, set smaller where it would break across lines. It takes its parent's width. */
+export function Hero({ value }: Pick<FigureProps, 'value'>) {
+  const { isTablet } = useLayout();
+  const [room, setRoom] = useState(0);
+  return (
+    <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <Text variant="hero" size={sizeToFit(value, room || Infinity, isTablet ? 72 : 48)}>
         {value}
       </Text>
     </View>

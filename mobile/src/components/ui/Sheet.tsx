@@ -21,7 +21,7 @@ export function Sheet({ title, onClose, children, footer }: OverlayProps & { foo
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center gap-4 border-b border-rule py-3 pl-4 pr-2 md:pl-6">
-            <Text variant="heading" className="flex-1">
+            <Text variant="heading" numberOfLines={2} className="flex-1">
               {title}
             </Text>
             <IconButton icon="x" variant="ghost" label={t('Close')} onPress={onClose} />

@@ -28,18 +28,26 @@ export type Tone = keyof typeof tones;
 const figures: TextVariant[] = ['hero', 'total', 'figure'];
 const tabular = { fontVariant: ['tabular-nums' as const] };
 
+interface Props extends Omit<TextProps, 'style'> {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** For a figure that would not fit at its variant's size: see `sizeToFit`. */
+  size?: number;
+}
+
 export function Text({
   variant = 'body',
   tone = variant === 'label' ? 'subtle' : 'foreground',
+  size,
   className = '',
   ...props
-}: Omit<TextProps, 'style'> & { variant?: TextVariant; tone?: Tone }) {
+}: Props) {
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={variant === 'hero' || variant === 'title' ? 1.2 : 2}
       className={`${variants[variant]} ${tones[tone]} ${className}`}
-      style={figures.includes(variant) ? tabular : undefined}
+      style={size ? { ...tabular, fontSize: size } : figures.includes(variant) ? tabular : undefined}
       {...props}
     />
   );
