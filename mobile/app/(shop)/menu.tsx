@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { MenuSection } from '@/components/shared/MenuRow';
 import { Screen } from '@/components/shared/Screen';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { roleLabels } from '@/constants/labels';
 import { menuSections } from '@/constants/screens';
 import { useShop } from '@/hooks/useShop';
 import { useScheme } from '@/hooks/useTheme';
@@ -10,7 +13,7 @@ import { lock } from '@/stores/session';
 
 export default function Menu() {
   const { t } = useTranslation();
-  const { business } = useShop();
+  const { business, user, can } = useShop();
   const dark = useScheme() === 'dark';
   const toggleTheme = () => void savePreferences({ theme: dark ? 'light' : 'dark' });
   return (
@@ -29,7 +32,13 @@ export default function Menu() {
       {menuSections.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}
-      <Button variant="outline" icon="lock" label={t('Switch user')} onPress={lock} />
+      <Section title={t('At the till')}>
+        <Text variant="strong">{`${user.displayName} · ${t(roleLabels[user.role])}`}</Text>
+        {!can('manageSettings') && (
+          <Text tone="subtle">{t('Refunds, stock, reports and settings need a manager’s PIN.')}</Text>
+        )}
+        <Button variant="outline" icon="lock" label={t('Switch user')} onPress={lock} />
+      </Section>
     </Screen>
   );
 }

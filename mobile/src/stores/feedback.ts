@@ -10,12 +10,18 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+  /** "Go back" unless given. */
+  cancelLabel?: string;
   danger?: boolean;
+}
+
+export interface AskedQuestion extends Question {
+  answer: (confirmed: boolean) => void;
 }
 
 interface Feedback {
   notice: Notice | null;
-  question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  question: AskedQuestion | null;
   /** The open sheets, innermost last. Feedback is drawn in the top one, or it would be covered. */
   layers: string[];
 }

@@ -10,6 +10,7 @@ import { device } from '@/platform/device';
 import { onReturnToApp, prepareHost } from '@/platform/host';
 import { onNetworkChange } from '@/platform/network';
 import { loadPreferences } from './preferences';
+import { hasUnsaved } from './unsaved';
 
 export interface OpenTill {
   till: Till;
@@ -99,3 +100,6 @@ export function unlock(userId: string): void {
 export const lock = () => useSession.setState(lockedOut);
 
 export const lockForIdleness = () => useSession.setState(({ userId }) => ({ ...lockedOut, userId }));
+
+/** Asks no question, since the user may be walking away: a half-typed form waits for them as after an idle lock. */
+export const lockByHand = () => (hasUnsaved() ? lockForIdleness() : lock());

@@ -7,6 +7,7 @@ import { Screen } from '@/components/shared/Screen';
 import { SignOutTabletSheet } from '@/components/sync/SignOutTabletSheet';
 import { TabletRow } from '@/components/sync/TabletRow';
 import { IconButton } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
 export default function Tablets() {
@@ -17,11 +18,11 @@ export default function Tablets() {
   return (
     <Screen
       title={t('Tablets')}
-      subtitle={t("A tablet's letters are in the number of each receipt that it makes.")}
       back="/settings"
       width="list"
       actions={<IconButton icon="refresh-cw" label={t('Refresh')} onPress={refresh} />}
     >
+      <Text tone="subtle">{t("A tablet's letters are in the number of each receipt that it makes.")}</Text>
       <Loaded query={query}>
         {(tablets) => (
           <View>

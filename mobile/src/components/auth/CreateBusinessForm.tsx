@@ -4,7 +4,7 @@ import { currencies } from '@point-sale/core/money/currency';
 import { registerBusiness } from '@point-sale/till/access/session';
 import { useTranslation } from 'react-i18next';
 import { FieldRow, SelectField, TextField } from '@/components/form/Fields';
-import { Submit } from '@/components/form/Form';
+import { LeaveGuard, Submit } from '@/components/form/Form';
 import { useZodForm } from '@/hooks/useZodForm';
 import { deviceCurrency, deviceTimeZone } from '@/lib/i18n';
 import { savePreferences } from '@/stores/preferences';
@@ -33,6 +33,7 @@ export function CreateBusinessForm() {
   });
   return (
     <>
+      <LeaveGuard form={form} />
       <FieldRow>
         <TextField form={form} name="businessName" label={t('Business name')} className="grow basis-52" />
         <TextField form={form} name="storeName" label={t('First store')} className="grow basis-52" />

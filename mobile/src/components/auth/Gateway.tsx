@@ -22,7 +22,7 @@ export function Gateway({ headline, tagline, title, children }: GatewayProps) {
         {t('Point Sale')}
       </Text>
       <View className="gap-2 md:gap-4">
-        <Text variant="title" tone="inverse">
+        <Text variant="title" tone="inverse" numberOfLines={wide ? 6 : 2}>
           {headline}
         </Text>
         <Text tone="inverse">{tagline}</Text>

@@ -31,7 +31,7 @@ function useUnsaved<V extends FieldValues, O>({ control }: Submittable<V, O>['fo
   return isDirty && !isSubmitting;
 }
 
-function LeaveGuard<V extends FieldValues, O>({ form }: Submittable<V, O>) {
+export function LeaveGuard<V extends FieldValues, O>({ form }: Submittable<V, O>) {
   useLeaveGuard(useUnsaved(form));
   return null;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Gateway } from '@/components/auth/Gateway';
-import { SyncState } from '@/components/navigation/StatusStrip';
+import { SyncState } from '@/components/navigation/SyncState';
 import { Button } from '@/components/ui/Button';
 import { Progress } from '@/components/ui/Progress';
 import { signOut, type OpenTill } from '@/stores/session';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gateway } from '@/components/auth/Gateway';
 import { SignInForm } from '@/components/auth/SignInForm';
-import { SyncState } from '@/components/navigation/StatusStrip';
+import { SyncState } from '@/components/navigation/SyncState';
 import { PinPad } from '@/components/shared/PinPad';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +22,7 @@ function UserTile({ user, selected, onPress }: { user: User; selected: boolean; 
       aria-checked={selected}
       label={user.displayName}
       onPress={onPress}
-      className={`grow basis-36 gap-1 border p-3 ${selected ? 'border-primary bg-primary' : 'border-rule'}`}
+      className={`grow gap-1 border p-3 ${selected ? 'border-primary bg-primary' : 'border-rule'}`}
     >
       <Text variant="strong" tone={selected ? 'inverse' : 'foreground'} numberOfLines={2}>
         {user.displayName}
@@ -47,6 +47,7 @@ export function PinLock({
   const [chosenId, setChosenId] = useState(useSession.getState().userId);
   const [forgot, setForgot] = useState(false);
   const chosen = staff.length === 1 ? staff[0] : staff.find(({ id }) => id === chosenId);
+  const tileWidth = staff.length === 3 || staff.length > 4 ? 'w-1/2 md:w-1/3' : 'w-1/2';
   const frame = { headline: store.name, tagline: t('The till is locked.') };
 
   if (forgot) {
@@ -64,14 +65,11 @@ export function PinLock({
   }
   return (
     <Gateway {...frame} title={t('Who is at the till?')}>
-      <View role="radiogroup" aria-label={t('Who is at the till?')} className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" aria-label={t('Who is at the till?')} className="-m-1 flex-row flex-wrap">
         {staff.map((user) => (
-          <UserTile
-            key={user.id}
-            user={user}
-            selected={user === chosen}
-            onPress={() => setChosenId(user.id)}
-          />
+          <View key={user.id} className={`p-1 ${tileWidth}`}>
+            <UserTile user={user} selected={user === chosen} onPress={() => setChosenId(user.id)} />
+          </View>
         ))}
       </View>
       {chosen && (

@@ -87,7 +87,9 @@ export function RefundForm({ history }: { history: SaleHistory }) {
         {sale.lines.map(({ name, unit, qty, total: paid }, line) => (
           <View key={line} className="flex-row items-center gap-4 border-b border-rule pb-3">
             <View className="flex-1">
-              <Text variant="strong">{name}</Text>
+              <Text variant="strong" numberOfLines={2}>
+                {name}
+              </Text>
               <Text variant="small" tone="subtle">
                 {t('{{qty}} sold for {{paid}} · {{left}} can come back', {
                   qty: formats.quantity(qty),
@@ -103,7 +105,7 @@ export function RefundForm({ history }: { history: SaleHistory }) {
               hideLabel
               placeholder="0"
               trailing={unit}
-              className="w-40"
+              className="w-36 md:w-48"
             />
           </View>
         ))}

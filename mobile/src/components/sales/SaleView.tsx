@@ -65,13 +65,14 @@ function Lines({ sale: { data: sale }, refundedQty }: SaleDetail) {
           <Row
             key={index}
             title={line.name}
-            subtitle={`${quantityLabel(line, wording)} × ${formats.money(line.unitPrice)}`}
+            subtitle={[
+              `${quantityLabel(line, wording)} × ${formats.money(line.unitPrice)}`,
+              line.lineDiscount > 0 && discountLabel(t('Discount'), line.discount, wording),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             figure={formats.money(line.gross)}
-            caption={
-              line.lineDiscount > 0
-                ? `${discountLabel(t('Discount'), line.discount, wording)} ${formats.money(-line.lineDiscount)}`
-                : undefined
-            }
+            caption={line.lineDiscount > 0 ? formats.money(-line.lineDiscount) : undefined}
             badges={
               !!refundedQty[index] && (
                 <Badge

@@ -13,7 +13,7 @@ export function MenuRow({ icon, label, hint, onPress }: Omit<Destination, 'href'
     <Touchable
       label={label}
       onPress={onPress}
-      className="grow basis-[320px] flex-row items-center gap-4 border border-rule bg-muted p-3"
+      className="shrink grow basis-[320px] flex-row items-center gap-4 border border-rule bg-muted p-3"
     >
       <View className="h-12 w-12 items-center justify-center border border-rule bg-background">
         <Icon name={icon} />
@@ -41,15 +41,11 @@ export function MenuSection({ title, destinations }: { title: string; destinatio
   if (allowed.length === 0) return null;
   return (
     <Section title={t(title)}>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="-m-1.5 flex-row flex-wrap">
         {allowed.map(({ href, icon, label, hint }) => (
-          <MenuRow
-            key={href}
-            icon={icon}
-            label={t(label)}
-            hint={hint && t(hint)}
-            onPress={() => router.push(href)}
-          />
+          <View key={href} className="w-full flex-row p-1.5 md:w-1/2">
+            <MenuRow icon={icon} label={t(label)} hint={hint && t(hint)} onPress={() => router.push(href)} />
+          </View>
         ))}
       </View>
     </Section>

@@ -42,7 +42,7 @@ export function Header({ title, subtitle, back, actions, width = 'full' }: Heade
               {title}
             </Text>
             {!!subtitle && (
-              <Text variant="small" tone="subtle">
+              <Text variant="small" tone="subtle" numberOfLines={2}>
                 {subtitle}
               </Text>
             )}

@@ -6,8 +6,10 @@ import { OptionSheet } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
+import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
+import { hasUnsaved } from '@/stores/unsaved';
 
 /** The store's name, which opens a list of the others for a user who has more than one. */
 export function StoreSwitcher() {
@@ -15,7 +17,10 @@ export function StoreSwitcher() {
   const { operator, store } = useShop();
   const { data: stores = [] } = useTillQuery(listOwnStores);
   const [open, setOpen] = useState(false);
-  const { run } = useAction((storeId: string) => chooseStore(operator, storeId));
+  const { run } = useAction(async (storeId: string) => {
+    if (storeId === store.id || (hasUnsaved() && !(await confirmDiscard()))) return;
+    await chooseStore(operator, storeId);
+  });
   const name = (className: string) => (
     <Text variant="tag" numberOfLines={1} className={className}>
       {store.name}

@@ -57,6 +57,7 @@ function StoreChoices({ form }: { form: ReturnType<typeof useUserForm> }) {
           <Chip
             key={id}
             role="checkbox"
+            icon={chosen.includes(id) ? 'check' : 'plus'}
             label={name}
             selected={chosen.includes(id)}
             onPress={() => toggle(id)}

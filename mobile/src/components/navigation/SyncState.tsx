@@ -1,0 +1,36 @@
+import type { SyncStatus } from '@point-sale/till/sync/engine';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { OpenTill } from '@/stores/session';
+
+/** Translation keys. */
+const troubles: Partial<Record<SyncStatus['connection'], string>> = {
+  offline: 'Offline',
+  error: 'Sync problem',
+  outdated: 'Update the app to sync',
+};
+
+export function SyncState({ sync, id }: Pick<OpenTill, 'sync'> & { id?: string }) {
+  const { t } = useTranslation();
+  const { connection, pending, failed, remaining, clockWarning } = useStore(sync.status);
+  const trouble = troubles[connection];
+  const parts = [
+    trouble && t(trouble),
+    pending > 0 && t('{{pending}} pending', { pending }),
+    failed > 0 && t('{{failed}} failed', { failed }),
+    remaining > 0 && t('{{remaining}} to download', { remaining }),
+    clockWarning && t('Check the date and time'),
+  ].filter(Boolean);
+  const tone = failed > 0 ? 'danger' : trouble || clockWarning ? 'warning' : 'subtle';
+  return (
+    <View id={id} role="status" className="shrink flex-row items-center gap-2">
+      <Icon name={trouble ? 'cloud-off' : parts.length > 0 ? 'refresh-cw' : 'cloud'} size={16} tone={tone} />
+      <Text variant="tag" tone={tone} numberOfLines={2} className="shrink">
+        {parts.join(' · ') || (connection === 'online' ? t('Synced') : t('Connecting'))}
+      </Text>
+    </View>
+  );
+}
