@@ -10,7 +10,7 @@ import { realServer } from './support/server';
 const { newShop } = realServer();
 const job = { format: 'pdf', t: (template) => template, formats: numberFormats('USD', 'en-US') };
 
-test('an order lists its packs, and its tax apart', async () => {
+test('an order’s amounts are packs times cost, with the tax and total beneath them', async () => {
   const { owner, line, order } = await withVendor(await newShop());
   const rateId = await createRate(owner, {
     name: 'VAT',
@@ -23,13 +23,13 @@ test('an order lists its packs, and its tax apart', async () => {
     title: 'Purchase order',
     notes: ['Back door'],
     tables: [
-      { rows: [['Green tea', 'TEA', 10000, 6000, 25000, 'VAT', 3000]] },
       {
-        rows: [
-          ['Without tax', 2500],
-          ['VAT', 500],
+        rows: [['Green tea', 'TEA', 10000, 6000, 25000, 'VAT', 2500]],
+        footer: [
+          [null, null, null, null, null, 'Without tax', 2500],
+          [null, null, null, null, null, 'VAT', 500],
+          [null, null, null, null, null, 'Total', 3000],
         ],
-        footer: [['Total', 3000]],
       },
     ],
   });

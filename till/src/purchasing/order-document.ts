@@ -1,9 +1,10 @@
 import { byId } from '@point-sale/core/collections';
+import { costOfQuantity } from '@point-sale/core/money/arithmetic';
 import { targetMissing } from '@point-sale/core/sync/check-kit';
 import { summarizeTax } from '@point-sale/core/tax/summary';
 import { readWorkplace, type Operator } from '../access/operator';
 import { readProducts } from '../catalog/product-queries';
-import { figuresTable, fileNameOf, tableOf, type ExportDocument, type ExportJob } from '../exports/document';
+import { fileNameOf, tableOf, type ExportDocument, type ExportJob } from '../exports/document';
 import { viewPurchase } from './order-queries';
 import { termsName } from './wording';
 
@@ -56,11 +57,20 @@ export async function orderDocument(
         cell: ({ rate }) =>
           rate?.inclusive ? t('{{name}}, included', { name: rate.name }) : (rate?.name ?? ''),
       },
-      { label: t('Amount'), kind: 'money', cell: (line) => line.total },
+      {
+        label: t('Amount'),
+        kind: 'money',
+        cell: (line) => costOfQuantity(line.packCost, line.packs, operator.till.currencyDigits),
+      },
     ],
     lines,
   );
-  const taxes = summarizeTax(lines).map(({ rate, tax }): [string, number] => [rate.name, tax]);
+  const totalRow = (label: string, amount: number) => [null, null, null, null, null, label, amount];
+  const taxes = summarizeTax(lines).map(({ rate, tax }) => totalRow(rate.name, tax));
+  const footer = [
+    ...(taxes.length > 0 ? [totalRow(t('Without tax'), total - taxTotal), ...taxes] : []),
+    totalRow(t('Total'), total),
+  ];
   return {
     title:
       status === 'draft'
@@ -71,12 +81,6 @@ export async function orderDocument(
     fileName: fileNameOf([number, vendor?.name ?? '']),
     details: details.filter(([, value]) => value !== ''),
     notes: note ? [note] : [],
-    tables: [
-      table,
-      {
-        ...figuresTable(t('Totals'), t, [[t('Without tax'), total - taxTotal], ...taxes]),
-        footer: [[t('Total'), total]],
-      },
-    ],
+    tables: [{ ...table, footer }],
   };
 }
