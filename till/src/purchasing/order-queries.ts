@@ -9,8 +9,8 @@ import type { Day } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
 import { requirePermission, type Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
-import { readRecord, readRecords } from '../log/records';
-import { purchaseIdOf, readPurchase } from './purchases';
+import { readRecord } from '../log/records';
+import { purchaseIdOf, readPurchase, readVendors } from './purchases';
 
 export interface OrderFilter {
   status?: OrderStatus | 'late' | 'flagged' | null;
@@ -39,7 +39,7 @@ export async function listOrders(
 ) {
   const { day } = await requirePermission(operator, 'purchase');
   const { db } = operator.till;
-  const { vendor: vendors } = await readRecords(db, ['vendor']);
+  const vendors = await readVendors(db);
   let query = db.selectFrom('purchases').where('storeId', '=', operator.storeId);
   if (status) query = query.where(statusCondition(status, day));
   if (vendorId) query = query.where('vendorId', '=', vendorId);

@@ -10,7 +10,7 @@ import type { Workplace } from '../access/operator';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { readSubject } from '../log/changes';
-import { readRecord } from '../log/records';
+import { readRecord, readRecords } from '../log/records';
 import { readStoreRates } from '../tax/rate-book';
 
 /** A workplace with the database to read through: inside a write, the writer itself. */
@@ -35,6 +35,8 @@ export async function purchaseIdOf(db: Database, documentId: string): Promise<st
   const prefix = purchaseSubject('');
   return row?.subject.startsWith(prefix) ? row.subject.slice(prefix.length) : null;
 }
+
+export const readVendors = async (db: Database) => (await readRecords(db, ['vendor'])).vendor;
 
 export async function requireVendor(db: Database, vendorId: string | null): Promise<Vendor> {
   const vendor = vendorId ? await readRecord(db, 'vendor', vendorId) : null;

@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import { requirePermission, type Operator } from '../access/operator';
 import { readProducts, type ProductView } from '../catalog/product-queries';
 import { anyOf } from '../database/bulk';
-import { readRecords } from '../log/records';
 import { readStoreRates } from '../tax/rate-book';
+import { readVendors } from './purchases';
 
 /** A product as the buyer sees it. The pack, cost and rate are its last delivery's, to propose on a new line. */
 export interface Supply extends Pack {
@@ -28,7 +28,7 @@ export async function readSupply(operator: Operator, productIds: readonly string
   const workplace = await requirePermission(operator, 'purchase');
   const { db } = operator.till;
   const { book } = await readStoreRates(db, workplace);
-  const vendors = byId((await readRecords(db, ['vendor'])).vendor.filter(({ archived }) => !archived));
+  const vendors = byId((await readVendors(db)).filter(({ archived }) => !archived));
   const products = byId(await readProducts(operator, productIds));
   const awaited = groupBy(
     await db.selectFrom('awaitedLines').selectAll().where('productId', 'in', anyOf(productIds)).execute(),
@@ -71,7 +71,7 @@ export async function readSupply(operator: Operator, productIds: readonly string
 export async function readProductPurchases(operator: Operator, productId: string, limit = 10) {
   await requirePermission(operator, 'purchase');
   const { db } = operator.till;
-  const vendors = byId((await readRecords(db, ['vendor'])).vendor);
+  const vendors = byId(await readVendors(db));
   const named = <Row extends { vendorId: string | null }>(row: Row) => ({
     ...row,
     vendorName: vendors.get(row.vendorId ?? '')?.name ?? null,

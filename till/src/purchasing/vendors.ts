@@ -9,9 +9,10 @@ import type { Day } from '@point-sale/core/time/days';
 import { requirePermission, type Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { readRecord, readRecords } from '../log/records';
+import { readRecord } from '../log/records';
 import { write } from '../log/write';
 import { recordEntry } from './entries';
+import { readVendors } from './purchases';
 
 export interface VendorInput extends Partial<Vendor> {
   /** For a new vendor: what the shop already owes, or is owed if negative, and since when. */
@@ -39,7 +40,7 @@ export const saveVendor = (operator: Operator, { opening, ...edit }: VendorInput
   write(operator, async (writer) => {
     writer.require('purchase');
     const id = edit.id ?? writer.newId();
-    const { vendor: vendors } = await readRecords(writer.db, ['vendor']);
+    const vendors = await readVendors(writer.db);
     const stored = vendors.find((vendor) => vendor.id === id);
     const vendor = parseOrRefuse(vendorSchema, { ...(stored ?? blankVendor), ...edit, id });
     const namesake = (other: Vendor) => !other.archived && foldText(other.name) === foldText(vendor.name);
@@ -52,6 +53,8 @@ export const saveVendor = (operator: Operator, { opening, ...edit }: VendorInput
     }
     return id;
   });
+
+const byName = (a: Vendor, b: Vendor) => a.name.localeCompare(b.name);
 
 async function withAccounts(db: Database, vendors: readonly Vendor[], today: Day): Promise<VendorAccount[]> {
   const ids = anyOf(vendors.map(({ id }) => id));
@@ -74,15 +77,17 @@ async function withAccounts(db: Database, vendors: readonly Vendor[], today: Day
   });
 }
 
-/** Every vendor by name, archived ones too. One vendor's credit does not lower what is `owed` to the others. */
+/** By name, archived ones too, and without their accounts: for choosing one. */
+export async function listVendorChoices(operator: Operator): Promise<Vendor[]> {
+  await requirePermission(operator, 'purchase');
+  return (await readVendors(operator.till.db)).sort(byName);
+}
+
+/** By name, archived ones too. One vendor's credit does not lower what is `owed` to the others. */
 export async function listVendors(operator: Operator) {
   const { day } = await requirePermission(operator, 'purchase');
-  const { vendor: records } = await readRecords(operator.till.db, ['vendor']);
-  const vendors = await withAccounts(
-    operator.till.db,
-    records.sort((a, b) => a.name.localeCompare(b.name)),
-    day,
-  );
+  const { db } = operator.till;
+  const vendors = await withAccounts(db, (await readVendors(db)).sort(byName), day);
   return {
     vendors,
     owed: sumBy(vendors, ({ balance }) => Math.max(balance, 0)),

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderDetail } from '@/components/purchasing/OrderDetail';
 import { OrderFilters, statusFilterOf, type Filter } from '@/components/purchasing/OrderFilters';
-import { OrderRow } from '@/components/purchasing/OrderRow';
+import { openOrder, OrderRow } from '@/components/purchasing/OrderRow';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
 import { Screen } from '@/components/shared/Screen';
@@ -24,7 +24,6 @@ export default function OrdersScreen() {
   const firstId = query.data?.[0]?.id;
   if (!chosenId && firstId) setChosenId(firstId);
   const shownId = isTablet ? chosenId : undefined;
-  const open = (id: string) => (isTablet ? setChosenId(id) : router.push(`/orders/${id}`));
   const create = () => router.push('/orders/create');
   const noneYet = query.data?.length === 0 && !Object.values(filter).some(Boolean);
 
@@ -35,7 +34,11 @@ export default function OrdersScreen() {
         query={query}
         extraData={shownId}
         renderRow={(order) => (
-          <OrderRow order={order} selected={order.id === shownId} onPress={() => open(order.id)} />
+          <OrderRow
+            order={order}
+            selected={order.id === shownId}
+            onOpen={isTablet ? setChosenId : openOrder}
+          />
         )}
         empty={
           <EmptyState

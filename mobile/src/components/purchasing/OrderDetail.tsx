@@ -2,6 +2,7 @@ import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { orderDocument } from '@point-sale/till/purchasing/order-document';
 import { viewPurchase, type PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { keepFlaggedDeliveries, saveOrder } from '@point-sale/till/purchasing/orders';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExportButtons } from '@/components/exports/ExportButtons';
@@ -110,30 +111,31 @@ function Discarded({ id }: { id: string }) {
   );
 }
 
+const PurchasePage = memo(function PurchasePage({ purchase }: { purchase: PurchaseView }) {
+  const { store } = useShop();
+  if (purchase.status === 'draft' && purchase.order?.data.archived) return <Discarded id={purchase.id} />;
+  return (
+    <>
+      <Body width="list">
+        <Heading purchase={purchase} />
+        <Notices purchase={purchase} />
+        {purchase.order && <Lines purchase={purchase} />}
+        <Timeline purchase={purchase} />
+      </Body>
+      {purchase.order && purchase.storeId === store.id && (
+        <View className="border-t border-rule">
+          <OrderActions purchase={purchase} />
+        </View>
+      )}
+    </>
+  );
+});
+
 /** `id` is an order's, or that of any document in it. */
 export function OrderDetail({ id }: { id: string }) {
-  const { store } = useShop();
   return (
     <Loaded query={useTillQuery(viewPurchase, id)}>
-      {(purchase) =>
-        purchase.status === 'draft' && purchase.order?.data.archived ? (
-          <Discarded id={purchase.id} />
-        ) : (
-          <>
-            <Body width="list">
-              <Heading purchase={purchase} />
-              <Notices purchase={purchase} />
-              {purchase.order && <Lines purchase={purchase} />}
-              <Timeline purchase={purchase} />
-            </Body>
-            {purchase.order && purchase.storeId === store.id && (
-              <View className="border-t border-rule">
-                <OrderActions purchase={purchase} />
-              </View>
-            )}
-          </>
-        )
-      }
+      {(purchase) => <PurchasePage purchase={purchase} />}
     </Loaded>
   );
 }

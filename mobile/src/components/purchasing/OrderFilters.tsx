@@ -1,6 +1,6 @@
 import type { OrderFilter } from '@point-sale/till/purchasing/order-queries';
-import { listVendors } from '@point-sale/till/purchasing/vendors';
-import { useState } from 'react';
+import { listVendorChoices } from '@point-sale/till/purchasing/vendors';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
@@ -18,12 +18,43 @@ const statuses = Object.keys(statusLabels) as Status[];
 
 export const statusFilterOf = (text?: string) => statuses.find((status) => status === text) ?? null;
 
-export function OrderFilters({ filter, onChange }: { filter: Filter; onChange: (filter: Filter) => void }) {
+interface VendorFilterProps {
+  vendorId: string | null;
+  onChange: (vendorId: string | null) => void;
+}
+
+function ChosenVendor({ vendorId, onChange }: VendorFilterProps) {
+  const vendor = useTillQuery(listVendorChoices).data?.find(({ id }) => id === vendorId);
+  return (
+    <View className="flex-row">
+      {vendor && <Chip selected icon="x" label={vendor.name} onPress={() => onChange(null)} />}
+    </View>
+  );
+}
+
+function VendorChoice({ vendorId, ...sheet }: VendorFilterProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { data: vendors = [] } = useTillQuery(listVendorChoices);
+  const options = [
+    { value: null, label: t('All vendors') },
+    ...vendors.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return <OptionSheet title={t('Vendor')} options={options} value={vendorId} {...sheet} />;
+}
+
+interface OrderFiltersProps {
+  filter: Filter;
+  onChange: (filter: Filter) => void;
+}
+
+export const OrderFilters = memo(function OrderFilters({ filter, onChange }: OrderFiltersProps) {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const vendors = useTillQuery(listVendors).data?.vendors ?? [];
-  const vendor = vendors.find(({ id }) => id === filter.vendorId);
   const change = (edit: Partial<Filter>) => onChange({ ...filter, ...edit });
+  const byVendor: VendorFilterProps = {
+    vendorId: filter.vendorId,
+    onChange: (vendorId) => change({ vendorId }),
+  };
   return (
     <View className="gap-3 border-b border-rule p-4">
       <View className="flex-row gap-2">
@@ -45,19 +76,8 @@ export function OrderFilters({ filter, onChange }: { filter: Filter; onChange: (
         value={filter.status}
         onChange={(status) => change({ status })}
       />
-      {vendor && <Chip selected icon="x" label={vendor.name} onPress={() => change({ vendorId: null })} />}
-      {choosing && (
-        <OptionSheet
-          title={t('Vendor')}
-          options={[
-            { value: null, label: t('All vendors') },
-            ...vendors.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={filter.vendorId}
-          onChange={(vendorId) => change({ vendorId })}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      {!!filter.vendorId && <ChosenVendor {...byVendor} />}
+      {choosing && <VendorChoice {...byVendor} onClose={() => setChoosing(false)} />}
     </View>
   );
-}
+});

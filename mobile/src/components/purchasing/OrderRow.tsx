@@ -1,5 +1,7 @@
 import { isOpen } from '@point-sale/core/purchasing/history';
 import type { OrderSummary } from '@point-sale/till/purchasing/order-queries';
+import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
@@ -31,14 +33,15 @@ export function OrderBadges({ status, hasOrder, closedShort, late, flagged }: St
   );
 }
 
-export function OrderRow({
-  order,
-  ...row
-}: {
+export const openOrder = (id: string) => router.push(`/orders/${id}`);
+
+interface OrderRowProps {
   order: OrderSummary;
   selected?: boolean;
-  onPress: () => void;
-}) {
+  onOpen: (orderId: string) => void;
+}
+
+export const OrderRow = memo(function OrderRow({ order, selected, onOpen }: OrderRowProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
   const { progress } = useGoodsText();
@@ -53,7 +56,8 @@ export function OrderRow({
           ? progress(order.receivedUnits, order.orderedUnits)
           : undefined
       }
-      {...row}
+      selected={selected}
+      onPress={() => onOpen(order.id)}
     />
   );
-}
+});

@@ -94,7 +94,7 @@ function Counting({ purchase, tally }: { purchase: PurchaseView | null; tally: T
   const details = (
     <>
       {!purchase && <VendorField form={form} name="vendorId" />}
-      {purchase && !isOpen(purchase.status) && !form.formState.isSubmitting && (
+      {purchase && !isOpen(purchase.status) && (
         <Banner
           tone="warning"
           text={t('This order is not awaited any more. Amend it, or make a new delivery with no order.')}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OrderRow } from '@/components/purchasing/OrderRow';
+import { openOrder, OrderRow } from '@/components/purchasing/OrderRow';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
 import { Loaded } from '@/components/shared/Loaded';
@@ -23,7 +23,7 @@ function VendorOrders({ vendorId, header }: { vendorId: string; header: ReactEle
       header={header}
       renderRow={(order) => (
         <View className="px-1 md:px-3">
-          <OrderRow order={order} onPress={() => router.push(`/orders/${order.id}`)} />
+          <OrderRow order={order} onOpen={openOrder} />
         </View>
       )}
       empty={

@@ -1,4 +1,4 @@
-import { listVendors } from '@point-sale/till/purchasing/vendors';
+import { listVendorChoices } from '@point-sale/till/purchasing/vendors';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function VendorField<V extends FieldValues, O>({
   const { t } = useTranslation();
   const { value, onChange, error } = useField(bound);
   const [adding, setAdding] = useState(false);
-  const options = (useTillQuery(listVendors).data?.vendors ?? [])
+  const options = (useTillQuery(listVendorChoices).data ?? [])
     .filter(({ id, archived }) => !archived || id === value)
     .map(({ id, name }) => ({ value: id, label: name }));
   return (
