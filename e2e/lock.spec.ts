@@ -1,3 +1,4 @@
+import { saveStore } from '@point-sale/till/business/stores';
 import { expect, test } from './support/fixtures';
 import { button, enterPin, field, openTill, OWNER_PIN, signIn, text, unlock } from './support/steps';
 import { addCashier, cashier } from './support/stocked-shop';
@@ -50,6 +51,24 @@ test('an idle till locks, keeps what was typed for the same user, and drops it f
   await page.clock.fastForward('05:01');
   await unlock(page, cashier);
   await expect(page).toHaveURL(/\/checkout$/);
+});
+
+test('a half-typed form outlasts the lock button, and switching store asks first', async ({ page, shop }) => {
+  const harbour = { name: 'Harbour', code: 'HAR', timeZone: 'UTC', defaultRateId: null, active: true };
+  await saveStore(shop.owner, harbour);
+  await openTill(page, shop, { path: '/users/create' });
+  await field(page, 'Name').fill('Half typed');
+  await button(page, 'Lock').click();
+  await unlock(page);
+  await button(page, 'Switch store: Main').click();
+  await button(page, 'Harbour, HAR').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('Half typed');
+
+  await button(page, 'Switch store: Main').click();
+  await button(page, 'Harbour, HAR').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Switch store: Harbour')).toBeVisible();
 });
 
 test('the account password resets a forgotten PIN', async ({ page, shop }) => {

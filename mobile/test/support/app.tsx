@@ -14,6 +14,8 @@ export const PIN = '2468';
 export const patiently = { timeout: 30_000 };
 const routes = requireContext(resolve('app'));
 
+const seeded = [];
+
 /** A signed-in tablet that is offline. Returns its owner, to set the scene with the till's own operations. */
 export async function seedTablet() {
   const [businessId, userId, storeId] = [randomUUID(), randomUUID(), randomUUID()];
@@ -27,6 +29,7 @@ export async function seedTablet() {
     currency: 'USD',
     serverUrl: 'http://127.0.0.1:0',
   });
+  seeded.push(till);
   const change = (kind, data, inStore = null) => ({
     id: randomUUID(),
     kind,
@@ -78,6 +81,7 @@ export async function openApp(path) {
 
 afterEach(async () => {
   await signOut();
+  for (const till of seeded.splice(0)) await till.db.destroy();
   useSession.setState({ started: false });
 });
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 
 function PreviewRow({ row }: { row: ReceiptRow }) {
-  if (row.kind === 'rule') return <View className="my-3 border-t border-rule" />;
+  if (row.kind === 'rule') return <View className="my-3 mr-3 border-t border-rule" />;
   if (row.kind !== 'pair') {
     return (
-      <Text variant={row.kind === 'title' ? 'heading' : 'small'} className="text-center">
+      <Text variant={row.kind === 'title' ? 'heading' : 'small'} className="pr-3 text-center">
         {row.text}
       </Text>
     );

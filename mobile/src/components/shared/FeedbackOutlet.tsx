@@ -8,11 +8,13 @@ import { useFeedback, type AskedQuestion, type Notice } from '@/stores/feedback'
 
 const NOTICE_TIME = 5000;
 /** Above the tab bar and a screen's main button, and clear of the cart on a tablet. */
-const noticePlace = { bottom: 96, maxWidth: 420 } as const;
-const noticeGutter = { marginHorizontal: 16 };
+const ON_SCREEN = { bottom: 96, maxWidth: 420 } as const;
+/** A phone's sheet has its fields at the bottom. */
+const OVER_SHEET = { ...ON_SCREEN, top: 112, bottom: 'auto' } as const;
+const GUTTER = { marginHorizontal: 16 };
 const dismissNotice = () => useFeedback.setState({ notice: null });
 
-function NoticeBar({ notice }: { notice: Notice }) {
+function NoticeBar({ notice, overSheet }: { notice: Notice; overSheet: boolean }) {
   // Paper's own timer would not start again for a second notice with the same words.
   useEffect(() => {
     const timer = setTimeout(dismissNotice, NOTICE_TIME);
@@ -25,8 +27,8 @@ function NoticeBar({ notice }: { notice: Notice }) {
       elevation={0}
       duration={Infinity}
       action={notice.action}
-      style={noticeGutter}
-      wrapperStyle={noticePlace}
+      style={GUTTER}
+      wrapperStyle={overSheet ? OVER_SHEET : ON_SCREEN}
       onDismiss={dismissNotice}
     >
       {notice.text}
@@ -68,7 +70,7 @@ export function FeedbackOutlet({ layer }: { layer?: string }) {
   if (layers.at(-1) !== layer) return null;
   return (
     <>
-      {notice && <NoticeBar notice={notice} />}
+      {notice && <NoticeBar notice={notice} overSheet={layer !== undefined} />}
       {question && <QuestionDialog {...question} />}
     </>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { errorText } from '@/lib/errors';
 import { EmptyState } from './EmptyState';
+import { goBack } from './Screen';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -48,7 +49,9 @@ export function Loaded<Data>({
         icon="search"
         title={t('Not found')}
         message={t('It may belong to another store, or not have synced yet.')}
-      />
+      >
+        <Button variant="outline" label={t('Back')} onPress={() => goBack('/')} />
+      </EmptyState>
     );
   }
   return children(query.data);

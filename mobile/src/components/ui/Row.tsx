@@ -40,36 +40,39 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-1">
-        <Text variant="strong" tone={tone} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!(subtitle || badges) && (
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {!!subtitle && (
-              <Text variant="small" tone={quiet} numberOfLines={2} className="shrink">
-                {subtitle}
-              </Text>
-            )}
-            {!!badges && (
-              <View id={badgesId} style={noBox}>
-                {badges}
-              </View>
-            )}
-          </View>
-        )}
-      </View>
-      <View className="items-end">
-        {!!figure && (
-          <Text variant="figure" tone={selected ? tone : figureTone}>
-            {figure}
+      {/* A long figure drops below the title, and does not squeeze it. */}
+<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-36 gap-1">
+          <Text variant="strong" tone={tone} numberOfLines={2}>
+            {title}
           </Text>
-        )}
-        {!!caption && (
-          <Text variant="small" tone={quiet}>
-            {caption}
-          </Text>
-        )}
+          {!!(subtitle || badges) && (
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              {!!subtitle && (
+                <Text variant="small" tone={quiet} numberOfLines={2} className="shrink">
+                  {subtitle}
+                </Text>
+              )}
+              {!!badges && (
+                <View id={badgesId} style={noBox}>
+                  {badges}
+                </View>
+              )}
+            </View>
+          )}
+        </View>
+        <View className="ml-auto items-end">
+          {!!figure && (
+            <Text variant="figure" tone={selected ? tone : figureTone}>
+              {figure}
+            </Text>
+          )}
+          {!!caption && (
+            <Text variant="small" tone={quiet}>
+              {caption}
+            </Text>
+          )}
+        </View>
       </View>
       {onPress && !figure && !trailing && <Icon name={selected ? 'check' : 'chevron-right'} tone={quiet} />}
     </>
