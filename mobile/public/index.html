@@ -17,6 +17,14 @@
       #root {
         display: flex;
       }
+      /* A screen under another keeps its layout. With no height, its list would draw every row, and again on return. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+          pointer-events: none;
+        }
+      }
     </style>
   </head>
   <body>
