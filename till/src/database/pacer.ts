@@ -46,14 +46,13 @@ export function createPacer(foreground: Database) {
   }
 
   /** Returns where the slice ended. */
-  async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>, whole: boolean) {
+  async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>) {
     const deadline = performance.now() + LONGEST_WAIT;
     const givesWay = () => items.length > SMALLEST_SLICE.inUse && performance.now() < deadline;
     for (;;) {
       while (givesWay() && usedWithin(QUIET)) await sleep(QUIET / 2);
       const mode = tillInUse() ? 'inUse' : 'idle';
-      const paced = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
-      const size = whole && mode === 'idle' ? items.length : paced;
+      const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
       const slice = items.slice(start, start + size);
       const end = start + slice.length;
       const began = performance.now();
@@ -71,10 +70,9 @@ export function createPacer(foreground: Database) {
     }
   }
 
-  /** With `whole`, an idle till takes all the items in one transaction, however long that is. */
-  async function inSlices<T>(items: readonly T[], work: SliceWork<T>, { whole = false } = {}): Promise<void> {
+  async function inSlices<T>(items: readonly T[], work: SliceWork<T>): Promise<void> {
     let start = 0;
-    do start = await runSlice(items, start, work, whole);
+    do start = await runSlice(items, start, work);
     while (start < items.length);
   }
 

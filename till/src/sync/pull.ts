@@ -11,7 +11,7 @@ import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import { together, type Round } from './round';
 
 /** Totals and indexes are written once for each commit, so a first sync gathers this many changes into one. */
-const GATHERED = 8000;
+const GATHERED = 4000;
 
 interface Fetched {
   page: PullAnswer;
@@ -68,8 +68,11 @@ async function applyPage(round: Round, before: Bookmark, { page, clockError }: F
       await applySlice(trx, page.changes, true);
     });
     await dropLostStores(round, page.storeIds);
+  } else if (isFirstSync) {
+    // The till is not open yet, so there is nobody to give way to.
+    await db.transaction().execute((trx) => applySlice(trx, page.changes, true));
   } else {
-    await round.inSlices(page.changes, applySlice, { whole: isFirstSync });
+    await round.inSlices(page.changes, applySlice);
   }
   if (restart || page.changes.length > 0 || before.remaining > 0) round.noteChanges({ quietly: isFirstSync });
   round.onPage?.(page, bookmark, clockError);
@@ -89,7 +92,7 @@ export async function pullChanges(round: Round): Promise<Bookmark> {
   async function gatherPages(since: string): Promise<Fetched> {
     let gathered = await fetchPage(since);
     const wantsMore = ({ changes, remaining, restart }: PullAnswer) =>
-      remaining > 0 && !restart && changes.length < GATHERED && !round.tillInUse();
+      remaining > 0 && !restart && changes.length < GATHERED;
     while (wantsMore(gathered.page)) {
       // What has come is kept. The next call meets the failure or the restart again.
       const next = await fetchPage(gathered.page.cursor).catch(() => null);
