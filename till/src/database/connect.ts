@@ -8,6 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 import type { SqlConnection } from '../ports';
+import { keepingRecords } from './kept-records';
 import type { Database, Tables } from './tables';
 
 /** The same database, for work that nobody is waiting for. */
@@ -75,7 +76,7 @@ export async function connect(sqlite: SqlConnection): Promise<Database> {
   await sqlite.query('pragma cache_size = -16000', []);
   // Otherwise each bulk statement copies the pages that it changes to a file, in case it alone must be undone.
   await sqlite.query('pragma temp_store = MEMORY', []);
-  const driver = queuedDriver(sqlite);
+  const driver = queuedDriver(keepingRecords(sqlite));
   const background: Background = { db: databaseOn(driver), lastUsedAt: -Infinity };
   const noteUse = () => void (background.lastUsedAt = performance.now());
   const db = databaseOn({

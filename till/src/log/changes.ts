@@ -64,10 +64,12 @@ export async function applyChanges(
   changes: readonly Change[],
   state: Exclude<SyncState, 'failed'>,
   context: ProjectionContext,
+  /** What `readSubjects` gives for these changes, if the caller has just read it. */
+  alreadyRead?: ReadonlyMap<string, Change[]>,
 ): Promise<void> {
   if (changes.length === 0) return;
   const arriving = groupBy(changes, subjectOf);
-  const held = await readSubjects(trx, arriving.keys());
+  const held = alreadyRead ?? (await readSubjects(trx, arriving.keys()));
   await storeChanges(trx, changes, state);
   const after = [...arriving].map(([subject, group]) => [
     ...byId([...(held.get(subject) ?? []), ...group]).values(),

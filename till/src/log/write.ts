@@ -37,7 +37,8 @@ export interface Writer extends Workplace {
 }
 
 async function commit({ till }: Operator, { db, users }: Writer, changes: Change[]) {
-  const groups = await readSubjects(db, changes.map(subjectOf));
+  const held = await readSubjects(db, changes.map(subjectOf));
+  const groups = new Map(held);
   const members = byId(users);
   for (const change of changes) {
     const earlier = groups.get(subjectOf(change)) ?? [];
@@ -48,7 +49,7 @@ async function commit({ till }: Operator, { db, users }: Writer, changes: Change
     groups.set(subjectOf(change), [...earlier, change]);
     if (change.kind === 'user') members.set(change.data.id, change.data);
   }
-  await applyChanges(db, changes, 'pending', till);
+  await applyChanges(db, changes, 'pending', till, held);
   const sale = ofKind(changes, 'sale').at(-1);
   if (sale) await noteSaleTime(db, sale.at);
 }
