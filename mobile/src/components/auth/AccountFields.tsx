@@ -18,13 +18,14 @@ export const accountDefaults = () => {
 interface AccountFieldsProps<V extends FieldValues, O> {
   form: Bound<V, O>['form'];
   isNew?: boolean;
-  askForServer?: boolean;
+  /** The tablet is signed in already, and stays with its server. */
+  keepServer?: boolean;
 }
 
 export function AccountFields<V extends ReturnType<typeof accountDefaults>, O>({
   form,
   isNew,
-  askForServer = !ownServerUrl,
+  keepServer,
 }: AccountFieldsProps<V, O>) {
   const { t } = useTranslation();
   const field = (name: keyof ReturnType<typeof accountDefaults>) => ({
@@ -34,7 +35,7 @@ export function AccountFields<V extends ReturnType<typeof accountDefaults>, O>({
   });
   return (
     <>
-      {askForServer && (
+      {!ownServerUrl && !keepServer && (
         <TextField
           {...field('serverUrl')}
           label={t('Server address')}

@@ -20,7 +20,7 @@ export function SignInForm({ resettingPin }: { resettingPin?: boolean }) {
   });
   return (
     <>
-      <AccountFields form={form} askForServer={resettingPin ? false : undefined} />
+      <AccountFields form={form} keepServer={resettingPin} />
       <Submit form={form} submitLabel={t('Sign in')} />
     </>
   );

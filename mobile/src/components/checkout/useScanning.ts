@@ -6,19 +6,19 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/useShop';
-import { addItem } from '@/stores/cart';
+import { addItem, useCart } from '@/stores/cart';
 import { notify } from '@/stores/feedback';
 import { inTurn } from './in-turn';
 
-/** What the manager left for the Product Editor to add. */
-let awaited: { code: string; qty?: number } | null = null;
+/** What the manager left for the Product Editor to add, and to which cart. */
+let awaited: { code: string; qty?: number; cartId: string } | null = null;
 
 /** Puts that product in the cart on the way back, so that it need not be scanned again. */
 export function useAddedProduct(): void {
   const { operator } = useShop();
   useFocusEffect(
     useCallback(() => {
-      if (!awaited) return;
+      if (awaited?.cartId !== useCart.getState().cart.id) return;
       const { code, qty } = awaited;
       awaited = null;
       inTurn(async () => {
@@ -51,7 +51,7 @@ export function useScanning() {
       label: t('Add product'),
       onPress() {
         onLeave?.();
-        awaited = { code, qty };
+        awaited = { code, qty, cartId: useCart.getState().cart.id };
         router.push({ pathname: '/products/create', params: mayBeBarcode(code) ? { barcode: code } : {} });
       },
     });

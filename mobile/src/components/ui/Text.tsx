@@ -28,7 +28,7 @@ export type Tone = keyof typeof tones;
 const figures: TextVariant[] = ['hero', 'total', 'figure'];
 const tabular = { fontVariant: ['tabular-nums' as const] };
 
-interface Props extends Omit<TextProps, 'style'> {
+interface StyledTextProps extends Omit<TextProps, 'style'> {
   variant?: TextVariant;
   tone?: Tone;
   /** For a figure that would not fit at its variant's size: see `sizeToFit`. */
@@ -41,7 +41,7 @@ export function Text({
   size,
   className = '',
   ...props
-}: Props) {
+}: StyledTextProps) {
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
