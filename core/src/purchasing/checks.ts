@@ -4,7 +4,7 @@ import { movingAverageCost } from '../stock/moving-average';
 import { ofKind, type Change } from '../sync/changes';
 import { conflict, requireFigures, targetMissing, type Check, type Checks } from '../sync/check-kit';
 import { quantityText } from './amending';
-import { purchaseHistory, stands } from './history';
+import { findDocument, purchaseHistory, stands } from './history';
 import { unitsIn } from './packs';
 import {
   deliveredLine,
@@ -86,10 +86,7 @@ const checkReturn: Check<'vendorReturn'> = ({ data }, { earlier }) => {
 };
 
 const checkReversal: Check<'reversal'> = ({ data }, { earlier }) => {
-  const { deliveries, entries } = purchaseHistory(earlier);
-  const target = [...deliveries, ...deliveries.flatMap(({ returns }) => returns), ...entries].find(
-    ({ id }) => id === data.targetId,
-  );
+  const target = findDocument(purchaseHistory(earlier), data.targetId);
   if (!target) throw targetMissing();
   requireVendor(data.vendorId, [target]);
   requireNotBefore(data.day, target);

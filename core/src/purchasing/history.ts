@@ -2,6 +2,7 @@ import { byId, compareText, groupBy } from '../collections';
 import { sumBy } from '../money/arithmetic';
 import { ofKind, type Change, type ChangeOf } from '../sync/changes';
 import { packsFilledBy, unitsIn } from './packs';
+import { deliveredLine } from './pricing';
 import type { OrderLine, OrderStatus } from './schemas';
 
 type Reversal = ChangeOf<'reversal'>;
@@ -42,6 +43,16 @@ export interface Purchase {
 
 export const stands = ({ reversal }: { reversal: Reversal | null }) => reversal === null;
 export const isOpen = (status: OrderStatus) => status === 'ordered' || status === 'partially_received';
+
+/** A purchase's delivery, return or ledger entry. */
+export const findDocument = ({ deliveries, entries }: Purchase, documentId: string) =>
+  [...deliveries, ...deliveries.flatMap(({ returns }) => returns), ...entries].find(
+    ({ id }) => id === documentId,
+  );
+
+/** What a delivery's line still holds, and so can be returned. */
+export const unitsHeld = ({ data, returnedUnits }: DeliveryHistory, line: number) =>
+  deliveredLine(data, line).units - (returnedUnits[line] ?? 0);
 
 /** A reversal that races a return counts for nothing until the server has chosen between them. */
 export function standingChanges(changes: readonly Change[]): Change[] {

@@ -26,9 +26,12 @@ export function priceDelivery<Line extends LineToReceive>(
   return { lines, total: sumBy(lines, (line) => line.total) + freight };
 }
 
+type Billed = Pick<Delivery, 'invoiceTotal' | 'total'>;
+
+export const billedTotal = ({ invoiceTotal, total }: Billed) => invoiceTotal ?? total;
+
 /** What the vendor billed beyond the goods and freight; negative if less. */
-export const invoiceDifference = ({ invoiceTotal, total }: Pick<Delivery, 'invoiceTotal' | 'total'>) =>
-  (invoiceTotal ?? total) - total;
+export const invoiceDifference = (delivery: Billed) => billedTotal(delivery) - delivery.total;
 
 /** What each line brings to its product's cost: its value and share of the freight, both without tax. */
 export function landedCosts({

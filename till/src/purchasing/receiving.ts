@@ -3,7 +3,7 @@ import { documentLines, parseOrRefuse, day as dayField } from '@point-sale/core/
 import { stillADraft } from '@point-sale/core/purchasing/checks';
 import { isOpen, type LineProgress } from '@point-sale/core/purchasing/history';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
-import { invoiceDifference, landedCosts, priceDelivery } from '@point-sale/core/purchasing/pricing';
+import { billedTotal, landedCosts, priceDelivery } from '@point-sale/core/purchasing/pricing';
 import { invoice, pack, type Invoice, type Pack } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
@@ -103,7 +103,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
     writer.record('delivery', { ...delivery, number }, { id, after });
 
     const { vendorId, purchaseId, day } = delivery;
-    const amount = delivery.total + invoiceDifference(delivery);
+    const amount = billedTotal(delivery);
     if (paidBy && amount > 0) {
       const details = {
         day,
@@ -145,7 +145,7 @@ export async function previewDelivery(operator: Operator, input: DeliveryInput) 
     };
   });
   const balance = await readBalance(db, delivery.vendorId);
-  const owed = delivery.total + invoiceDifference(delivery);
+  const owed = billedTotal(delivery);
   return {
     delivery,
     products,

@@ -1,5 +1,5 @@
 import type { LedgerEntry } from '@point-sale/core/purchasing/ledger';
-import type { Day, DayRange } from '@point-sale/core/time/days';
+import type { DayRange } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
 import { requirePermission, type Operator } from '../access/operator';
 import type { Database } from '../database/tables';
@@ -28,11 +28,8 @@ export async function readBalance(db: Database, vendorId: string): Promise<numbe
   return row?.balance ?? 0;
 }
 
-const ledgerOf = (db: Database, vendorId: string, until?: Day) =>
-  db
-    .selectFrom('vendorLedger')
-    .where('vendorId', '=', vendorId)
-    .$if(until !== undefined, (query) => query.where('day', '<=', until ?? ''));
+const ledgerOf = (db: Database, vendorId: string) =>
+  db.selectFrom('vendorLedger').where('vendorId', '=', vendorId);
 
 /** A vendor's ledger with a running balance: all of it, a `range` of days, or its `latest` lines. */
 export async function readStatement(
@@ -41,7 +38,8 @@ export async function readStatement(
   { range, latest = -1 }: { range?: DayRange; latest?: number } = {},
 ): Promise<Statement> {
   const { can } = await requirePermission(operator, 'purchase');
-  const ledger = ledgerOf(operator.till.db, vendorId, range?.to);
+  const whole = ledgerOf(operator.till.db, vendorId);
+  const ledger = range ? whole.where('day', '<=', range.to) : whole;
   const total = ledger.select(sql<number>`coalesce(sum(amount), 0)`.as('closing'));
   // One statement, so that a sync cannot slip between the lines and their total.
   const newestFirst = await ledger

@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
-import type { Operator } from '../access/operator';
+import { requirePermission, type Operator } from '../access/operator';
 import { localValue } from '../database/local-values';
 import { hasChange } from '../log/changes';
 import { viewPurchase } from './order-queries';
@@ -60,7 +60,8 @@ export const emptyTally = (id: string, lineIds: readonly string[]): Tally => ({
 /** The count so far, with the order that it is of. Null if there is no such order. */
 export async function openTally(operator: Operator, orderId: string | null) {
   const { till, storeId } = operator;
-  const purchase = await viewPurchase(operator, orderId ?? '');
+  await requirePermission(operator, 'purchase');
+  const purchase = orderId ? await viewPurchase(operator, orderId) : null;
   if (orderId && !purchase?.order) return null;
   const blank = emptyTally(till.newId(), purchase?.lines.map(({ id }) => id) ?? []);
   const stored = await storedTally(storeId, orderId).read(till.db);

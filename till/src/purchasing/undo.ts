@@ -1,5 +1,5 @@
 import { documentLines, parseOrRefuse } from '@point-sale/core/fields';
-import type { DeliveryHistory } from '@point-sale/core/purchasing/history';
+import { findDocument, type DeliveryHistory } from '@point-sale/core/purchasing/history';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
 import { deliveredLine, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { returnedUnits } from '@point-sale/core/purchasing/schemas';
@@ -25,19 +25,17 @@ export interface ReturnInput {
 
 async function requireDocument(db: Database, documentId: string) {
   const purchaseId = await purchaseIdOf(db, documentId);
-  const { deliveries = [], entries = [] } = purchaseId ? await readPurchase(db, purchaseId) : {};
-  const documents = [...deliveries, ...deliveries.flatMap(({ returns }) => returns), ...entries];
-  const document = documents.find(({ id }) => id === documentId);
+  const document = purchaseId && findDocument(await readPurchase(db, purchaseId), documentId);
   if (!document) throw targetMissing();
   return document;
 }
 
 /** What the vendor would credit for these lines. */
-export function draftReturn({ data, returnedUnits: held }: DeliveryHistory, lines: ReturnInput['lines']) {
+export function draftReturn({ data, returnedUnits: earlier }: DeliveryHistory, lines: ReturnInput['lines']) {
   const counts = parseOrRefuse(documentLines(count), lines);
   const returned = lines.map(({ line }, index) => {
     const units = unitsIn(counts[index] ?? {}, deliveredLine(data, line).packSize);
-    return parseOrRefuse(returnedUnits, { line, units, before: held[line] ?? 0 });
+    return parseOrRefuse(returnedUnits, { line, units, before: earlier[line] ?? 0 });
   });
   return priceReturn(data, returned);
 }

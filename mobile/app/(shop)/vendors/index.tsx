@@ -21,7 +21,10 @@ export default function VendorsScreen() {
   const [chosenId, setChosenId] = useState<string>();
   const [sheet, setSheet] = useState<'create' | 'ageing' | null>(null);
   const open = (id: string) => (isTablet ? setChosenId(id) : router.push(`/vendors/${id}`));
-  const shownId = isTablet ? (chosenId ?? query.data?.vendors.find(isListed)?.id) : undefined;
+  // The first vendor stays shown once it is, even if it is renamed or another syncs in before it.
+  const firstId = query.data?.vendors.find(isListed)?.id;
+  if (!chosenId && firstId) setChosenId(firstId);
+  const shownId = isTablet ? chosenId : undefined;
 
   const actions = (
     <>

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { NumberField } from '@/components/form/Fields';
 import { IconButton } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
-import { lineField, LineFrame } from './LinesLayout';
+import { CountFields } from './CountFields';
+import { lineFields, LineFrame } from './LineFrame';
 import { RateField } from './RateField';
 import type { CountRow, TallyForm, TallyReader } from './tally-form';
 
@@ -58,28 +59,13 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
       }
       figure={figures && units > 0 ? money(figures.total) : undefined}
     >
-      {inPacks && (
-        <NumberField
-          form={form}
-          name={`lines.${id}.packs`}
-          label={t('Packs')}
-          placeholder="0"
-          {...lineField}
-        />
-      )}
-      <NumberField
-        form={form}
-        name={`lines.${id}.looseUnits`}
-        label={inPacks ? t('Loose') : t('Units')}
-        placeholder="0"
-        {...lineField}
-      />
+      <CountFields form={form} name={`lines.${id}`} inPacks={inPacks} />
       <NumberField
         form={form}
         name={`lines.${id}.packCost`}
         label={t('Cost')}
         placeholder={editable('cost', packCost)}
-        {...lineField}
+        {...lineFields.cost}
       />
       {extraIndex !== undefined && (
         <>
@@ -87,7 +73,7 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
             form={form}
             name={`extras.${extraIndex}.packSize`}
             label={t('Pack of')}
-            {...lineField}
+            {...lineFields.count}
           />
           <RateField form={form} name={`extras.${extraIndex}.rateId`} rates={rates} />
         </>

@@ -1,16 +1,21 @@
 import { signOf } from '@point-sale/core/purchasing/digest';
-import { stands, type DeliveryHistory, type Reversible } from '@point-sale/core/purchasing/history';
-import { deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
+import {
+  stands,
+  unitsHeld,
+  type DeliveryHistory,
+  type Reversible,
+} from '@point-sale/core/purchasing/history';
+import { billedTotal, deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
 import { ledgerTypeName } from '@point-sale/till/purchasing/wording';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
 import { formatDay } from '@/lib/dates';
+import { AmountLine } from './AmountLine';
 import { Clipped } from './Clipped';
 import { ReverseButton } from './ReverseButton';
 import { ReversalNote, TimelineEvent } from './TimelineEvent';
@@ -18,32 +23,21 @@ import { useGoodsText } from './useGoodsText';
 
 const FIRST_LINES = 4;
 
-function AmountLine({ label, amount }: { label: string; amount: number }) {
-  const { money } = useShop().formats;
-  return (
-    <View className="flex-row justify-between gap-4">
-      <Text variant="small" tone="subtle" className="shrink">
-        {label}
-      </Text>
-      <Text variant="small">{money(amount)}</Text>
-    </View>
-  );
-}
-
 export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory; flagged: boolean }) {
   const { t } = useTranslation();
   const { store, formats } = useShop();
+  const { money, quantity } = formats;
   const { price } = useGoodsText();
-  const { id, data, differenceReversal, returnedUnits } = delivery;
+  const { id, data, differenceReversal } = delivery;
   const difference = invoiceDifference(data);
   const canReturn =
-    delivery.storeId === store.id && data.lines.some(({ units }, line) => units > (returnedUnits[line] ?? 0));
+    delivery.storeId === store.id && data.lines.some((_, line) => unitsHeld(delivery, line) > 0);
   return (
     <TimelineEvent
       icon="download"
       title={t('Delivery')}
       change={delivery}
-      amount={data.total + (differenceReversal ? 0 : difference)}
+      amount={differenceReversal ? data.total : billedTotal(data)}
       facts={[
         data.number,
         formatDay(data.day),
@@ -75,13 +69,13 @@ export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory
           {(line, index) => (
             <AmountLine
               key={index}
-              label={`${formats.quantity(line.units)} × ${line.name}, ${price(line)}`}
-              amount={line.total}
+              label={`${quantity(line.units)} × ${line.name}, ${price(line)}`}
+              value={money(line.total)}
             />
           )}
         </Clipped>
-        {data.freight > 0 && <AmountLine label={t('Freight')} amount={data.freight} />}
-        {difference !== 0 && <AmountLine label={t('Invoice difference')} amount={difference} />}
+        {data.freight > 0 && <AmountLine label={t('Freight')} value={money(data.freight)} />}
+        {difference !== 0 && <AmountLine label={t('Invoice difference')} value={money(difference)} />}
       </View>
       {differenceReversal && <ReversalNote reversal={differenceReversal} />}
     </TimelineEvent>
@@ -96,7 +90,7 @@ export function ReturnEvent({
   delivery: DeliveryHistory;
 }) {
   const { t } = useTranslation();
-  const { quantity } = useShop().formats;
+  const { money, quantity } = useShop().formats;
   const { number, replace, reason, lines, total } = made.data;
   return (
     <TimelineEvent
@@ -113,7 +107,7 @@ export function ReturnEvent({
             <AmountLine
               key={line}
               label={`${quantity(units)} × ${deliveredLine(delivery.data, line).name}`}
-              amount={0 - credit}
+              value={money(0 - credit)}
             />
           )}
         </Clipped>
@@ -124,6 +118,7 @@ export function ReturnEvent({
 
 export function EntryEvent({ entry }: { entry: Reversible<'vendorEntry'> }) {
   const { t } = useTranslation();
+  const { money } = useShop().formats;
   const { type, day, amount, tax, method, reference, note } = entry.data;
   return (
     <TimelineEvent
@@ -134,7 +129,7 @@ export function EntryEvent({ entry }: { entry: Reversible<'vendorEntry'> }) {
       facts={[formatDay(day), method && t(methodLabels[method]), reference, note]}
       actions={<ReverseButton label={t('Reverse entry')} targetId={entry.id} />}
     >
-      {tax > 0 && <AmountLine label={t('Tax included')} amount={tax} />}
+      {tax > 0 && <AmountLine label={t('Tax included')} value={money(tax)} />}
     </TimelineEvent>
   );
 }

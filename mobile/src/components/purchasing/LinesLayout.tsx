@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { List } from '@/components/shared/List';
 import { Screen, type HeaderProps } from '@/components/shared/Screen';
-import { Text, type Tone } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
 
 const SIDE_PANE_FROM = 1100;
@@ -46,44 +45,3 @@ export function LinesLayout<Line extends { id: string }>(props: LinesLayoutProps
     </Screen>
   );
 }
-
-interface LineFrameProps {
-  name: string;
-  facts: string;
-  /** Something to notice about the line. */
-  remark?: { text: string; tone: Tone } | false;
-  figure?: string;
-  /** The line's fields. */
-  children: ReactNode;
-}
-
-export function LineFrame({ name, facts, remark, figure, children }: LineFrameProps) {
-  return (
-    <View
-      role="group"
-      aria-label={name}
-      className="flex-row flex-wrap gap-x-4 gap-y-2 border-b border-rule px-4 py-3 md:px-6"
-    >
-      <View className="shrink grow-[999] basis-60">
-        <View className="flex-row items-baseline justify-between gap-3">
-          <Text variant="strong" numberOfLines={2} className="shrink">
-            {name}
-          </Text>
-          {!!figure && <Text variant="figure">{figure}</Text>}
-        </View>
-        <Text variant="small" tone="subtle">
-          {facts}
-        </Text>
-        {remark && (
-          <Text variant="small" tone={remark.tone}>
-            {remark.text}
-          </Text>
-        )}
-      </View>
-      <View className="max-w-full grow flex-row flex-wrap items-start gap-2">{children}</View>
-    </View>
-  );
-}
-
-/** For a field in a `LineFrame`. Enter, which a keyboard-wedge scanner presses, must not submit the document. */
-export const lineField = { className: 'w-20 grow md:w-24', onSubmitEditing: undefined };

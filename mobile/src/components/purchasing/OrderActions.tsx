@@ -33,7 +33,9 @@ export function OrderActions({ purchase }: { purchase: PurchaseView }) {
 
   return (
     <View className="w-full max-w-list flex-row flex-wrap gap-2 self-center px-4 py-3 md:px-6">
-      {status === 'draft' ? (
+      {vendorId === null ? (
+        <Button label={t('Choose a vendor')} onPress={() => edit(id)} className="grow" />
+      ) : status === 'draft' ? (
         <Button
           label={t('Send')}
           icon="send"

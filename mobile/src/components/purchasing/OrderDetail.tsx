@@ -11,7 +11,6 @@ import { Loaded } from '@/components/shared/Loaded';
 import { Body } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
@@ -19,6 +18,7 @@ import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDay } from '@/lib/dates';
 import { Clipped } from './Clipped';
+import { LineText } from './LineFrame';
 import { OrderActions } from './OrderActions';
 import { OrderBadges } from './OrderRow';
 import { OrderTotals } from './OrderTotals';
@@ -76,26 +76,26 @@ function Lines({ purchase }: { purchase: PurchaseView }) {
   const { t } = useTranslation();
   const { money, quantity } = useShop().formats;
   const { price, progress } = useGoodsText();
-  const amountOf = ({ packs, packSize }: PurchaseView['lines'][number]) =>
-    packSize === ONE_UNIT ? quantity(packs) : `${quantity(packs)} × ${quantity(packSize)}`;
+  const factsOf = ({ packs, rate, ...pack }: PurchaseView['lines'][number]) => [
+    pack.packSize === ONE_UNIT ? quantity(packs) : `${quantity(packs)} × ${quantity(pack.packSize)}`,
+    price(pack),
+    rate && (rate.inclusive ? rate.name : t('plus {{name}}', { name: rate.name })),
+  ];
   return (
     <Section title={t('Lines')}>
-      <View className="-mt-3">
-        <Clipped items={purchase.lines} first={FIRST_LINES}>
-          {(line) => (
-            <Row
-              key={line.id}
-              title={line.name}
-              subtitle={[amountOf(line), price(line), line.rate?.name].filter(Boolean).join(' · ')}
+      <Clipped items={purchase.lines} first={FIRST_LINES}>
+        {(line) => (
+          <View key={line.id} className="border-b border-rule pb-3">
+            <LineText
+              name={line.name}
+              facts={factsOf(line).filter(Boolean).join(' · ')}
               figure={money(line.total)}
               caption={purchase.sent ? progress(line.receivedUnits, line.orderedUnits) : undefined}
             />
-          )}
-        </Clipped>
-      </View>
-      <View className="px-3">
-        <OrderTotals lines={purchase.lines} />
-      </View>
+          </View>
+        )}
+      </Clipped>
+      <OrderTotals lines={purchase.lines} />
     </Section>
   );
 }

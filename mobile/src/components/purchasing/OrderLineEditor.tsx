@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { NumberField } from '@/components/form/Fields';
 import { IconButton } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
-import { lineField, LineFrame } from './LinesLayout';
+import { lineFields, LineFrame } from './LineFrame';
 import type { OrderForm, TypedOrderLine } from './order-form';
 import { RateField } from './RateField';
 import { useGoodsText } from './useGoodsText';
@@ -55,12 +55,17 @@ export function OrderLineEditor({
         form={form}
         name={`lines.${index}.packs`}
         label={sent && sent.packSize !== ONE_UNIT ? t('Packs') : t('Quantity')}
-        {...lineField}
+        {...lineFields.count}
       />
       {!sent && (
         <>
-          <NumberField form={form} name={`lines.${index}.packSize`} label={t('Pack of')} {...lineField} />
-          <NumberField form={form} name={`lines.${index}.packCost`} label={t('Cost')} {...lineField} />
+          <NumberField
+            form={form}
+            name={`lines.${index}.packSize`}
+            label={t('Pack of')}
+            {...lineFields.count}
+          />
+          <NumberField form={form} name={`lines.${index}.packCost`} label={t('Cost')} {...lineFields.cost} />
           <RateField form={form} name={`lines.${index}.rateId`} rates={rates} />
         </>
       )}

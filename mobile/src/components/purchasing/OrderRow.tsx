@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { orderStatusLabels } from '@/constants/order-labels';
 import { useShop } from '@/hooks/useShop';
+import { formatDay } from '@/lib/dates';
 import { useGoodsText } from './useGoodsText';
 
 type Standing = Pick<OrderSummary, 'status' | 'hasOrder' | 'closedShort' | 'late' | 'flagged'>;
@@ -38,17 +39,19 @@ export const openOrder = (id: string) => router.push(`/orders/${id}`);
 interface OrderRowProps {
   order: OrderSummary;
   selected?: boolean;
+  /** In a list of one vendor's orders, the number takes the place of its name. */
+  hideVendor?: boolean;
   onOpen: (orderId: string) => void;
 }
 
-export const OrderRow = memo(function OrderRow({ order, selected, onOpen }: OrderRowProps) {
+export const OrderRow = memo(function OrderRow({ order, selected, hideVendor, onOpen }: OrderRowProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
   const { progress } = useGoodsText();
   return (
     <Row
-      title={order.vendorName ?? t('No vendor yet')}
-      subtitle={order.number}
+      title={hideVendor ? order.number : (order.vendorName ?? t('No vendor yet'))}
+      subtitle={hideVendor ? formatDay(order.day) : order.number}
       badges={<OrderBadges {...order} />}
       figure={money(order.total)}
       caption={

@@ -6,6 +6,7 @@ import { ScanButton } from '@/components/scanner/ScanButton';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { notify, notifyError } from '@/stores/feedback';
@@ -25,9 +26,16 @@ interface ProductFinderProps {
 function Matches({ text, onProduct, isListed }: Omit<ProductFinderProps, 'onText'>) {
   const { t } = useTranslation();
   const { quantity } = useShop().formats;
-  const { data: found = [] } = useTillQuery(listProducts, { text, limit: MOST_READ });
+  const { data: found } = useTillQuery(listProducts, { text, limit: MOST_READ });
+  if (found?.length === 0) {
+    return (
+      <Text variant="small" tone="subtle" className="pt-3">
+        {t('No product matches. Try another name, SKU or barcode.')}
+      </Text>
+    );
+  }
   return found
-    .filter(({ id }) => !isListed?.(id))
+    ?.filter(({ id }) => !isListed?.(id))
     .slice(0, MOST_SHOWN)
     .map((product) => (
       <Row

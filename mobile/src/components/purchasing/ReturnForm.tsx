@@ -1,8 +1,9 @@
 import { foldText } from '@point-sale/core/catalog/search';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import type { DeliveryHistory } from '@point-sale/core/purchasing/history';
+import { unitsHeld, type DeliveryHistory } from '@point-sale/core/purchasing/history';
 import { unitsIn } from '@point-sale/core/purchasing/packs';
+import { deliveredLine } from '@point-sale/core/purchasing/pricing';
 import { vendorReturn } from '@point-sale/core/purchasing/schemas';
 import { draftReturn, returnToVendor } from '@point-sale/till/purchasing/undo';
 import { useMemo, useState } from 'react';
@@ -10,7 +11,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { NumberField, TextField, ToggleField } from '@/components/form/Fields';
+import { TextField, ToggleField } from '@/components/form/Fields';
 import { Submit } from '@/components/form/Form';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { goBack } from '@/components/shared/Screen';
@@ -21,7 +22,9 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
-import { lineField, LineFrame, LinesLayout } from './LinesLayout';
+import { CountFields } from './CountFields';
+import { LineFrame } from './LineFrame';
+import { LinesLayout } from './LinesLayout';
 import { countText, typedCount } from './tally-form';
 import { useGoodsText } from './useGoodsText';
 
@@ -48,9 +51,8 @@ function Summary({ form, schema, delivery }: SummaryProps) {
   useLeaveGuard(isDirty && !isSubmitting);
   const lines = schema.shape.lines.safeParse(useWatch({ control: form.control, name: 'lines' })).data ?? [];
   const possible = lines.filter((count) => {
-    const { units = 0, packSize = ONE_UNIT } = delivery.data.lines[count.line] ?? {};
-    const returned = unitsIn(count, packSize);
-    return returned > 0 && returned <= units - (delivery.returnedUnits[count.line] ?? 0);
+    const returned = unitsIn(count, deliveredLine(delivery.data, count.line).packSize);
+    return returned > 0 && returned <= unitsHeld(delivery, count.line);
   });
   return (
     <>
@@ -83,7 +85,7 @@ export function ReturnForm({ delivery }: { delivery: DeliveryHistory }) {
       ...line,
       id: String(index),
       index,
-      left: line.units - (delivery.returnedUnits[index] ?? 0),
+      left: unitsHeld(delivery, index),
     }))
     .filter(({ name, left }) => left > 0 && foldText(name).includes(foldText(search.trim())));
 
@@ -93,22 +95,7 @@ export function ReturnForm({ delivery }: { delivery: DeliveryHistory }) {
       name={name}
       facts={t('Up to {{left}} · {{price}}', { left: formats.quantity(left), price: price(pack) })}
     >
-      {pack.packSize !== ONE_UNIT && (
-        <NumberField
-          form={form}
-          name={`lines.${index}.packs`}
-          label={t('Packs')}
-          placeholder="0"
-          {...lineField}
-        />
-      )}
-      <NumberField
-        form={form}
-        name={`lines.${index}.looseUnits`}
-        label={pack.packSize === ONE_UNIT ? t('Units') : t('Loose')}
-        placeholder="0"
-        {...lineField}
-      />
+      <CountFields form={form} name={`lines.${index}`} inPacks={pack.packSize !== ONE_UNIT} />
       <View className="self-end">
         <IconButton
           icon="chevrons-up"

@@ -24,6 +24,7 @@ import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDay } from '@/lib/dates';
 import { errorText } from '@/lib/errors';
+import { AmountLine } from './AmountLine';
 import { Clipped } from './Clipped';
 import { deliveryOf, type TallyForm, type TallyReader } from './tally-form';
 
@@ -148,7 +149,7 @@ export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProp
   const footer = preview && (
     <>
       <View>
-        <FigureLine label={t('Vendor’s balance')} value={change(money, preview.balance)} />
+        <AmountLine label={t('Vendor’s balance')} value={change(money, preview.balance)} />
         <FigureLine total label={values?.paidBy ? t('Paid now') : t('Total')} value={money(preview.owed)} />
       </View>
       <Submit form={form} submitLabel={excessive ? t('Accept the extra') : t('Confirm delivery')} />

@@ -7,12 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { formatDateTime } from '@/lib/dates';
 
-function useByline() {
+function Byline({ change: { actorId, at } }: { change: Change }) {
   const { users, store } = useShop();
-  return ({ actorId, at }: Change) =>
-    [users.find(({ id }) => id === actorId)?.displayName, formatDateTime(at, store.timeZone)]
-      .filter(Boolean)
-      .join(' · ');
+  const name = users.find(({ id }) => id === actorId)?.displayName;
+  return (
+    <Text variant="small" tone="subtle">
+      {[name, formatDateTime(at, store.timeZone)].filter(Boolean).join(' · ')}
+    </Text>
+  );
 }
 
 export function ReversalNote({ reversal }: { reversal: ChangeOf<'reversal'> }) {
@@ -25,9 +27,7 @@ export function ReversalNote({ reversal }: { reversal: ChangeOf<'reversal'> }) {
           ? t('Difference reversed: {{reason}}', { reason })
           : t('Reversed: {{reason}}', { reason })}
       </Text>
-      <Text variant="small" tone="subtle">
-        {useByline()(reversal)}
-      </Text>
+      <Byline change={reversal} />
     </View>
   );
 }
@@ -66,20 +66,18 @@ export function TimelineEvent({
         <View className="w-px flex-1 bg-rule" />
       </View>
       <View className="flex-1 gap-2 pb-5">
-        <View className="flex-row justify-between gap-3">
-          <View className="flex-1">
+        <View>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <Text variant="strong" className={struck}>
               {title}
             </Text>
-            <Text variant="small" tone="subtle">
-              {useByline()(change)}
-            </Text>
+            {amount !== undefined && (
+              <Text variant="figure" className={struck}>
+                {money(amount)}
+              </Text>
+            )}
           </View>
-          {amount !== undefined && (
-            <Text variant="figure" className={struck}>
-              {money(amount)}
-            </Text>
-          )}
+          <Byline change={change} />
         </View>
         {facts.some(Boolean) && <Text variant="small">{facts.filter(Boolean).join(' · ')}</Text>}
         {children}

@@ -18,6 +18,7 @@ import { ChipsField, DayField, FieldRow, NumberField, TextField } from '@/compon
 import { FormSheet } from '@/components/form/Form';
 import { Chip } from '@/components/ui/Chips';
 import { FigureLine } from '@/components/ui/Figures';
+import { Text } from '@/components/ui/Text';
 import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
@@ -66,14 +67,13 @@ export function EntrySheet({ vendor, type, onClose }: EntrySheetProps) {
 
   return (
     <FormSheet form={form} title={name} onClose={onClose}>
-      <FigureLine
-        label={
-          balance < 0
-            ? t('Credit with {{name}}', { name: vendor.name })
-            : t('Owed to {{name}}', { name: vendor.name })
-        }
-        value={formats.money(Math.abs(balance))}
-      />
+      <View>
+        <Text variant="strong">{vendor.name}</Text>
+        <FigureLine
+          label={balance < 0 ? t('In credit') : t('Owed')}
+          value={formats.money(Math.abs(balance))}
+        />
+      </View>
       <FieldRow>
         <NumberField
           form={form}

@@ -13,6 +13,9 @@ import { EntrySheet } from './EntrySheet';
 import { StatementSheet } from './ShareSheets';
 import { VendorSheet } from './VendorSheet';
 
+export const startOrder = (vendorId: string) =>
+  router.push({ pathname: '/orders/create', params: { vendorId } });
+
 export function VendorActions({ vendor }: { vendor: VendorAccount }) {
   const { t } = useTranslation();
   const { operator } = useShop();
@@ -33,7 +36,7 @@ export function VendorActions({ vendor }: { vendor: VendorAccount }) {
         actions={[
           !archived && {
             label: t('New order'),
-            onPress: () => router.push({ pathname: '/orders/create', params: { vendorId: id } }),
+            onPress: () => startOrder(id),
           },
           { label: t('Credit note'), hint: t('Lowers what you owe'), onPress: () => setSheet('creditNote') },
           {

@@ -64,7 +64,7 @@ export function VendorList({ vendors, owed, overdue, selectedId, onOpen }: Vendo
       <View className="gap-3 border-b border-rule p-4">
         <View>
           <FigureLine total label={t('Total owed')} value={money(owed)} />
-          {overdue > 0 && <FigureLine label={t('Of which overdue')} value={money(overdue)} tone="danger" />}
+          {overdue > 0 && <FigureLine label={t('Overdue')} value={money(overdue)} tone="danger" />}
         </View>
         <SearchInput label={t('Search vendors')} value={search} onChangeText={setSearch} />
         <ChipGroup

@@ -8,18 +8,18 @@ import { useShop } from '@/hooks/useShop';
 
 function AgeingStrip({ ageing }: Pick<VendorAccount, 'ageing'>) {
   const { t } = useTranslation();
-  const { money } = useShop().formats;
+  const { formats } = useShop();
   return (
     <View className="flex-row flex-wrap border-l border-t border-rule">
       {ageingNames(t).map((label, bucket) => {
         const amount = ageing[bucket] ?? 0;
         return (
-          <View key={label} className="grow basis-28 border-b border-r border-rule p-3">
+          <View key={label} className="min-w-28 grow border-b border-r border-rule p-3">
             <Text variant="tag" tone="subtle">
               {label}
             </Text>
             <Text variant="figure" tone={amount === 0 ? 'subtle' : bucket > 0 ? 'danger' : 'foreground'}>
-              {money(amount)}
+              {formats.amount(amount)}
             </Text>
           </View>
         );
@@ -36,13 +36,17 @@ export function VendorSummary({ vendor }: { vendor: VendorAccount }) {
   return (
     <>
       <View className="flex-row flex-wrap items-start justify-between gap-4">
-        <View className="shrink grow basis-52 items-start gap-1">
+        <View className="shrink grow basis-60 gap-1">
           <Text variant="heading">{name}</Text>
-          <Text variant="small" tone="subtle" selectable>
-            {[termsName(termsDays, t), contactName, phone, email].filter(Boolean).join(' · ')}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+            {[termsName(termsDays, t), contactName, phone, email].filter(Boolean).map((detail, index) => (
+              <Text key={index} variant="small" tone="subtle" selectable className="max-w-full">
+                {detail}
+              </Text>
+            ))}
+            {archived && <Badge label={t('Archived')} />}
+          </View>
           {!!notes && <Text variant="small">{notes}</Text>}
-          {archived && <Badge label={t('Archived')} />}
         </View>
         <View>
           <Text variant="label">{balance < 0 ? t('In credit') : t('Balance')}</Text>
