@@ -39,6 +39,8 @@ export function numberFormats(currency: string, locale: string) {
     /** Money with no currency sign, for columns and printers. */
     amount: display('money'),
     cost: display('cost', { style: 'currency', currency }),
+    /** A cost with no currency sign, for columns. */
+    costAmount: display('cost'),
     quantity: display('quantity'),
     percent: (value: number) => `${percent(value)}%`,
     /** The text to put in an input; `parse` reads it back. */
