@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { setOwnPin } from '@point-sale/till/access/pins';
 import { readProduct } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listOrders } from '@point-sale/till/purchasing/order-queries';
@@ -6,8 +7,9 @@ import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { readVendor, saveVendor } from '@point-sale/till/purchasing/vendors';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { read, utils } from 'xlsx';
+import { openShop } from '../tools/harness/shop';
 import { expect, test } from './support/fixtures';
-import { button, choose, field, openTill, text, unlock } from './support/steps';
+import { button, choose, field, openTill, OWNER_PIN, text, unlock, visit } from './support/steps';
 
 const BARCODE = '4006381333931';
 const tea = { name: 'Green tea', sku: 'TEA', barcode: BARCODE, salePrice: 900, reorderLevel: 6000 };
@@ -82,6 +84,8 @@ test('from an alert to an order, two deliveries, a return, a payment and a state
   await expect(text(page, '10 of 10')).toBeVisible();
 
   await button(page, 'Return goods').first().click();
+  await button(page, 'Return to vendor').click();
+  await expect(text(page, 'Enter how many units go back.')).toBeVisible();
   await field(page, 'Units').fill('5');
   await button(page, 'Return to vendor').click();
   await expect(text(page, 'Only 4 of Green tea can be returned.')).toBeVisible();
@@ -168,4 +172,32 @@ test('goods that came with no order are received and paid in one step', async ({
   await button(page, 'Confirm delivery').click();
   await expect(text(page, 'Delivered with no order')).toBeVisible();
   await expect(text(page, '-$6.00')).toBeVisible();
+});
+
+test('the vendor on show stays on show when it is renamed', async ({ page, shop }) => {
+  for (const name of ['Bakery', 'Dairy']) await saveVendor(shop.owner, { name });
+  await openTill(page, shop, { path: '/vendors' });
+  await button(page, 'Edit vendor').click();
+  await field(page, 'Name').fill('Village Bakery');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Village Bakery' })).toBeVisible();
+});
+
+test('rupiah amounts stay whole in a vendor’s ageing and in a cost field', async ({ page, server }) => {
+  const shop = await openShop(server.url, { currency: 'IDR' });
+  await setOwnPin(shop.owner, OWNER_PIN);
+  const vendorId = await saveVendor(shop.owner, { name: 'Grosir', opening: { amount: 245_750_000_00 } });
+  const productId = await saveProduct(shop.owner, tea);
+  const lines = [{ productId, packs: 1000, packSize: 1000, packCost: 12_375_000_0000 }];
+  const orderId = await saveOrder(shop.owner, { vendorId, lines });
+
+  await openTill(page, shop, { path: `/orders/${orderId}/edit` });
+  await expect(field(page, 'Cost')).toHaveValue('12375000.00');
+  expect(await field(page, 'Cost').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await visit(page, `/vendors/${vendorId}`);
+  const [owed, nothing] = [text(page, '245,750,000.00'), text(page, '0.00').first()];
+  expect((await owed.boundingBox()).height).toBe((await nothing.boundingBox()).height);
+  await shop.owner.till.db.destroy();
 });

@@ -47,6 +47,7 @@ export const returnToVendor = (operator: Operator, input: ReturnInput) =>
     if (await hasChange(writer.db, id)) return id;
     const delivery = await requireDocument(writer.db, deliveryId);
     if (delivery.kind !== 'delivery') throw targetMissing();
+    if (input.lines.length === 0) throw new Refusal('invalid', 'Enter how many units go back.');
     const priced = draftReturn(delivery, input.lines);
     const after = await lastCostEventAt(
       writer.db,

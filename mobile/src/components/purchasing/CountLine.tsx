@@ -2,7 +2,6 @@ import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { NumberField } from '@/components/form/Fields';
 import { IconButton } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
@@ -58,6 +57,24 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
         }
       }
       figure={figures && units > 0 ? money(figures.total) : undefined}
+      action={
+        extraIndex === undefined ? (
+          <IconButton
+            icon="check"
+            variant={units > 0 && over === 0 ? 'primary' : 'outline'}
+            label={t('All of {{name}} came', { name })}
+            disabled={!ordered?.outstandingUnits}
+            onPress={onFill}
+          />
+        ) : (
+          <IconButton
+            icon="trash-2"
+            variant="ghost"
+            label={t('Remove {{name}}', { name })}
+            onPress={() => onRemove(extraIndex)}
+          />
+        )
+      }
     >
       <CountFields form={form} name={`lines.${id}`} inPacks={inPacks} />
       <NumberField
@@ -78,24 +95,6 @@ export function CountLine({ form, reader, row, rates, onFill, onRemove }: CountL
           <RateField form={form} name={`extras.${extraIndex}.rateId`} rates={rates} />
         </>
       )}
-      <View className="self-end">
-        {extraIndex === undefined ? (
-          <IconButton
-            icon="check"
-            variant={units > 0 && over === 0 ? 'primary' : 'outline'}
-            label={t('All of {{name}} came', { name })}
-            disabled={!ordered?.outstandingUnits}
-            onPress={onFill}
-          />
-        ) : (
-          <IconButton
-            icon="trash-2"
-            variant="ghost"
-            label={t('Remove {{name}}', { name })}
-            onPress={() => onRemove(extraIndex)}
-          />
-        )}
-      </View>
     </LineFrame>
   );
 }

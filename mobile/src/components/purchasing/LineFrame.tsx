@@ -15,9 +15,7 @@ export function LineText({ name, facts, figure, caption }: LineTextProps) {
   return (
     <View className="flex-row flex-wrap gap-x-3">
       <View className="shrink grow basis-48">
-        <Text variant="strong" numberOfLines={3}>
-          {name}
-        </Text>
+        <Text variant="strong">{name}</Text>
         <Text variant="small" tone="subtle">
           {facts}
         </Text>
@@ -37,19 +35,21 @@ export function LineText({ name, facts, figure, caption }: LineTextProps) {
 interface LineFrameProps extends LineTextProps {
   /** Something to notice about the line. */
   remark?: { text: string; tone: Tone } | false;
+  /** A button, after the fields. */
+  action: ReactNode;
   /** The line's fields. */
   children: ReactNode;
 }
 
 /** A line that is being filled in. */
-export function LineFrame({ remark, children, ...text }: LineFrameProps) {
+export function LineFrame({ remark, action, children, ...text }: LineFrameProps) {
   return (
     <View
       role="group"
       aria-label={text.name}
       className="flex-row flex-wrap gap-x-4 gap-y-2 border-b border-rule px-4 py-3 md:px-6"
     >
-      <View className="shrink grow-[999] basis-72">
+      <View className="shrink grow-[999] basis-64">
         <LineText {...text} />
         {remark && (
           <Text variant="small" tone={remark.tone}>
@@ -57,7 +57,11 @@ export function LineFrame({ remark, children, ...text }: LineFrameProps) {
           </Text>
         )}
       </View>
-      <View className="max-w-full grow flex-row flex-wrap items-start gap-2">{children}</View>
+      <View className="max-w-full grow flex-row flex-wrap items-start gap-2">
+        {children}
+        {/* Level with the fields' boxes, whatever error shows beneath them. */}
+        <View className="mt-6 md:mt-7">{action}</View>
+      </View>
     </View>
   );
 }

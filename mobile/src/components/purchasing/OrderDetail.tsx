@@ -1,4 +1,3 @@
-import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { orderDocument } from '@point-sale/till/purchasing/order-document';
 import { viewPurchase, type PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { keepFlaggedDeliveries, saveOrder } from '@point-sale/till/purchasing/orders';
@@ -48,7 +47,7 @@ function Heading({ purchase }: { purchase: PurchaseView }) {
 function Notices({ purchase }: { purchase: PurchaseView }) {
   const { t } = useTranslation();
   const { operator, day } = useShop();
-  const { id, status, sent, storeId, flaggedDeliveryIds } = purchase;
+  const { id, status, sent, storeId, deliveries, flaggedDeliveryIds } = purchase;
   const keep = useAction(() => keepFlaggedDeliveries(operator, id));
   if (storeId !== operator.storeId)
     return <Banner text={t('This belongs to another store. Switch to it to receive, return or amend.')} />;
@@ -64,7 +63,7 @@ function Notices({ purchase }: { purchase: PurchaseView }) {
       </Banner>
     );
   }
-  if (status !== 'ordered' || sent?.data.day !== day) return null;
+  if (status !== 'ordered' || sent?.data.day !== day || deliveries.length > 0) return null;
   return (
     <Banner tone="success" text={t('Marked as ordered. Share it with the vendor.')}>
       <ExportButtons formats={['pdf']} build={(job) => orderDocument(operator, id, job)} />
@@ -77,8 +76,7 @@ function Lines({ purchase }: { purchase: PurchaseView }) {
   const { money, quantity } = useShop().formats;
   const { price, progress } = useGoodsText();
   const factsOf = ({ packs, rate, ...pack }: PurchaseView['lines'][number]) => [
-    pack.packSize === ONE_UNIT ? quantity(packs) : `${quantity(packs)} × ${quantity(pack.packSize)}`,
-    price(pack),
+    `${quantity(packs)} × ${price(pack)}`,
     rate && (rate.inclusive ? rate.name : t('plus {{name}}', { name: rate.name })),
   ];
   return (

@@ -4,7 +4,6 @@ import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { Supply } from '@point-sale/till/purchasing/supply';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { NumberField } from '@/components/form/Fields';
 import { IconButton } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
@@ -50,6 +49,15 @@ export function OrderLineEditor({
       name={name}
       facts={facts.filter(Boolean).join(' · ')}
       figure={total === undefined ? undefined : money(total)}
+      action={
+        <IconButton
+          icon="trash-2"
+          variant="ghost"
+          label={t('Remove {{name}}', { name })}
+          disabled={!!sent?.receivedUnits}
+          onPress={onRemove}
+        />
+      }
     >
       <NumberField
         form={form}
@@ -69,15 +77,6 @@ export function OrderLineEditor({
           <RateField form={form} name={`lines.${index}.rateId`} rates={rates} />
         </>
       )}
-      <View className="self-end">
-        <IconButton
-          icon="trash-2"
-          variant="ghost"
-          label={t('Remove {{name}}', { name })}
-          disabled={!!sent?.receivedUnits}
-          onPress={onRemove}
-        />
-      </View>
     </LineFrame>
   );
 }

@@ -18,7 +18,7 @@ export function OrderTotals({ lines, label, pinned }: OrderTotalsProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
   const { isTablet } = useLayout();
-  const taxes = pinned && !isTablet ? [] : summarizeTax(lines);
+  const taxes = pinned && !isTablet ? [] : summarizeTax(lines).filter(({ tax }) => tax > 0);
   return (
     <View>
       {taxes.length > 0 && <FigureLine label={t('Without tax')} value={money(sumBy(lines, withoutTax))} />}

@@ -16,5 +16,5 @@ export function RateField<V extends FieldValues, O>({
     hint: inclusive ? t('Included in the cost') : t('Added to the cost'),
   }));
   const none = { value: null, label: t('None'), hint: t('Enter the cost as paid') };
-  return <SelectField {...bound} label={t('Tax')} options={[none, ...options]} className="w-32 grow" />;
+  return <SelectField {...bound} label={t('Tax')} options={[none, ...options]} className="w-40 grow" />;
 }

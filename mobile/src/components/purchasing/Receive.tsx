@@ -49,7 +49,11 @@ function Summary({ form, reader, rows, orderId, onReview }: SummaryProps) {
       <OrderTotals
         pinned
         lines={counted}
-        label={t('{{counted}} of {{all}} lines', { counted: counted.length, all: rows.length })}
+        label={
+          orderId
+            ? t('{{counted}} of {{all}} lines', { counted: counted.length, all: rows.length })
+            : undefined
+        }
       />
       <Button label={t('Review')} icon="arrow-right" onPress={onReview} />
     </>

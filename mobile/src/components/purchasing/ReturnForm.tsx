@@ -9,7 +9,6 @@ import { draftReturn, returnToVendor } from '@point-sale/till/purchasing/undo';
 import { useMemo, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { TextField, ToggleField } from '@/components/form/Fields';
 import { Submit } from '@/components/form/Form';
@@ -94,9 +93,7 @@ export function ReturnForm({ delivery }: { delivery: DeliveryHistory }) {
       key={index}
       name={name}
       facts={t('Up to {{left}} · {{price}}', { left: formats.quantity(left), price: price(pack) })}
-    >
-      <CountFields form={form} name={`lines.${index}`} inPacks={pack.packSize !== ONE_UNIT} />
-      <View className="self-end">
+      action={
         <IconButton
           icon="chevrons-up"
           variant="outline"
@@ -105,7 +102,9 @@ export function ReturnForm({ delivery }: { delivery: DeliveryHistory }) {
             form.setValue(`lines.${index}`, countText(formats, left, pack.packSize), { shouldDirty: true })
           }
         />
-      </View>
+      }
+    >
+      <CountFields form={form} name={`lines.${index}`} inPacks={pack.packSize !== ONE_UNIT} />
     </LineFrame>
   );
   return (
