@@ -14,4 +14,9 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  testTimeout: 180_000,
+  // Workers that have loaded the whole app miss the half second that Jest gives them to exit.
+  maxWorkers: 1,
+};
