@@ -16,7 +16,7 @@ const CORNERS = [
   'bottom-0 right-0 border-b-4 border-r-4',
 ];
 
-export interface ScannerProps {
+interface ScannerProps {
   onCode: (code: string) => void;
   onClose: () => void;
 }

@@ -38,11 +38,11 @@ export function Hero({ value }: Pick<FigureProps, 'value'>) {
 }
 
 /** A labelled figure in a bordered tile. Put several in a `flex-row flex-wrap gap-3` view. */
-export function Stat({ label, value, tone }: FigureProps) {
+export function Stat({ label, value, tone, size }: FigureProps & { size?: number }) {
   return (
     <View className="min-w-[140px] grow gap-1 border border-rule p-4">
       <Text variant="label">{label}</Text>
-      <Text variant="total" tone={tone}>
+      <Text variant="total" tone={tone} size={size}>
         {value}
       </Text>
     </View>

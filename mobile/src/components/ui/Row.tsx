@@ -41,7 +41,7 @@ export function Row({
     <>
       {leading}
       {/* A long figure drops below the title, and does not squeeze it. */}
-<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         <View className="shrink grow basis-36 gap-1">
           <Text variant="strong" tone={tone} numberOfLines={2}>
             {title}

@@ -22,7 +22,7 @@ const tones = {
   success: 'text-success',
 };
 
-export type TextVariant = keyof typeof variants;
+type TextVariant = keyof typeof variants;
 export type Tone = keyof typeof tones;
 
 const figures: TextVariant[] = ['hero', 'total', 'figure'];
