@@ -54,21 +54,21 @@ test('an idle till locks, keeps what was typed for the same user, and drops it f
 });
 
 test('a half-typed form outlasts the lock button, and switching store asks first', async ({ page, shop }) => {
-  const harbour = { name: 'Harbour', code: 'HAR', timeZone: 'UTC', defaultRateId: null, active: true };
-  await saveStore(shop.owner, harbour);
+  const wharf = { name: 'Wharf', code: 'WHF', timeZone: 'UTC', defaultRateId: null, active: true };
+  await saveStore(shop.owner, wharf);
   await openTill(page, shop, { path: '/users/create' });
   await field(page, 'Name').fill('Half typed');
   await button(page, 'Lock').click();
   await unlock(page);
   await button(page, 'Switch store: Main').click();
-  await button(page, 'Harbour, HAR').click();
+  await button(page, 'Wharf, WHF').click();
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Name')).toHaveValue('Half typed');
 
   await button(page, 'Switch store: Main').click();
-  await button(page, 'Harbour, HAR').click();
+  await button(page, 'Wharf, WHF').click();
   await button(page, 'Discard').click();
-  await expect(button(page, 'Switch store: Harbour')).toBeVisible();
+  await expect(button(page, 'Switch store: Wharf')).toBeVisible();
 });
 
 test('the account password resets a forgotten PIN', async ({ page, shop }) => {

@@ -75,7 +75,7 @@ test('settings refuse bad values, ask before being dropped, and survive a sign-o
   await button(page, 'Save').click();
   await expect(text(page, 'Enter 1 to 60 minutes.')).toBeVisible();
   await button(page, 'Back').click();
-  await button(page, 'Go back').click();
+  await button(page, 'Keep editing').click();
   await field(page, 'Idle lock').fill('15');
   await button(page, 'Save').click();
 

@@ -35,7 +35,9 @@ export default function Menu() {
       <Section title={t('At the till')}>
         <Text variant="strong">{`${user.displayName} · ${t(roleLabels[user.role])}`}</Text>
         {!can('manageSettings') && (
-          <Text tone="subtle">{t('For refunds, stock, reports or settings, hand the till to a manager.')}</Text>
+          <Text tone="subtle">
+            {t('For refunds, stock, reports or settings, hand the till to a manager.')}
+          </Text>
         )}
         <Button variant="outline" icon="lock" label={t('Switch user')} onPress={lock} />
       </Section>

@@ -4,7 +4,7 @@ import { Refusal } from '@point-sale/core/refusal';
 import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import { z } from 'zod';
 import { errorText } from '@/lib/errors';
-import { useAction } from './useAction';
+import { useOneAtATime } from './useAction';
 
 export type ZodForm<Input extends FieldValues, Output> = ReturnType<typeof useZodForm<Input, Output>>;
 
@@ -27,8 +27,8 @@ export function useZodForm<Input extends FieldValues, Output>(
       { shouldFocus: true },
     );
   }
-  const { run } = useAction(form.handleSubmit((values) => (async () => save(values))().catch(showError)));
-  return { ...form, submit: () => void run() };
+  const run = useOneAtATime(form.handleSubmit((values) => (async () => save(values))().catch(showError)));
+  return { ...form, submit: () => void run().catch(showError) };
 }
 
 /** A number field's schema: text until it is submitted, then a scaled integer held to `rule`. Blank is `whenBlank`, if given. */
