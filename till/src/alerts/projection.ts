@@ -1,5 +1,7 @@
 import type { StockState } from '@point-sale/core/stock/state';
 import { sql } from 'kysely';
+import { anyOf } from '../database/bulk';
+import type { Database } from '../database/tables';
 import type { Projection } from '../log/projection';
 
 export const severities = { ok: 0, low: 1, out: 2 } as const satisfies Record<StockState, number>;
@@ -10,6 +12,8 @@ export interface AlertsTables {
     productId: string;
     storeId: string;
     sortName: string;
+    /** Null for a product that is archived or dropped, which raises no alert. */
+    reorderLevel: number | null;
     severity: number;
     /** The severity when the tablet last looked; null for a product that it has not seen before. */
     told: number | null;
@@ -17,25 +21,31 @@ export interface AlertsTables {
   };
 }
 
+/** Copies what an alert needs of its product, so that a sale never has to read the product's wide row. */
+const noteProducts = (db: Database, ids: string[]) =>
+  sql`insert into stockAlerts (productId, storeId, sortName, reorderLevel, severity)
+    select touched.value, coalesce(storeId, ''), coalesce(sortName, ''),
+      case when archived = 0 then reorderLevel end, ${severities.ok}
+    from ${anyOf(ids)} as touched left join products on products.id = touched.value
+    where true on conflict do update
+    set storeId = excluded.storeId, sortName = excluded.sortName, reorderLevel = excluded.reorderLevel`.execute(
+    db,
+  );
+
+const severity = sql`(
+  select case when reorderLevel is null then ${severities.ok} when qty <= 0 then ${severities.out}
+    when qty <= reorderLevel then ${severities.low} else ${severities.ok} end
+  from (select coalesce((select qty from stock where productId = stockAlerts.productId), 0) as qty))`;
+
 export const alertsProjection: Projection = {
   tables: {},
   rowsOf: () => [],
   async afterWrite(db, { products = [], stock = [] }) {
-    const ids = new Set([...products.map(({ id }) => id), ...stock.map(({ productId }) => productId)]);
-    if (ids.size === 0) return;
-    const { ok, low, out } = severities;
-    // A product that is archived, dropped or yet to arrive raises no alert.
-    await sql`insert into stockAlerts (productId, storeId, sortName, severity)
-      select touched.value, coalesce(storeId, ''), coalesce(sortName, ''),
-        case when archived is not 0 then ${ok} when coalesce(qty, 0) <= 0 then ${out}
-          when qty <= reorderLevel then ${low} else ${ok} end
-      from json_each(${JSON.stringify([...ids])}) as touched
-      left join products on products.id = touched.value
-      left join stock on stock.productId = touched.value
-      where true on conflict do update
-      set storeId = excluded.storeId, sortName = excluded.sortName, severity = excluded.severity
-      where (storeId, sortName, severity) != (excluded.storeId, excluded.sortName, excluded.severity)`.execute(
-      db,
-    );
+    const edited = products.map(({ id }) => id);
+    const touched = [...edited, ...stock.map(({ productId }) => productId)];
+    if (edited.length > 0) await noteProducts(db, edited);
+    if (touched.length === 0) return;
+    await sql`update stockAlerts set severity = ${severity}
+      where productId in ${anyOf(touched)} and severity != ${severity}`.execute(db);
   },
 };

@@ -3,6 +3,7 @@ export const alerts = [
     productId text primary key,
     storeId text not null,
     sortName text not null,
+    reorderLevel integer,
     severity integer not null,
     told integer,
     crossedAt integer
