@@ -11,8 +11,8 @@ function openSqlite(file: string, instant: boolean): SqlConnection {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     async query(sql, parameters) {
-      // A real tablet's SQLite is across a bridge, so the network and timers run between transactions.
-      if (!instant && sql.startsWith('begin')) await nextTurn();
+      // A real tablet's SQLite is across a bridge, so the network and timers run between statements.
+      if (!instant) await nextTurn();
       const statement = statements.get(sql) ?? database.prepare(sql);
       if (!sql.startsWith('pragma')) statements.set(sql, statement);
       if (statement.reader) return statement.all(...parameters);

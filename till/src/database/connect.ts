@@ -72,8 +72,8 @@ export async function connect(sqlite: SqlConnection): Promise<Database> {
   await sqlite.query('pragma page_size = 16384', []);
   await sqlite.query('pragma journal_mode = WAL', []);
   await sqlite.query('pragma synchronous = FULL', []);
-  // 16 MB, so that a page of a sync does not spill to disk before its commit.
-  await sqlite.query('pragma cache_size = -16000', []);
+  // 64 MB holds the stock, costs and month's totals of 50,000 products, which every page of a sync touches.
+  await sqlite.query('pragma cache_size = -64000', []);
   // Otherwise each bulk statement copies the pages that it changes to a file, in case it alone must be undone.
   await sqlite.query('pragma temp_store = MEMORY', []);
   const driver = queuedDriver(keepingRecords(sqlite));

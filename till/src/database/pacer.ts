@@ -34,11 +34,14 @@ export function createPacer(foreground: Database) {
     if (!tillInUse()) echoEndsAt = performance.now() + ECHO;
   }
 
+  /** Whether anything else has asked for the database since that moment. */
+  const wantedSince = (moment: number) => background.lastUsedAt > moment;
+
   /** Once anything else asks for the database, the transaction's next statement rolls it back. */
   function interruptible(trx: Database, began: number): Database {
     return trx.withPlugin({
       transformQuery({ node }) {
-        if (background.lastUsedAt > began) throw new Interrupted();
+        if (wantedSince(began)) throw new Interrupted();
         return node;
       },
       transformResult: async ({ result }) => result,
@@ -76,5 +79,5 @@ export function createPacer(foreground: Database) {
     while (start < items.length);
   }
 
-  return { db: background.db, inSlices, tillInUse, expectEcho };
+  return { db: background.db, inSlices, tillInUse, wantedSince, expectEcho };
 }

@@ -55,7 +55,7 @@ export function startRound(till: Till, { signal, onPage, onProgress }: RoundOpti
 }
 
 /** Like `Promise.all`, but when one fails it lets the other end first, so that nothing outlives the round. */
-export async function together<A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> {
+export async function together<A, B>(first: Promise<A>, second: Promise<B> | B): Promise<[A, B]> {
   await Promise.allSettled([first, second]);
   return [await first, await second];
 }
