@@ -15,6 +15,8 @@ import { startRound, type RoundOptions } from './round';
 
 export interface SyncStatus {
   connection: 'connecting' | 'online' | 'offline' | 'error' | 'outdated' | 'signedOut';
+  /** Why the connection is `error`, such as a full disk. */
+  error: unknown;
   pending: number;
   failed: number;
   /** Changes still to come in the current pull. */
@@ -60,6 +62,7 @@ const statusAt = ({ remaining, total, syncedAt }: Bookmark) => ({
 export function startSync(till: Till) {
   const status = createStore<SyncStatus>(() => ({
     connection: 'connecting',
+    error: null,
     pending: 0,
     failed: 0,
     remaining: 0,
@@ -79,7 +82,8 @@ export function startSync(till: Till) {
     const clockWarning = await checkClock(db, status.getState().clockError, till.device.now());
     status.setState({ clockWarning, ...statusAt(await readBookmark(db)), ...(await countUnsynced(db)) });
   }
-  const refreshStatus = () => readStatus().catch(() => status.setState({ connection: 'error' }));
+  const refreshStatus = () =>
+    readStatus().catch((error: unknown) => status.setState({ connection: 'error', error }));
 
   async function attempt() {
     const wasFailing = failures > 0;
@@ -99,7 +103,7 @@ export function startSync(till: Till) {
       if (stopping.signal.aborted) return;
       wanted = false;
       retry = setTimeout(syncNow, backoffDelay(++failures));
-      status.setState({ connection: connectionAfter(error) });
+      status.setState({ connection: connectionAfter(error), error });
     }
     await refreshStatus();
   }
