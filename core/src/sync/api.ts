@@ -50,7 +50,10 @@ export const pullRequest = z.object({
   limit: z.coerce.number().int().min(1).max(LIMITS.changesPerPull).default(500),
   /** How many failed changes the tablet holds, for the owner's list of tablets. */
   failed: z.coerce.number().int().min(0).max(1e9).default(0),
+  /** Also send what this tablet pushed. */
+  own: z.stringbool().default(false),
 });
+export type PullRequest = z.infer<typeof pullRequest>;
 
 export const pullAnswer = z.object({
   /** The server checked these when it took them. */

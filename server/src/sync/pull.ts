@@ -1,5 +1,5 @@
 import { LIMITS } from '@point-sale/core/limits';
-import type { PullAnswer } from '@point-sale/core/sync/api';
+import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
 import { mayHaveAccount, type Caller } from '../accounts/caller';
 import { receivedStoreIds, toMember } from '../accounts/members';
 import { inScope } from '../database/engine';
@@ -52,7 +52,11 @@ async function readPage(trx: Database, caller: Caller, from: Cursor, lastSeq: nu
 }
 
 /** Returns the answer as JSON text: the stored changes are spliced in without being parsed. */
-export function pullChanges({ engine, config }: Services, caller: Caller, since: string, limit: number) {
+export function pullChanges(
+  { engine, config }: Services,
+  caller: Caller,
+  { since, limit, own }: PullRequest,
+) {
   async function answer(trx: Database) {
     // The account is read again, so that the cursor describes the very rules that filtered the page.
     const { lastSeq, logEpoch, ...member } = await trx
@@ -70,7 +74,13 @@ export function pullChanges({ engine, config }: Services, caller: Caller, since:
     const from = given && !restart ? given : start;
     const storeIds = receivedStoreIds(account);
 
-    const { seq, rows } = await readPage(trx, caller, from, lastSeq, limit);
+    const { seq, rows } = await readPage(
+      trx,
+      caller,
+      own ? { ...from, startedAt: lastSeq } : from,
+      lastSeq,
+      limit,
+    );
     const pins = storeIds ? await readSkippedPins(trx, caller, rows, from.seq) : [];
     const page: Omit<PullAnswer, 'changes'> = {
       cursor: writeCursor({ ...from, seq }),

@@ -43,7 +43,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     '/sync/pull',
     { schema: schemas.pull, onRequest: queueCalls(CALLS_AT_ONCE) },
     async ({ caller, query, log }, reply) => {
-      const page = await pullChanges(services, caller, query.since, query.limit);
+      const page = await pullChanges(services, caller, query);
       // A full disk must not keep tablets from reading.
       await noteSync(engine.db, caller, query.failed, config.now()).catch((err: unknown) =>
         log.error({ err }, 'the time of a sync could not be saved'),

@@ -6,6 +6,7 @@ import type { Database } from '../database/tables';
 import { applyChanges, markRestored } from '../log/changes';
 import { writeBookmark, type Bookmark } from './bookmark';
 import { confirmClock } from './clock';
+import { ageLatePushes } from './late-pushes';
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import type { Round } from './round';
 
@@ -59,7 +60,9 @@ export async function applyPage(
     await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till);
     if (!isLast) return;
     await writeBookmark(trx, bookmark);
-    if (page.remaining === 0) await confirmClock(trx, clockError, now);
+    if (page.remaining > 0) return;
+    await confirmClock(trx, clockError, now);
+    await ageLatePushes(trx, page.serverTime);
   }
 
   const { restart } = page;

@@ -6,6 +6,7 @@ import type { Database } from '../database/tables';
 import { applyChanges, backOutChanges, hasChange, parseBody } from '../log/changes';
 import type { Till } from '../till';
 import { readBookmark, writeBookmark } from './bookmark';
+import { watchForLatePushes } from './late-pushes';
 
 export const outgoingColumns = ['changes.position', 'id', 'targetId', 'counts', 'body'] as const;
 
@@ -97,6 +98,7 @@ export async function recordVerdicts(trx: Database, verdicts: Verdict[], till: T
     .execute();
   await applyChanges(trx, accepted.filter(({ counts }) => !counts).map(parseBody), 'synced', till);
   await noteLostStores(trx, accepted);
+  if (accepted.length < verdicts.length) await watchForLatePushes(trx);
 
   for (const { change, rejection } of verdicts) {
     if (!rejection) continue;

@@ -2,6 +2,7 @@ import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
 import type { Database } from '../database/tables';
 import { applyPage, type Fetched } from './apply-page';
 import { readBookmark, type Bookmark } from './bookmark';
+import { expectsLatePushes } from './late-pushes';
 import { countUnsynced } from './outbox';
 import { together, type Round } from './round';
 
@@ -13,9 +14,10 @@ const GATHERED = { shareOfLog: 1 / 100, most: 7000 };
 /** Pulls to the end of the log, fetching each page while the one before is applied. */
 export async function pullChanges(round: Round): Promise<Bookmark> {
   const { failed } = await countUnsynced(round.db);
+  const own = await expectsLatePushes(round.db);
   let calls = 0;
   async function fetchPage(since: string): Promise<Fetched> {
-    const params = { since, limit: round.callSize(calls++), failed };
+    const params = { since, limit: round.callSize(calls++), failed, own };
     const page = await round.call({ url: '/sync/pull', params }, pullAnswer);
     return { page, clockError: round.till.device.now() - page.serverTime };
   }
