@@ -42,5 +42,6 @@ export function usePagedQuery<Filter extends { limit?: number }, Row>(
   // Under another screen a list has no height, and would think that its end is always in view.
   const inFront = useIsFocused();
   const loadMore = () => inFront && result.data?.length === limit && setGrown({ key, limit: limit * 2 });
-  return { data: result.data, error: result.error, refetch: result.refetch, loadMore };
+  const { data, error, refetch, isPlaceholderData } = result;
+  return { data, error, refetch, isPlaceholderData, loadMore };
 }
