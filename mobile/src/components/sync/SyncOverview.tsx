@@ -10,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useShop, useSyncStatus } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDateTime } from '@/lib/dates';
+import { errorText } from '@/lib/errors';
 
 // Both hold translation keys.
 const troubles: Partial<Record<SyncStatus['connection'], string>> = {
@@ -32,12 +33,13 @@ export function SyncNowButton() {
 export function SyncOverview() {
   const { t } = useTranslation();
   const { store } = useShop();
-  const { connection, pending, failed, lastSyncAt, clockWarning } = useSyncStatus((status) => status);
+  const { connection, error, pending, failed, lastSyncAt, clockWarning } = useSyncStatus((status) => status);
   const { data: unrestored = 0 } = useTillQuery(countAwaitingRestore);
   const trouble = troubles[connection];
   return (
     <View className="gap-3">
       {!!trouble && <Banner tone="warning" text={t(trouble)} />}
+      {connection === 'error' && <Banner tone="danger" text={errorText(error)} />}
       {clockWarning && <Banner tone="warning" text={t(clockWarnings[clockWarning])} />}
       {unrestored > 0 && (
         <Banner
