@@ -103,3 +103,20 @@ test('the owner changes the password', async ({ page, otherPage, shop }) => {
   await signIn(otherPage, { ...shop.account, password: 'a newer password' });
   await unlock(otherPage);
 });
+
+test('the theme follows the device until one is chosen', async ({ page, shop }) => {
+  const [onLight, onDark] = ['rgb(9, 9, 11)', 'rgb(250, 250, 250)'];
+  // One is coloured by a class and the other by a prop.
+  async function expectInk(color) {
+    await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', color);
+    await expect(text(page, 'Change password')).toHaveCSS('color', color);
+  }
+  await openTill(page, shop, { path: '/settings' });
+  await expectInk(onLight);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectInk(onDark);
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await expectInk(onLight);
+  await page.getByRole('radio', { name: 'Follow the device' }).click();
+  await expectInk(onDark);
+});

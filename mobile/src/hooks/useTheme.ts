@@ -1,16 +1,14 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import theme from '@/constants/theme.json';
 import { usePreferences } from '@/stores/preferences';
 
-// On web, useColorScheme subscribes again on every render and can miss a change.
-function onAppearanceChange(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// Read once and then only from events: a browser may drop the event of a change that a render has already read.
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
 
 export function useScheme(): 'light' | 'dark' {
-  const system = useSyncExternalStore(onAppearanceChange, Appearance.getColorScheme);
+  const system = useSystemScheme(({ colorScheme }) => colorScheme);
   const choice = usePreferences((preferences) => preferences.theme);
   return choice === 'system' ? (system === 'dark' ? 'dark' : 'light') : choice;
 }
