@@ -171,3 +171,14 @@ describe('a receipt', () => {
     expect(receiptPage(receipt).html).not.toContain('<img');
   });
 });
+
+test('no character reaches the printer as a command', () => {
+  const printed = (text) =>
+    readPaper(encodeReceipt({ number: '1', rows: [{ kind: 'centered', text }] }, 80))
+      .lines.join('')
+      .trim();
+  // In the printer's code pages, ← is the byte of ESC, and ESC p opens the drawer.
+  expect(printed('←p Milk • 2 L')).toBe('?p Milk * 2 L');
+  const controlBytesOf437 = '☺☻♥♦♣♠•◘○◙♂♀♪♫☼►◄↕‼¶§▬↨↑↓→←∟↔▲▼⌂';
+  expect(printed(controlBytesOf437)).toMatch(/^[?*]{32}$/);
+});

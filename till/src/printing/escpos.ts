@@ -6,12 +6,17 @@ export const columnsOn: Record<PaperWidth, number> = { 58: 32, 80: 48 };
 const MARK_WIDTH = 3;
 const SHORTEST_LABEL = 8;
 
+/** The printer's code pages keep these in the bytes of its commands: ← is sent as ESC. */
+const SYMBOLS_IN_CONTROL_BYTES = /[☺☻♥♦♣♠◘○◙♂♀♪♫☼►◄↕‼¶§▬↨↑↓→←∟↔▲▼⌂]/g;
+
 /** The encoder passes control bytes through, so a product's name could otherwise open the drawer. */
 const printable = (text: string) =>
   text
     .normalize('NFC')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\p{Cc}\s]+/gu, ' ')
+    .replace(/•/g, '*')
+    .replace(SYMBOLS_IN_CONTROL_BYTES, '?')
     .replace(/[−–—]/g, '-')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
