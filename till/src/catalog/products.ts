@@ -5,6 +5,7 @@ import { Refusal } from '@point-sale/core/refusal';
 import type { Operator } from '../access/operator';
 import { write, type Writer } from '../log/write';
 import { lastCostEventAt } from '../stock/costs';
+import { requireOwnProducts } from './own-products';
 
 export interface ProductInput extends Partial<Product> {
   /** Give it only when it was typed: it restarts the moving average. */
@@ -63,6 +64,7 @@ export function recordOpeningStock({ record }: Writer, productId: string, delta 
 export const saveProduct = (operator: Operator, { unitCost, openingStock, ...edit }: ProductInput) =>
   write(operator, async (writer) => {
     const productId = edit.id ?? writer.newId();
+    await requireOwnProducts(writer, [productId]);
     const stored = await writer.db
       .selectFrom('products')
       .select('data')

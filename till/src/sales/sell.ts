@@ -4,6 +4,7 @@ import { missingApproval, type Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { settleInFull, type Tender } from '@point-sale/core/sales/settlement';
 import type { Operator } from '../access/operator';
+import { requireOwnProducts } from '../catalog/own-products';
 import { hasChange } from '../log/changes';
 import { write } from '../log/write';
 import { readUnitCosts } from '../stock/costs';
@@ -20,10 +21,9 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
     }
     const cashStep = shownCashStep ?? settings.cashStep;
     const priced = priceCart(cart);
-    const unitCosts = await readUnitCosts(
-      db,
-      cart.lines.map(({ productId }) => productId),
-    );
+    const productIds = cart.lines.map(({ productId }) => productId);
+    await requireOwnProducts(writer, productIds);
+    const unitCosts = await readUnitCosts(db, productIds);
     const lines = priced.lines.map((line) => {
       const unitCost = unitCosts.get(line.productId) ?? 0;
       return { ...line, unitCost, cost: costOfQuantity(unitCost, line.qty, operator.till.currencyDigits) };

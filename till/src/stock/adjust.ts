@@ -10,6 +10,6 @@ export const adjustStock = (operator: Operator, adjustment: StockAdjustment) =>
       .select('storeId')
       .where('id', '=', adjustment.productId)
       .executeTakeFirst();
-    if (product?.storeId !== store.id) throw new Refusal('invalid', 'This store has no such product.');
+    if (product?.storeId !== store.id) throw new Refusal('forbidden', 'This store has no such product.');
     return record('stockAdjustment', adjustment);
   });
