@@ -17,10 +17,12 @@ const clocks = new Map<string, Intl.DateTimeFormat>();
 
 function clockIn(timeZone: string) {
   const twoDigits = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' } as const;
+  // Zones ignore letter case, and a caller must not fill the cache with one zone's spellings.
+  const key = timeZone.toLowerCase();
   const clock =
-    clocks.get(timeZone) ??
+    clocks.get(key) ??
     new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', ...twoDigits, hourCycle: 'h23' });
-  clocks.set(timeZone, clock);
+  clocks.set(key, clock);
   return clock;
 }
 

@@ -29,6 +29,8 @@ export interface ProductFilter {
 }
 
 const LAST_CHARACTER = '\u{10FFFF}';
+/** Each word is a condition, and SQLite takes only so many. */
+const MOST_WORDS = 40;
 const stockQty = sql<number>`coalesce(stock.qty, 0)`;
 
 const selectProducts = (db: Database) =>
@@ -63,7 +65,9 @@ async function readViews(
 /** The ids that a filter finds. Each cross join keeps an index in front, so the search stops at `limit`. */
 function matchingIds(storeId: string, filter: ProductFilter) {
   const { text = '', categoryId, stock, archived = false, limit = 60 } = filter;
-  const [longest, ...otherWords] = searchWords(text).sort((a, b) => b.length - a.length);
+  const [longest, ...otherWords] = searchWords(text)
+    .slice(0, MOST_WORDS)
+    .sort((a, b) => b.length - a.length);
   const conditions = sql.join(
     [
       sql`archived = ${Number(archived)}`,
