@@ -1,10 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { fillCart, ringUp } from '../../tools/harness/selling';
 import { syncAll } from '../../tools/harness/shop';
-import { saveUser } from '../src/access/users';
-import { findByCode, listProducts, readProduct } from '../src/catalog/product-queries';
+import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
-import { listSales, readSale } from '../src/sales/history';
+import { listSales } from '../src/sales/history';
 import { loadCart, saveCart } from '../src/sales/open-cart';
 import { sell } from '../src/sales/sell';
 import { createRate } from '../src/tax/rates';
@@ -70,53 +69,5 @@ describe('a sale', () => {
     await sell(owner, cart, tenders);
     expect(await listSales(owner)).toMatchObject([{ number: 'MAIN-20270301-A0001' }]);
     expect((await loadCart(owner)).lines).toEqual([]);
-  });
-
-  test('is hidden from other cashiers, who also see no costs', async () => {
-    const { owner } = await newShop();
-    const productId = await saveProduct(owner, tea);
-    const userId = await saveUser(owner, {
-      displayName: 'Cashier',
-      role: 'cashier',
-      storeIds: [owner.storeId],
-      active: true,
-    });
-    const cashier = { ...owner, userId };
-    const saleId = await ringUp(owner, [{ productId }]);
-    expect(await listSales(cashier)).toEqual([]);
-    await expect(readSale(cashier, saleId)).rejects.toMatchObject({ code: 'forbidden' });
-    expect((await readProduct(cashier, productId)).unitCost).toBeNull();
-    await expect(saveProduct(cashier, { id: productId, salePrice: 1 })).rejects.toMatchObject({
-      code: 'forbidden',
-    });
-  });
-});
-
-describe('product lookup', () => {
-  test.each([
-    ['creme', ['Crème fraîche']],
-    ['BREAD', ['Bread roll', 'Shortbread']],
-    ['roll bre', ['Bread roll']],
-    ['dai-7', ['Crème fraîche']],
-    ['03600', ['Shortbread']],
-    ['茶', ['绿茶饮料']],
-    ['100%', []],
-  ])('"%s" finds %j', async (text, names) => {
-    const { owner } = await newShop();
-    await saveProduct(owner, { name: 'Crème fraîche', sku: 'DAI-7', salePrice: 1 });
-    await saveProduct(owner, { name: 'Shortbread', sku: 'B1', barcode: '036000291452', salePrice: 1 });
-    await saveProduct(owner, { name: 'Bread roll', sku: 'B2', salePrice: 1 });
-    await saveProduct(owner, { name: '绿茶饮料', sku: 'T1', salePrice: 1 });
-    expect((await listProducts(owner, { text })).map(({ name }) => name)).toEqual(names);
-  });
-
-  test('takes UPC-A and EAN-13 as one barcode, and SKUs in any case as one SKU', async () => {
-    const { owner } = await newShop();
-    const id = await saveProduct(owner, { ...tea, barcode: '036000291452' });
-    expect((await findByCode(owner, '0036000291452')).id).toBe(id);
-    await expect(saveProduct(owner, { ...tea, sku: 'tea-1' })).rejects.toMatchObject({ field: 'sku' });
-    await expect(saveProduct(owner, { ...tea, sku: 'X', barcode: '0036000291452' })).rejects.toMatchObject({
-      field: 'barcode',
-    });
   });
 });

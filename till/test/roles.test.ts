@@ -1,0 +1,99 @@
+import { describe, expect, test } from 'vitest';
+import { fillCart, ringUp } from '../../tools/harness/selling';
+import { listUsers, saveUser } from '../src/access/users';
+import { saveBusiness } from '../src/business/business';
+import { chooseStore, listAllStores, saveStore, saveStoreSettings } from '../src/business/stores';
+import { saveCategory } from '../src/catalog/categories';
+import { readProduct } from '../src/catalog/product-queries';
+import { saveProduct } from '../src/catalog/products';
+import { saveExpense } from '../src/expenses/expenses';
+import { listVendors, saveVendor } from '../src/purchasing/vendors';
+import { readDashboard } from '../src/reports/dashboard';
+import { sell } from '../src/sales/sell';
+import { refundSale, voidSale } from '../src/sales/undo';
+import { adjustStock } from '../src/stock/adjust';
+import { createRate } from '../src/tax/rates';
+import { realServer } from './support/server';
+import { branch, withStaff } from './support/staffed-shop';
+
+const { newShop } = realServer();
+const staffedShop = () => newShop().then(withStaff);
+const day = '2027-03-01';
+
+const everyone = ['owner', 'manager', 'cashier'];
+const managers = ['owner', 'manager'];
+const owners = ['owner'];
+
+describe.each([
+  ['sell', everyone, (who, { productId }) => ringUp(who, [{ productId }])],
+  ['sell exempt', managers, (who, { productId }) => ringUp(who, [{ productId }], { exemption: 'Charity' })],
+  ['void', managers, (who, { saleId }) => voidSale(who, saleId)],
+  [
+    'refund',
+    managers,
+    (who, { saleId }) =>
+      refundSale(who, { id: 'r', saleId, lines: [{ line: 0, qty: 1000 }], method: 'cash', reason: '' }),
+  ],
+  ['edit a product', managers, (who, { productId }) => saveProduct(who, { id: productId, salePrice: 1 })],
+  ['add a category', managers, (who) => saveCategory(who, { name: 'Drinks' })],
+  [
+    'adjust stock',
+    managers,
+    (who, { productId }) => adjustStock(who, { productId, delta: 1, reason: 'count', note: '' }),
+  ],
+  ['add a vendor', managers, (who) => saveVendor(who, { name: 'Wholesaler' })],
+  ['read vendors', managers, (who) => listVendors(who)],
+  [
+    'add an expense',
+    managers,
+    (who) => saveExpense(who, { id: 'e', day, category: 'Rent', note: '', amount: 1, tax: 0, rate: null }),
+  ],
+  [
+    'read the dashboard',
+    managers,
+    (who) => readDashboard(who, { storeId: who.storeId, range: { from: day, to: day } }),
+  ],
+  ['read users', managers, (who) => listUsers(who)],
+  ['edit a cashier', managers, (who, { cashier }) => saveUser(who, { ...cashier.record, pin: '9999' })],
+  ['change till settings', managers, (who) => saveStoreSettings(who, { idleLockMin: 9 })],
+  [
+    'make an owner',
+    owners,
+    (who, { cashier }) => saveUser(who, { ...cashier.record, role: 'owner', pin: '9999' }),
+  ],
+  ['switch to another store', owners, (who, { branchId }) => chooseStore(who, branchId)],
+  [
+    'add a rate',
+    owners,
+    (who) =>
+      createRate(who, { name: 'VAT', kind: 'standard', inclusive: true, parts: [{ name: 'VAT', pct: 1 }] }),
+  ],
+  ['read stores', owners, (who) => listAllStores(who)],
+  ['add a store', owners, (who) => saveStore(who, { ...branch, code: 'NEW' })],
+  ['rename the business', owners, (who) => saveBusiness(who, { name: 'Other' })],
+])('to %s', (_, allowed, act) => {
+  test(`is for ${allowed.join(', ')} only`, async () => {
+    const shop = await staffedShop();
+    shop.saleId = await ringUp(shop.owner, [{ productId: shop.productId }]);
+    for (const role of everyone.filter((role) => !allowed.includes(role))) {
+      await expect(act(shop[role], shop)).rejects.toMatchObject({
+        code: expect.stringMatching(/forbidden|needsApproval/),
+      });
+    }
+    await act(shop[allowed.at(-1)], shop);
+  });
+});
+
+test("no work in one store moves the stock or cost of another store's product", async () => {
+  const { owner, outsider, branchId, productId } = await staffedShop();
+  const inBranch = { ...outsider, storeId: branchId };
+  const cart = await fillCart(owner, [{ productId }]);
+  for (const act of [
+    () => saveProduct(inBranch, { id: productId, unitCost: 1 }),
+    () => adjustStock(inBranch, { productId, delta: 1, reason: 'count', note: '' }),
+    () => sell(inBranch, cart, [{ method: 'card', amount: 1000 }]),
+  ]) {
+    await expect(act()).rejects.toMatchObject({ code: 'forbidden' });
+  }
+  expect(await readProduct(owner, productId)).toMatchObject({ stockQty: 5000, unitCost: 60_000 });
+});
