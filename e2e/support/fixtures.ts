@@ -1,6 +1,5 @@
 import { test as base, expect } from '@playwright/test';
 import { readConfig } from '@point-sale/server/config';
-import { saveBusiness } from '@point-sale/till/business/business';
 import { setOwnPin } from '@point-sale/till/access/pins';
 import { openShop, startScratchServer } from '../../tools/harness/shop';
 import { OWNER_PIN } from './steps';
@@ -43,7 +42,6 @@ export const test = base.extend({
   shop: async ({ server }, use) => {
     const shop = await openShop(server.url);
     await setOwnPin(shop.owner, OWNER_PIN);
-    await saveBusiness(shop.owner, { taxSetupDone: true });
     await use(shop);
     await shop.owner.till.db.destroy();
   },

@@ -54,7 +54,7 @@ export async function seedDemoShop(url: string) {
   const { owner, account } = await openShop(url, details, nodeDevice({ now: () => clock.now }));
 
   await setOwnPin(owner, demoPins.Owner);
-  await saveBusiness(owner, { taxNumber: 'GB 000 0000 00', taxSetupDone: true });
+  await saveBusiness(owner, { taxNumber: 'GB 000 0000 00' });
   const rateIds = await seedRates(owner);
   const station = {
     name: 'Station Road',

@@ -5,10 +5,7 @@ import { isTimeZone } from '../time/days';
 
 const ENTER_EMAIL = 'Enter an e-mail address.';
 export const email = z.string().trim().toLowerCase().max(254, ENTER_EMAIL).pipe(z.email(ENTER_EMAIL));
-export const typedPassword = z
-  .string()
-  .min(1, 'Enter your password.')
-  .max(200, 'Use at most 200 characters.');
+const typedPassword = z.string().min(1, 'Enter your password.').max(200, 'Use at most 200 characters.');
 export const newPassword = z
   .string()
   .min(8, 'Use at least 8 characters.')

@@ -1,4 +1,4 @@
-import { costOfQuantity } from '../money/arithmetic';
+import { costOfQuantity, QUANTITY_DIGITS } from '../money/arithmetic';
 import { decimalText } from '../money/decimal';
 import { Refusal } from '../refusal';
 import { conflict, requireFigures, targetMissing, type Check } from '../sync/check-kit';
@@ -33,7 +33,10 @@ export const checkRefund: Check<'refund'> = ({ data: refund }, { earlier }) => {
   for (const { line, qty, before, name } of refund.lines) {
     const left = (history.sale.data.lines[line]?.qty ?? 0) - Math.max(history.refundedQty[line] ?? 0, before);
     if (qty > left) {
-      throw conflict('Only {{left}} of {{name}} can be refunded.', { left: decimalText(left, 3, 0), name });
+      throw conflict('Only {{left}} of {{name}} can be refunded.', {
+        left: decimalText(left, QUANTITY_DIGITS, 0),
+        name,
+      });
     }
   }
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { worksIn } from '@point-sale/core/access/permissions';
+import { shareAStore } from '@point-sale/core/access/permissions';
 import { tabletLetters } from '@point-sale/core/business/numbering';
 import { compareText } from '@point-sale/core/collections';
 import type { TabletsAnswer } from '@point-sale/core/sync/api';
@@ -48,10 +48,8 @@ export async function signOutTablet(engine: Engine, trx: Database, caller: Calle
 
 export async function listTablets(db: Database, caller: Caller): Promise<TabletsAnswer> {
   const rows = await signedInTablets(db).where('tablets.businessId', '=', caller.businessId).execute();
-  const mine = receivedStoreIds(caller.account);
   const tablets = rows
-    .filter((row) => mayHaveAccount(toMember(row)))
-    .filter((row) => mine === null || mine.some((storeId) => worksIn(toMember(row), storeId)))
+    .filter((row) => mayHaveAccount(toMember(row)) && shareAStore(caller.account, toMember(row)))
     .sort((a, b) => a.letters.length - b.letters.length || compareText(a.letters, b.letters))
     .map((row) => ({
       id: row.tabletId,

@@ -5,6 +5,7 @@ import { Refusal } from '@point-sale/core/refusal';
 import { MINUTE } from '@point-sale/core/time/days';
 import { z } from 'zod';
 import { localValue } from '../database/local-values';
+import type { Database } from '../database/tables';
 import { readRecord, readRecords } from '../log/records';
 import { write, type Writer } from '../log/write';
 import type { Till } from '../till';
@@ -62,7 +63,7 @@ export const hasPin = async (till: Till, userId: string) =>
   (await readRecord(till.db, 'userPin', userId)) !== null;
 
 /** Milliseconds until the user may try again; 0 if they may now. */
-export async function lockoutLeft(till: Till, userId: string, db = till.db): Promise<number> {
+async function lockoutLeft(till: Till, userId: string, db: Database): Promise<number> {
   const attempts = await attemptsOf(userId).read(db);
   const now = till.device.now();
   if (!attempts || attempts.lockedUntil <= now + LOCKOUT)
