@@ -9,8 +9,6 @@ export const business = z.object({
   currency: currencyCode,
   taxNumber: field.shortText,
   defaultRateId: field.id.nullable(),
-  /** The owner has skipped "How do you charge tax?". */
-  taxSetupDone: z.boolean(),
 });
 export type Business = z.infer<typeof business>;
 

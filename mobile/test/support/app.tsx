@@ -47,7 +47,6 @@ export async function seedTablet() {
       currency: 'USD',
       taxNumber: '',
       defaultRateId: null,
-      taxSetupDone: true,
     }),
     change(
       'store',

@@ -31,7 +31,6 @@ function foundingChanges(request: RegisterRequest, businessId: string, owner: Us
     currency,
     taxNumber: '',
     defaultRateId: null,
-    taxSetupDone: false,
   };
   const store = {
     id: randomUUID(),

@@ -58,7 +58,6 @@ const samples = {
     currency: 'USD',
     taxNumber: '',
     defaultRateId: null,
-    taxSetupDone: true,
   }),
   store: ({ storeId }) => ({
     id: storeId,

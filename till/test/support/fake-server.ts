@@ -23,7 +23,6 @@ const foundingRecords = () => [
     currency: 'USD',
     taxNumber: '',
     defaultRateId: null,
-    taxSetupDone: true,
   }),
   founding(
     'store',
