@@ -52,6 +52,12 @@ describe('a workbook', () => {
     expect(Object.values(sheets.About[0])).toEqual(['Store', 'Main']);
   });
 
+  test('makes a column wide enough for its total', async () => {
+    const document = documentOf(['money'], [[100]], { footer: [[123_456_789_012_345]] });
+    const sheet = read(await toXlsx(document, exportJob()), { cellStyles: true }).Sheets.Rows;
+    expect(sheet['!cols'][0].wch).toBeGreaterThan(sheet.A4.w.length);
+  });
+
   test('gives each sheet a name that Excel accepts', async () => {
     const document = numbered(0);
     const titles = ['A/B: [x]?', 'about', 'x'.repeat(40), 'x'.repeat(41)];

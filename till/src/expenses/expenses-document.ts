@@ -54,7 +54,7 @@ export async function expensesDocument(
     t('Expenses'),
     [
       { label: t('Date'), kind: 'day', cell: ({ day }) => day },
-      { label: t('Store'), kind: 'text', cell: ({ store }) => store },
+      { label: t('Store'), kind: 'text', sheetOnly: storeNames.size === 1, cell: ({ store }) => store },
       { label: t('Category'), kind: 'text', cell: ({ category }) => category },
       { label: t('Note'), kind: 'text', cell: ({ note }) => note },
       { label: t('Tax rate'), kind: 'text', sheetOnly: true, cell: ({ rate }) => rate?.name ?? null },

@@ -30,7 +30,7 @@ td { border-bottom: 0.5pt solid #E4E4E7 }
 td.short { white-space: nowrap }
 td.long { min-width: 70pt; overflow-wrap: anywhere }
 .figure { text-align: right; font-variant-numeric: tabular-nums }
-td.figure { white-space: nowrap }
+td.figure { padding-left: 6pt; white-space: nowrap }
 .total td { border-bottom: 0; font-weight: bold }
 tr:not(.total) + .total td { border-top: 1pt solid #09090B }`;
 
@@ -39,7 +39,8 @@ const printed = ({ sheetOnly }: Column) => !sheetOnly;
 
 function figureText(value: number, kind: CellKind, formats: NumberFormats): string {
   if (kind === 'money') return formats.amount(value);
-  return kind === 'cost' || kind === 'quantity' || kind === 'percent' ? formats[kind](value) : String(value);
+  if (kind === 'cost') return formats.costAmount(value);
+  return kind === 'quantity' || kind === 'percent' ? formats[kind](value) : String(value);
 }
 
 /** Dates and document numbers stay on one line. Anything longer wraps, even with no space in it. */

@@ -30,9 +30,10 @@ function sheetName(title: string, taken: readonly string[]): string {
   return free ? name : `${name} ${taken.length + 1}`.trim();
 }
 
-function columnWidths({ columns, rows }: Table) {
-  const sample = rows.slice(0, 200);
-  const length = (cell: Cell = null) => String(cell ?? '').length + (typeof cell === 'number' ? 4 : 0);
+/** Excel shows a number that does not fit as ####, so figures get room for marks and for later, larger rows. */
+function columnWidths({ columns, rows, footer = [] }: Table) {
+  const sample = [...rows.slice(0, 200), ...footer];
+  const length = (cell: Cell = null) => String(cell ?? '').length + (typeof cell === 'number' ? 7 : 0);
   return columns.map(({ label }, index) => ({
     wch: Math.min(60, 2 + Math.max(10, label.length + 2, ...sample.map((row) => length(row[index])))),
   }));
