@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
 import { byId, compareText } from '@point-sale/core/collections';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import { fewestPeriods, periodsOf, type Period } from '@point-sale/core/reports/periods';
@@ -27,7 +28,7 @@ interface Ranked {
 export interface TopProduct extends Ranked {
   /** Null until the product itself has synced. */
   name: string | null;
-  unit: string | null;
+  unit: string;
 }
 
 const best = (ranked: Ranked[]) =>
@@ -100,7 +101,7 @@ export async function readTopProducts(operator: Operator, scope: ReportScope): P
     .execute();
   const named = byId(products);
   return top.map((ranked) => {
-    const { name = null, unit = null } = named.get(ranked.productId) ?? {};
+    const { name = null, unit = DEFAULT_UNIT } = named.get(ranked.productId) ?? {};
     return { ...ranked, name, unit };
   });
 }

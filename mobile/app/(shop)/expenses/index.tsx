@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
 import { formatDay } from '@/lib/dates';
@@ -17,6 +18,7 @@ import { formatDay } from '@/lib/dates';
 export default function Expenses() {
   const { t } = useTranslation();
   const { money } = useShop().formats;
+  const { gutter } = useLayout();
   const { range, picker } = useRange('Last 30 days');
   const query = usePagedQuery(listExpenses, { range });
   const totals = useTillQuery(sumExpenses, range).data;
@@ -31,7 +33,7 @@ export default function Expenses() {
         <Button icon="plus" label={t('Add expense')} onPress={() => router.push('/expenses/create')} />
       }
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-3 border-b border-foreground px-3 py-4">
+      <View className="mx-4 flex-row flex-wrap items-center justify-between gap-3 border-b border-foreground py-4 md:mx-6">
         <RangePicker {...picker} />
         <View className="grow items-end">
           <Text variant="total">{totals && money(totals.amount)}</Text>
@@ -42,6 +44,7 @@ export default function Expenses() {
       </View>
       <List
         query={query}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
         renderRow={({ id, category, day, note, amount, tax, photo }) => (
           <Row
             title={category}

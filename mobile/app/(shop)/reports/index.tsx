@@ -48,7 +48,6 @@ export default function Reports() {
   const options = reports.map(({ label }, value) => ({ value, label: t(label) }));
   return (
     <Screen title={t('Reports & Export')} back="/menu" width="list">
-      <MenuSection title="On screen" destinations={onScreen} />
       <Section title={t('Export')}>
         <FieldFrame label={t('Report')} hint={t(report.hint)} className="py-2">
           <ChipGroup label={t('Report')} options={options} value={chosen} onChange={choose} />
@@ -63,6 +62,7 @@ export default function Reports() {
           build={(job) => report.build(operator, { ...scope, by: unitFor(scope.range) }, job)}
         />
       </Section>
+      <MenuSection title="On screen" destinations={onScreen} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { switchTo } from '@/components/navigation/TabBar';
 import { HeroFigure } from '@/components/reports/HeroFigure';
-import { Stat } from '@/components/ui/Figures';
+import { StatGrid } from '@/components/reports/StatGrid';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,12 +17,14 @@ export function Headline({ figures, range }: { figures: Dashboard; range: DayRan
   const { revenue, grossProfit, margin, saleCount, averageTicket } = figures;
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-10 gap-y-5">
-        <HeroFigure label={t('Revenue')} value={money(revenue)} caption={formatRange(range)} />
+      <View className="gap-5 md:flex-row md:items-center md:gap-6">
+        <View className="md:flex-1">
+          <HeroFigure label={t('Revenue')} value={money(revenue)} caption={formatRange(range)} />
+        </View>
         <Touchable
           label={t('Open checkout')}
           onPress={() => switchTo('/checkout')}
-          className="grow basis-72 flex-row items-center justify-between gap-4 bg-primary p-5 md:max-w-[420px] md:p-8"
+          className="flex-row items-center justify-between gap-4 bg-primary p-5 md:w-2/5 md:max-w-[420px] md:p-8"
         >
           <Text variant="heading" tone="inverse" role={undefined} className="shrink">
             {t('Open checkout')}
@@ -30,12 +32,14 @@ export function Headline({ figures, range }: { figures: Dashboard; range: DayRan
           <Icon name="arrow-right" size={28} tone="inverse" />
         </Touchable>
       </View>
-      <View className="flex-row flex-wrap gap-3">
-        <Stat label={t('Gross profit')} value={money(grossProfit)} />
-        <Stat label={t('Margin')} value={margin === null ? '—' : percent(margin)} />
-        <Stat label={t('Sales')} value={String(saleCount)} />
-        <Stat label={t('Average ticket')} value={averageTicket === null ? '—' : money(averageTicket)} />
-      </View>
+      <StatGrid
+        stats={[
+          { label: t('Gross profit'), value: money(grossProfit) },
+          { label: t('Margin'), value: margin === null ? '—' : percent(margin) },
+          { label: t('Sales'), value: String(saleCount) },
+          { label: t('Average ticket'), value: averageTicket === null ? '—' : money(averageTicket) },
+        ]}
+      />
     </>
   );
 }

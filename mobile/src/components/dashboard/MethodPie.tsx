@@ -91,13 +91,15 @@ export function MethodPie({ byMethod }: Pick<Dashboard, 'byMethod'>) {
                 role="listitem"
                 className="min-h-11 flex-row items-center gap-3 border-b border-rule"
               >
-                <Patterned reach={10} shapes={[{ method, outline: SWATCH }]} />
-                <Text variant="strong" className="shrink">
-                  {t(methodLabels[method])}
-                </Text>
-                <Text variant="small" tone="subtle" className="grow">
-                  {share !== null && percent(share)}
-                </Text>
+                <View>
+                  <Patterned reach={10} shapes={[{ method, outline: SWATCH }]} />
+                </View>
+                <View className="flex-1 flex-row flex-wrap items-baseline gap-x-3 py-1">
+                  <Text variant="strong">{t(methodLabels[method])}</Text>
+                  <Text variant="small" tone="subtle">
+                    {share !== null && percent(share)}
+                  </Text>
+                </View>
                 <Text variant="figure">{money(amount)}</Text>
               </View>
             );

@@ -1,55 +1,67 @@
-import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
+import { quantityLabel } from '@point-sale/till/receipts/wording';
 import type { ReportScope } from '@point-sale/till/reports/scope';
-import { readTopProducts } from '@point-sale/till/reports/top-products';
+import { readTopProducts, type TopProduct } from '@point-sale/till/reports/top-products';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { Loaded } from '@/components/shared/Loaded';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useShop } from '@/hooks/useShop';
-import { useColors } from '@/hooks/useTheme';
 import { useTillQuery } from '@/hooks/useTillQuery';
+import { useWording } from '@/hooks/useWording';
+
+/** `most` is the best seller's revenue, which fills the bar. */
+function RankedProduct({ product, rank, most }: { product: TopProduct; rank: number; most: number }) {
+  const { t } = useTranslation();
+  const wording = useWording();
+  return (
+    <View accessible role="listitem" className="flex-row gap-3">
+      <Text variant="figure" tone="subtle" className="min-w-6">
+        {rank}
+      </Text>
+      <View className="flex-1">
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="strong" numberOfLines={2}>
+              {product.name ?? t('Unknown product')}
+            </Text>
+          </View>
+          <Text variant="figure">{wording.formats.money(product.revenue)}</Text>
+        </View>
+        <View className="flex-row items-center gap-3">
+          <View className="h-1.5 flex-1 bg-muted">
+            <View className="h-full bg-foreground" style={{ width: `${(100 * product.revenue) / most}%` }} />
+          </View>
+          <Text variant="small" tone="subtle" numberOfLines={1} className="w-28 text-right">
+            {t('{{quantity}} sold', { quantity: quantityLabel(product, wording) })}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
 
 export function TopProducts({ scope }: { scope: ReportScope }) {
   const { t } = useTranslation();
-  const { money, quantity } = useShop().formats;
-  const colors = useColors();
-  const query = useTillQuery(readTopProducts, scope);
-  const most = query.data?.[0]?.revenue ?? 1;
+  const title = t('Top 10 products');
   return (
-    <Section title={t('Top 10 products')}>
-      <Loaded query={query}>
-        {(products) =>
-          products.length === 0 ? (
-            <Text tone="subtle">{t('No product brought in revenue in this range.')}</Text>
-          ) : (
-            <View role="list" aria-label={t('Top 10 products')} className="gap-3">
-              {products.map(({ productId, name, unit, qty, revenue }, index) => (
-                <View key={productId} accessible role="listitem" className="flex-row gap-3">
-                  <Text variant="figure" tone="subtle" className="min-w-6">
-                    {index + 1}
-                  </Text>
-                  <View className="flex-1 gap-1">
-                    <View className="flex-row items-center gap-3">
-                      <Text variant="strong" numberOfLines={1} className="flex-1">
-                        {name ?? t('Unknown product')}
-                      </Text>
-                      <Text variant="small" tone="subtle">
-                        {unit && unit !== DEFAULT_UNIT ? `${quantity(qty)} ${unit}` : `× ${quantity(qty)}`}
-                      </Text>
-                      <Text variant="figure">{money(revenue)}</Text>
-                    </View>
-                    <Svg width="100%" height={6}>
-                      <Rect width="100%" height={6} fill={colors.muted} />
-                      <Rect width={`${(100 * revenue) / most}%`} height={6} fill={colors.foreground} />
-                    </Svg>
-                  </View>
-                </View>
+    <Section title={title}>
+      <Loaded query={useTillQuery(readTopProducts, scope)}>
+        {(products) => {
+          const [best] = products;
+          if (!best) return <Text tone="subtle">{t('No product brought in revenue in this range.')}</Text>;
+          return (
+            <View role="list" aria-label={title} className="gap-2">
+              {products.map((product, index) => (
+                <RankedProduct
+                  key={product.productId}
+                  product={product}
+                  rank={index + 1}
+                  most={best.revenue}
+                />
               ))}
             </View>
-          )
-        }
+          );
+        }}
       </Loaded>
     </Section>
   );

@@ -16,6 +16,7 @@ import { axisTicks } from './chart-geometry';
 const HEIGHT = 232;
 const [TOP, BOTTOM] = [22, 26];
 const CHARACTER = 7.5;
+const TICK_GAP = 8;
 const WIDEST_BAR = 56;
 const lettering = { fontFamily: theme.fonts.body, fontSize: 12 };
 
@@ -39,7 +40,7 @@ export function TrendChart({ trend: { unit, points } }: Pick<Dashboard, 'trend'>
   const widthOf = (texts: string[]) => CHARACTER * Math.max(...texts.map(({ length }) => length)) + 8;
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
   const yOf = (value: number) => TOP + ((high - value) / (high - low)) * (HEIGHT - TOP - BOTTOM);
-  const left = widthOf(ticks.map(tickText));
+  const left = widthOf(ticks.map(tickText)) + TICK_GAP;
   const slot = (width - left) / bars.length;
   const barWidth = Math.min(slot * 0.7, WIDEST_BAR);
   const nameWidth = widthOf(bars.map(({ name }) => name));
@@ -118,7 +119,7 @@ export function TrendChart({ trend: { unit, points } }: Pick<Dashboard, 'trend'>
                   />
                   <SvgText
                     {...lettering}
-                    x={left - 8}
+                    x={left - TICK_GAP}
                     y={yOf(tick) + 4}
                     textAnchor="end"
                     fill={colors.subtle}

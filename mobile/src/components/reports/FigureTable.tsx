@@ -1,8 +1,8 @@
-import { sum } from '@point-sale/core/money/arithmetic';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { layOutFigures, type FigureLayout } from './figure-layout';
 import { useWidth } from './useWidth';
 
 export interface FigureRow {
@@ -16,11 +16,6 @@ export interface FigureRow {
   onPress?: () => void;
 }
 
-const TITLE_WIDTH = 150;
-const DIGIT_WIDTH = 11;
-const LEAST_COLUMN = 80;
-const GAP = 12;
-
 const spoken = ({ title, subtitle, figures }: FigureRow, columns: string[]) =>
   [title, subtitle, ...figures.map((figure, index) => figure && `${columns[index]} ${figure}`)]
     .filter(Boolean)
@@ -29,40 +24,47 @@ const spoken = ({ title, subtitle, figures }: FigureRow, columns: string[]) =>
 interface LineProps {
   row: FigureRow;
   columns: string[];
-  /** Null where there is no room for columns, and each figure goes under the title with its own label. */
-  widths: number[] | null;
+  layout: FigureLayout;
 }
 
-function Figures({ row, columns, widths }: LineProps) {
+function Figures({ row, columns, layout }: LineProps) {
   const variant = row.look === 'part' ? 'body' : 'figure';
-  return row.figures.map((figure, index) =>
-    widths ? (
-      <View key={index} style={{ width: widths[index] }} className="items-end">
+  if ('widths' in layout) {
+    return row.figures.map((figure, index) => (
+      <View key={index} style={{ width: layout.widths[index] }} className="items-end">
         <Text variant={variant}>{figure}</Text>
       </View>
-    ) : (
+    ));
+  }
+  const cell = layout.perLine === 1 ? 'flex-row items-baseline justify-between' : 'justify-end';
+  return row.figures.map(
+    (figure, index) =>
       figure !== null && (
-        <View key={index} className={`justify-end ${columns.length === 4 ? 'grow' : 'min-w-[30%]'}`}>
+        <View key={index} style={{ width: `${Math.floor(100 / layout.perLine)}%` }} className={cell}>
           <Text variant="small" tone="subtle">
             {columns[index]}
           </Text>
           <Text variant={variant}>{figure}</Text>
         </View>
-      )
-    ),
+      ),
   );
 }
 
 function Line(props: LineProps) {
-  const { row, columns, widths } = props;
+  const { row, columns, layout } = props;
+  const inColumns = 'widths' in layout;
   const { title, subtitle, look, onPress } = row;
   const height = look === 'part' ? 'min-h-12 py-2 pl-4' : 'min-h-14 py-3';
-  const layout = `border-b border-rule ${height} ${widths ? 'flex-row items-center gap-3' : 'gap-2'}`;
+  const box = `border-b border-rule ${height} ${inColumns ? 'flex-row items-center gap-3' : 'gap-2'}`;
   const content = (
     <>
-      <View className={`flex-row items-center gap-1 ${widths ? 'flex-1' : ''}`}>
+      <View className={`flex-row items-center gap-1 ${inColumns ? 'flex-1' : ''}`}>
         <View className="shrink">
-          <Text variant={look === 'total' ? 'label' : look === 'part' ? 'body' : 'strong'} tone="foreground">
+          <Text
+            variant={look === 'total' ? 'label' : look === 'part' ? 'body' : 'strong'}
+            tone="foreground"
+            numberOfLines={3}
+          >
             {title}
           </Text>
           {!!subtitle && (
@@ -73,18 +75,18 @@ function Line(props: LineProps) {
         </View>
         {onPress && <Icon name="chevron-right" size={16} tone="subtle" />}
       </View>
-      <View className={`flex-row gap-x-3 ${widths ? 'items-center' : 'flex-wrap gap-y-2'}`}>
+      <View className={`flex-row ${inColumns ? 'items-center gap-3' : 'flex-wrap gap-y-1'}`}>
         <Figures {...props} />
       </View>
     </>
   );
   const label = spoken(row, columns);
   return onPress ? (
-    <Touchable label={label} onPress={onPress} className={layout}>
+    <Touchable label={label} onPress={onPress} className={box}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={label} className={layout}>
+    <View accessible role="group" aria-label={label} className={box}>
       {content}
     </View>
   );
@@ -94,18 +96,16 @@ function Line(props: LineProps) {
 export function FigureTable({ columns, rows }: { columns: string[]; rows: FigureRow[] }) {
   const { width, onLayout } = useWidth();
   const { fontScale } = useWindowDimensions();
-  const needed = columns.map((_, index) => {
-    const longest = Math.max(...rows.map(({ figures }) => figures[index]?.length ?? 0));
-    return fontScale * Math.max(LEAST_COLUMN, DIGIT_WIDTH * longest);
-  });
-  const spare = width - TITLE_WIDTH - sum(needed) - GAP * columns.length;
-  const widths = spare < 0 ? null : needed.map((least) => least + Math.min(40, spare / (columns.length + 2)));
+  const lengths = columns.map((_, index) =>
+    Math.max(...rows.map(({ figures }) => figures[index]?.length ?? 0)),
+  );
+  const layout = layOutFigures(lengths, width, fontScale);
   return (
     <View onLayout={onLayout}>
-      {widths && (
+      {'widths' in layout && (
         <View aria-hidden className="flex-row items-end justify-end gap-3 border-b border-rule pb-2">
           {columns.map((label, index) => (
-            <View key={label} style={{ width: widths[index] }}>
+            <View key={label} style={{ width: layout.widths[index] }}>
               <Text variant="tag" tone="subtle" className="text-right">
                 {label}
               </Text>
@@ -113,7 +113,7 @@ export function FigureTable({ columns, rows }: { columns: string[]; rows: Figure
           ))}
         </View>
       )}
-      {width > 0 && rows.map((row) => <Line key={row.key} {...{ row, columns, widths }} />)}
+      {width > 0 && rows.map((row) => <Line key={row.key} {...{ row, columns, layout }} />)}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { listReportStores, type ReportScope } from '@point-sale/till/reports/scope';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RangePicker, useRange } from '@/components/shared/RangePicker';
@@ -18,9 +18,7 @@ export function useReportScope(initial: Parameters<typeof useRange>[0]) {
   return { scope, picker: { dates, storeId, onStore } };
 }
 
-type ScopePickerProps = ReturnType<typeof useReportScope>['picker'] & { children?: ReactNode };
-
-export function ScopePicker({ dates, storeId, onStore, children }: ScopePickerProps) {
+export function ScopePicker({ dates, storeId, onStore }: ReturnType<typeof useReportScope>['picker']) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const stores = useTillQuery(listReportStores).data ?? [];
@@ -28,10 +26,13 @@ export function ScopePicker({ dates, storeId, onStore, children }: ScopePickerPr
   const options = [all, ...stores.map(({ id, name }) => ({ value: id, label: name }))];
   const chosen = options.find(({ value }) => value === storeId) ?? all;
   return (
-    <View className="max-w-full flex-row flex-wrap gap-2">
+    <View className="max-w-full flex-row gap-2">
       <RangePicker {...dates} />
-      {stores.length > 1 && <Chip icon="map-pin" label={chosen.label} onPress={() => setOpen(true)} />}
-      {children}
+      {stores.length > 1 && (
+        <View className="shrink">
+          <Chip icon="map-pin" label={chosen.label} onPress={() => setOpen(true)} />
+        </View>
+      )}
       {open && (
         <OptionSheet<string | null>
           title={t('Stores')}

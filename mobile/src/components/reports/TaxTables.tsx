@@ -71,13 +71,16 @@ export function TaxTables({ report: { balances, sales, purchases, ...totals }, o
     });
   const untaxed = sales
     .filter(({ treatment }) => treatment !== 'standard')
-    .map((row) => ({
-      key: row.classKey,
-      title: treatmentName(row.treatment, t),
-      subtitle: taxClassName(row, t),
-      figures: flow(row.base),
-      onPress: () => onOpen(row),
-    }));
+    .map((row): FigureRow => {
+      const [title, name] = [treatmentName(row.treatment, t), taxClassName(row, t)];
+      return {
+        key: row.classKey,
+        title,
+        subtitle: name === title ? undefined : name,
+        figures: flow(row.base),
+        onPress: () => onOpen(row),
+      };
+    });
   const paid = purchases.flatMap((row): FigureRow[] => {
     const key = `${row.source}:${row.classKey}`;
     const subtitle = [

@@ -1,0 +1,31 @@
+import { useWindowDimensions, View } from 'react-native';
+import { Stat } from '@/components/ui/Figures';
+import { sizeToFit } from '@/components/ui/fit';
+import { useLayout } from '@/hooks/useLayout';
+
+const [USUAL_SIZE, LEAST_SIZE] = [30, 20];
+const LEAST_TILE = 160;
+const [GAP, PADDING] = [12, 34];
+
+/** Four equal tiles across the screen. Long figures are set smaller, and then given fewer tiles to a line. */
+export function StatGrid({ stats }: { stats: { label: string; value: string }[] }) {
+  const { width, gutter } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const tileAt = (perLine: number) => (width - 2 * gutter + GAP) / perLine - GAP;
+  const sizeAt = (perLine: number) =>
+    Math.min(
+      ...stats.map(
+        ({ value }) => sizeToFit(value, (tileAt(perLine) - PADDING) / fontScale, USUAL_SIZE) ?? USUAL_SIZE,
+      ),
+    );
+  const perLine = [4, 2].find((count) => tileAt(count) >= LEAST_TILE && sizeAt(count) >= LEAST_SIZE) ?? 1;
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {stats.map((stat) => (
+        <View key={stat.label} className="p-1.5" style={{ width: `${100 / perLine}%` }}>
+          <Stat {...stat} size={sizeAt(perLine)} />
+        </View>
+      ))}
+    </View>
+  );
+}
