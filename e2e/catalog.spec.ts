@@ -16,7 +16,7 @@ const milk = {
   openingStock: 3000,
   reorderLevel: 2000,
 };
-const LOW_MILK = 'Low stock: Milk has 2 each left.';
+const LOW_MILK = 'Low stock: Milk has 2 left.';
 
 const notifications = (page) =>
   page.evaluate(async () =>
@@ -47,7 +47,7 @@ test('acceptance 1: a new business has an empty Products screen with "Add first 
   await field(page, 'Price').fill('1,29');
   await field(page, 'Opening stock').fill('12');
   await button(page, 'Save').click();
-  await expect(button(page, 'Milk, MILK, $1.29, 12 each')).toBeVisible();
+  await expect(button(page, 'Milk, MILK, $1.29, 12 in stock')).toBeVisible();
 });
 
 test('acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a notification', async ({
@@ -64,7 +64,7 @@ test('acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a n
 
   await visit(page, '/products');
   await page.getByRole('checkbox', { name: 'Low stock' }).click();
-  await expect(button(page, 'Milk, MILK, $1.29, 2 each')).toContainText('Low: 2');
+  await expect(button(page, 'Milk, MILK, $1.29, 2 in stock')).toContainText('Low: 2');
   await visit(page, '/alerts');
   await expect(text(page, '1 running low.')).toBeVisible();
 });
@@ -112,8 +112,9 @@ test('an edit keeps a cost and a name that changed elsewhere while the editor wa
   await openTill(page, shop, { path: `/products/${id}` });
   await field(page, 'Price').fill('1.49');
   await saveProduct(shop.owner, { id, name: 'Whole milk', unitCost: 9000 });
+  await adjustStock(shop.owner, { productId: id, delta: 1000, reason: 'return', note: 'Synced' });
   await syncOnce(shop.owner.till);
-  await expect(page.getByRole('heading', { name: 'Whole milk' })).toBeVisible();
+  await expect(text(page, 'Return: Synced')).toBeVisible();
   await button(page, 'Save').click();
   await expect
     .poll(() => syncOnce(shop.owner.till).then(() => findByCode(shop.owner, 'MILK')))

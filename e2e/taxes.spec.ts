@@ -1,8 +1,8 @@
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
-import { createRate } from '@point-sale/till/tax/rates';
+import { archiveRate, createRate } from '@point-sale/till/tax/rates';
 import { expect, test } from './support/fixtures';
-import { button, choose, createBusiness, field, openTill, text } from './support/steps';
+import { button, choose, createBusiness, field, openTill, text, visit } from './support/steps';
 import { addRate } from './support/taxes';
 
 const vat = {
@@ -13,6 +13,14 @@ const vat = {
   isDefault: true,
 };
 const dialog = (page) => page.getByRole('dialog').last();
+
+async function drag(page, name, onto) {
+  await field(page, `Drag ${name}`).hover();
+  const to = await field(page, `Drag ${onto}`).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(to.x + to.width / 2, to.y + to.height / 2, { steps: 12 });
+  await page.mouse.up();
+}
 
 test('a new business is asked once how it charges tax', async ({ page }) => {
   await createBusiness(page, { currency: 'CAD' });
@@ -101,8 +109,26 @@ test('the Product Editor says which rate applies and why, and a rate is assigned
   await page.getByRole('checkbox', { name: 'Soap' }).click();
   await choose(page, 'Tax rate', 'VAT');
   await button(page, 'Apply to 2 products').click();
+  await button(page, 'Change it').click();
   await button(page, 'Back').click();
   await expect(text(page, 'No tax is charged on 1 product.')).toBeVisible();
+});
+
+test('a rate that is archived but still charged is flagged until it is replaced', async ({ page, shop }) => {
+  await createRate(shop.owner, vat);
+  const taxRateId = await createRate(shop.owner, { ...vat, name: 'Old', isDefault: false });
+  await archiveRate(shop.owner, taxRateId, null);
+  const id = await saveProduct(shop.owner, { name: 'Cola', sku: 'C', salePrice: 120, taxRateId });
+  await openTill(page, shop, { path: `/products/${id}` });
+  await expect(button(page, 'Tax rate: Old 20% (archived)')).toBeVisible();
+
+  await visit(page, '/settings/taxes');
+  await expect(text(page, 'Old is archived, but is still charged on 1 product.')).toBeVisible();
+  await button(page, 'Replace it').click();
+  await choose(page, 'Replaced by', 'VAT');
+  await button(dialog(page), 'Archive').click();
+  await expect(button(page, /^VAT, .*1 product/)).toBeVisible();
+  await expect(button(page, 'Replace it')).toHaveCount(0);
 });
 
 test('categories are added, dragged into order, and deleted only when empty', async ({ page, shop }) => {
@@ -116,14 +142,7 @@ test('categories are added, dragged into order, and deleted only when empty', as
   const rows = button(page, /, No tax, /);
   await expect(rows).toHaveText([/^Bakery/, /^Dairy/, /^Drinks/]);
 
-  const [from, to] = [
-    await field(page, 'Drag Drinks').boundingBox(),
-    await field(page, 'Drag Bakery').boundingBox(),
-  ];
-  await page.mouse.move(from.x + 20, from.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(to.x + 20, to.y + 20, { steps: 12 });
-  await page.mouse.up();
+  await drag(page, 'Drinks', 'Bakery');
   await expect(rows).toHaveText([/^Drinks/, /^Bakery/, /^Dairy/]);
 
   await button(page, /^Bakery/).click();

@@ -47,7 +47,7 @@ test('with the camera and photos denied, settings are offered and the product sa
   await type('SKU', 'PEN');
   await type('Price', '2.50');
   await press('Save');
-  await screen.findByText('Pen is saved.', {}, patiently);
+  await screen.findByText('Pen saved.', {}, patiently);
   expect(await findByCode(owner, '4006381333931')).toMatchObject({ name: 'Pen', photo: null });
 });
 
@@ -55,13 +55,13 @@ test('a crossing is one local notification', async () => {
   await countMilkDownToTwo();
   const { calls } = jest.mocked(Notifications.scheduleNotificationAsync).mock;
   await waitFor(() => expect(calls).toHaveLength(1), patiently);
-  expect(calls[0][0].content).toEqual({ title: 'Low stock', body: 'Milk has 2 each left.' });
+  expect(calls[0][0].content).toEqual({ title: 'Low stock', body: 'Milk has 2 left.' });
 });
 
 test('with notifications denied, a crossing shows in the app', async () => {
   jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({ granted: false, canAskAgain: false });
   await countMilkDownToTwo();
-  expect(await screen.findByText('Low stock: Milk has 2 each left.', {}, patiently)).toBeTruthy();
+  expect(await screen.findByText('Low stock: Milk has 2 left.', {}, patiently)).toBeTruthy();
   await goTo('/alerts');
   expect(await screen.findByText(/Notifications are off/, {}, patiently)).toBeTruthy();
 });

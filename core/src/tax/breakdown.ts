@@ -1,4 +1,5 @@
-import { COST_DIGITS, HUNDRED_PERCENT, scale, sum } from '../money/arithmetic';
+import { COST_DIGITS, sum } from '../money/arithmetic';
+import { shareOf } from '../reports/takings';
 import { taxLine } from './line-tax';
 import type { AppliedRate } from './schemas';
 
@@ -11,6 +12,5 @@ export function priceBreakdown(price: number, rate: AppliedRate | null) {
 /** As a percentage of the price without tax, to one decimal. Null when that price is zero. */
 export function marginOn(withoutTax: number, unitCost: number, currencyDigits: number): number | null {
   const price = withoutTax * 10 ** (COST_DIGITS - currencyDigits);
-  const tenth = HUNDRED_PERCENT / 1000;
-  return price === 0 ? null : scale(price - unitCost, 1000, price) * tenth;
+  return shareOf(price - unitCost, price);
 }

@@ -2,6 +2,7 @@ import { countAlerts, listAlerts, reorderAlerts } from '@point-sale/till/alerts/
 import { reorderProduct } from '@point-sale/till/purchasing/reorder';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { alertCounts } from '@/components/alerts/alert-counts';
 import { AlertRow } from '@/components/alerts/AlertRow';
 import { NotificationAccess } from '@/components/alerts/NotificationAccess';
@@ -41,8 +42,12 @@ export default function Alerts() {
       <List
         query={alerts}
         header={<NotificationAccess />}
-        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
-        renderRow={(alert) => <AlertRow alert={alert} onReorder={() => reorder.run(alert.id)} />}
+        contentContainerStyle={{ paddingBottom: gutter }}
+        renderRow={(alert) => (
+          <View className="px-4 md:px-6">
+            <AlertRow alert={alert} onReorder={() => reorder.run(alert.id)} />
+          </View>
+        )}
         empty={
           <EmptyState
             icon="bell"

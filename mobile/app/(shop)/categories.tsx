@@ -1,6 +1,7 @@
 import { listCategoryViews, moveCategory } from '@point-sale/till/catalog/categories';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CategorySheet } from '@/components/categories/CategorySheet';
 import { DraggableRows } from '@/components/categories/DraggableRows';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/shared/Screen';
 import { useRateText } from '@/components/taxes/useRateText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
@@ -24,7 +26,6 @@ export default function Categories() {
   return (
     <Screen
       title={t('Categories')}
-      subtitle={t('Checkout shows them in this order.')}
       back="/menu"
       width="list"
       actions={<Button icon="plus" label={t('Add category')} onPress={() => setEditing({})} />}
@@ -38,25 +39,30 @@ export default function Categories() {
               message={t('Add one to group products at checkout, and to give them a tax rate together.')}
             />
           ) : (
-            <DraggableRows
-              items={categories}
-              onMove={move}
-              renderRow={({ id, name, rate, productCount }) => (
-                <Row
-                  title={name}
-                  subtitle={rate ? text.name(rate) : t('No tax')}
-                  caption={text.reach(productCount)}
-                  onPress={() => setEditing({ id })}
-                />
-              )}
-            />
+            <View className="gap-2">
+              <Text variant="small" tone="subtle">
+                {t('Checkout shows them in this order. Drag a handle to change it.')}
+              </Text>
+              <DraggableRows
+                items={categories}
+                onMove={move}
+                renderRow={({ id, name, rate, productCount }) => (
+                  <Row
+                    title={name}
+                    subtitle={rate ? text.name(rate) : t('No tax')}
+                    caption={text.reach(productCount)}
+                    onPress={() => setEditing({ id })}
+                  />
+                )}
+              />
+            </View>
           )
         }
       </Loaded>
-      {editing && (
+      {editing && query.data && (
         <CategorySheet
-          category={query.data?.find(({ id }) => id === editing.id)}
-          onMove={(places) => editing.id && move(editing.id, places)}
+          category={query.data.find(({ id }) => id === editing.id)}
+          categories={query.data}
           onClose={() => setEditing(null)}
         />
       )}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Photo } from '@/components/photos/Photo';
 import { StockBadge } from '@/components/stock/StockBadge';
+import { useStockText } from '@/components/stock/useStockText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -13,15 +14,17 @@ import { formatDateTime } from '@/lib/dates';
 export function AlertRow({ alert, onReorder }: { alert: Alert; onReorder: () => void }) {
   const { t } = useTranslation();
   const { formats, store } = useShop();
+  const { withUnit } = useStockText();
+  const { isTablet } = useLayout();
   const { units, onOrder, vendorName, draftId } = alert.suggestion;
   const details = [
-    t('Order {{quantity}} {{unit}}', { quantity: formats.quantity(units), unit: alert.unit }),
+    t('Order {{quantity}}', { quantity: withUnit(units, alert.unit) }),
     vendorName,
     alert.crossedAt && t('since {{time}}', { time: formatDateTime(alert.crossedAt, store.timeZone) }),
   ];
   return (
     <Row
-      leading={useLayout().isTablet && <Photo hash={alert.photo} className="h-14 w-14" />}
+      leading={isTablet && <Photo hash={alert.photo} className="h-14 w-14" />}
       title={alert.name}
       subtitle={details.filter(Boolean).join(' · ')}
       badges={

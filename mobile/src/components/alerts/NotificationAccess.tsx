@@ -23,7 +23,7 @@ export function NotificationAccess() {
 
   if (access === 'granted') return null;
   return (
-    <View className="py-4">
+    <View className="p-4 md:px-6">
       <Banner text={t('Notifications are off, so alerts show only in the app.')}>
         {access === 'unasked' && (
           <Button

@@ -1,6 +1,7 @@
 import { numberFormats } from '@point-sale/core/money/formats';
 import type { Crossing, StockNews } from '@point-sale/till/alerts/news';
 import { watchStock } from '@point-sale/till/alerts/watch';
+import { quantityLabel } from '@point-sale/till/receipts/wording';
 import type { SyncEngine } from '@point-sale/till/sync/engine';
 import type { Till } from '@point-sale/till/till';
 import { deviceLocale, i18n } from '@/lib/i18n';
@@ -19,10 +20,9 @@ export function startStockNotifications(till: Till, sync: SyncEngine): () => voi
   const single = ({ product: { id, name, unit }, state, stockQty }: Crossing): LocalNotification => ({
     id,
     title: state === 'low' ? i18n.t('Low stock') : i18n.t('Out of stock'),
-    body: i18n.t('{{name}} has {{quantity}} {{unit}} left.', {
+    body: i18n.t('{{name}} has {{quantity}} left.', {
       name,
-      unit,
-      quantity: formats.quantity(stockQty),
+      quantity: quantityLabel({ qty: stockQty, unit }, { formats, t: i18n.t }),
     }),
   });
 

@@ -1,11 +1,13 @@
 import { category as categorySchema, type Category } from '@point-sale/core/catalog/schemas';
-import { deleteCategory, saveCategory } from '@point-sale/till/catalog/categories';
+import { deleteCategory, moveCategory, saveCategory } from '@point-sale/till/catalog/categories';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { RateField } from '@/components/taxes/RateSelect';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
+import { FieldFrame } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -13,14 +15,43 @@ import { errorText } from '@/lib/errors';
 
 const schema = categorySchema.pick({ name: true, defaultRateId: true });
 
+/** For those who cannot drag. */
+function Position({ id, categories }: { id: string; categories: Category[] }) {
+  const { t } = useTranslation();
+  const { operator } = useShop();
+  const move = useAction((places: number) => moveCategory(operator, id, places));
+  const [place, total] = [categories.findIndex((other) => other.id === id) + 1, categories.length];
+  return (
+    <FieldFrame label={t('Position')}>
+      <View className="flex-row items-center gap-3">
+        <IconButton
+          icon="arrow-up"
+          label={t('Move up')}
+          disabled={place === 1}
+          onPress={() => move.run(-1)}
+        />
+        <Text variant="strong" aria-live="polite">
+          {t('{{place}} of {{total}}', { place, total })}
+        </Text>
+        <IconButton
+          icon="arrow-down"
+          label={t('Move down')}
+          disabled={place === total}
+          onPress={() => move.run(1)}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
 interface CategorySheetProps {
+  /** None for a new one. */
   category?: Category;
-  /** For those who cannot drag. */
-  onMove: (places: number) => void;
+  categories: Category[];
   onClose: () => void;
 }
 
-export function CategorySheet({ category, onMove, onClose }: CategorySheetProps) {
+export function CategorySheet({ category, categories, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
   const { operator } = useShop();
   const form = useZodForm(schema, category ?? { name: '', defaultRateId: null }, async (edit) => {
@@ -42,9 +73,8 @@ export function CategorySheet({ category, onMove, onClose }: CategorySheetProps)
         hint={t('For its products that have no rate of their own.')}
       />
       {category && (
-        <View className="flex-row flex-wrap gap-3">
-          <Button variant="outline" icon="arrow-up" label={t('Move up')} onPress={() => onMove(-1)} />
-          <Button variant="outline" icon="arrow-down" label={t('Move down')} onPress={() => onMove(1)} />
+        <View className="flex-row flex-wrap items-end justify-between gap-3">
+          <Position id={category.id} categories={categories} />
           <Button
             variant="danger"
             label={t('Delete')}

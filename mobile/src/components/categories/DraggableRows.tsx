@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '@/components/ui/Icon';
+import { placesMoved } from './drop-place';
 
 interface DraggableRowsProps<Item> {
   items: Item[];
@@ -10,24 +11,24 @@ interface DraggableRowsProps<Item> {
   onMove: (id: string, places: number) => void;
 }
 
-/** Rows of one height, each with a handle that drags it to another place. */
+/** Rows, each with a handle that drags it to another place. */
 export function DraggableRows<Item extends { id: string; name: string }>({
   items,
   renderRow,
   onMove,
 }: DraggableRowsProps<Item>) {
   const { t } = useTranslation();
-  const [height, setHeight] = useState(1);
+  const [measured, setMeasured] = useState<Record<string, number>>({});
   const [drag, setDrag] = useState<{ index: number; by: number } | null>(null);
-  const placesFor = (distance: number) => Math.round((distance * items.length) / height);
+  const heights = items.map(({ id }) => measured[id] ?? 0);
 
   /** The dragged row follows the finger, and those that it has passed make way. */
   function offsetOf(index: number): number {
     if (!drag) return 0;
     if (index === drag.index) return drag.by;
-    const [away, places] = [index - drag.index, placesFor(drag.by)];
+    const [away, places] = [index - drag.index, placesMoved(heights, drag.index, drag.by)];
     return away * places > 0 && Math.abs(away) <= Math.abs(places)
-      ? (-Math.sign(away) * height) / items.length
+      ? -Math.sign(away) * (heights[drag.index] ?? 0)
       : 0;
   }
   const panOf = (id: string, index: number) =>
@@ -35,14 +36,17 @@ export function DraggableRows<Item extends { id: string; name: string }>({
       .runOnJS(true)
       .minDistance(1)
       .onUpdate(({ translationY }) => setDrag({ index, by: translationY }))
-      .onEnd(({ translationY }, dropped) => dropped && onMove(id, placesFor(translationY)))
+      .onEnd(({ translationY }, dropped) => dropped && onMove(id, placesMoved(heights, index, translationY)))
       .onFinalize(() => setDrag(null));
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View>
       {items.map((item, index) => (
         <View
           key={item.id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setMeasured((all) => ({ ...all, [item.id]: layout.height }))
+          }
           className="flex-row bg-background"
           style={{ transform: [{ translateY: offsetOf(index) }], zIndex: index === drag?.index ? 1 : 0 }}
         >

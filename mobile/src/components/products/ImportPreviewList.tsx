@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStockText } from '@/components/stock/useStockText';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Stat } from '@/components/ui/Figures';
@@ -38,12 +39,15 @@ function ErrorRow({ error: { line, column, value, refusal } }: { error: LineErro
 function PlannedProduct({ planned: { row, action, product, rate } }: { planned: PlannedRow }) {
   const { t } = useTranslation();
   const { formats } = useShop();
+  const { withUnit } = useStockText();
   const details = [
     product.sku,
     product.barcode,
     row.category,
     action === 'create' && row.cost && t('cost {{cost}}', { cost: formats.cost(row.cost) }),
-    action === 'create' && row.stock && `${formats.quantity(row.stock)} ${product.unit}`,
+    action === 'create' &&
+      row.stock &&
+      t('{{quantity}} in stock', { quantity: withUnit(row.stock, product.unit) }),
   ];
   return (
     <Row

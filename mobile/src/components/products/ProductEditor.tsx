@@ -52,7 +52,7 @@ export function ProductEditor({ product, barcode }: { product?: ProductView; bar
       form={form}
       back="/products"
       width="full"
-      title={product.name}
+      title={t('Edit product')}
       actions={<ArchiveButton product={product} />}
     >
       {product.archived && <Banner text={t('This product is archived. Restore it to sell it again.')} />}

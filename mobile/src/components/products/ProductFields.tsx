@@ -9,6 +9,7 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 import type { ProductForm } from './useProductForm';
 
 const half = 'grow basis-40';
+/** A whole line on a phone, where half of one would hide the last digits of a code or a price. */
 const wideHalf = 'grow basis-60';
 
 export function ProductFields({ form, isNew }: { form: ProductForm; isNew: boolean }) {
@@ -49,14 +50,20 @@ export function ProductFields({ form, isNew }: { form: ProductForm; isNew: boole
         />
       </FieldRow>
       <FieldRow>
-        <NumberField form={form} name="salePrice" label={t('Price')} trailing={currency} className={half} />
+        <NumberField
+          form={form}
+          name="salePrice"
+          label={t('Price')}
+          trailing={currency}
+          className={wideHalf}
+        />
         <NumberField
           form={form}
           name="unitCost"
           label={t('Cost')}
           hint={isNew ? undefined : t('Deliveries keep this as an average. Typing one restarts it.')}
           trailing={currency}
-          className={half}
+          className={wideHalf}
         />
       </FieldRow>
       <SelectField

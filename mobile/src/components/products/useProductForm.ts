@@ -52,7 +52,7 @@ export function useProductForm(product?: ProductView, barcode?: string) {
     const before: Record<string, unknown> = product ? (schema.safeParse(opened).data ?? {}) : { unitCost: 0 };
     const edited = Object.entries(values).filter(([name, value]) => value !== before[name]);
     await saveProduct(operator, { ...Object.fromEntries(edited), id: product?.id });
-    notify(t('{{name}} is saved.', { name: values.name }));
+    notify(t('{{name}} saved.', { name: values.name }));
     goBack('/products');
   });
 }

@@ -4,6 +4,7 @@ import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { adjustStock } from '@point-sale/till/stock/adjust';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { ChipsField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
@@ -16,6 +17,7 @@ import { movementLabels } from '@/constants/stock-labels';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
+import { useStockText } from './useStockText';
 
 // A decimal keypad has no minus sign, so the direction is a choice of its own.
 const directions = ['add', 'remove', 'set'] as const;
@@ -31,13 +33,13 @@ const usualDirection: Record<AdjustmentReason, Direction> = {
 export function AdjustmentForm({ product }: { product: ProductView }) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
-  const withUnit = (quantity: number) => `${formats.quantity(quantity)} ${product.unit}`;
+  const { withUnit, change } = useStockText();
   const schema = stockAdjustment
     .pick({ reason: true, note: true })
     .extend({ direction: z.enum(directions), delta: typedNumber(formats, 'quantity', field.quantity) })
     .transform(({ direction, delta: typed, ...rest }) => ({
       ...rest,
-      delta: { add: typed, remove: -typed, set: typed - product.stockQty }[direction],
+      delta: { add: typed, remove: 0 - typed, set: typed - product.stockQty }[direction],
     }));
 
   const form = useZodForm(
@@ -46,9 +48,9 @@ export function AdjustmentForm({ product }: { product: ProductView }) {
     async (adjustment) => {
       await adjustStock(operator, { ...adjustment, productId: product.id });
       notify(
-        t('{{name}} now has {{stock}}.', {
+        t('{{name}} now has {{stock}} in stock.', {
           name: product.name,
-          stock: withUnit(product.stockQty + adjustment.delta),
+          stock: withUnit(product.stockQty + adjustment.delta, product.unit),
         }),
       );
       goBack('/stock/adjust');
@@ -88,17 +90,18 @@ export function AdjustmentForm({ product }: { product: ProductView }) {
           className="grow basis-40"
         />
       </FieldRow>
-      <TextField form={form} name="note" label={t('Note')} multiline />
       {delta !== undefined && (
-        <FigureLine
-          total
-          label={t('Stock after {{change}}', {
-            change: `${delta > 0 ? '+' : ''}${formats.quantity(delta || 0)}`,
-          })}
-          value={withUnit(product.stockQty + delta)}
-          tone={product.stockQty + delta < 0 ? 'danger' : undefined}
-        />
+        <View className="gap-1">
+          <FigureLine label={t('Difference')} value={change(delta)} />
+          <FigureLine
+            total
+            label={t('New stock')}
+            value={withUnit(product.stockQty + delta, product.unit)}
+            tone={product.stockQty + delta < 0 ? 'danger' : undefined}
+          />
+        </View>
       )}
+      <TextField form={form} name="note" label={t('Note')} multiline />
     </FormScreen>
   );
 }

@@ -14,6 +14,7 @@ import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDateTime } from '@/lib/dates';
 import { StockBadge } from './StockBadge';
+import { useStockText } from './useStockText';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;
@@ -34,12 +35,13 @@ function MovementRow({
 }) {
   const { t } = useTranslation();
   const { formats, store } = useShop();
+  const { change } = useStockText();
   const folder = documentFolders[reason];
   return (
     <Row
       title={[t(movementLabels[reason]), note].filter(Boolean).join(': ')}
       subtitle={[formatDateTime(at, store.timeZone), userName].filter(Boolean).join(' · ')}
-      figure={`${delta > 0 ? '+' : ''}${formats.quantity(delta)}`}
+      figure={change(delta)}
       caption={t('{{quantity}} left', { quantity: formats.quantity(stockAfter) })}
       onPress={folder && (() => router.push(`/${folder}/${refId}`))}
     />
@@ -49,13 +51,15 @@ function MovementRow({
 /** A product's stock, and the movements that made it. */
 export function ProductStock({ product }: { product: ProductView }) {
   const { t } = useTranslation();
-  const { formats } = useShop();
+  const { withUnit } = useStockText();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const { data: movements = [] } = useTillQuery(listMovements, { productId: product.id, limit: shown + 1 });
   return (
     <Section title={t('Stock')}>
       <View className="flex-row flex-wrap items-center gap-3">
-        <Text variant="total">{`${formats.quantity(product.stockQty)} ${product.unit}`}</Text>
+        <Text variant="total" className="max-w-full">
+          {withUnit(product.stockQty, product.unit)}
+        </Text>
         <StockBadge product={product} />
         <Button
           variant="outline"

@@ -80,7 +80,7 @@ export function PartsFields<V extends FieldValues & TypedParts, O>(props: PartsF
                 form={form}
                 name="parts.0.name"
                 label={t('Reported as')}
-                placeholder={t('Its name')}
+                placeholder={t("The rate's name")}
                 className="flex-1"
               />
             )}

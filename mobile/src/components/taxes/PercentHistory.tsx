@@ -45,7 +45,9 @@ function PercentSheet({ rate, onClose }: { rate: RateView; onClose: () => void }
         name="from"
         label={t('From')}
         earliest={day}
-        hint={t("Each tablet switches at its store's midnight, online or not.")}
+        hint={t(
+          "Today means at once. On a later day, each tablet switches at its store's midnight, online or not.",
+        )}
       />
       <PartsFields form={form} />
       {parts && <RateExample {...rate} parts={parts} />}

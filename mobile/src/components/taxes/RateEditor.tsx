@@ -51,7 +51,7 @@ export function RateEditor({ rate }: { rate: RateView }) {
   return (
     <FormScreen
       form={form}
-      title={rate.name}
+      title={t('Edit rate')}
       subtitle={t('Reaches {{reach}}', { reach })}
       back="/settings/taxes"
       actions={

@@ -13,15 +13,16 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 export function TaxShapes() {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="-m-1.5 flex-row flex-wrap">
       {Object.entries(taxShapes).map(([shape, { name, hint }]) => (
-        <MenuRow
-          key={shape}
-          icon="percent"
-          label={t(name)}
-          hint={t(hint)}
-          onPress={() => router.push({ pathname: '/settings/taxes/create', params: { shape } })}
-        />
+        <View key={shape} className="w-full flex-row p-1.5 md:w-1/2">
+          <MenuRow
+            icon="percent"
+            label={t(name)}
+            hint={t(hint)}
+            onPress={() => router.push({ pathname: '/settings/taxes/create', params: { shape } })}
+          />
+        </View>
       ))}
     </View>
   );

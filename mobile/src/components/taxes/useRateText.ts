@@ -1,19 +1,17 @@
 import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate, TaxPart } from '@point-sale/core/tax/schemas';
+import { partLabel } from '@point-sale/till/receipts/wording';
 import { useTranslation } from 'react-i18next';
-import { useShop } from '@/hooks/useShop';
+import { useWording } from '@/hooks/useWording';
 
 export function useRateText() {
   const { t } = useTranslation();
-  const { percent } = useShop().formats;
-  const parts = (list: TaxPart[]) => list.map(({ name, pct }) => `${name} ${percent(pct)}`).join(' + ');
+  const wording = useWording();
+  const parts = (list: TaxPart[]) => list.map((part) => partLabel(part, wording)).join(' + ');
   return {
     parts,
     /** "VAT 20%", without repeating a percentage that is in the name. */
-    name(rate: AppliedRate) {
-      const pct = percent(ratePct(rate));
-      return rate.name.includes(pct) ? rate.name : `${rate.name} ${pct}`;
-    },
+    name: (rate: AppliedRate) => partLabel({ name: rate.name, pct: ratePct(rate) }, wording),
     how(rate: AppliedRate) {
       if (rate.kind !== 'standard') return rate.kind === 'zero' ? t('Zero-rated') : t('Exempt');
       const how = rate.inclusive ? t('Included in the price') : t('Added at the till');

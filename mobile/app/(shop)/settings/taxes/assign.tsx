@@ -15,7 +15,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery } from '@/hooks/useTillQuery';
-import { notify } from '@/stores/feedback';
+import { confirm, notify } from '@/stores/feedback';
 
 export default function AssignRate() {
   const { t } = useTranslation();
@@ -25,6 +25,7 @@ export default function AssignRate() {
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
   const [rateId, setRateId] = useState<string | null>(null);
   const products = usePagedQuery(listProducts, filter);
+  const reach = text.reach(chosen.size);
   const narrow = (edit: ProductFilter) => setFilter({ ...filter, ...edit });
   const toggle = (id: string, on: boolean) =>
     setChosen(new Set(on ? [...chosen, id] : [...chosen].filter((other) => other !== id)));
@@ -34,8 +35,16 @@ export default function AssignRate() {
     setChosen(new Set([...chosen, ...matching.map(({ id }) => id)]));
   });
   const assign = useAction(async () => {
+    const question = {
+      title: t('Change the tax on {{reach}}?', { reach }),
+      message: t(
+        'This replaces any rate that was chosen for them. Shelf prices and past sales stay as they are.',
+      ),
+      confirmLabel: t('Change it'),
+    };
+    if (!(await confirm(question))) return;
     await assignRate(operator, rateId, [...chosen]);
-    notify(t('Rate set for {{reach}}.', { reach: text.reach(chosen.size) }));
+    notify(t('Rate set for {{reach}}.', { reach }));
     setChosen(new Set());
   });
 
@@ -64,7 +73,7 @@ export default function AssignRate() {
             onChange={setRateId}
           />
           <Button
-            label={t('Apply to {{reach}}', { reach: text.reach(chosen.size) })}
+            label={t('Apply to {{reach}}', { reach })}
             disabled={chosen.size === 0}
             busy={assign.busy}
             onPress={assign.run}
