@@ -14,7 +14,7 @@ export const LIMITS = {
   /** The body of any call other than a push or a photo. */
   smallBodyBytes: 16 * 2 ** 10,
   /** A page of a pull ends with the change that passes this. */
-  pageCharacters: 2 * 2 ** 20,
+  pageCharacters: 4 * 2 ** 20,
   /** For one account from one address, within `wrongPasswordMinutes`. */
   wrongPasswords: 10,
   wrongPasswordMinutes: 15,

@@ -3,6 +3,7 @@ import { deleteRows, insertRows } from '../database/bulk';
 import type { Database } from '../database/tables';
 import type { ProjectionContext, TableShape } from './projection';
 import { projections } from './projections';
+import { createTotals } from './totals';
 
 type Row = Record<string, unknown>;
 type RowsByTable = Record<string, Row[]>;
@@ -12,17 +13,10 @@ export const derivedTables = Object.assign({}, ...projections.map(({ tables }) =
   TableShape<Row>
 >;
 
-function project(groups: readonly (readonly Change[])[], context: ProjectionContext): RowsByTable {
-  const tables: RowsByTable = {};
-  for (const group of groups.filter(({ length }) => length > 0)) {
-    const changes = [...group].sort(compareChanges);
-    for (const { rowsOf } of projections) {
-      for (const part of rowsOf(changes, context) as RowsByTable[]) {
-        for (const table in part) (tables[table] ??= []).push(...(part[table] ?? []));
-      }
-    }
-  }
-  return tables;
+/** Collects the rows that leave (-1) and join (1) one table. `write` stores the difference, and returns its rows. */
+interface Difference {
+  add: (row: Row, sign: 1 | -1) => void;
+  write: (db: Database) => Promise<Row[]>;
 }
 
 function without(rows: Row[], others: Row[]): Row[] {
@@ -31,60 +25,64 @@ function without(rows: Row[], others: Row[]): Row[] {
   return rows.filter((row) => !unchanged.has(JSON.stringify(row)));
 }
 
-async function replaceRows(db: Database, table: string, key: string[], before: Row[], after: Row[]) {
-  const [removed, added] = [without(before, after), without(after, before)];
-  await deleteRows(db, table, key, removed);
-  await insertRows(db, table, added, 'do nothing', key);
-  return [...removed, ...added];
+function differenceOfRows(table: string, key: string[]): Difference {
+  const [before, after]: [Row[], Row[]] = [[], []];
+  return {
+    add: (row, sign) => void (sign > 0 ? after : before).push(row),
+    async write(db) {
+      const [removed, added] = [without(before, after), without(after, before)];
+      await deleteRows(db, table, key, removed);
+      await insertRows(db, table, added, 'do nothing', key);
+      return [...removed, ...added];
+    },
+  };
 }
 
-/** The sum of `after` less the sum of `before`, for each key where that is not zero. */
-function netTotals(key: string[], sums: string[], before: Row[], after: Row[]): Row[] {
-  const totals = new Map<string, Record<string, number>>();
-  function add(row: Row, sign: number) {
-    let id = '';
-    for (const column of key) id += `${row[column] as string}\0`;
-    let total = totals.get(id);
-    if (!total) {
-      totals.set(id, (total = Object.assign({ sources: 0 }, row as object)));
-      for (const column of sums) total[column] = 0;
-    }
-    for (const column of sums) (total[column] as number) += sign * (row[column] as number);
-    (total.sources as number) += sign;
-  }
-  for (const row of before) add(row, -1);
-  for (const row of after) add(row, 1);
-  return [...totals.values()].filter(
-    (total) => total.sources !== 0 || sums.some((column) => total[column] !== 0),
-  );
-}
-
-async function adjustTotals(db: Database, table: string, key: string[], sums: string[], changed: Row[]) {
-  const additions = [...sums, 'sources'].map((column) => `"${column}" = "${column}" + excluded."${column}"`);
-  await insertRows(db, table, changed, `do update set ${additions.join()}`, key);
-  await deleteRows(
-    db,
-    table,
-    key,
-    changed.filter(({ sources }) => Number(sources) < 0),
-    'sources = 0',
-  );
-  return changed;
+function differenceOfTotals(table: string, key: string[], sums: string[]): Difference {
+  const totals = createTotals(key, sums);
+  return {
+    add: totals.add,
+    async write(db) {
+      const changed = totals.rows();
+      const additions = [...sums, 'sources'].map(
+        (column) => `"${column}" = "${column}" + excluded."${column}"`,
+      );
+      await insertRows(db, table, changed, `do update set ${additions.join()}`, key);
+      const shrunk = changed.filter(({ sources }) => Number(sources) < 0);
+      await deleteRows(db, table, key, shrunk, 'sources = 0');
+      return changed;
+    },
+  };
 }
 
 /** Moves the derived tables from what the `before` groups come to, to what the `after` groups do. */
 export async function rederive(
   db: Database,
-  groups: { before: Change[][]; after: Change[][] },
+  { before, after }: { before: Change[][]; after: Change[][] },
   context: ProjectionContext,
 ): Promise<void> {
-  const [before, after] = [project(groups.before, context), project(groups.after, context)];
-  const touched: RowsByTable = {};
-  for (const [table, { key, sums }] of Object.entries(derivedTables)) {
-    const [old, current] = [before[table] ?? [], after[table] ?? []];
-    touched[table] = sums
-      ? await adjustTotals(db, table, key, sums, netTotals(key, sums, old, current))
-      : await replaceRows(db, table, key, old, current);
+  const differences = new Map(
+    Object.entries(derivedTables).map(([table, { key, sums }]) => [
+      table,
+      sums ? differenceOfTotals(table, key, sums) : differenceOfRows(table, key),
+    ]),
+  );
+  function project(group: Change[], sign: 1 | -1) {
+    if (group.length === 0) return;
+    const changes = [...group].sort(compareChanges);
+    for (const { rowsOf } of projections) {
+      for (const part of rowsOf(changes, context) as RowsByTable[]) {
+        for (const table in part) {
+          const { add } = differences.get(table) as Difference;
+          for (const row of part[table] ?? []) add(row, sign);
+        }
+      }
+    }
   }
+  for (const group of before) project(group, -1);
+  for (const group of after) project(group, 1);
+
+  const touched: RowsByTable = {};
+  for (const [table, { write }] of differences) touched[table] = await write(db);
   for (const { afterWrite } of projections) await afterWrite?.(db, touched, context);
 }

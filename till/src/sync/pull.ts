@@ -1,3 +1,4 @@
+import { LIMITS } from '@point-sale/core/limits';
 import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
 import type { Database } from '../database/tables';
 import { applyPage, type Fetched } from './apply-page';
@@ -17,7 +18,7 @@ export async function pullChanges(round: Round): Promise<Bookmark> {
   const own = await expectsLatePushes(round.db);
   let calls = 0;
   async function fetchPage(since: string): Promise<Fetched> {
-    const params = { since, limit: round.callSize(calls++), failed, own };
+    const params = { since, limit: round.callSize(calls++, LIMITS.changesPerPull), failed, own };
     const page = await round.call({ url: '/sync/pull', params }, pullAnswer);
     return { page, clockError: round.till.device.now() - page.serverTime };
   }

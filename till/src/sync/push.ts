@@ -1,4 +1,5 @@
 import { byId } from '@point-sale/core/collections';
+import { LIMITS } from '@point-sale/core/limits';
 import { pushAnswer } from '@point-sale/core/sync/api';
 import type { Database } from '../database/tables';
 import { isAboutTheCall, ServerRefusal } from './http';
@@ -41,7 +42,8 @@ async function send(round: Round, batch: Outgoing[], restoring: boolean): Promis
 /** One batch is on its way at a time, in order, while the last is recorded and the next is read. */
 export async function ship(round: Round, { restoring, next, record }: Shipment): Promise<void> {
   let calls = 0;
-  const batchAfter = async (last?: Outgoing) => fitInOnePush(await next(last, round.callSize(calls++)));
+  const batchAfter = async (last?: Outgoing) =>
+    fitInOnePush(await next(last, round.callSize(calls++, LIMITS.changesPerPush)));
   async function advance(verdicts: Verdict[], sent: Outgoing[]) {
     if (verdicts.length > 0) await round.inSlices(verdicts, record);
     if (verdicts.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();

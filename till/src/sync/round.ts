@@ -8,8 +8,8 @@ import { serverOf } from './client';
 
 /** Each announcement makes the screens read again, so a long sync makes few. */
 const ANNOUNCE_EVERY = 5000;
-/** Changes per call. Calls start small and double, so that even a poor connection gets something through. */
-const CALL = { first: 100, inUse: 100, most: 1000 };
+/** Changes per call. Calls start small and grow, so that even a poor connection gets something through. */
+const CALL = { first: 100, growth: 4, inUse: 100 };
 
 export interface RoundOptions {
   signal?: AbortSignal;
@@ -43,8 +43,8 @@ export function startRound(till: Till, { signal, onPage, onProgress }: RoundOpti
     call: <T extends z.ZodType>(request: AxiosRequestConfig, answer: T) =>
       serverOf(till)({ ...request, signal }, answer),
     /** How many changes the call after `calls` earlier ones should carry. */
-    callSize: (calls: number) =>
-      Math.min(CALL.first * 2 ** calls, pacer.tillInUse() ? CALL.inUse : CALL.most),
+    callSize: (calls: number, most: number) =>
+      Math.min(CALL.first * CALL.growth ** calls, pacer.tillInUse() ? CALL.inUse : most),
     /** `quietly` leaves the announcement to the end of the round. */
     noteChanges({ quietly = false } = {}) {
       unannounced = true;
