@@ -114,7 +114,7 @@ describe('pull', () => {
 
   test('a page of large documents ends early', async () => {
     const { owner, make } = await newBusiness(url);
-    const sales = Array.from({ length: 12 }, () =>
+    const sales = Array.from({ length: 24 }, () =>
       make('sale', saleOf(Array(LIMITS.linesPerDocument).fill(saleLine))),
     );
     await owner.save(...sales);

@@ -250,17 +250,17 @@ test('a first sync shows its progress, and carries on from where it was cut', as
   await addProducts(996);
   await pass(SECOND);
   const second = await server.addTablet();
-  server.override = ({ params }) => (Number(params?.since) >= 300 ? null : undefined);
+  server.override = ({ params }) => (Number(params?.since) >= 500 ? null : undefined);
   await restart(second);
   await restart(second);
-  expect(status()).toMatchObject({ connection: 'offline', remaining: 700, lastSyncAt: null });
-  expect(status().progress).toBeCloseTo(0.3);
+  expect(status()).toMatchObject({ connection: 'offline', remaining: 500, lastSyncAt: null });
+  expect(status().progress).toBeCloseTo(0.5);
   expect(await hasFinishedFirstSync(second.till)).toBe(false);
 
   server.override = () => undefined;
   server.calls.length = 0;
   await engine.syncNow();
-  expect(server.calls[0].params.since).toBe('300');
+  expect(server.calls[0].params.since).toBe('500');
   expect(status()).toMatchObject({ connection: 'online', remaining: 0, progress: 1 });
   expect(await hasFinishedFirstSync(second.till)).toBe(true);
   expect(await listProducts(second, { limit: 2000 })).toHaveLength(997);
