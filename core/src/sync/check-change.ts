@@ -1,8 +1,9 @@
+import { LATEST_CLOCK } from '../fields';
 import { purchasingChecks } from '../purchasing/checks';
 import { Refusal } from '../refusal';
 import { checkRefund, checkSale, checkSaleVoid } from '../sales/checks';
 import type { Check, CheckContext, Checks } from './check-kit';
-import { businessWideKinds, type Change, type ChangeKind } from './changes';
+import { businessWideKinds, isDefinition, type Change, type ChangeKind } from './changes';
 
 const checkBusiness: Check<'business'> = ({ data }, { currency }) => {
   if (data.currency !== currency) throw new Refusal('invalid', 'A business cannot change its currency.');
@@ -26,5 +27,7 @@ function isInItsStore(change: Change, earlier: readonly Change[]): boolean {
 export function checkChange(change: Change, context: CheckContext): void {
   if (!isInItsStore(change, context.earlier))
     throw new Refusal('forbidden', 'That record belongs to another store.');
+  if (isDefinition(change) && change.at > Math.max(LATEST_CLOCK, (context.earlier.at(-1)?.at ?? 0) + 1))
+    throw new Refusal('invalid', 'That change is dated too far ahead.');
   (checks[change.kind] as Check<ChangeKind> | undefined)?.(change, context);
 }

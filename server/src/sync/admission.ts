@@ -8,6 +8,7 @@ import { checkChange } from '@point-sale/core/sync/check-change';
 import { subjectOf } from '@point-sale/core/sync/subjects';
 import { loadMembers } from '../accounts/members';
 import type { Database } from '../database/tables';
+import { guardForeignProducts } from './foreign-products';
 import { readChangesBy, type Sender } from './log';
 import { archivesWithoutReplacement, readRateChoices, requireUnused } from './rates-in-use';
 
@@ -41,6 +42,7 @@ export async function prepareAdmission(
     ...(changes.some(needsRateCheck) ? await readRateChoices(trx, businessId) : []),
   ]);
   const groups = groupBy(related.values(), subjectOf);
+  const requireOwnProducts = await guardForeignProducts(trx, businessId, members.get(accountId), changes);
 
   return (change: Change): Admitted | null => {
     const stored = known.get(change.id);
@@ -53,6 +55,7 @@ export async function prepareAdmission(
     if (change.kind === 'business' && change.data.id !== businessId) {
       throw new Refusal('forbidden', 'That record belongs to another business.');
     }
+    requireOwnProducts(change);
     checkChange(change, { currency, currencyDigits: currencyDigits(currency), earlier });
     if (needsRateCheck(change)) {
       requireUnused(
