@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import theme from '@/constants/theme.json';
@@ -17,6 +18,22 @@ export interface ButtonProps {
   className?: string;
 }
 
+/** Most work is done sooner. In a browser, each frame of a spinner would also hold up that work's next statement. */
+const SPIN_AFTER = 500;
+
+function useSlow(busy = false) {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!busy) return;
+    const timer = setTimeout(setSlow, SPIN_AFTER, true);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [busy]);
+  return slow;
+}
+
 export function Button({
   label,
   onPress,
@@ -28,6 +45,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const colors = useColors();
+  const slow = useSlow(busy);
   const ink = {
     primary: colors.inverse,
     outline: colors.foreground,
@@ -47,7 +65,7 @@ export function Button({
         accessibilityLabel={label}
         onPress={() => busy || onPress()}
         icon={icon}
-        loading={busy}
+        loading={slow}
         disabled={disabled}
         textColor={ink}
         uppercase
