@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 /** The server that delivered the app. An installed app has none, and asks for the address. */
 export const ownServerUrl: string | null = null;
@@ -13,3 +13,6 @@ export function onReturnToApp(listener: () => void): () => void {
 
 /** Input that the root view's touch handler does not see. A tablet has none. */
 export const onOtherInput = (_listener: () => void) => () => {};
+
+/** Null where the app cannot open the system's settings itself. */
+export const openAppSettings: (() => Promise<void>) | null = () => Linking.openSettings();

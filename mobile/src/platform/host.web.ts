@@ -41,3 +41,5 @@ export const onReturnToApp: typeof native.onReturnToApp = (listener) =>
 
 export const onOtherInput: typeof native.onOtherInput = (listener) =>
   listen(['keydown', 'pointerdown', 'wheel'], listener);
+
+export const openAppSettings: typeof native.openAppSettings = null;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { errorText } from '@/lib/errors';
-import { openAppSettings } from '@/platform/camera';
+import { openAppSettings } from '@/platform/host';
 
 export function PrinterTrouble({ error }: { error: unknown }) {
   const { t } = useTranslation();

@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { openAppSettings, prepareBarcodeReader } from '@/platform/camera';
+import { prepareBarcodeReader } from '@/platform/camera';
+import { openAppSettings } from '@/platform/host';
 
 interface CameraProps extends Pick<
   CameraViewProps,
