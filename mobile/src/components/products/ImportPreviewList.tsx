@@ -39,15 +39,13 @@ function ErrorRow({ error: { line, column, value, refusal } }: { error: LineErro
 function PlannedProduct({ planned: { row, action, product, rate } }: { planned: PlannedRow }) {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const { withUnit } = useStockText();
+  const { held } = useStockText();
   const details = [
     product.sku,
     product.barcode,
     row.category,
     action === 'create' && row.cost && t('cost {{cost}}', { cost: formats.cost(row.cost) }),
-    action === 'create' &&
-      row.stock &&
-      t('{{quantity}} in stock', { quantity: withUnit(row.stock, product.unit) }),
+    action === 'create' && row.stock && held(row.stock, product.unit),
   ];
   return (
     <Row

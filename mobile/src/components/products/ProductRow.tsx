@@ -1,5 +1,4 @@
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { useTranslation } from 'react-i18next';
 import { Photo } from '@/components/photos/Photo';
 import { StockBadge } from '@/components/stock/StockBadge';
 import { useStockText } from '@/components/stock/useStockText';
@@ -7,9 +6,8 @@ import { Row } from '@/components/ui/Row';
 import { useShop } from '@/hooks/useShop';
 
 export function ProductRow({ product, onPress }: { product: ProductView; onPress?: () => void }) {
-  const { t } = useTranslation();
   const { formats } = useShop();
-  const { withUnit } = useStockText();
+  const { held } = useStockText();
   return (
     <Row
       leading={<Photo hash={product.photo} className="h-14 w-14" />}
@@ -17,7 +15,7 @@ export function ProductRow({ product, onPress }: { product: ProductView; onPress
       subtitle={[product.sku, product.categoryName].filter(Boolean).join(' · ')}
       badges={!product.archived && <StockBadge product={product} />}
       figure={formats.money(product.salePrice)}
-      caption={t('{{quantity}} in stock', { quantity: withUnit(product.stockQty, product.unit) })}
+      caption={held(product.stockQty, product.unit)}
       onPress={onPress}
     />
   );

@@ -20,8 +20,8 @@ export function TaxHeadline({ report, range }: { report: TaxReport; range: DayRa
         stats={[
           { label: t('Tax collected'), value: money(report.collected) },
           { label: t('Tax paid'), value: money(report.paid) },
-          { label: t('Sales ex. tax'), value: money(report.base.net) },
-          { label: t('Purchases ex. tax'), value: money(report.purchasesBase) },
+          { label: t('Sold ex. tax'), value: money(report.base.net) },
+          { label: t('Bought ex. tax'), value: money(report.purchasesBase) },
         ]}
       />
     </>
