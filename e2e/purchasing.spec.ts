@@ -174,6 +174,28 @@ test('goods that came with no order are received and paid in one step', async ({
   await expect(text(page, '-$6.00')).toBeVisible();
 });
 
+test('filtering the orders shows the first that matches', async ({ page, shop }) => {
+  const lines = [{ productId: await saveProduct(shop.owner, tea), packs: 1000, packSize: 1000, packCost: 0 }];
+  await saveOrder(shop.owner, {
+    vendorId: await saveVendor(shop.owner, { name: 'Dairy' }),
+    lines,
+    send: true,
+  });
+  await saveOrder(shop.owner, { lines });
+  await openTill(page, shop, { path: '/orders' });
+  await page.getByRole('radio', { name: 'Draft' }).click();
+  await expect(button(page, 'Choose a vendor')).toBeVisible();
+  await page.getByRole('radio', { name: 'Ordered' }).click();
+  await expect(page.getByRole('heading', { name: 'Dairy' })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'All', exact: true }).click();
+  await field(page, 'Search orders').fill('nothing');
+  await expect(text(page, 'No orders match')).toBeVisible();
+  await field(page, 'Search orders').fill('');
+  await expect(button(page, /PO-/)).toHaveCount(2);
+  await expect(field(page, 'Search orders')).toBeFocused();
+});
+
 test('the vendor on show stays on show when it is renamed', async ({ page, shop }) => {
   for (const name of ['Bakery', 'Dairy']) await saveVendor(shop.owner, { name });
   await openTill(page, shop, { path: '/vendors' });

@@ -1,6 +1,6 @@
 import { listOrders } from '@point-sale/till/purchasing/order-queries';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderDetail } from '@/components/purchasing/OrderDetail';
 import { OrderFilters, statusFilterOf, type Filter } from '@/components/purchasing/OrderFilters';
@@ -20,16 +20,21 @@ export default function OrdersScreen() {
   const [filter, setFilter] = useState<Filter>({ status: statusFilterOf(status), vendorId: null, text: '' });
   const [chosenId, setChosenId] = useState<string>();
   const query = usePagedQuery(listOrders, filter);
-  // The first order stays shown once it is, even if a newer one syncs in or it leaves the filter.
-  const firstId = query.data?.[0]?.id;
+  const refilter = useCallback((changed: Filter) => {
+    setFilter(changed);
+    setChosenId(undefined);
+  }, []);
+  // A filter's first order stays shown once it is, even if a newer one syncs in or it stops matching.
+  const firstId = query.isPlaceholderData ? undefined : query.data?.[0]?.id;
   if (!chosenId && firstId) setChosenId(firstId);
   const shownId = isTablet ? chosenId : undefined;
   const create = () => router.push('/orders/create');
-  const noneYet = query.data?.length === 0 && !Object.values(filter).some(Boolean);
+  const noneYet =
+    query.data?.length === 0 && !query.isPlaceholderData && !Object.values(filter).some(Boolean);
 
   const list = (
     <>
-      <OrderFilters filter={filter} onChange={setFilter} />
+      <OrderFilters filter={filter} onChange={refilter} />
       <List
         query={query}
         extraData={shownId}
