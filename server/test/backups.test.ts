@@ -112,6 +112,7 @@ test('a file that is not a whole backup is refused, and nothing is lost', async 
 
   for (const bad of [text, empty, cut, missing])
     await expect(restore(config, bad)).rejects.toThrow(`Cannot restore ${bad}: `);
+  await expect(restore(config, config.dataDir)).rejects.toThrow('that is a folder');
   await expect(restore(config, newer)).rejects.toThrow('newer version');
   expect(await salesOf(owner.at((await serve(config)).url))).toEqual([sale.id]);
   expect(readdirSync(config.dataDir).join()).not.toContain('partial');

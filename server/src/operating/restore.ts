@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -83,6 +83,7 @@ export function restore(storage: Storage, backupFile: string): Promise<string | 
   return explainFailure(`Cannot restore ${backupFile}`, () =>
     withDraft(databaseFile(storage.dataDir), async (draft) => {
       if (!existsSync(backupFile)) throw new Error('there is no such file');
+      if (statSync(backupFile).isDirectory()) throw new Error('that is a folder. Name a backup file in it');
       await snapshotSqlite(backupFile, draft);
       requireWholeBackup(draft);
       await withEngine(openSqlite(draft), startNewEpoch);
