@@ -14,6 +14,8 @@ export type BuildDocument = (job: ExportJob) => Promise<ExportDocument>;
 const A4_LANDSCAPE = { width: 842, height: 595 };
 /** Most exports are done sooner, and a sheet would only flash. */
 const SHOW_PROGRESS_AFTER = 300;
+/** Each report redraws the screen that holds the export. */
+const PROGRESS_EVERY = 200;
 
 /** Makes the file, and returns the function that shares it. */
 async function prepare(build: BuildDocument, job: ExportJob) {
@@ -39,11 +41,12 @@ export function useExport() {
   async function start(format: ExportFormat, build: BuildDocument): Promise<void> {
     if (running.current) return;
     const { signal } = (running.current = new AbortController());
-    const showFrom = Date.now() + SHOW_PROGRESS_AFTER;
+    let showFrom = Date.now() + SHOW_PROGRESS_AFTER;
     const onProgress: ExportJob['onProgress'] = (stage, fraction) => {
       noteActivity();
-      const percent = Math.floor((stage === 'writing' ? 50 : 0) + 50 * fraction);
-      if (Date.now() >= showFrom && !signal.aborted) setState(percent);
+      if (Date.now() < showFrom || signal.aborted) return;
+      showFrom = Date.now() + PROGRESS_EVERY;
+      setState(Math.floor((stage === 'writing' ? 50 : 0) + 50 * fraction));
     };
     setBusy(format);
     try {
