@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { openAppSettings } from '@/platform/camera';
-import { onReturnToApp } from '@/platform/host';
+import { onReturnToApp, openAppSettings } from '@/platform/host';
 import {
   askForNotifications,
   readNotificationAccess,

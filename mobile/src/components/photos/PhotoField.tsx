@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
-import { openAppSettings } from '@/platform/camera';
+import { openAppSettings } from '@/platform/host';
 import { Photo } from './Photo';
 import { addPhoto } from './photo-library';
 import { PhotoCamera } from './PhotoCamera';
