@@ -17,8 +17,9 @@ export function createTotals(key: readonly string[], sums: readonly string[]) {
   function totalFor(row: Row): Total {
     let node: Branch | Total = root;
     for (let level = 0; level < key.length; level++) {
-      const [branch, value]: [Branch, unknown] = [node as Branch, row[key[level] as string]];
-      let child = branch.get(value);
+      const branch = node as Branch;
+      const value = row[key[level] as string];
+      let child: Branch | Total | undefined = branch.get(value);
       if (!child) {
         if (level < key.length - 1) child = new Map();
         else totals.push((child = { row, amounts: sums.map(() => 0), sources: 0 }));
