@@ -1,5 +1,6 @@
 import { LIMITS } from '@point-sale/core/limits';
 import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
+import { addingInBulk } from '../database/journal';
 import type { Database } from '../database/tables';
 import { applyPage, type Fetched } from './apply-page';
 import { readBookmark, type Bookmark } from './bookmark';
@@ -58,10 +59,14 @@ export async function pullChanges(round: Round): Promise<Bookmark> {
     }
   }
 
-  while (next) {
-    if (bookmark.syncedAt !== null || next.page.restart) await advance(next);
-    else await round.db.transaction().execute(advanceFirstSync);
+  async function advanceToEnd() {
+    while (next) {
+      if (bookmark.syncedAt !== null || next.page.restart) await advance(next);
+      else await round.db.transaction().execute(advanceFirstSync);
+    }
   }
+
+  await (next.page.remaining > LIMITS.changesPerPull ? addingInBulk(round.db, advanceToEnd) : advanceToEnd());
   if (failure) throw failure;
   return bookmark;
 }
