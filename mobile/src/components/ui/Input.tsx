@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/useTheme';
 import { noteActivity } from '@/lib/activity';
@@ -49,6 +49,7 @@ export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style
 }
 
 export function Input({
+  ref,
   label,
   hint,
   error,
@@ -60,11 +61,21 @@ export function Input({
   ...props
 }: InputProps) {
   const colors = useColors();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  const { autoFocus } = props;
+  useEffect(() => {
+    if (!autoFocus) return;
+    // In a browser, a sheet that opens over another gets the focus only once that one has let it go.
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [autoFocus]);
   return (
     <FieldFrame {...{ label, hint, error, hideLabel, className }}>
       <View className={`${fieldBox(error)} ${FOCUS_RING}`}>
         {leading && <View className="pointer-events-none absolute left-4">{leading}</View>}
         <TextInput
+          ref={input}
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={colors.subtle}
