@@ -259,14 +259,35 @@ test('on a phone the cart opens from a floating bar', async ({ page, shop }) => 
   await addTea(shop);
   await openTill(page, shop, { path });
   await button(page, 'Green tea, $100.00').click();
+  await scan(page, '96385074');
+  await expect(text(page, /^Not found/)).toBeVisible();
   await button(page, 'View cart, 1 item, $100.00').click();
+  await expect(text(page, /^Not found/)).toBeHidden({ timeout: 2000 });
   await button(page, 'One more Green tea').click();
   await button(page, 'Discount').click();
+  await expect(page.getByRole('textbox', { name: 'Discount' })).toBeFocused();
   await page.getByRole('radio', { name: 'Amount' }).click();
   await page.getByRole('textbox', { name: 'Discount' }).fill('15');
   await button(page, 'Apply').click();
   await pay(page, { method: 'Card' });
   await expect(receipt(page)).toContainText('Total USD185.00');
+});
+
+test('on a phone a notice stays clear of the change', async ({ page, shop }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await addTea(shop);
+  await openTill(page, shop, { path });
+  await scan(page, 'TEA');
+  await scan(page, '96385074');
+  const notice = text(page, /^Not found/);
+  await expect(notice).toBeVisible();
+  await searchBox(page).clear();
+  await humanPause(page);
+  await searchBox(page).press('Enter');
+  const change = await text(page, 'Change').boundingBox();
+  await expect
+    .poll(() => notice.boundingBox().then(({ y, height }) => y + height))
+    .toBeLessThan(change.y - 24);
 });
 
 test('the grid does not grow from sale to sale', async ({ page, shop }) => {

@@ -24,9 +24,16 @@ interface Feedback {
   question: AskedQuestion | null;
   /** The open sheets, innermost last. Feedback is drawn in the top one, or it would be covered. */
   layers: string[];
+  /** Of the screen in front. A notice stays above it, since it holds the main button and such figures as the change. */
+  footerHeight: number;
 }
 
-export const useFeedback = create<Feedback>(() => ({ notice: null, question: null, layers: [] }));
+export const useFeedback = create<Feedback>(() => ({
+  notice: null,
+  question: null,
+  layers: [],
+  footerHeight: 0,
+}));
 
 /** A snackbar, for when nothing needs deciding. */
 export const notify = (text: string, action?: Notice['action']) =>

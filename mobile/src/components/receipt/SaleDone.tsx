@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { EntryField } from '@/components/checkout/EntryField';
 import { useScanning } from '@/components/checkout/useScanning';
 import { TapGuard } from '@/components/payment/TapGuard';
+import { Footer } from '@/components/shared/Screen';
 import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
@@ -49,7 +50,7 @@ export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }
           <ReceiptActions receipt={receipt} />
           {!isTablet && <ReceiptPreview receipt={receipt} />}
         </ScrollView>
-        <View className="gap-3 border-t border-rule p-4 md:px-6">
+        <Footer width="full">
           <EntryField
             label={t('Scan to start the next sale')}
             onEmptyEnter={newSale}
@@ -61,7 +62,7 @@ export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }
           <TapGuard>
             <Button large label={t('New sale')} onPress={newSale} />
           </TapGuard>
-        </View>
+        </Footer>
       </View>
     </View>
   );

@@ -1,10 +1,11 @@
-import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFeedback } from '@/stores/feedback';
 
 /** Back through the history, or to `fallback` when the screen was opened by its address. */
 export const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
@@ -72,6 +73,25 @@ export function Body({ width = 'form', children }: BodyProps) {
   );
 }
 
+/** Stays in view below the content, and keeps notices above itself. */
+export function Footer({ width = 'form', children }: BodyProps) {
+  const [footerHeight, setFooterHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      useFeedback.setState({ footerHeight });
+      return () => useFeedback.setState({ footerHeight: 0 });
+    }, [footerHeight]),
+  );
+  return (
+    <View
+      className="items-center border-t border-rule"
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      <View className={`w-full gap-3 px-4 py-3 md:px-6 ${widths[width]}`}>{children}</View>
+    </View>
+  );
+}
+
 export interface ScreenProps extends HeaderProps, BodyProps {
   /** The children scroll by themselves, as a `List` or a `SplitView` does, and get no gutters. */
   fill?: boolean;
@@ -88,11 +108,7 @@ export function Screen({ width = 'form', fill, footer, children, ...header }: Sc
       ) : (
         <Body width={width}>{children}</Body>
       )}
-      {footer && (
-        <View className="items-center border-t border-rule">
-          <View className={`w-full gap-3 px-4 py-3 md:px-6 ${widths[width]}`}>{footer}</View>
-        </View>
-      )}
+      {footer && <Footer width={width}>{footer}</Footer>}
     </View>
   );
 }

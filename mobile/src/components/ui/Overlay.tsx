@@ -17,7 +17,8 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
   const suspended = useSession(({ locked, userId }) => locked && userId !== null);
   useEffect(() => {
     if (suspended) return;
-    useFeedback.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    // A notice about the screen beneath would only cover this layer.
+    useFeedback.setState(({ layers }) => ({ layers: [...layers, layer], notice: null }));
     return () =>
       useFeedback.setState(({ layers }) => ({ layers: layers.filter((other) => other !== layer) }));
   }, [layer, suspended]);
