@@ -45,6 +45,18 @@ test('a manager approves one refused sale and withdraws another', async ({ page,
   ]);
 });
 
+test('a sync that is refused says why, until one succeeds', async ({ page, context, shop }) => {
+  await openTill(page, shop, { path: '/settings/sync' });
+  const json = { code: 'invalid', message: 'The cursor is not valid.' };
+  await context.route('**/sync/pull*', (route) => route.fulfill({ status: 400, json }));
+  await button(page, 'Sync now').click();
+  const banner = text(page, /^The last sync did not finish/);
+  await expect(banner).toContainText(`Cause: ${json.message}`);
+  await context.unrouteAll();
+  await button(page, 'Sync now').click();
+  await expect(banner).toBeHidden();
+});
+
 test('duplicate codes are flagged, and each opens its product', async ({ page, shop }) => {
   const other = await shop.addTablet();
   const id = await saveProduct(shop.owner, tea);

@@ -15,7 +15,6 @@ import { errorText } from '@/lib/errors';
 // Both hold translation keys.
 const troubles: Partial<Record<SyncStatus['connection'], string>> = {
   offline: 'The server cannot be reached. Keep selling: changes are saved here, and sent when it is back.',
-  error: 'The last sync did not finish. Nothing is lost, and it will be tried again.',
   outdated: 'The server needs a newer app. Keep selling, and update the app to sync again.',
 };
 const clockWarnings: Record<ClockWarning, string> = {
@@ -39,7 +38,15 @@ export function SyncOverview() {
   return (
     <View className="gap-3">
       {!!trouble && <Banner tone="warning" text={t(trouble)} />}
-      {connection === 'error' && <Banner tone="danger" text={errorText(error)} />}
+      {connection === 'error' && (
+        <Banner
+          tone="danger"
+          text={t(
+            'The last sync did not finish. Nothing is lost, and it will be tried again. Cause: {{cause}}',
+            { cause: errorText(error) },
+          )}
+        />
+      )}
       {clockWarning && <Banner tone="warning" text={t(clockWarnings[clockWarning])} />}
       {unrestored > 0 && (
         <Banner
