@@ -15,6 +15,9 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
   const focus = useStandingFocus();
   const isCash = payment.method === 'cash';
   const refocus = () => focus.ref.current?.focus();
+  const notes = quickCash(payment.due, formats.digits);
+  // In rows of three, a fourth would be left alone.
+  const noteWidth = notes.length === 4 ? 'min-w-[45%]' : 'min-w-[30%]';
   return (
     <View className="gap-4">
       <MethodGrid
@@ -40,7 +43,7 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
       />
       {isCash && (
         <View className="flex-row flex-wrap gap-2">
-          {quickCash(payment.due, formats.digits).map((amount) => (
+          {notes.map((amount) => (
             <Touchable
               key={amount}
               label={t('Tendered {{amount}}', { amount: formats.money(amount) })}
@@ -48,7 +51,7 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
                 payment.type(formats.editable('money', amount));
                 refocus();
               }}
-              className={`min-h-12 min-w-[30%] grow items-center justify-center rounded-md border px-2 ${amount === payment.outcome?.amount ? 'border-foreground bg-muted' : 'border-rule'}`}
+              className={`min-h-12 ${noteWidth} grow items-center justify-center rounded-md border px-2 ${amount === payment.outcome?.amount ? 'border-foreground bg-muted' : 'border-rule'}`}
             >
               <Text variant="figure">{formats.money(amount)}</Text>
             </Touchable>
