@@ -9,5 +9,3 @@ export const prepareBarcodeReader: typeof native.prepareBarcodeReader = async ()
 };
 
 const locateFile = () => Asset.fromModule(readerWasm).uri;
-
-export const openAppSettings: typeof native.openAppSettings = null;
