@@ -55,3 +55,23 @@ test('a photo that a restored server lacks is uploaded again', async () => {
   await transferPhotos((await addTablet()).till, there);
   expect([...there.held.keys()]).toEqual([photo]);
 });
+
+test('a photo that can never be sent holds up no other, in either direction', async () => {
+  const { owner, addTablet } = await newShop();
+  const [other, here, there] = [await addTablet(), memoryFiles(), memoryFiles()];
+  async function addProduct(operator, files, sku) {
+    const photo = await keepPhoto(operator.till, files, newPicture());
+    await saveProduct(operator, { ...milk, sku, photo });
+    return photo;
+  }
+  const [stuck, ours] = [await addProduct(owner, here, 'A'), await addProduct(owner, here, 'B')].sort();
+  const theirs = await addProduct(other, there, 'C');
+  await syncAll(owner, other, owner);
+  await transferPhotos(other.till, there);
+
+  const read = (hash) => (hash === stuck ? Promise.reject(new Error('Unreadable')) : here.read(hash));
+  for (let attempt = 0; attempt < 40; attempt++)
+    await expect(transferPhotos(owner.till, { ...here, read })).rejects.toThrow('Unreadable');
+  await transferPhotos(other.till, there);
+  expect([there.held.has(ours), here.held.has(theirs)]).toEqual([true, true]);
+});

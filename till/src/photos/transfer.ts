@@ -1,5 +1,6 @@
 import { doneAnswer } from '@point-sale/core/access/api';
 import type { AxiosRequestConfig } from 'axios';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { backgroundOf } from '../database/connect';
 import { serverOf } from '../sync/client';
@@ -43,6 +44,8 @@ export async function transferPhotos(
       .innerJoin('photoUses', 'photoUses.hash', 'heldPhotos.hash')
       .select('heldPhotos.hash')
       .where('state', '=', state)
+      // A failure ends the attempt, so a photo that always fails must not always go first.
+      .orderBy(sql`random()`)
       .execute();
   const isWhole = async (hash: string, bytes: Bytes) => (await files.sha256(bytes)) === hash;
 
@@ -65,6 +68,9 @@ export async function transferPhotos(
     onArrival?.(hash);
   }
 
-  for (const { hash } of await inState('unsent')) await upload(hash);
-  for (const { hash } of await inState('wanted')) if (!missing.has(hash)) await download(hash);
+  try {
+    for (const { hash } of await inState('unsent')) await upload(hash);
+  } finally {
+    for (const { hash } of await inState('wanted')) if (!missing.has(hash)) await download(hash);
+  }
 }
