@@ -263,6 +263,8 @@ test('on a phone the cart opens from a floating bar', async ({ page, shop }) => 
   await expect(text(page, /^Not found/)).toBeVisible();
   await button(page, 'View cart, 1 item, $100.00').click();
   await expect(text(page, /^Not found/)).toBeHidden({ timeout: 2000 });
+  await page.keyboard.press('Enter');
+  await expect(text(page, 'Clear the cart?')).toBeHidden();
   await button(page, 'One more Green tea').click();
   await button(page, 'Discount').click();
   await expect(page.getByRole('textbox', { name: 'Discount' })).toBeFocused();

@@ -43,8 +43,10 @@ function FilledBar() {
       </Touchable>
       {open && inFront && (
         <Overlay title={t('Cart')} onClose={close}>
+          {/* A browser gives this the focus, so that a scanner's Enter does not press Clear cart. */}
           <View
-            className="flex-1 bg-background"
+            tabIndex={-1}
+            className="flex-1 bg-background web:outline-none"
             style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
           >
             <CartPane action={<IconButton icon="x" label={t('Close')} onPress={close} />} />
