@@ -18,7 +18,7 @@ export function AlertRow({ alert, onReorder }: { alert: Alert; onReorder: () => 
   const { isTablet } = useLayout();
   const { units, onOrder, vendorName, draftId } = alert.suggestion;
   const details = [
-    t('Order {{quantity}}', { quantity: withUnit(units, alert.unit) }),
+    t('Suggested: {{quantity}}', { quantity: withUnit(units, alert.unit) }),
     vendorName,
     alert.crossedAt && t('since {{time}}', { time: formatDateTime(alert.crossedAt, store.timeZone) }),
   ];
