@@ -29,19 +29,19 @@ export const hasChange = async (db: Database, id: string) =>
 
 /** A body is bound as a parameter: inside one JSON parameter, SQLite would parse and print it twice over. */
 async function storeChanges(trx: Database, changes: readonly Change[], state: SyncState) {
-  const rows = changes.map((change) => ({
-    id: change.id,
-    subject: subjectOf(change),
-    kind: change.kind,
-    storeId: change.storeId,
-    targetId: targetOf(change),
-    state,
-    body: JSON.stringify(change),
-  }));
-  for (const batch of inBatches(rows, CHANGES_PER_INSERT)) {
+  for (const batch of inBatches(changes, CHANGES_PER_INSERT)) {
+    const rows = batch.map((change) => ({
+      id: change.id,
+      subject: subjectOf(change),
+      kind: change.kind,
+      storeId: change.storeId,
+      targetId: targetOf(change),
+      state,
+      body: JSON.stringify(change),
+    }));
     await trx
       .insertInto('changes')
-      .values(batch)
+      .values(rows)
       .onConflict((conflict) =>
         // A ledger digest has the id of the change that it stands for.
         conflict.column('id').doUpdateSet(({ ref }) => ({
