@@ -52,6 +52,18 @@ test('an idle till takes large slices, and one in use small ones', async () => {
   expect(await firstSliceSize(busy)).toBe(8);
 });
 
+test('slices share one commit until someone comes to the till, and all give way together', async () => {
+  const db = await newDatabase();
+  let [slices, lookup] = [0];
+  await createPacer(db).inSlices(Array(600).fill(1), async (trx, slice) => {
+    if (++slices === 2) lookup = total.read(db);
+    await new Promise((resume) => setTimeout(resume, 2));
+    await addUp(trx, slice);
+  });
+  expect(await lookup).toBeNull();
+  expect(await total.read(db)).toBe(600);
+});
+
 test('reads that echo an announcement are not someone at the till, unless someone was there before', async () => {
   const db = await newDatabase();
   const [unattended, attended] = [createPacer(db), createPacer(db)];

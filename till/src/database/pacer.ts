@@ -1,8 +1,10 @@
 import { backgroundOf } from './connect';
 import type { Database } from './tables';
 
-/** How long one transaction should take, in milliseconds. */
+/** How long one slice should take, in milliseconds. */
 const TURN = { inUse: 12, idle: 400 };
+/** Until someone comes to the till, slices share a commit, since each would rewrite the same pages of indexes. */
+const UNATTENDED_TURN = 10_000;
 const IN_USE_FOR = 3000;
 /** After an announcement the screens read again for this long, with nobody at them. */
 const ECHO = 1000;
@@ -13,7 +15,7 @@ const LONGEST_WAIT = 500;
 /** On slow storage a commit alone outlasts the turn, and ever smaller slices would only add commits. */
 const SMALLEST_SLICE = { inUse: 8, idle: 250 };
 
-/** One transaction's work, which may be rolled back and run again. It is called once even with no items. */
+/** One slice's work, which may be rolled back and run again. It is called once even with no items. */
 type SliceWork<T> = (trx: Database, slice: T[], isLast: boolean) => Promise<void>;
 
 class Interrupted extends Error {}
@@ -49,33 +51,43 @@ export function createPacer(foreground: Database) {
   }
 
   /** Returns where the slice ended. */
-  async function runSlice<T>(items: readonly T[], start: number, work: SliceWork<T>) {
+  async function runSlice<T>(trx: Database, items: readonly T[], start: number, work: SliceWork<T>) {
+    const mode = tillInUse() ? 'inUse' : 'idle';
+    const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
+    const slice = items.slice(start, start + size);
+    await work(trx, slice, start + slice.length === items.length);
+    return start + slice.length;
+  }
+
+  /** One transaction, tried until it commits. Returns where it ended. */
+  async function takeTurn<T>(items: readonly T[], start: number, work: SliceWork<T>) {
     const deadline = performance.now() + LONGEST_WAIT;
     const givesWay = () => items.length > SMALLEST_SLICE.inUse && performance.now() < deadline;
     for (;;) {
       while (givesWay() && usedWithin(QUIET)) await sleep(QUIET / 2);
-      const mode = tillInUse() ? 'inUse' : 'idle';
-      const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
-      const slice = items.slice(start, start + size);
-      const end = start + slice.length;
       const began = performance.now();
+      const goesOn = () => !wantedSince(startedAt) && performance.now() - began < UNATTENDED_TURN;
       try {
-        await background.db
-          .transaction()
-          .execute((trx) => work(givesWay() ? interruptible(trx, began) : trx, slice, end === items.length));
+        const end = await background.db.transaction().execute(async (plain) => {
+          const trx = givesWay() ? interruptible(plain, began) : plain;
+          let next = start;
+          do next = await runSlice(trx, items, next, work);
+          while (next < items.length && goesOn());
+          return next;
+        });
+        // A job's last few items say little about the pace.
+        if (end < items.length || end - start > SMALLEST_SLICE.idle)
+          itemsPerMillisecond = (end - start) / (performance.now() - began + 1);
+        return end;
       } catch (error) {
-        if (error instanceof Interrupted) continue;
-        throw error;
+        if (!(error instanceof Interrupted)) throw error;
       }
-      // A page's last few items say little about the pace.
-      if (slice.length >= size / 2) itemsPerMillisecond = slice.length / (performance.now() - began + 1);
-      return end;
     }
   }
 
   async function inSlices<T>(items: readonly T[], work: SliceWork<T>): Promise<void> {
     let start = 0;
-    do start = await runSlice(items, start, work);
+    do start = await takeTurn(items, start, work);
     while (start < items.length);
   }
 

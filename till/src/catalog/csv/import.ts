@@ -1,5 +1,6 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { barcodeKey, foldText, skuKey } from '@point-sale/core/catalog/search';
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import { Refusal } from '@point-sale/core/refusal';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
 import { requirePermission, type Operator, type Workplace } from '../../access/operator';
@@ -97,14 +98,15 @@ export async function applyImport(operator: Operator, { planned }: ImportPreview
   await requirePermission(operator, 'manageCatalog');
   const rows = planned.filter(({ action }) => action !== 'none').map(({ row }) => row);
   const starts = rows.map((_, place) => place).filter((place) => place % ROWS_PER_STEP === 0);
-  // By where each slice starts, because a slice that gave way runs again.
-  const skippedAt = new Map<number, number>();
+  let done: { start: number; skipped: number }[] = [];
   try {
     await createPacer(operator.till.db).inSlices(starts, async (trx, steps) => {
       const [start = 0] = steps;
       const slice = rows.slice(start, start + steps.length * ROWS_PER_STEP);
       onProgress?.(start / Math.max(rows.length, 1));
-      skippedAt.set(start, (await writeWithin(trx, operator, (writer) => recordRows(writer, slice))).outcome);
+      const { outcome: skipped } = await writeWithin(trx, operator, (writer) => recordRows(writer, slice));
+      // Slices that gave way to the till run again, and not always in the same sizes.
+      done = [...done.filter((earlier) => earlier.start < start), { start, skipped }];
     });
   } catch (error) {
     const detail = error instanceof Error ? error.message : String(error);
@@ -116,6 +118,6 @@ export async function applyImport(operator: Operator, { planned }: ImportPreview
   } finally {
     operator.till.announce('local');
   }
-  const skipped = [...skippedAt.values()].reduce((sum, count) => sum + count, 0);
+  const skipped = sumBy(done, (slice) => slice.skipped);
   return { imported: rows.length - skipped, skipped };
 }
