@@ -9,7 +9,7 @@ import { countUnsynced } from './outbox';
 import { together, type Round } from './round';
 
 /** Each commit rewrites the same pages of totals and indexes, so a first sync makes one only this often. */
-const FIRST_SYNC_COMMIT_EVERY = 5000;
+const FIRST_SYNC_COMMIT_EVERY = 15_000;
 /** The larger the shop, the more changes it takes before its products repeat and their totals are written once. */
 const GATHERED = { shareOfLog: 1 / 100, most: 7000 };
 
