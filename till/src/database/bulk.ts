@@ -3,7 +3,7 @@ import type { Database } from './tables';
 
 // Each statement crosses a bridge to SQLite, so many rows travel as one JSON parameter.
 
-type Row = Record<string, unknown>;
+export type Row = Record<string, unknown>;
 
 function fromJson(columns: readonly string[], rows: readonly Row[]) {
   const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));

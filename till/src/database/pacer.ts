@@ -1,8 +1,9 @@
+import { sleep } from '../sleep';
 import { backgroundOf } from './connect';
 import type { Database } from './tables';
 
 /** How long one slice should take, in milliseconds. */
-const TURN = { inUse: 12, idle: 400 };
+const SLICE_TIME = { inUse: 12, idle: 400 };
 /** Until someone comes to the till, slices share a commit, since each would rewrite the same pages of indexes. */
 const UNATTENDED_TURN = 10_000;
 const IN_USE_FOR = 3000;
@@ -12,15 +13,13 @@ const ECHO = 1000;
 const QUIET = 40;
 /** A till that is never quiet only slows a job down. */
 const LONGEST_WAIT = 500;
-/** On slow storage a commit alone outlasts the turn, and ever smaller slices would only add commits. */
+/** On slow storage a commit alone outlasts a slice's time, and ever smaller slices would only add commits. */
 const SMALLEST_SLICE = { inUse: 8, idle: 250 };
 
 /** One slice's work, which may be rolled back and run again. It is called once even with no items. */
 type SliceWork<T> = (trx: Database, slice: T[], isLast: boolean) => Promise<void>;
 
 class Interrupted extends Error {}
-
-const sleep = (delay: number) => new Promise((resume) => setTimeout(resume, delay));
 
 /** Runs one long job in slices: large ones while the till is idle, and small ones between scans. */
 export function createPacer(foreground: Database) {
@@ -53,7 +52,7 @@ export function createPacer(foreground: Database) {
   /** Returns where the slice ended. */
   async function runSlice<T>(trx: Database, items: readonly T[], start: number, work: SliceWork<T>) {
     const mode = tillInUse() ? 'inUse' : 'idle';
-    const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * TURN[mode]);
+    const size = Math.max(SMALLEST_SLICE[mode], itemsPerMillisecond * SLICE_TIME[mode]);
     const slice = items.slice(start, start + size);
     await work(trx, slice, start + slice.length === items.length);
     return start + slice.length;

@@ -1,5 +1,6 @@
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import { Refusal } from '@point-sale/core/refusal';
+import { sleep } from '../sleep';
 import { requireRoom, type Cell, type ExportDocument, type ExportJob } from './document';
 
 const ROWS_PER_SLICE = 250;
@@ -10,7 +11,7 @@ export function pacer({ signal, onProgress }: ExportJob, stage: 'reading' | 'wri
   return async (count: number) => {
     done += count;
     onProgress?.(stage, Math.min(done / Math.max(total, 1), 1));
-    await new Promise((resume) => setTimeout(resume));
+    await sleep();
     if (signal?.aborted) throw new Refusal('cancelled', 'The export was cancelled.');
   };
 }

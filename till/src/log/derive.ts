@@ -1,11 +1,10 @@
 import { compareChanges, type Change } from '@point-sale/core/sync/changes';
-import { deleteRows, insertRows } from '../database/bulk';
+import { deleteRows, insertRows, type Row } from '../database/bulk';
 import type { Database } from '../database/tables';
 import type { ProjectionContext, TableShape } from './projection';
 import { projections } from './projections';
 import { createTotals } from './totals';
 
-type Row = Record<string, unknown>;
 type RowsByTable = Record<string, Row[]>;
 
 export const derivedTables = Object.assign({}, ...projections.map(({ tables }) => tables)) as Record<

@@ -1,4 +1,4 @@
-type Row = Record<string, unknown>;
+import type { Row } from '../database/bulk';
 
 interface Total {
   /** The first row with this key. */

@@ -1,5 +1,6 @@
 import { Refusal } from '@point-sale/core/refusal';
 import type { Receipt } from '../receipts/receipt';
+import { sleep } from '../sleep';
 import { chooseChannel, type Bluetooth, type Channel } from './bluetooth';
 import { encodeReceipt } from './escpos';
 import type { PairedPrinter } from './paired-printer';
@@ -11,8 +12,6 @@ const LARGEST_CHUNK = 100;
 /** Without confirmations, nothing else stops a printer's small buffer from overflowing. */
 const CHUNK_PAUSE = 20;
 const DRAIN_TIME = 500;
-
-const pause = (time: number) => new Promise((resolve) => setTimeout(resolve, time));
 
 /** Whatever goes wrong, or takes too long, becomes `failure`, unless it already says why. */
 function attempt<T>(work: Promise<T>, failure: Refusal): Promise<T> {
@@ -28,9 +27,9 @@ async function send(channel: Channel, bytes: Uint8Array, chunkSize: number): Pro
   const dropped = new Refusal('printerDropped', 'The printer stopped answering. Check it and print again.');
   for (let start = 0; start < bytes.length; start += chunkSize) {
     await attempt(channel.write(bytes.slice(start, start + chunkSize)), dropped);
-    if (!channel.confirms) await pause(CHUNK_PAUSE);
+    if (!channel.confirms) await sleep(CHUNK_PAUSE);
   }
-  if (!channel.confirms) await pause(DRAIN_TIME);
+  if (!channel.confirms) await sleep(DRAIN_TIME);
 }
 
 async function print(bluetooth: Bluetooth, { id, name, paper }: PairedPrinter, receipt: Receipt) {
@@ -46,7 +45,7 @@ async function print(bluetooth: Bluetooth, { id, name, paper }: PairedPrinter, r
     await send(channel, bytes, Math.min(mtu - PACKET_HEADER, LARGEST_CHUNK));
   } finally {
     // A printer takes one tablet at a time, so it is let go after each job. One that has gone needs no goodbye.
-    await Promise.race([bluetooth.disconnect(id).catch(() => {}), pause(DRAIN_TIME)]);
+    await Promise.race([bluetooth.disconnect(id).catch(() => {}), sleep(DRAIN_TIME)]);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
+import { inBatches } from '@point-sale/core/collections';
 import type { Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
 import { writeWithin, type Writer } from '../log/write';
@@ -21,8 +22,7 @@ export async function assignRate(
 ) {
   const { till } = operator;
   try {
-    for (let start = 0; start < productIds.length; start += PRODUCTS_PER_WRITE) {
-      const ids = productIds.slice(start, start + PRODUCTS_PER_WRITE);
+    for (const ids of inBatches(productIds, PRODUCTS_PER_WRITE)) {
       await till.db
         .transaction()
         .execute((db) => writeWithin(db, operator, (writer) => recordRateOn(writer, ids, taxRateId)));

@@ -1,3 +1,4 @@
+import { sleep } from '@point-sale/till/sleep';
 import type { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ async function takePicture(camera: CameraView, triesLeft = 50): Promise<{ uri: s
     return await camera.takePictureAsync();
   } catch (error) {
     if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY' || triesLeft === 0) throw error;
-    await new Promise((resume) => setTimeout(resume, FRAME_WAIT));
+    await sleep(FRAME_WAIT);
     return takePicture(camera, triesLeft - 1);
   }
 }

@@ -1,3 +1,5 @@
+import { sleep } from '../../sleep';
+
 const ITEMS_PER_TURN = 1000;
 
 /** Called with how much is done, from 0 to 1. */
@@ -8,6 +10,6 @@ export async function inTurns<T>(items: readonly T[], work: (slice: T[]) => unkn
   for (let start = 0; start < items.length; start += ITEMS_PER_TURN) {
     await work(items.slice(start, start + ITEMS_PER_TURN));
     onProgress?.(Math.min((start + ITEMS_PER_TURN) / items.length, 1));
-    await new Promise((resume) => setTimeout(resume));
+    await sleep();
   }
 }
