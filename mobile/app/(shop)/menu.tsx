@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MenuSection } from '@/components/shared/MenuRow';
+import { MenuSection } from '@/components/shared/MenuGrid';
 import { Screen } from '@/components/shared/Screen';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';

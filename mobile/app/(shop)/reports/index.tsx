@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ExportButtons } from '@/components/exports/ExportButtons';
 import { GapWarnings } from '@/components/reports/GapWarnings';
 import { ScopePicker, useReportScope } from '@/components/reports/ScopePicker';
-import { MenuSection } from '@/components/shared/MenuRow';
+import { MenuSection } from '@/components/shared/MenuGrid';
 import { Screen } from '@/components/shared/Screen';
 import { ChipGroup } from '@/components/ui/Chips';
 import { FieldFrame } from '@/components/ui/Input';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { ThemeSection } from '@/components/settings/ThemeSection';
-import { MenuSection } from '@/components/shared/MenuRow';
+import { MenuSection } from '@/components/shared/MenuGrid';
 import { Screen } from '@/components/shared/Screen';
 import { settingsSections } from '@/constants/screens';
 

@@ -4,7 +4,7 @@ import { discountPercent, type Discount } from '@point-sale/core/sales/schemas';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChipsField, FieldRow, NumberField, useField, type Bound } from '@/components/form/Fields';
+import { ChipsField, FieldRow, half, NumberField, useField, type Bound } from '@/components/form/Fields';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber } from '@/hooks/useZodForm';
 
@@ -44,7 +44,7 @@ export function DiscountFields<V extends FieldValues, O>({
         placeholder={t('None')}
         trailing={kind === 'percent' ? '%' : formats.currency}
         autoFocus={autoFocus}
-        className="grow basis-40"
+        className={half}
       />
       <ChipsField
         form={form}

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { useWidth } from '@/components/reports/useWidth';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import theme from '@/constants/theme.json';
 import { useShop } from '@/hooks/useShop';
 import { useColors } from '@/hooks/useTheme';
+import { useWidth } from '@/hooks/useWidth';
 import { formatMonth, formatShortDay } from '@/lib/dates';
 import { axisTicks } from './chart-geometry';
 

@@ -6,7 +6,7 @@ import { listRates } from '@point-sale/till/tax/rates';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DayField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { DayField, FieldRow, NumberField, TextField, wideHalf } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { goBack } from '@/components/shared/Screen';
@@ -21,8 +21,6 @@ import { confirm } from '@/stores/feedback';
 import { useExpenseForm, type ExpenseForm } from './useExpenseForm';
 
 const USUAL_CATEGORIES = ['Rent', 'Utilities', 'Wages', 'Supplies', 'Transport', 'Repairs'];
-/** A whole line on a phone, where half of one would hide an amount's last digits. */
-const wideHalf = 'grow basis-60';
 
 function CategoryField({ form }: { form: ExpenseForm }) {
   const { t } = useTranslation();

@@ -95,7 +95,11 @@ export function DayField<V extends FieldValues, O>({
   );
 }
 
-/** Fields side by side where there is room. Give each `className="grow basis-40"`. */
+export const half = 'grow basis-40';
+/** A whole line on a phone, where half of one would hide the last digits of a code or an amount. */
+export const wideHalf = 'grow basis-60';
+
+/** Fields side by side where there is room. Give each a width as its class, such as `half`. */
 export const FieldRow = ({ children }: { children: ReactNode }) => (
   <View className="flex-row flex-wrap gap-4">{children}</View>
 );

@@ -1,16 +1,12 @@
 import { listCategories } from '@point-sale/till/catalog/categories';
 import { useTranslation } from 'react-i18next';
-import { FieldRow, NumberField, SelectField, TextField } from '@/components/form/Fields';
+import { FieldRow, half, NumberField, SelectField, TextField, wideHalf } from '@/components/form/Fields';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { ScanButton } from '@/components/scanner/ScanButton';
 import { ProductTaxField } from '@/components/taxes/ProductTaxField';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import type { ProductForm } from './useProductForm';
-
-const half = 'grow basis-40';
-/** A whole line on a phone, where half of one would hide the last digits of a code or a price. */
-const wideHalf = 'grow basis-60';
 
 export function ProductFields({ form, isNew }: { form: ProductForm; isNew: boolean }) {
   const { t } = useTranslation();

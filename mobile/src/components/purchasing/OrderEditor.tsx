@@ -12,14 +12,14 @@ import { useMemo, useRef, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DayField, FieldRow, TextField } from '@/components/form/Fields';
+import { DayField, FieldRow, half, TextField } from '@/components/form/Fields';
+import { LeaveGuard } from '@/components/form/Form';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { RefusalBanner } from '@/components/shared/RefusalBanner';
 import { goBack } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { VendorField } from '@/components/vendors/VendorField';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -48,14 +48,14 @@ function Details({ form, sent }: { form: OrderForm; sent: boolean }) {
         label={t('Expected')}
         optional
         earliest={day}
-        className="grow basis-40"
+        className={half}
       />
       <TextField
         form={form}
         name="note"
         label={t('Note to the vendor')}
         onSubmitEditing={undefined}
-        className="grow basis-40"
+        className={half}
       />
     </FieldRow>
   );
@@ -71,11 +71,11 @@ interface SummaryProps {
 function Summary({ form, sent, priceOf, onSave }: SummaryProps) {
   const { t } = useTranslation();
   const lines = useWatch({ control: form.control, name: 'lines' });
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
-  useLeaveGuard(isDirty && !isSubmitting);
+  const { errors, isSubmitting } = useFormState({ control: form.control });
   const wrong = lines.find((_, index) => errors.lines?.[index]);
   return (
     <>
+      <LeaveGuard form={form} />
       <RefusalBanner control={form.control} />
       {wrong && <Banner tone="danger" text={t('Check the numbers of {{name}}.', { name: wrong.name })} />}
       <OrderTotals pinned lines={lines.flatMap((line) => priceOf(line) ?? [])} />

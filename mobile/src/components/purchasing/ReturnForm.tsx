@@ -7,17 +7,16 @@ import { deliveredLine } from '@point-sale/core/purchasing/pricing';
 import { vendorReturn } from '@point-sale/core/purchasing/schemas';
 import { draftReturn, returnToVendor } from '@point-sale/till/purchasing/undo';
 import { useMemo, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextField, ToggleField } from '@/components/form/Fields';
-import { Submit } from '@/components/form/Form';
+import { LeaveGuard, Submit } from '@/components/form/Form';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { goBack } from '@/components/shared/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { FigureLine } from '@/components/ui/Figures';
 import { SearchInput } from '@/components/ui/SearchInput';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
@@ -46,8 +45,6 @@ interface SummaryProps {
 function Summary({ form, schema, delivery }: SummaryProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  useLeaveGuard(isDirty && !isSubmitting);
   const lines = schema.shape.lines.safeParse(useWatch({ control: form.control, name: 'lines' })).data ?? [];
   const possible = lines.filter((count) => {
     const returned = unitsIn(count, deliveredLine(delivery.data, count.line).packSize);
@@ -55,6 +52,7 @@ function Summary({ form, schema, delivery }: SummaryProps) {
   });
   return (
     <>
+      <LeaveGuard form={form} />
       <FigureLine
         total
         label={t('Credit')}

@@ -2,8 +2,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWidth } from '@/hooks/useWidth';
 import { layOutFigures, type FigureLayout } from './figure-layout';
-import { useWidth } from './useWidth';
 
 export interface FigureRow {
   key: string;

@@ -19,11 +19,12 @@ export function StatGrid({ stats }: { stats: { label: string; value: string }[] 
       ),
     );
   const perLine = [4, 2].find((count) => tileAt(count) >= LEAST_TILE && sizeAt(count) >= LEAST_SIZE) ?? 1;
+  const size = sizeAt(perLine);
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {stats.map((stat) => (
         <View key={stat.label} className="p-1.5" style={{ width: `${100 / perLine}%` }}>
-          <Stat {...stat} size={sizeAt(perLine)} />
+          <Stat {...stat} size={size} />
         </View>
       ))}
     </View>

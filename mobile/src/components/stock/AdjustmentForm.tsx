@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ChipsField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { ChipsField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
 import { ProductRow } from '@/components/products/ProductRow';
 import { goBack } from '@/components/shared/Screen';
@@ -87,7 +87,7 @@ export function AdjustmentForm({ product }: { product: ProductView }) {
           name="delta"
           label={t('Quantity')}
           trailing={product.unit}
-          className="grow basis-40"
+          className={half}
         />
       </FieldRow>
       {delta !== undefined && (

@@ -1,18 +1,28 @@
 import { saveBusiness } from '@point-sale/till/business/business';
 import { saveStore } from '@point-sale/till/business/stores';
 import type { TaxSetUp } from '@point-sale/till/tax/set-up';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MenuRow } from '@/components/shared/MenuRow';
+import { MenuGrid } from '@/components/shared/MenuGrid';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import type { Destination } from '@/constants/screens';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { notify } from '@/stores/feedback';
 import { RateSelect } from './RateSelect';
 import { useRateText } from './useRateText';
+
+const otherWays: Destination[] = [
+  { href: '/categories', icon: 'grid', label: 'Categories', hint: 'Give a category its own default' },
+  {
+    href: '/settings/taxes/assign',
+    icon: 'check-square',
+    label: 'Assign to products',
+    hint: 'Set the rate of many at once',
+  },
+];
 
 export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' | 'untaxedCount'>) {
   const { t } = useTranslation();
@@ -44,19 +54,8 @@ export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' |
           onChange={(defaultRateId) => save(() => saveStore(operator, { ...store, defaultRateId }))}
         />
       ))}
-      <View className="mt-2 flex-row flex-wrap gap-3">
-        <MenuRow
-          icon="grid"
-          label={t('Categories')}
-          hint={t('Give a category its own default')}
-          onPress={() => router.push('/categories')}
-        />
-        <MenuRow
-          icon="check-square"
-          label={t('Assign to products')}
-          hint={t('Set the rate of many at once')}
-          onPress={() => router.push('/settings/taxes/assign')}
-        />
+      <View className="mt-2">
+        <MenuGrid destinations={otherWays} />
       </View>
     </Section>
   );

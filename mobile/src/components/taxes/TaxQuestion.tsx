@@ -1,32 +1,22 @@
 import { isTaxQuestionOpen, skipTaxQuestion } from '@point-sale/till/tax/question';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { MenuRow } from '@/components/shared/MenuRow';
+import { MenuGrid } from '@/components/shared/MenuGrid';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import type { Destination } from '@/constants/screens';
 import { taxShapes } from '@/constants/tax-shapes';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
-export function TaxShapes() {
-  const { t } = useTranslation();
-  return (
-    <View className="-m-1.5 flex-row flex-wrap">
-      {Object.entries(taxShapes).map(([shape, { name, hint }]) => (
-        <View key={shape} className="w-full flex-row p-1.5 md:w-1/2">
-          <MenuRow
-            icon="percent"
-            label={t(name)}
-            hint={t(hint)}
-            onPress={() => router.push({ pathname: '/settings/taxes/create', params: { shape } })}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
+const shapes = Object.entries(taxShapes).map(([shape, { name, hint }]): Destination => ({
+  href: `/settings/taxes/create?shape=${shape}`,
+  icon: 'percent',
+  label: name,
+  hint,
+}));
+
+export const TaxShapes = () => <MenuGrid destinations={shapes} />;
 
 export function TaxQuestion() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
+import { useWidth } from '@/hooks/useWidth';
 import { sizeToFit } from './fit';
 import { Text, type Tone } from './Text';
 
@@ -27,10 +27,10 @@ export function FigureLine({ label, value, tone, total }: FigureProps & { total?
 /** A screen's one huge amount, set smaller where it would break across lines. It takes its parent's width. */
 export function Hero({ value }: Pick<FigureProps, 'value'>) {
   const { isTablet } = useLayout();
-  const [room, setRoom] = useState(0);
+  const { width, onLayout } = useWidth();
   return (
-    <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-      <Text variant="hero" size={sizeToFit(value, room || Infinity, isTablet ? 72 : 48)}>
+    <View onLayout={onLayout}>
+      <Text variant="hero" size={sizeToFit(value, width || Infinity, isTablet ? 72 : 48)}>
         {value}
       </Text>
     </View>

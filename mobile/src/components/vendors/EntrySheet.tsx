@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ChipsField, DayField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { ChipsField, DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { Chip } from '@/components/ui/Chips';
 import { FigureLine } from '@/components/ui/Figures';
@@ -23,8 +23,6 @@ import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
-
-const HALF = 'grow basis-40';
 
 const schemaOf = (formats: NumberFormats, type: VendorEntryType) =>
   z
@@ -81,9 +79,9 @@ export function EntrySheet({ vendor, type, onClose }: EntrySheetProps) {
           label={t('Amount')}
           signed={type === 'opening'}
           autoFocus
-          className={HALF}
+          className={half}
         />
-        <DayField form={form} name="day" label={t('Date')} latest={day} className={HALF} />
+        <DayField form={form} name="day" label={t('Date')} latest={day} className={half} />
       </FieldRow>
       {shortcuts.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
@@ -109,8 +107,8 @@ export function EntrySheet({ vendor, type, onClose }: EntrySheetProps) {
         />
       )}
       <FieldRow>
-        <TextField form={form} name="reference" label={t('Reference')} className={HALF} />
-        <TextField form={form} name="note" label={t('Note')} className={HALF} />
+        <TextField form={form} name="reference" label={t('Reference')} className={half} />
+        <TextField form={form} name="note" label={t('Note')} className={half} />
       </FieldRow>
     </FormSheet>
   );

@@ -4,12 +4,10 @@ import { vendor as vendorSchema, type Vendor } from '@point-sale/core/purchasing
 import { blankVendor, saveVendor } from '@point-sale/till/purchasing/vendors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DayField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
-
-const HALF = 'grow basis-40';
 
 const schemaOf = (formats: NumberFormats) =>
   vendorSchema.omit({ id: true, archived: true }).extend({
@@ -43,8 +41,8 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
     <FormSheet form={form} title={vendor ? t('Edit vendor') : t('New vendor')} onClose={onClose}>
       <TextField form={form} name="name" label={t('Name')} autoFocus={!vendor} />
       <FieldRow>
-        <TextField form={form} name="contactName" label={t('Contact')} className={HALF} />
-        <TextField form={form} name="phone" label={t('Phone')} keyboardType="phone-pad" className={HALF} />
+        <TextField form={form} name="contactName" label={t('Contact')} className={half} />
+        <TextField form={form} name="phone" label={t('Phone')} keyboardType="phone-pad" className={half} />
       </FieldRow>
       <FieldRow>
         <TextField
@@ -53,14 +51,14 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
           label={t('E-mail')}
           keyboardType="email-address"
           autoCapitalize="none"
-          className={HALF}
+          className={half}
         />
         <NumberField
           form={form}
           name="termsDays"
           label={t('Days to pay')}
           keyboardType="number-pad"
-          className={HALF}
+          className={half}
         />
       </FieldRow>
       {!vendor && (
@@ -71,9 +69,9 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
             signed
             label={t('Opening balance')}
             hint={t('What you owe already. Negative is credit.')}
-            className={HALF}
+            className={half}
           />
-          <DayField form={form} name="day" label={t('Owed since')} latest={today} className={HALF} />
+          <DayField form={form} name="day" label={t('Owed since')} latest={today} className={half} />
         </FieldRow>
       )}
       <TextField form={form} name="notes" label={t('Notes')} multiline />

@@ -8,23 +8,24 @@ import { Touchable } from '@/components/ui/Touchable';
 import { permissionToOpen, type Destination } from '@/constants/screens';
 import { useShop } from '@/hooks/useShop';
 
-export function MenuRow({ icon, label, hint, onPress }: Omit<Destination, 'href'> & { onPress: () => void }) {
+function MenuRow({ icon, label, hint, href }: Destination) {
+  const { t } = useTranslation();
   return (
     <Touchable
-      label={label}
-      onPress={onPress}
-      className="shrink grow basis-[320px] flex-row items-center gap-4 border border-rule bg-muted p-3"
+      label={t(label)}
+      onPress={() => router.push(href)}
+      className="flex-1 flex-row items-center gap-4 border border-rule bg-muted p-3"
     >
       <View className="h-12 w-12 items-center justify-center border border-rule bg-background">
         <Icon name={icon} />
       </View>
       <View className="flex-1">
         <Text variant="strong" className="uppercase">
-          {label}
+          {t(label)}
         </Text>
         {!!hint && (
           <Text variant="small" tone="subtle">
-            {hint}
+            {t(hint)}
           </Text>
         )}
       </View>
@@ -33,7 +34,18 @@ export function MenuRow({ icon, label, hint, onPress }: Omit<Destination, 'href'
   );
 }
 
-/** Bordered rows for those of `destinations` that the user may open. */
+/** Bordered rows, two to a line on a tablet. */
+export const MenuGrid = ({ destinations }: { destinations: Destination[] }) => (
+  <View className="-m-1.5 flex-row flex-wrap">
+    {destinations.map((destination) => (
+      <View key={destination.label} className="w-full flex-row p-1.5 md:w-1/2">
+        <MenuRow {...destination} />
+      </View>
+    ))}
+  </View>
+);
+
+/** Those of `destinations` that the user may open, under a title. */
 export function MenuSection({ title, destinations }: { title: string; destinations: Destination[] }) {
   const { t } = useTranslation();
   const { can } = useShop();
@@ -41,13 +53,7 @@ export function MenuSection({ title, destinations }: { title: string; destinatio
   if (allowed.length === 0) return null;
   return (
     <Section title={t(title)}>
-      <View className="-m-1.5 flex-row flex-wrap">
-        {allowed.map(({ href, icon, label, hint }) => (
-          <View key={href} className="w-full flex-row p-1.5 md:w-1/2">
-            <MenuRow icon={icon} label={t(label)} hint={hint && t(hint)} onPress={() => router.push(href)} />
-          </View>
-        ))}
-      </View>
+      <MenuGrid destinations={allowed} />
     </Section>
   );
 }
