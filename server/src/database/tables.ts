@@ -3,7 +3,7 @@ import type { ChangeKind } from '@point-sale/core/sync/changes';
 import type { Kysely } from 'kysely';
 
 export interface Tables {
-  serverSettings: { key: 'signingKey' | 'rules'; value: string };
+  serverSettings: { key: 'signingKey' | 'rules' | 'identity'; value: string };
   businesses: {
     id: string;
     currency: string;
