@@ -1,5 +1,6 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { memoryFiles } from '../../tools/harness/photo-files';
 import { syncAll } from '../../tools/harness/shop';
 import { saveProduct } from '../src/catalog/products';
 import { saveExpense } from '../src/expenses/expenses';
@@ -11,17 +12,6 @@ import { realServer } from './support/server';
 const { newShop } = realServer();
 const milk = { name: 'Milk', sku: 'MILK', salePrice: 129 };
 const newPicture = () => new Uint8Array(randomBytes(500));
-
-function memoryFiles() {
-  const held = new Map();
-  return {
-    held,
-    sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
-    read: async (hash) => held.get(hash) ?? null,
-    write: async (hash, bytes) => void held.set(hash, bytes),
-    remove: async (hash) => void held.delete(hash),
-  };
-}
 
 test("products' and expenses' photos follow their records to another tablet; unsaved ones stay and are cleared", async () => {
   const { owner, addTablet } = await newShop();
