@@ -2,6 +2,7 @@ import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { isLoopback } from './lan/addresses';
 import { SetupError } from './setup-error';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
@@ -9,6 +10,8 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 export interface Config {
   port: number;
   host: string;
+  /** For HTTPS under the server's own authority. Null takes the usual port, if `host` is beyond loopback. */
+  httpsPort: number | 'off' | null;
   dataDir: string;
   /** PostgreSQL; null keeps everything in SQLite under `dataDir`. */
   databaseUrl: string | null;
@@ -39,6 +42,7 @@ const environment = z
   .object({
     PORT: wholeNumber(0, 65535).default(8080),
     HOST: z.string().default('127.0.0.1'),
+    HTTPS_PORT: z.union([z.literal('off'), wholeNumber(0, 65535)], 'must be a port number or off').optional(),
     DATA_DIR: z.string().default(join(homedir(), '.point-sale')),
     DATABASE_URL: z
       .string()
@@ -61,8 +65,8 @@ const environment = z
     message: 'and TLS_KEY must be set together',
   });
 
-/** An empty setting counts as unset. */
-export function readConfig(env: Record<string, string | undefined>): Config {
+/** An empty setting counts as unset. `lan` widens a loopback HOST to every address. */
+export function readConfig(env: Record<string, string | undefined>, { lan = false } = {}): Config {
   const { data, error } = environment.safeParse(
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
@@ -73,7 +77,8 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   }
   return {
     port: data.PORT,
-    host: data.HOST,
+    host: lan && (data.HOST === 'localhost' || isLoopback(data.HOST)) ? '0.0.0.0' : data.HOST,
+    httpsPort: data.HTTPS_PORT ?? null,
     dataDir: data.DATA_DIR,
     databaseUrl: data.DATABASE_URL ?? null,
     tls: data.TLS_CERT && data.TLS_KEY ? { certFile: data.TLS_CERT, keyFile: data.TLS_KEY } : null,

@@ -11,3 +11,13 @@ export async function explainFailure<T>(attempted: string, step: () => T | Promi
     throw new SetupError(`${attempted}: ${message || code}`, { cause });
   }
 }
+
+/** `setting` is the one that chose the port. */
+export const explainListening = <T>(setting: string, host: string, port: number, listen: () => Promise<T>) =>
+  explainFailure(`Cannot listen on HOST ${host}, ${setting} ${port}`, () =>
+    listen().catch((error: NodeJS.ErrnoException) => {
+      throw error.code === 'EADDRINUSE'
+        ? new SetupError(`Port ${port} is in use. Stop the other program, or set ${setting} to a free port.`)
+        : error;
+    }),
+  );

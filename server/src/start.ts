@@ -2,45 +2,57 @@ import type { FastifyInstance } from 'fastify';
 import type { Config } from './config';
 import { openDatabase } from './database/open';
 import { addRoutes, createApp } from './http/app';
+import { readIdentity } from './lan/identity';
+import { serveOwnHttps, type OwnHttps } from './lan/own-https';
+import { networkUrls, setupRoutes } from './lan/setup-routes';
 import { scheduleDailyBackups } from './operating/daily-backups';
-import { explainFailure, SetupError } from './setup-error';
+import { explainListening } from './setup-error';
 
 export interface RunningServer {
   url: string;
+  /** The same port as other devices reach it, the likeliest first. */
+  networkUrls: string[];
+  https?: Pick<OwnHttps, 'tillUrl' | 'fingerprint'>;
+  /** Why there is no `https`, where there should have been. */
+  httpsProblem?: string;
   close: () => Promise<void>;
 }
 
 const SHUTDOWN_GRACE = 3000;
 
-const listen = (app: FastifyInstance, { port, host }: Config) =>
-  explainFailure(`Cannot listen on HOST ${host}, PORT ${port}`, () =>
-    app.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'EADDRINUSE'
-        ? new SetupError(`Port ${port} is in use. Stop the other program, or set PORT to a free port.`)
-        : error;
-    }),
-  );
-
 /** Calls under way get a moment to finish. A tablet repeats one that is cut off. */
-async function stopListening(app: FastifyInstance) {
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE);
-  await app.close();
+async function stopListening(app: FastifyInstance, https?: OwnHttps) {
+  const sweep = setInterval(
+    () => [app.server, https?.server].forEach((each) => each?.closeIdleConnections()),
+    20,
+  );
+  const deadline = setTimeout(
+    () => [app.server, https].forEach((each) => each?.closeAllConnections()),
+    SHUTDOWN_GRACE,
+  );
+  await Promise.all([app.close(), https?.close()]);
   clearInterval(sweep);
   clearTimeout(deadline);
 }
 
 export async function startServer(config: Config): Promise<RunningServer> {
+  const { host, port } = config;
   const app = await createApp(config);
   const engine = await openDatabase(config);
+  let own: Awaited<ReturnType<typeof serveOwnHttps>> = {};
   try {
+    const identity = await readIdentity(engine.db);
     await addRoutes(app, engine, config);
-    const url = await listen(app, config);
+    await app.register(setupRoutes, { identity, ownHttps: () => own.https });
+    const url = await explainListening('PORT', host, port, () => app.listen({ port, host }));
+    own = await serveOwnHttps(app, identity, config);
+    const addresses = { url, networkUrls: networkUrls(app), ...own };
     const stopBackups = scheduleDailyBackups(engine, config, app.log);
     let closing: Promise<void> | undefined;
-    return { url, close: () => (closing ??= stopListening(app).then(stopBackups).then(engine.close)) };
+    const close = () => (closing ??= stopListening(app, own.https).then(stopBackups).then(engine.close));
+    return { ...addresses, close };
   } catch (error) {
-    await app.close();
+    await stopListening(app, own.https);
     await engine.close();
     throw error;
   }

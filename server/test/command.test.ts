@@ -31,10 +31,11 @@ test('it logs JSON without secrets, and on SIGTERM finishes the call under way a
   const { code, output } = await stopped;
   expect(code).toBe(0);
 
+  expect(output).toMatch(/Open http:\/\/127\.0\.0\.1:[^]*--lan/);
   const lines = output
     .trim()
     .split('\n')
-    .filter((line) => !/^(Point Sale is running|Its data is in)/.test(line));
+    .filter((line) => !/^(Point Sale is running|Its data is in|To let tablets in)/.test(line));
   expect(lines.map((line) => JSON.parse(line))).toContainEqual(
     expect.objectContaining({
       status: 200,
@@ -58,6 +59,7 @@ test('a busy port is one readable line', async () => {
 test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
   [{ PORT: '65536' }, 'PORT must be a whole number from 0 to 65535.'],
+  [{ HTTPS_PORT: 'yes' }, 'HTTPS_PORT must be a'],
   [{ SIGN_UP: 'no' }, 'SIGN_UP must be open or closed.'],
   [{ TLS_KEY: 'key.pem' }, 'TLS_CERT and TLS_KEY must be set together.'],
   [{ DATABASE_URL: 'mysql://shop:secret@db' }, 'DATABASE_URL must start with postgres://.'],

@@ -6,6 +6,12 @@ export const loggerOptions = ({ logLevel }: Config): FastifyServerOptions['logge
   level: logLevel,
   base: null,
   formatters: { level: (level) => ({ level }) },
+  hooks: {
+    logMethod(entry, write) {
+      // The compressor reports a browser that left during a download, which is no fault.
+      if (!(entry[0] instanceof Error && entry[0].message === 'premature close')) write.apply(this, entry);
+    },
+  },
   serializers: {
     err: ({ name, message, code, stack = '' }) => ({ type: name, message, code, stack }),
     req: (request) => describeCall(request),

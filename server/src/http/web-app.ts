@@ -7,24 +7,28 @@ import type { Config } from '../config';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
-/** The page may reach this server and nothing else. */
+/** A page may reach this server and nothing else, but for `exceptions`. */
+export const pagePolicy = (exceptions: Record<string, string[]> = {}) => ({
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'", 'blob:', 'data:'],
+    // SQLite and the barcode reader are WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    workerSrc: ["'self'", 'blob:'],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    objectSrc: ["'none'"],
+    baseUri: ["'self'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'self'"],
+    ...exceptions,
+  },
+});
+
 export const secureHeaders = (app: FastifyInstance, { tls }: Config) =>
   app.register(helmet, {
+    // Never for the server's own authority alone: it would shut the plain-HTTP setup page on the same name.
     strictTransportSecurity: tls !== null && { includeSubDomains: false },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'", 'blob:', 'data:'],
-        // SQLite and the barcode reader are WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        workerSrc: ["'self'", 'blob:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'self'"],
-      },
-    },
+    contentSecurityPolicy: pagePolicy(),
   });
 
 export async function serveWebApp(app: FastifyInstance, { webDir }: Config) {

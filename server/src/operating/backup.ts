@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { databaseFile, openDatabase, withEngine, type Storage } from '../database/open';
 import { openSqlite } from '../database/sqlite';
+import { copyIdentity } from '../lan/identity';
 import { explainFailure, SetupError } from '../setup-error';
 import { copyBusinesses } from './copy';
 import { finishDraft, snapshotSqlite, withDraft } from './files';
@@ -16,9 +17,10 @@ const copyFromPostgres = (storage: Storage, file: string) =>
     withEngine(openSqlite(file), (target) =>
       source.transaction(
         (from) =>
-          target.transaction((to) =>
-            copyBusinesses({ engine: source, trx: from }, { engine: target, trx: to }),
-          ),
+          target.transaction(async (to) => {
+            await copyIdentity(from, to);
+            await copyBusinesses({ engine: source, trx: from }, { engine: target, trx: to });
+          }),
         { snapshot: true },
       ),
     ),

@@ -3,10 +3,12 @@ import { existsSync, statSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
+import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
 import type { Engine } from '../database/engine';
 import { databaseFile, openDatabase, withEngine, type Storage } from '../database/open';
 import { openSqlite } from '../database/sqlite';
+import type { Tables } from '../database/tables';
+import { copyIdentity, findIdentity, offerIdentity } from '../lan/identity';
 import { explainFailure, SetupError } from '../setup-error';
 import { newLogEpoch } from '../sync/cursor';
 import { backUp } from './backup';
@@ -51,10 +53,23 @@ function requireStopped(file: string) {
   }
 }
 
+/** A backup from before servers had a name takes the one that tablets know, if the database can still tell it. */
+async function inheritIdentity(draft: string, file: string) {
+  // Read only, because a damaged file is to be kept as it is.
+  const dialect = new SqliteDialect({ database: new Sqlite(file, { readonly: true }) });
+  const replaced = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
+  const identity = await findIdentity(replaced).catch(() => null);
+  await replaced.destroy();
+  if (identity) await withEngine(openSqlite(draft), ({ db }) => offerIdentity(db, identity));
+}
+
 async function replaceSqlite({ dataDir }: Storage, draft: string, keptAs: string) {
   const file = databaseFile(dataDir);
   const replaces = existsSync(file);
-  if (replaces) requireStopped(file);
+  if (replaces) {
+    requireStopped(file);
+    await inheritIdentity(draft, file);
+  }
   for (const suffix of SQLITE_SUFFIXES) {
     if (existsSync(file + suffix)) await rename(file + suffix, keptAs + suffix);
   }
@@ -68,9 +83,10 @@ async function replacePostgres(storage: Storage, draft: string, keptAs: string) 
     withEngine(openDatabase(storage), (target) =>
       target.transaction(async (to) => {
         await sql`truncate businesses cascade`.execute(to);
-        await source.transaction((from) =>
-          copyBusinesses({ engine: source, trx: from }, { engine: target, trx: to }),
-        );
+        await source.transaction(async (from) => {
+          await copyIdentity(from, to);
+          await copyBusinesses({ engine: source, trx: from }, { engine: target, trx: to });
+        });
       }),
     ),
   );

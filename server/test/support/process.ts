@@ -5,8 +5,9 @@ import { atEnd } from './storage';
 
 const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 
-function launch(environment, args) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+function launch(environment, args, within = []) {
+  const [program, ...words] = [...within, process.execPath, '--import', 'tsx', MAIN, ...args];
+  const child = spawn(program, words, {
     env: { ...process.env, ...environment },
   });
   let output = '';
@@ -18,8 +19,9 @@ function launch(environment, args) {
 /** Runs the `point-sale` command to its end. */
 export const command = (environment, ...args) => launch(environment, args).ended;
 
-export async function serveInChild(environment) {
-  const { child, output, ended } = launch(environment, []);
+/** `within` is a command that runs it, such as one that enters another network. */
+export async function serveInChild(environment, { args = [], within = [] } = {}) {
+  const { child, output, ended } = launch(environment, args, within);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', () => {
       const [, printed] = /Open (\S+)\n/.exec(output()) ?? [];
@@ -27,5 +29,5 @@ export async function serveInChild(environment) {
     });
     void ended.then(() => reject(new Error(output())));
   });
-  return { url, stop: (signal) => (child.kill(signal), ended) };
+  return { url, greeting: output(), stop: (signal) => (child.kill(signal), ended) };
 }
