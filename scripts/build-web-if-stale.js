@@ -15,19 +15,28 @@ await whenChanged(inputs, 'mobile/dist/.build-stamp', async () => {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   execSync('npx expo export --platform web', { cwd: 'mobile', env, stdio: ['ignore', 'ignore', 2] });
 
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: ['mobile/src/setup-page/main.ts', 'mobile/src/setup-page/style.css'],
+    outdir: 'mobile/dist/setup',
+    bundle: true,
+    target: 'es2019',
+    loader: { '.ttf': 'file' },
+  });
+
   // The service worker keeps every file, so that the till starts with no network.
+  // A new one waits until the app, between sales, tells it to take over.
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: 'mobile/dist',
     globPatterns: ['**/*'],
-    globIgnores: [],
+    globIgnores: ['setup/**'],
     swDest: 'mobile/dist/service-worker.js',
     maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(health|auth|sync|photos)\b/],
+    navigateFallbackDenylist: [/^\/(health|auth|sync|photos|setup)\b/],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     clientsClaim: true,
-    skipWaiting: true,
   });
 });

@@ -50,9 +50,9 @@ export async function choose(page, label, option) {
 }
 
 /** From a fresh install to an unlocked till. */
-export async function createBusiness(page, { currency = 'USD' } = {}) {
+export async function createBusiness(page, { currency = 'USD', at = '/' } = {}) {
   const account = { email: `${crypto.randomUUID()}@example.com`, password: 'a long password' };
-  await page.goto('/');
+  await page.goto(at);
   await button(page, 'Create business').click();
   await field(page, 'Business name').fill('Corner Shop');
   await field(page, 'First store').fill('Main');

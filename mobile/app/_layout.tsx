@@ -9,6 +9,7 @@ import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { AppFrame } from '@/components/providers/AppFrame';
+import { Updates } from '@/components/providers/Updates';
 import { Failure } from '@/components/shared/Loaded';
 import { stackOptions } from '@/constants/screens';
 import { queryClient } from '@/lib/query-client';
@@ -34,6 +35,7 @@ export default function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <AppFrame>
         {!!startError && <Failure error={startError} onRetry={startApp} />}
+        {started && <Updates />}
         {started && (fontsLoaded || fontError) && (
           <Stack screenOptions={stackOptions}>
             <Stack.Protected guard={open !== null}>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Gateway } from '@/components/auth/Gateway';
 import { SignInForm } from '@/components/auth/SignInForm';
+import { StorageNotice } from '@/components/settings/StorageNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/stores/session';
@@ -23,6 +24,7 @@ export default function Welcome() {
           )}
         />
       )}
+      <StorageNotice />
       <SignInForm />
       <Button
         variant="outline"

@@ -1,5 +1,6 @@
 import { Refusal } from '@point-sale/core/refusal';
 import type * as native from './host';
+import { claimStorage } from './host-storage.web';
 
 const WAIT_FOR_OTHER_TAB = 3000;
 let holdsLock = false;
@@ -19,16 +20,13 @@ const claimDatabase = () =>
 
 export const prepareHost: typeof native.prepareHost = async () => {
   if (!window.isSecureContext) {
-    throw new Refusal(
-      'insecure',
-      'A browser can keep a till only over HTTPS or on localhost. Open a secure address.',
-    );
+    // A browser keeps a till only over HTTPS or on localhost. The setup page leads there, so nothing more runs here.
+    window.location.replace('/setup');
+    return new Promise(() => {});
   }
+  await claimStorage();
   if (!holdsLock) await claimDatabase();
   holdsLock = true;
-  void navigator.storage.persist();
-  // Offline, the worker that is installed already keeps serving.
-  if (!__DEV__) navigator.serviceWorker.register('/service-worker.js').catch(() => {});
 };
 
 function listen(events: string[], listener: () => void) {

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AccountSection } from '@/components/settings/AccountSection';
+import { AddTablet } from '@/components/settings/AddTablet';
+import { StorageNotice } from '@/components/settings/StorageNotice';
 import { ThemeSection } from '@/components/settings/ThemeSection';
 import { MenuSection } from '@/components/shared/MenuGrid';
 import { Screen } from '@/components/shared/Screen';
@@ -9,9 +11,11 @@ export default function Settings() {
   const { t } = useTranslation();
   return (
     <Screen title={t('Settings')} back="/menu" width="list">
+      <StorageNotice />
       {settingsSections.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}
+      <AddTablet />
       <ThemeSection />
       <AccountSection />
     </Screen>

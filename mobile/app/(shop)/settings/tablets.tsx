@@ -2,6 +2,7 @@ import { listTablets, type Tablet } from '@point-sale/till/sync/tablets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AddTablet } from '@/components/settings/AddTablet';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
 import { SignOutTabletSheet } from '@/components/sync/SignOutTabletSheet';
@@ -32,6 +33,7 @@ export default function Tablets() {
           </View>
         )}
       </Loaded>
+      <AddTablet />
       {leaving && <SignOutTabletSheet tablet={leaving} onClose={() => setLeaving(null)} onDone={refresh} />}
     </Screen>
   );

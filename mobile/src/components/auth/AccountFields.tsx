@@ -2,9 +2,10 @@ import { serverAddress } from '@point-sale/till/sync/server-address';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { TextField, type Bound } from '@/components/form/Fields';
+import { TextField, useField, type Bound } from '@/components/form/Fields';
 import { ownServerUrl } from '@/platform/host';
 import { usePreferences } from '@/stores/preferences';
+import { ScanSetupCode } from './ScanSetupCode';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -14,6 +15,22 @@ export const accountDefaults = () => {
   const { serverAddress: lastAddress, email } = usePreferences.getState();
   return { serverUrl: ownServerUrl ?? lastAddress, email, password: '' };
 };
+
+function ServerField<V extends FieldValues, O>(bound: Bound<V, O>) {
+  const { t } = useTranslation();
+  const { onChange } = useField(bound);
+  return (
+    <>
+      <ScanSetupCode onAddress={onChange} />
+      <TextField
+        {...bound}
+        label={t('Server address')}
+        hint={t('For example shop.example.com or 192.168.1.20:8080')}
+        inputMode="url"
+      />
+    </>
+  );
+}
 
 interface AccountFieldsProps<V extends FieldValues, O> {
   form: Bound<V, O>['form'];
@@ -35,14 +52,7 @@ export function AccountFields<V extends ReturnType<typeof accountDefaults>, O>({
   });
   return (
     <>
-      {!ownServerUrl && !keepServer && (
-        <TextField
-          {...field('serverUrl')}
-          label={t('Server address')}
-          hint={t('For example shop.example.com or 192.168.1.20:8080')}
-          inputMode="url"
-        />
-      )}
+      {!ownServerUrl && !keepServer && <ServerField {...field('serverUrl')} />}
       <TextField {...field('email')} label={t('E-mail')} inputMode="email" autoComplete="email" />
       <TextField
         {...field('password')}

@@ -19,11 +19,14 @@ const CORNERS = [
 interface ScannerProps {
   onCode: (code: string) => void;
   onClose: () => void;
+  /** For a code that is not a product's. */
+  title?: string;
+  withoutCamera?: string;
 }
 
 const Scrim = () => <View className="flex-1 bg-black/60" />;
 
-export function Scanner({ onCode, onClose }: ScannerProps) {
+export function Scanner({ onCode, onClose, title, withoutCamera }: ScannerProps) {
   const { t } = useTranslation();
   // On web the camera keeps the first callback that it was given.
   const handler = useRef(onCode);
@@ -47,8 +50,8 @@ export function Scanner({ onCode, onClose }: ScannerProps) {
 
   return (
     <Camera
-      title={t('Scan a barcode')}
-      withoutCamera={t('Search still works.')}
+      title={title ?? t('Scan a barcode')}
+      withoutCamera={withoutCamera ?? t('Search still works.')}
       barcodeScannerSettings={{ barcodeTypes }}
       onBarcodeScanned={onBarcodeScanned}
       onClose={onClose}
