@@ -99,12 +99,16 @@ test.each([
 
 test('a barcode is told from a large amount of cash', () => {
   expect(looksScanned('96385074', 9638507400, 1250)).toBe(true);
+  expect(looksScanned('۹۶۳۸۵۰۷۴', 9638507400, 1250)).toBe(true);
   expect(looksScanned('12000000', 1200000000, 1150000000)).toBe(false);
 });
 
 test.each([
   ['3*TEA', '3', 'TEA'],
   ['0,45 * cheddar', '0,45', 'cheddar'],
+  ['٠٫٤٥*جبن', '٠٫٤٥', 'جبن'],
+  ['３＊コーヒー', '３', 'コーヒー'],
+  ['500', null, '500'],
   ['A*B', null, 'A*B'],
 ])('the entry %s is %j of %s', (entry, qtyText, code) => {
   expect(splitEntry(entry)).toEqual({ qtyText, code });

@@ -55,12 +55,33 @@ describe('typed numbers', () => {
     ['1,23,456', '.', 123456000],
     ['-2', '.', -2000],
     ['1.5000', '.', 1500],
+    ['١٢٫٥٠', '.', 12500],
+    ['١٫٢٣٤', ',', 1234],
+    ['١٬٢٣٤', ',', 1234000],
+    ['۱۲،۵', '.', 12500],
+    ['৫০', '.', 50000],
+    ['१,२३,४५६.५', '.', 123456500],
+    ['５００', '.', 500000],
+    ['－１，２００．５', '.', -1200500],
+    ['１２。５', '.', 12500],
+    ['−2', '.', -2000],
   ])('"%s" where the locale writes "%s" is %i thousandths', (text, mark, value) => {
     expect(parseDecimal(text, 3, mark)).toBe(value);
   });
 
-  test.each(['', '-', 'abc', '1e3', '1.2.3', '1,2.5', '12 5', '1.234.5'])('"%s" is not a number', (text) => {
-    expect(() => parseDecimal(text, 3)).toThrow('Enter a number');
+  test.each(['', '-', 'abc', '1e3', '1.2.3', '1,2.5', '12 5', '1.234.5', '2²', '1½', '五'])(
+    '"%s" is not a number',
+    (text) => {
+      expect(() => parseDecimal(text, 3)).toThrow('Enter a number');
+    },
+  );
+
+  test('the digits of every script read as their values', () => {
+    const written = Intl.supportedValuesOf('numberingSystem')
+      .filter((numberingSystem) => numberingSystem !== 'hanidec')
+      .map((numberingSystem) => new Intl.NumberFormat('en', { numberingSystem }).format(-9876543.201));
+    expect(written.length).toBeGreaterThan(50);
+    expect(written.filter((text) => parseDecimal(text, 3) !== -9876543201)).toEqual([]);
   });
 
   test('too many decimals is an error, never a rounding', () => {
@@ -70,7 +91,7 @@ describe('typed numbers', () => {
   test('what an input shows reads back as the same value', () => {
     const property = fc.property(
       fc.constantFrom('USD', 'JPY', 'BHD'),
-      fc.constantFrom('en-US', 'de-DE', 'fr-CA', 'en-IN'),
+      fc.constantFrom('en-US', 'de-DE', 'fr-CA', 'en-IN', 'ar-EG', 'bn-BD'),
       fc.constantFrom('money', 'cost', 'quantity', 'percent'),
       fc.integer(),
       (currency, locale, kind, value) => {

@@ -33,6 +33,7 @@ test('setting the clock back does not lengthen a lockout', async () => {
 
 test.each([
   ['2468', 'pinTaken'],
+  ['٢٤٦٨', 'pinTaken'],
   ['123', 'invalid'],
   ['1234567', 'invalid'],
 ])('a new user cannot have PIN %s', async (pin, code) => {

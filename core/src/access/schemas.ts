@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from '../fields';
+import { asciiNumerals } from '../money/numerals';
 
 export const roles = ['owner', 'manager', 'cashier'] as const;
 export type Role = (typeof roles)[number];
@@ -23,4 +24,7 @@ export type User = z.infer<typeof user>;
 export const userPin = z.object({ id: field.id, hash: z.hex().length(64), salt: z.hex().length(32) });
 export type UserPin = z.infer<typeof userPin>;
 
-export const pinDigits = z.string().regex(/^\d{4,6}$/, 'Use 4 to 6 digits.');
+export const pinDigits = z
+  .string()
+  .overwrite(asciiNumerals)
+  .regex(/^\d{4,6}$/, 'Use 4 to 6 digits.');

@@ -1,9 +1,12 @@
 import { Refusal } from '../refusal';
+import { asciiNumerals } from './numerals';
 
 export type DecimalMark = '.' | ',';
 
 const GROUPED = /^[1-9]\d{0,2}(?:([., '’])\d{2,3}(?=\1))*[., '’]\d{3}$/;
 const TWO_READINGS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** Unlike a point or a comma, each has one meaning everywhere. */
+const ARABIC_MARKS = /[\u066b\u066c]/;
 const notANumber = () => new Refusal('notANumber', 'Enter a number, such as 12.5.');
 
 function splitAtDecimalMark(text: string, localeMark: DecimalMark): [whole: string, fraction: string] {
@@ -15,12 +18,13 @@ function splitAtDecimalMark(text: string, localeMark: DecimalMark): [whole: stri
 }
 
 /**
- * Reads typed text as an integer scaled by `digits` decimals. Both `12.5` and `12,5` work;
- * `localeMark` decides only a value with two readings, such as `1,234`.
+ * Reads typed text as an integer scaled by `digits` decimals. `12.5`, `12,5` and the digits of any
+ * keyboard work; `localeMark` decides only a value with two readings, such as `1,234`.
  */
 export function parseDecimal(typed: string, digits: number, localeMark: DecimalMark = '.'): number {
-  const text = typed.trim().replace(/\s/g, ' ');
-  const [whole, fraction] = splitAtDecimalMark(text.replace(/^[-+−]/, ''), localeMark);
+  const text = asciiNumerals(typed).trim().replace(/\s/g, ' ');
+  const mark = ARABIC_MARKS.test(typed) ? '.' : localeMark;
+  const [whole, fraction] = splitAtDecimalMark(text.replace(/^[-+]/, ''), mark);
   const wellFormed = (/^\d*$/.test(whole) || GROUPED.test(whole)) && /^\d*$/.test(fraction);
   if (!wellFormed || whole + fraction === '') throw notANumber();
 
@@ -32,7 +36,7 @@ export function parseDecimal(typed: string, digits: number, localeMark: DecimalM
   }
   const value = Number(whole.replace(/\D/g, '') + decimals.padEnd(digits, '0'));
   if (!Number.isSafeInteger(value)) throw new Refusal('tooLarge', 'That number is too large.');
-  return /^[-−]/.test(text) ? 0 - value : value;
+  return text.startsWith('-') ? 0 - value : value;
 }
 
 /** A scaled integer as plain text such as `-12.50`. Zeros past `minDigits` decimals are dropped. */

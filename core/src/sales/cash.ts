@@ -11,4 +11,4 @@ export function quickCash(due: number, currencyDigits: number): number[] {
 
 /** A keyboard-wedge scanner types into whichever field has the focus, and presses Enter. */
 export const looksScanned = (typed: string, amount: number, due: number) =>
-  /^\d{8,}$/.test(typed.trim()) && amount > 10 * due;
+  /^\p{Nd}{8,}$/u.test(typed.trim()) && amount > 10 * due;

@@ -1,4 +1,5 @@
 import { foldText, searchWords } from '../catalog/search';
+import { asciiNumerals } from '../money/numerals';
 
 const MEASURES = [
   'kg',
@@ -22,8 +23,11 @@ export const isMeasured = (unit: string) => MEASURES.includes(foldText(unit));
 
 /** `3*milk` and `0.45*CHE-1` carry a quantity. */
 export function splitEntry(entry: string): { qtyText: string | null; code: string } {
-  const [, qtyText = null, code = entry] = /^\s*([\d.,]+)\s*\*\s*(.*)$/.exec(entry) ?? [];
-  return { qtyText, code: code.trim() };
+  const star = entry.search(/[*＊]/);
+  const qtyText = entry.slice(0, Math.max(star, 0)).trim();
+  return /^[\d.,]+$/.test(asciiNumerals(qtyText))
+    ? { qtyText, code: entry.slice(star + 1).trim() }
+    : { qtyText: null, code: entry.trim() };
 }
 
 /** True for part of a name. A code that merely starts like another product's must never sell that product. */

@@ -44,8 +44,8 @@ export async function requirePinStillUnique(writer: Writer, before: User, after:
   }
 }
 
-export async function recordPin(till: Till, writer: Writer, user: User, pin: string): Promise<void> {
-  parseOrRefuse(z.object({ pin: pinDigits }), { pin });
+export async function recordPin(till: Till, writer: Writer, user: User, typed: string): Promise<void> {
+  const { pin } = parseOrRefuse(z.object({ pin: pinDigits }), { pin: typed });
   for (const stored of await pinsOf(writer, colleaguesOf(user, writer.users))) {
     if (await matches(till, stored, pin)) {
       throw new Refusal('pinTaken', 'Someone in this store already has that PIN. Choose another.').at('pin');

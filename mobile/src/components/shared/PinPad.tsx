@@ -1,3 +1,4 @@
+import { asciiNumerals } from '@point-sale/core/money/numerals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,7 +28,7 @@ export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
   const [error, setError] = useState<string>();
   const { run } = useAction(onSubmit, (thrown) => setError(errorText(thrown)));
 
-  const type = (text: string) => setPin(text.replace(/\D/g, '').slice(0, LONGEST));
+  const type = (text: string) => setPin(asciiNumerals(text).replace(/\D/g, '').slice(0, LONGEST));
   function submit() {
     if (pin.length < SHORTEST) return setError(t('Use 4 to 6 digits.'));
     setPin('');
