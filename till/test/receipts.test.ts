@@ -96,6 +96,15 @@ describe('a receipt', () => {
     `);
   });
 
+  test('reads the same in a locale whose digits a printer lacks', async () => {
+    const { owner, saleId } = await mixedSale();
+    const { sale } = await readSale(owner, saleId);
+    const paperIn = (locale) =>
+      paperOf(saleReceipt(sale, { ...wording, formats: numberFormats('USD', locale) }));
+    for (const locale of ['bn-BD', 'ar-EG', 'fa-IR', 'my-MM', 'ne-NP'])
+      expect(paperIn(locale)).toEqual(paperIn('en-US'));
+  });
+
   test('for a refund names the sale and the tax that goes back', async () => {
     const { owner, saleId } = await mixedSale();
     await refundSale(owner, {
@@ -181,4 +190,27 @@ test('no character reaches the printer as a command', () => {
   expect(printed('←p Milk • 2 L')).toBe('?p Milk * 2 L');
   const controlBytesOf437 = '☺☻♥♦♣♠•◘○◙♂♀♪♫☼►◄↕‼¶§▬↨↑↓→←∟↔▲▼⌂';
   expect(printed(controlBytesOf437)).toMatch(/^[?*]{32}$/);
+});
+
+test('a printed amount keeps its sign, digits and decimal mark in every language', () => {
+  const letters = [...'abcdefghijklmnopqrstuvwxyz'];
+  const tags = letters.flatMap((a) => letters.flatMap((b) => ['', ...letters].map((c) => a + b + c)));
+  const locales = Intl.NumberFormat.supportedLocalesOf([...tags, 'ar-EG', 'de-CH', 'ur-IN', 'ff-Adlm']);
+  const amounts = new Set(locales.map((locale) => (-1234567.89).toLocaleString(locale)));
+  expect(amounts.size).toBeGreaterThan(20);
+  for (const value of amounts) {
+    const [line] = paperOf({ number: '1', rows: [{ kind: 'pair', label: 'Total', value }] });
+    expect(line.replace(/[ .,'](?!89$)/g, '')).toMatch(/^Total-1234567[.,]89$/);
+  }
+});
+
+test('€ and Europe’s common letters use only code pages that cheap printers have', () => {
+  const rows = ['Vale 5 €', 'Œufs 2 €', 'Smørrebrød', 'Żółć', 'Хлеб'].map((text) => ({
+    kind: 'centered',
+    text,
+  }));
+  const { lines, codePages } = readPaper(encodeReceipt({ number: '1', rows }, 58));
+  expect(lines.join('')).not.toContain('?');
+  // PC437, Windows-1252, PC866, PC852 and PC858.
+  expect([0, 16, 17, 18, 19]).toEqual(expect.arrayContaining(codePages));
 });

@@ -16,9 +16,10 @@ const commands: Record<string, number> = {
 const ACCENTS = 'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑ';
 
 /** What a printer would put on paper, line by line. Throws on any other command. */
-export function readPaper(bytes: ArrayLike<number>): { lines: string[]; cuts: number } {
+export function readPaper(bytes: ArrayLike<number>): { lines: string[]; cuts: number; codePages: number[] } {
   let text = '';
   let cuts = 0;
+  const codePages = new Set<number>();
   for (let at = 0; at < bytes.length; at += 1) {
     const byte = bytes[at] ?? 0;
     if (byte >= 0x80) text += ACCENTS[byte - 0x80] ?? '\ufffd';
@@ -28,6 +29,7 @@ export function readPaper(bytes: ArrayLike<number>): { lines: string[]; cuts: nu
       const parameters = commands[command];
       if (parameters === undefined) throw new Error(`Unexpected command at byte ${at}.`);
       if (command === `${GS}V`) cuts += 1;
+      if (command === `${ESC}t`) codePages.add(bytes[at + 2] ?? 0);
       at += 1 + parameters;
     }
   }
@@ -37,5 +39,6 @@ export function readPaper(bytes: ArrayLike<number>): { lines: string[]; cuts: nu
       .split('\n')
       .map((line) => line.trimEnd()),
     cuts,
+    codePages: [...codePages],
   };
 }

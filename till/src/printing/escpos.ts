@@ -1,5 +1,7 @@
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
+import { asciiNumerals } from '@point-sale/core/money/numerals';
 import type { PairRow, Receipt } from '../receipts/receipt';
+import { CODE_PAGES } from './code-pages';
 import type { PaperWidth } from './paired-printer';
 
 export const columnsOn: Record<PaperWidth, number> = { 58: 32, 80: 48 };
@@ -11,13 +13,11 @@ const SYMBOLS_IN_CONTROL_BYTES = /[☺☻♥♦♣♠◘○◙♂♀♪♫☼►
 
 /** The encoder passes control bytes through, so a product's name could otherwise open the drawer. */
 const printable = (text: string) =>
-  text
-    .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+  asciiNumerals(text.normalize('NFC'))
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .replace(/•/g, '*')
     .replace(SYMBOLS_IN_CONTROL_BYTES, '?')
-    .replace(/[−–—]/g, '-')
+    .replace(/[–—]/g, '-')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
 
@@ -41,7 +41,12 @@ function addPair(encoder: ReceiptPrinterEncoder, row: PairRow, columns: number):
 
 export function encodeReceipt({ rows }: Receipt, paper: PaperWidth): Uint8Array {
   const columns = columnsOn[paper];
-  const encoder = new ReceiptPrinterEncoder({ language: 'esc-pos', columns, feedBeforeCut: 4 });
+  const encoder = new ReceiptPrinterEncoder({
+    language: 'esc-pos',
+    columns,
+    feedBeforeCut: 4,
+    codepageCandidates: CODE_PAGES,
+  });
   encoder.initialize().codepage('auto');
   for (const row of rows) {
     if (row.kind === 'rule') encoder.line('-'.repeat(columns));

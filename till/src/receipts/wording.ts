@@ -1,5 +1,6 @@
 import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
 import type { NumberFormats } from '@point-sale/core/money/formats';
+import { asciiNumerals } from '@point-sale/core/money/numerals';
 import type { Discount, PaymentMethod, SaleStatus } from '@point-sale/core/sales/schemas';
 import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate, TaxPart } from '@point-sale/core/tax/schemas';
@@ -30,7 +31,7 @@ export const saleStatusLabels: Record<SaleStatus, string> = {
 
 export function partLabel({ name, pct }: TaxPart, { formats }: Wording): string {
   const percent = formats.percent(pct);
-  return name.split(/\s+/).includes(percent) ? name : `${name} ${percent}`;
+  return asciiNumerals(name).split(/\s+/).includes(asciiNumerals(percent)) ? name : `${name} ${percent}`;
 }
 
 export function rateLabel(rate: AppliedRate, wording: Wording): string {
