@@ -38,9 +38,29 @@ test('Android asks for only what the till uses, and keeps its data out of cloud 
   expect(manifest).toMatch(/ACCESS_FINE_LOCATION" android:maxSdkVersion="30"/);
   expect(manifest).toMatch(/BLUETOOTH_SCAN" android:usesPermissionFlags="neverForLocation"/);
   expect(manifest).toContain('android:allowBackup="false"');
-  expect(manifest).toContain('android:usesCleartextTraffic="true"');
   expect(read('android/app/src/main/res/values/strings.xml')).toContain('>Point Sale<');
   expect(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('monochrome');
+});
+
+test('Android reaches a shop’s own server, over plain HTTP or under an authority that the shop installed', () => {
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:networkSecurityConfig="@xml/network_security_config"',
+  );
+  const rules = read('android/app/src/main/res/xml/network_security_config.xml');
+  expect(rules).toContain('<base-config cleartextTrafficPermitted="true">');
+  expect(rules.match(/(?<=<certificates src=")\w+/g)).toEqual(['system', 'user']);
+});
+
+test('Android does not restart the screen for a scanner that connects', () => {
+  const [, handled] = /android:configChanges="(.*?)"/.exec(read('android/app/src/main/AndroidManifest.xml'));
+  expect(handled.split('|')).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+});
+
+test('iOS starts as a scene, and keeps its data out of iCloud', () => {
+  expect(read('ios/PointSale/Info.plist')).toContain('<key>UIApplicationSceneManifest</key>');
+  expect(read('ios/PointSale/AppDelegate.swift')).toMatch(
+    /didFinishLaunchingWithOptions[^}]*\.documentDirectory[^}]*isExcludedFromBackup = true[^}]*return super/,
+  );
 });
 
 test('iOS runs on iPads in any orientation, explains each permission, and has no push entitlement', () => {
