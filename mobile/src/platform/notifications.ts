@@ -12,6 +12,7 @@ export interface LocalNotification {
 
 const CHANNEL = 'stock';
 
+/** Not by `status`, which on Android 13 and later is `denied` before anyone has been asked. */
 const accessOf = ({
   granted,
   canAskAgain,
@@ -27,7 +28,11 @@ const openChannel = () =>
 
 export const readNotificationAccess = async () => accessOf(await Notifications.getPermissionsAsync());
 
+/** Android would let the very next alert ask again. */
+let askedSinceLaunch = false;
+
 export async function askForNotifications(): Promise<NotificationAccess> {
+  askedSinceLaunch = true;
   await openChannel();
   return accessOf(await Notifications.requestPermissionsAsync());
 }
@@ -35,9 +40,9 @@ export async function askForNotifications(): Promise<NotificationAccess> {
 /** Asks the first time. Resolves to whether the user can be taken to have seen it. */
 export async function showNotification({ id, title, body }: LocalNotification): Promise<boolean> {
   await openChannel();
-  const known = await Notifications.getPermissionsAsync();
-  const { granted } = known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known;
-  if (!granted) return false;
+  const known = await readNotificationAccess();
+  const access = known === 'unasked' && !askedSinceLaunch ? await askForNotifications() : known;
+  if (access !== 'granted') return false;
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,

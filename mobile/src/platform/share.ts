@@ -1,3 +1,4 @@
+import { PAGE_MARGINS } from '@point-sale/till/exports/html';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -14,9 +15,18 @@ export interface HtmlPage {
   html: string;
   /** In points. A4 portrait unless given; the page's own `@page` rule should agree. */
   size?: { width: number; height: number };
+  /** It has no page margins, as a receipt has none. */
+  edgeToEdge?: boolean;
 }
 
 const A4 = { width: 595, height: 842 };
+
+/** iOS takes the margins from here, and not from the page's `@page` rule. */
+const printOptions = ({ html, size = A4, edgeToEdge }: HtmlPage) => ({
+  html,
+  ...size,
+  ...(!edgeToEdge && { margins: PAGE_MARGINS }),
+});
 
 function emptyCacheFile(name: string): File {
   const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '-'));
@@ -32,10 +42,18 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
 }
 
 /** In a browser it is the print dialog, which saves a PDF. */
-export async function sharePdf({ name, html, size = A4 }: HtmlPage): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...size });
-  await shareFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content: await new File(uri).bytes() });
+export async function sharePdf(page: HtmlPage): Promise<void> {
+  const { uri } = await printToFileAsync(printOptions(page));
+  await shareFile({
+    name: `${page.name}.pdf`,
+    mimeType: 'application/pdf',
+    content: await new File(uri).bytes(),
+  });
 }
 
 /** The system's print dialog, for wireless printers. */
-export const printPage = ({ html, size = A4 }: HtmlPage): Promise<void> => printAsync({ html, ...size });
+export const printPage = (page: HtmlPage): Promise<void> =>
+  printAsync(printOptions(page)).catch((error: { code?: string }) => {
+    // This is how iOS says that the dialog was cancelled.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });

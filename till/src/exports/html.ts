@@ -6,9 +6,12 @@ import { rowSlicer } from './pacing';
 const MOST_PORTRAIT_COLUMNS = 8;
 const MOST_ROWS_KEPT_TOGETHER = 12;
 
+/** In points. */
+export const PAGE_MARGINS = { top: 40, right: 34, bottom: 40, left: 34 };
+
 const styles = (landscape: boolean) => `
 @page {
-  size: ${landscape ? 'landscape' : 'portrait'}; margin: 14mm 12mm;
+  size: ${landscape ? 'landscape' : 'portrait'}; margin: ${PAGE_MARGINS.top}pt ${PAGE_MARGINS.left}pt;
   @bottom-right { content: counter(page) " / " counter(pages); font: 8pt Helvetica, Arial, sans-serif; color: #52525B }
 }
 body { margin: 0; font: 9pt/1.35 Helvetica, Arial, sans-serif; color: #09090B; background: #FFFFFF }

@@ -40,5 +40,5 @@ hr { margin: 6pt 0; border: 0; border-top: 1px dashed #000 }
 .pair :last-child { width: 12pt; text-align: right }
 .detail { padding-left: 8pt }
 </style></head><body>${rows.map(rowHtml).join('\n')}</body></html>`;
-  return { name: number, html, size: { width: WIDTH, height } };
+  return { name: number, html, size: { width: WIDTH, height }, edgeToEdge: true };
 }

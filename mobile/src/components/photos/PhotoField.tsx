@@ -1,17 +1,15 @@
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useField, type Bound } from '@/components/form/Fields';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/Input';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
-import { openAppSettings } from '@/platform/host';
 import { Photo } from './Photo';
 import { addPhoto } from './photo-library';
 import { PhotoCamera } from './PhotoCamera';
@@ -22,14 +20,12 @@ export function PhotoField<V extends FieldValues, O>({ form, name, label }: Boun
   const { till } = useShop().operator;
   const { value: hash, onChange, error } = useField({ form, name });
   const [open, setOpen] = useState<'camera' | 'photo' | null>(null);
-  const [denied, setDenied] = useState(false);
   const close = () => setOpen(null);
   const keep = async (uri: string) => onChange(await addPhoto(till, uri));
 
   const choose = useAction(async () => {
-    const { granted } = await requestMediaLibraryPermissionsAsync();
-    setDenied(!granted);
-    const picked = granted && (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];
+    // The system's picker needs no permission, since it hands over only the chosen photo.
+    const picked = (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];
     if (picked) await keep(picked.uri);
   });
 
@@ -55,13 +51,6 @@ export function PhotoField<V extends FieldValues, O>({ form, name, label }: Boun
           {!!hash && <Button variant="ghost" label={t('Remove photo')} onPress={() => onChange(null)} />}
         </View>
       </View>
-      {denied && (
-        <Banner tone="warning" text={t('Point Sale may not open your photos. You can save without one.')}>
-          {openAppSettings && (
-            <Button variant="outline" label={t('Open settings')} onPress={openAppSettings} />
-          )}
-        </Banner>
-      )}
       {open === 'camera' && <PhotoCamera onPhoto={keep} onClose={close} />}
       {open === 'photo' && (
         <Sheet title={label} onClose={close}>
