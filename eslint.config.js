@@ -51,6 +51,16 @@ export default defineConfig(
     files: ['mobile/{app,src}/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error', 'react/jsx-no-literals': 'error' },
   },
+  {
+    files: ['mobile/{app,src}/**/*.tsx'],
+    ignores: ['**/*.web.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        { forbid: [{ element: 'Modal', message: 'use Sheet or Overlay: iOS loses modals that nest' }] },
+      ],
+    },
+  },
   boundary(['core/src/**'], [...screens, 'node:*', ...workspace('till'), ...workspace('server')]),
   boundary(['till/src/**'], [...screens, 'node:*', ...workspace('server')]),
   boundary(['server/src/**'], [...screens, ...workspace('till')]),

@@ -9,7 +9,7 @@ const project = (platform) => {
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(.*react-native|expo|@expo|@shopify|@point-of-sale|nativewind|standard-navigation|color|uuid|axios))',
+      '/node_modules/(?!(.*react-native|expo|@expo|@shopify|@point-of-sale|nativewind|standard-navigation|color|uuid|axios|yoga-layout))',
     ],
   };
 };

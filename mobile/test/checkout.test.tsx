@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { Dimensions } from 'react-native';
 import { StockBadge } from '@/components/stock/StockBadge';
 import { useSession } from '@/stores/session';
-import { openApp, patiently, seedTablet } from './support/app';
+import { openApp, patiently, seedTablet, shows } from './support/app';
 
 // Drawn once by every tile, so its calls count the grid's redraws.
 jest.mock('@/components/stock/StockBadge', () => ({ StockBadge: jest.fn(() => null) }));
@@ -25,8 +25,6 @@ async function press(name) {
   const button = await screen.findByRole('button', { name }, patiently);
   await act(async () => fireEvent.press(button));
 }
-
-const shows = (content) => screen.findByText(content, {}, patiently);
 
 test('scans stay apart when the field is cleared too late, and do not redraw the grid', async () => {
   await openCheckout();

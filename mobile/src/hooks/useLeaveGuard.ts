@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { i18n } from '@/lib/i18n';
 import { confirm } from '@/stores/feedback';
 import { holdUnsaved } from '@/stores/unsaved';
@@ -18,7 +18,9 @@ export const confirmDiscard = () =>
 export function useLeaveGuard(unsaved: boolean): void {
   const navigation = useNavigation();
   useEffect(() => (unsaved ? holdUnsaved() : undefined), [unsaved]);
-  usePreventRemove(unsaved, async ({ data }) => {
+  // The router acts a render after it is asked, by when a form that has saved is no longer submitting.
+  const wasUnsaved = useDeferredValue(unsaved);
+  usePreventRemove(unsaved && wasUnsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }

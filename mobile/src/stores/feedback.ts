@@ -22,8 +22,8 @@ export interface AskedQuestion extends Question {
 interface Feedback {
   notice: Notice | null;
   question: AskedQuestion | null;
-  /** The open sheets, innermost last. Feedback is drawn in the top one, or it would be covered. */
-  layers: string[];
+  /** The open overlays, numbered as they opened. Feedback is drawn in the top one, or it would be covered. */
+  layers: number[];
   /** Of the screen in front. A notice stays above it, since it holds the main button and such figures as the change. */
   footerHeight: number;
 }

@@ -66,14 +66,23 @@ export const launchApp = () => render(<ExpoRoot context={routes} location="/" />
 
 export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, patiently));
 
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label, {}, patiently), text);
+
+export const shows = (content) => screen.findByText(content, {}, patiently);
+
 export const goTo = (path) => act(async () => router.push(path));
+
+export async function unlockAs({ name, pin } = { name: 'Owner', pin: PIN }) {
+  fireEvent.press(await screen.findByRole('radio', { name }, patiently));
+  await type('PIN', pin);
+  await press('Unlock');
+}
 
 /** Starts the whole app on a tablet from `seedTablet`, unlocks it and opens `path`. */
 export async function openApp(path) {
   launchApp();
-  fireEvent.press(await screen.findByRole('radio', { name: 'Owner' }, patiently));
-  fireEvent.changeText(await screen.findByLabelText('PIN', {}, patiently), PIN);
-  await press('Unlock');
+  await unlockAs();
   await screen.findByLabelText('Lock', {}, patiently);
   if (path) await goTo(path);
 }

@@ -16,6 +16,10 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true],
   isLoaded: () => true,
 }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 3 },
   setNotificationHandler: jest.fn(),
@@ -33,7 +37,8 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 800, height });
+  const { frames } = jest.requireActual('./frames');
+  const box = (height) => (view) => frames.get(view) ?? { x: 0, y: 0, width: 800, height };
   return {
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     measureParentSize: box(900),

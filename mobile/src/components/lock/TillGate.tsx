@@ -11,7 +11,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ShopProvider } from '@/components/providers/ShopProvider';
 import { Failure } from '@/components/shared/Loaded';
+import { BehindLock } from '@/components/ui/Overlay';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useIdleLock } from '@/hooks/useIdleLock';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { dismissFeedback } from '@/stores/feedback';
 import { useSession, type OpenTill } from '@/stores/session';
 import { FirstSync } from './FirstSync';
@@ -31,6 +34,8 @@ function Locked({ open, gate }: { open: OpenTill; gate: NonNullable<Awaited<Retu
   const { till } = open;
   const { passwordProven, resettingPin } = useSession();
   useEffect(dismissFeedback, []);
+  // The router would go back through the screens that the lock hides.
+  useBackButton(() => {});
 
   if (passwordProven && (resettingPin || !gate.accountHasPin)) {
     return <PinSetup operator={{ till, userId: till.session.accountId, storeId: gate.store.id }} />;
@@ -52,6 +57,7 @@ export function TillGate({ open, children }: { open: OpenTill; children: ReactNo
     placeholderData: (previous) => previous,
   });
   useIdleLock(gate?.idleLockMin ?? Infinity);
+  useScreenAwake();
 
   if (error) return <Failure error={error} onRetry={refetch} />;
   if (gate === undefined) return null;
@@ -66,7 +72,7 @@ export function TillGate({ open, children }: { open: OpenTill; children: ReactNo
             userId={userId}
             storeId={gate.store.id}
           >
-            {children}
+            <BehindLock value={locked}>{children}</BehindLock>
           </ShopProvider>
         </View>
       )}

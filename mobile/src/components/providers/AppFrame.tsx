@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { FeedbackOutlet } from '@/components/shared/FeedbackOutlet';
 import { useColors } from '@/hooks/useTheme';
 import { watchTouches } from '@/lib/activity';
+import { LayerHost } from '@/platform/layers';
 import { ThemeProvider } from './ThemeProvider';
 
 const fill = { flex: 1 };
@@ -15,10 +16,12 @@ export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={[fill, { backgroundColor: background }]}>
       <ThemeProvider>
-        <KeyboardAvoidingView behavior="padding" style={fill} {...watchTouches}>
-          <SafeAreaView style={fill}>{children}</SafeAreaView>
-          <FeedbackOutlet />
-        </KeyboardAvoidingView>
+        <LayerHost>
+          <KeyboardAvoidingView behavior="padding" style={fill} {...watchTouches}>
+            <SafeAreaView style={fill}>{children}</SafeAreaView>
+            <FeedbackOutlet />
+          </KeyboardAvoidingView>
+        </LayerHost>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

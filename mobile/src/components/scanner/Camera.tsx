@@ -1,10 +1,10 @@
 import { CameraView, useCameraPermissions, type CameraViewProps } from 'expo-camera';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { use, useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
-import { Overlay } from '@/components/ui/Overlay';
+import { BehindLock, Overlay } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { prepareBarcodeReader } from '@/platform/camera';
@@ -28,6 +28,7 @@ interface CameraProps extends Pick<
 export function Camera({ title, withoutCamera, actions, children, onClose, ...view }: CameraProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const locked = use(BehindLock);
   const [, requestPermission] = useCameraPermissions({ get: false });
   const [state, setState] = useState<'asking' | 'ready' | 'denied' | 'broken'>('asking');
   useEffect(() => {
@@ -55,7 +56,9 @@ export function Camera({ title, withoutCamera, actions, children, onClose, ...vi
   return (
     <Overlay title={title} onClose={onClose}>
       <View className="flex-1 bg-black">
-        <CameraView style={StyleSheet.absoluteFill} onMountError={() => setState('broken')} {...view} />
+        {!locked && (
+          <CameraView style={StyleSheet.absoluteFill} onMountError={() => setState('broken')} {...view} />
+        )}
         {children}
       </View>
       <View

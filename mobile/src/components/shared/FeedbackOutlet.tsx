@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { watchTouches } from '@/lib/activity';
+import { Layer } from '@/platform/layers';
 import { useFeedback, type AskedQuestion, type Notice } from '@/stores/feedback';
 
 const NOTICE_TIME = 5000;
@@ -40,14 +42,8 @@ function NoticeBar({ notice, overSheet }: { notice: Notice; overSheet: boolean }
 function QuestionDialog({ title, message, confirmLabel, cancelLabel, danger, answer }: AskedQuestion) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <View className="flex-1 items-center justify-center bg-black/60 p-4">
+    <Layer title={title} onClose={() => answer(false)}>
+      <View className="flex-1 items-center justify-center bg-black/60 p-4" {...watchTouches}>
         <View className="w-full max-w-[480px] gap-4 border border-outline bg-background p-6">
           <Text variant="heading">{title}</Text>
           <Text>{message}</Text>
@@ -61,17 +57,17 @@ function QuestionDialog({ title, message, confirmLabel, cancelLabel, danger, ans
           </View>
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 
 /** Draws the current notice and question, if `layer` is the top one. The app's root has no `layer`. */
-export function FeedbackOutlet({ layer }: { layer?: string }) {
+export function FeedbackOutlet({ layer = 0 }: { layer?: number }) {
   const { notice, question, layers } = useFeedback();
-  if (layers.at(-1) !== layer) return null;
+  if (layers.some((other) => other > layer)) return null;
   return (
     <>
-      {notice && <NoticeBar notice={notice} overSheet={layer !== undefined} />}
+      {notice && <NoticeBar notice={notice} overSheet={layer > 0} />}
       {question && <QuestionDialog {...question} />}
     </>
   );

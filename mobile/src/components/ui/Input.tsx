@@ -1,5 +1,13 @@
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/useTheme';
 import { noteActivity } from '@/lib/activity';
 import { Text } from './Text';
@@ -48,6 +56,17 @@ export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style
   trailing?: ReactNode;
 }
 
+/**
+ * The text just typed, for one render. An overlay gets its owner's new value a render late, and
+ * a tablet's field would meanwhile go back to the old one and lose its cursor.
+ */
+function useJustTyped() {
+  const [text, setText] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it has to end in the very next render
+  useLayoutEffect(() => setText(undefined), [text]);
+  return [text, setText] as const;
+}
+
 export function Input({
   ref,
   label,
@@ -57,12 +76,14 @@ export function Input({
   className,
   leading,
   trailing,
+  value,
   onChangeText,
   ...props
 }: InputProps) {
   const colors = useColors();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
+  const [justTyped, setJustTyped] = useJustTyped();
   const { autoFocus } = props;
   useEffect(() => {
     if (!autoFocus) return;
@@ -82,8 +103,10 @@ export function Input({
           selectionColor={colors.outline}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={`w-0 flex-1 py-3 pr-4 font-strong text-base text-foreground web:outline-none ${leading ? 'pl-12' : 'pl-4'} ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
+          value={justTyped ?? value}
           onChangeText={(text) => {
             noteActivity();
+            if (Platform.OS !== 'web') setJustTyped(text);
             onChangeText?.(text);
           }}
           {...props}

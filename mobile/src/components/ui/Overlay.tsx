@@ -1,9 +1,9 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
 import { FeedbackOutlet } from '@/components/shared/FeedbackOutlet';
 import { watchTouches } from '@/lib/activity';
+import { Layer } from '@/platform/layers';
 import { useFeedback } from '@/stores/feedback';
-import { useSession } from '@/stores/session';
 
 export interface OverlayProps {
   title: string;
@@ -11,32 +11,30 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** A layer over the whole app. It is open while it is rendered, and steps aside while the till is locked. */
+/** True in the screens that the PIN Lock hides. Their overlays step aside with them. */
+export const BehindLock = createContext(false);
+
+let opened = 0;
+const nextLayer = () => ++opened;
+
+/** A layer over the whole app. It is open while it is rendered. */
 export function Overlay({ title, onClose, children }: OverlayProps) {
-  const layer = useId();
-  const suspended = useSession(({ locked, userId }) => locked && userId !== null);
+  const [layer] = useState(nextLayer);
+  const hidden = use(BehindLock);
   useEffect(() => {
-    if (suspended) return;
+    if (hidden) return;
     // A notice about the screen beneath would only cover this layer.
     useFeedback.setState(({ layers }) => ({ layers: [...layers, layer], notice: null }));
     return () =>
       useFeedback.setState(({ layers }) => ({ layers: layers.filter((other) => other !== layer) }));
-  }, [layer, suspended]);
+  }, [layer, hidden]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={!suspended}
-      onRequestClose={onClose}
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Layer {...{ title, hidden, onClose }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }} {...watchTouches}>
         {children}
         <FeedbackOutlet layer={layer} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
