@@ -7,7 +7,7 @@ const screens = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@/*'];
 const workspace = (name) => [`@point-sale/${name}/**`, `**/${name}/src/**`];
 
 /** Imports run one way: mobile → till → core ← server. */
-const boundary = (files, group) => ({
+const boundary = (files, group, ...otherPatterns) => ({
   files,
   rules: {
     'no-restricted-imports': [
@@ -18,10 +18,27 @@ const boundary = (files, group) => ({
             group: [...group, '**/tools/**', '**/test/**'],
             message: 'Imports run mobile → till → core ← server.',
           },
+          ...otherPatterns,
         ],
       },
     ],
   },
+});
+
+const tillBoundary = (files, ...otherPatterns) =>
+  boundary(files, [...screens, 'node:*', ...workspace('server')], ...otherPatterns);
+
+/** The till's machinery, lowest first. The shop's subjects stand on it, and open-till.ts on them. */
+const machinery = ['database', 'log', 'till', 'sync', 'operations'];
+
+const tillLayers = machinery.map((layer, height) => {
+  const below = ['ports', 'sleep', ...machinery.slice(0, height + 1)].join('|');
+  const [files, outward] =
+    layer === 'till' ? ['till/src/till.ts', '\\./'] : [`till/src/${layer}/**`, '(\\.\\./)+'];
+  return tillBoundary([files], {
+    regex: `^${outward}(?!\\.|(${below})(/|$))`,
+    message: `The till's layers are ${machinery.join(', ')}, then the subjects. None imports a later one.`,
+  });
 });
 
 export default defineConfig(
@@ -62,7 +79,14 @@ export default defineConfig(
     },
   },
   boundary(['core/src/**'], [...screens, 'node:*', ...workspace('till'), ...workspace('server')]),
-  boundary(['till/src/**'], [...screens, 'node:*', ...workspace('server')]),
+  tillBoundary(['till/src/**'], {
+    regex: '/open-till$',
+    message: 'Nothing in the till imports the file that opens it.',
+  }),
+  tillLayers,
   boundary(['server/src/**'], [...screens, ...workspace('till')]),
-  boundary(['mobile/{app,src}/**'], ['node:*', 'kysely', ...workspace('server')]),
+  boundary(['mobile/{app,src}/**'], ['node:*', 'kysely', ...workspace('server')], {
+    regex: '^@point-sale/till/(database/|log/|sync/|operations/(?!operator$)|.*/(projection|tables)$)',
+    message: "The app uses the till's subjects, and not its machinery.",
+  }),
 );

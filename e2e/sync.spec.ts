@@ -3,7 +3,7 @@ import { saveStore } from '@point-sale/till/business/stores';
 import { readProduct } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { syncOnce } from '@point-sale/till/sync/engine';
-import { listWithdrawals } from '@point-sale/till/sync/failed';
+import { listWithdrawals } from '@point-sale/till/syncing/failed';
 import { syncAll } from '../tools/harness/shop';
 import { expect, test } from './support/fixtures';
 import { sellAtCheckout } from './support/selling';

@@ -2,7 +2,7 @@ import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { isOpen } from '@point-sale/core/purchasing/history';
 import { movesMoney, statesTax, vendorEntryTypes } from '@point-sale/core/purchasing/schemas';
 import { addDays } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { cancelOrder, saveOrder } from '@point-sale/till/purchasing/orders';

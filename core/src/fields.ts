@@ -15,7 +15,8 @@ export const reason = note.min(1, 'Enter a reason.');
 export const day = z.iso.date('Enter a date.');
 /** No clock reads later. The instants after it are left for edits of what was stamped then. */
 export const LATEST_CLOCK = Date.UTC(9000, 0);
-export const instant = z.int().min(0).max(Date.UTC(9999, 0));
+export const LAST_INSTANT = Date.UTC(9999, 0);
+export const instant = z.int().min(0).max(LAST_INSTANT);
 export const documentNumber = z.string().min(1).max(40);
 export const photoHash = z.string().regex(/^[0-9a-f]{64}$/);
 

@@ -5,6 +5,7 @@ export const LIMITS = {
   unitCost: 10 ** 15,
   quantity: 10 ** 9,
   linesPerDocument: 1000,
+  editsPerOrder: 20_000,
   paymentsPerSale: 20,
   partsPerRate: 5,
   changesPerPush: 1000,

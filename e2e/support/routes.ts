@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
-import { readWorkplace } from '@point-sale/till/access/operator';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
+import { readWorkplace } from '@point-sale/till/operations/operator';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';

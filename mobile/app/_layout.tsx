@@ -1,3 +1,4 @@
+import { Upgrading } from '@/components/lock/Upgrading';
 import '../global.css';
 import '@/lib/i18n';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
@@ -46,6 +47,7 @@ export default function RootLayout() {
             </Stack.Protected>
           </Stack>
         )}
+        <Upgrading />
       </AppFrame>
     </QueryClientProvider>
   );

@@ -1,5 +1,5 @@
-import { changeKinds } from '@point-sale/core/sync/changes';
-import { subjectOf } from '@point-sale/core/sync/subjects';
+import { toStored, toStoredText } from '@point-sale/core/log/stored';
+import { changeKinds, subjectOf } from '@point-sale/core/log/kinds';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { inScope } from '../src/database/engine';
 import { openDatabase } from '../src/database/open';
@@ -38,7 +38,7 @@ describe.each(installations)('with %o', (installation) => {
   const scopeOf = ({ session }) => ({ businessId: session.businessId, accountId: session.accountId });
 
   async function throughApi(tablet, change) {
-    const { status, body } = await tablet.send('POST', '/sync/push', { changes: [change] });
+    const { status, body } = await tablet.send('POST', '/sync/push', { changes: [toStored(change)] });
     if (status === 403)
       expect(body.rejected).toMatchObject([{ id: change.id, status: 403, code: 'forbidden' }]);
     else expect([200, 401]).toContain(status);
@@ -49,7 +49,7 @@ describe.each(installations)('with %o', (installation) => {
     inScope(engine, scopeOf(tablet), async (trx) => {
       const { id, kind, storeId, actorId, approverId } = change;
       const { lastSeq: seq } = await lockLog(trx, businessId, 1);
-      const body = JSON.stringify(change);
+      const body = toStoredText(change);
       const row = { businessId, seq, id, kind, storeId, actorId, approverId, body, size: body.length };
       await trx
         .insertInto('changes')
@@ -97,6 +97,18 @@ describe.each(installations)('with %o', (installation) => {
       ]) {
         expect(await takes(manager, change)).toBe(false);
       }
+    });
+
+    test("a manager's edit of a user is judged by the fields that it carries", async () => {
+      const [cashier, owner] = [shop.make('user'), shop.make('user', { role: 'owner' })];
+      await shop.owner.save(cashier, owner);
+      const takesEdit = (user, fields) => takes(accounts.manager, shop.make.edit(user, fields));
+
+      expect(await takesEdit(cashier, { displayName: 'Weekend' })).toBe(true);
+      expect(await takesEdit(cashier, { active: false })).toBe(true);
+      expect(await takesEdit(cashier, { role: 'owner', storeIds: [] })).toBe(false);
+      expect(await takesEdit(cashier, { role: 'cashier', storeIds: [shop.there] })).toBe(false);
+      expect(await takesEdit(owner, { active: false })).toBe(false);
     });
 
     test('a cashier sets their own PIN', async () => {

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { parseChange } from '@point-sale/core/sync/changes';
+import { fromStored } from '@point-sale/core/log/stored';
+import { parseChange } from '@point-sale/core/log/parse';
 import { expect, test } from 'vitest';
 import { databaseFile } from '../src/database/open';
 import { restore } from '../src/operating/restore';
@@ -27,7 +28,9 @@ test.each(formats.flatMap((format) => ways.map((way) => [format, way])))(
 
     for (const { credentials, refreshToken, cursor, changes } of tablets) {
       const tablet = tabletAt(url, (await call(url, 'POST', '/auth/refresh', { refreshToken })).body);
-      expect((await tablet.pull()).changes.map(parseChange)).toEqual(changes.map(parseChange));
+      expect((await tablet.pull()).changes.map(parseChange)).toEqual(
+        changes.map(fromStored).map(parseChange),
+      );
       expect((await tablet.pull(cursor)).restart).toBe(way === 'restored' ? 'restored' : null);
       expect((await tablet.send('GET', `/photos/${sha256(photo)}`)).body.toString()).toBe(photo);
       await signIn(url, credentials);
@@ -41,7 +44,7 @@ test.each(formats.flatMap((format) => ways.map((way) => [format, way])))(
       actorId,
       storeId: changes.find(({ kind }) => kind === 'store').storeId,
     });
-    await owner.save(...changes, make('sale'));
+    await owner.save(...changes.map(fromStored), make('sale'));
     expect((await owner.pull()).changes).toHaveLength(changes.length + 1);
   },
 );

@@ -1,4 +1,5 @@
-import { changeKinds, parseChange } from '@point-sale/core/sync/changes';
+import { changeKinds } from '@point-sale/core/log/kinds';
+import { parseChange } from '@point-sale/core/log/parse';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { idsOf, newBusiness, newCredentials, SHOP } from './support/client';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@point-sale/core/limits';
-import { parseChange } from '@point-sale/core/sync/changes';
+import { parseChange } from '@point-sale/core/log/parse';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { saleLine, saleOf } from './support/changes';
 import { idsOf, newBusiness, sha256, signIn } from './support/client';

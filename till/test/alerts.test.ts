@@ -10,7 +10,7 @@ import { saveProduct } from '../src/catalog/products';
 import { rebuildCaches } from '../src/log/rebuild';
 import { adjustStock } from '../src/stock/adjust';
 import { listMovements } from '../src/stock/movements';
-import { readBookmark, writeBookmark } from '../src/sync/bookmark';
+import { readPullProgress, writePullProgress } from '../src/sync/pull-progress';
 import { realServer } from './support/server';
 
 const { newShop } = realServer();
@@ -96,7 +96,7 @@ test('a pull that is under way is waited for, and one that was cut off is not', 
   const { owner } = await newShop();
   const productId = await stocked(owner, 'Milk', 3000);
   await meet(owner);
-  await writeBookmark(owner.till.db, { ...(await readBookmark(owner.till.db)), remaining: 5 });
+  await writePullProgress(owner.till.db, { ...(await readPullProgress(owner.till.db)), remaining: 5 });
   const { told, status } = watch(owner);
   await adjust(owner, productId, -3000);
   await adjust(owner, productId, 1000);

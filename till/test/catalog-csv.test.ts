@@ -148,7 +148,7 @@ describe('importing', () => {
     const rows = Array.from({ length: 3000 }, (_, index) => `Tea ${index},T${index},,Drinks,,1.00,,2`);
     const preview = await previewImport(owner, file(header, ...rows));
     let midway;
-    await applyImport(owner, preview, (done) => done > 0 && (midway ??= findByCode(owner, 'T2999')));
+    await applyImport(owner, preview, () => (midway ??= findByCode(owner, 'T2999')));
     expect(await midway).toBeNull();
     expect((await listProducts(owner, { limit: 5000 })).map(({ stockQty }) => stockQty)).toEqual(
       Array(3000).fill(2000),

@@ -8,7 +8,7 @@ import { saveUser } from '../src/access/users';
 import { saveProduct } from '../src/catalog/products';
 import { listSales } from '../src/sales/history';
 import { syncOnce } from '../src/sync/engine';
-import { withdrawFailed } from '../src/sync/failed';
+import { withdrawFailed } from '../src/syncing/failed';
 
 test.each(['before', 'after'])(
   'a sale whose timed-out push is accepted %s its withdrawal comes back to its tablet',

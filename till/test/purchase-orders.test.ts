@@ -3,6 +3,7 @@ import { syncAll } from '../../tools/harness/shop';
 import { saveUser } from '../src/access/users';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
+import { reviewLateEdits } from '../src/purchasing/late-edits';
 import { listOrders, viewPurchase } from '../src/purchasing/order-queries';
 import {
   cancelOrder,
@@ -15,7 +16,7 @@ import {
 import { previewDelivery, receiveDelivery } from '../src/purchasing/receiving';
 import { readReorderSuggestions, reorderAll, reorderProduct } from '../src/purchasing/reorder';
 import { readProductPurchases } from '../src/purchasing/supply';
-import { openTally, saveTally } from '../src/purchasing/tally';
+import { openDeliveryDraft, saveDeliveryDraft } from '../src/purchasing/delivery-draft';
 import { returnToVendor, reverseDocument } from '../src/purchasing/undo';
 import { listVendors, saveVendor } from '../src/purchasing/vendors';
 import { withVendor } from './support/buying';
@@ -65,7 +66,10 @@ describe('an order', () => {
     await discardDraft(other, id);
     expect(await listOrders(other, {})).toEqual([]);
     await syncAll(owner, other);
-    expect(await listOrders(other, {})).toMatchObject([{ status: 'ordered', total: 7500 }]);
+    expect(await listOrders(other, {})).toMatchObject([{ status: 'ordered', total: 5000, flagged: true }]);
+    await reviewLateEdits(other, id, { apply: true });
+    await syncAll(other, owner);
+    expect(await listOrders(owner, {})).toMatchObject([{ status: 'ordered', total: 7500, flagged: false }]);
   });
 
   test('is found by status, lateness, vendor, product and invoice number', async () => {
@@ -111,12 +115,12 @@ describe('a delivery', () => {
   test('is made once by a double tap, and clears the count that made it', async () => {
     const { owner, order, receive, balance } = await newBuyer();
     const orderId = await order();
-    const tally = { ...(await openTally(owner, orderId)).tally, invoiceNumber: 'half done' };
-    await saveTally(owner, orderId, tally);
-    expect((await openTally(owner, orderId)).tally).toEqual(tally);
-    await Promise.all([1, 2].map(() => receive(orderId, 6000, { id: tally.id })));
+    const draft = { ...(await openDeliveryDraft(owner, orderId)).draft, invoiceNumber: 'half done' };
+    await saveDeliveryDraft(owner, orderId, draft);
+    expect((await openDeliveryDraft(owner, orderId)).draft).toEqual(draft);
+    await Promise.all([1, 2].map(() => receive(orderId, 6000, { id: draft.id })));
     expect(await balance()).toBe(1500);
-    expect((await openTally(owner, orderId)).tally).toMatchObject({ invoiceNumber: '' });
+    expect((await openDeliveryDraft(owner, orderId)).draft).toMatchObject({ invoiceNumber: '' });
   });
 
   test('beyond what is outstanding needs a confirmation, and then raises no flag', async () => {

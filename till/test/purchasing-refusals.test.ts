@@ -1,5 +1,5 @@
+import { purchaseSubject } from '@point-sale/core/log/subjects';
 import { pushAnswer } from '@point-sale/core/sync/api';
-import { purchaseSubject } from '@point-sale/core/sync/subjects';
 import { expect, test } from 'vitest';
 import { syncAll } from '../../tools/harness/shop';
 import { saveUser } from '../src/access/users';

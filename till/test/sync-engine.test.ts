@@ -1,12 +1,13 @@
+import { PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ringUp } from '../../tools/harness/selling';
-import { resumeSession } from '../src/access/session';
 import { listProducts } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
-import { write } from '../src/log/write';
-import { hasFinishedFirstSync } from '../src/sync/bookmark';
+import { resumeSession } from '../src/open-till';
+import { write } from '../src/operations/write';
+import { hasFinishedFirstSync } from '../src/sync/pull-progress';
 import { startSync, syncOnce } from '../src/sync/engine';
-import { listUnsynced } from '../src/sync/unsynced';
+import { listUnsynced } from '../src/syncing/unsynced';
 import { fakeServer } from './support/fake-server';
 
 const [SECOND, MINUTE, DAY] = [1000, 60_000, 86_400_000];
@@ -79,11 +80,11 @@ describe('an outage', () => {
   });
 
   test('that loses only the answer sends the sale again, and it is stored once', async () => {
-    server.slow = 10 * MINUTE;
+    server.override = ({ url }) => void (server.slow = url === '/sync/push' ? 10 * MINUTE : 0);
     await sell();
     await pass(31 * SECOND);
     expect(status()).toMatchObject({ connection: 'offline', pending: 1 });
-    server.slow = 0;
+    server.override = () => void (server.slow = 0);
     await pass(2 * SECOND);
     expect(server.callsTo('/sync/push')).toHaveLength(2);
     expect(salesOnServer()).toHaveLength(1);
@@ -122,7 +123,7 @@ describe('a push that is answered with', () => {
     [404, undefined, 'error'],
     [408, undefined, 'error'],
     [429, undefined, 'error'],
-    [426, undefined, 'outdated'],
+    [426, undefined, 'appOutdated'],
   ])('%i %j stays pending and backs off', async (code, data, connection) => {
     refuse('/sync/push', code, data);
     await sell();
@@ -171,12 +172,25 @@ describe('a push that is answered with', () => {
   });
 });
 
+test('an older server is sent nothing until it is updated, and selling goes on', async () => {
+  server.protocol = undefined;
+  await sell();
+  await pass(MINUTE);
+  expect(new Set(server.calls.map(({ url }) => url))).toEqual(new Set(['/health']));
+  expect(status()).toMatchObject({ connection: 'serverOutdated', pending: 1, failed: 0 });
+
+  server.protocol = PROTOCOL_VERSION;
+  await engine.syncNow();
+  expect(salesOnServer()).toHaveLength(1);
+});
+
 describe('a 401', () => {
   test('refreshes once, repeats the call and keeps the new tokens', async () => {
     server.expireToken();
     await sell();
     await pass();
     expect(server.calls.map(({ url }) => url)).toEqual([
+      '/health',
       '/sync/push',
       '/auth/refresh',
       '/sync/push',
@@ -225,7 +239,7 @@ describe('the stream', () => {
     server.dropStreams();
     await pass(5 * MINUTE);
     expect(gaps(server.streamAttempts)).toEqual([4, 8, 16, 32, 64, 128]);
-    expect(gaps(timesOf(server.calls))).toEqual([60, 60, 60, 60, 60]);
+    expect(gaps(timesOf(server.callsTo('/sync/pull')))).toEqual([60, 60, 60, 60, 60]);
   });
 
   test('is reopened when it falls silent', async () => {
@@ -260,7 +274,7 @@ test('a first sync shows its progress, and carries on from where it was cut', as
   server.override = () => undefined;
   server.calls.length = 0;
   await engine.syncNow();
-  expect(server.calls[0].params.since).toBe('500');
+  expect(server.callsTo('/sync/pull')[0].params.since).toBe('500');
   expect(status()).toMatchObject({ connection: 'online', remaining: 0, progress: 1 });
   expect(await hasFinishedFirstSync(second.till)).toBe(true);
   expect(await listProducts(second, { limit: 2000 })).toHaveLength(997);

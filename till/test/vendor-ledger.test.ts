@@ -1,7 +1,7 @@
+import { parseChange } from '@point-sale/core/log/parse';
+import { purchaseSubject } from '@point-sale/core/log/subjects';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import { ledgerEntries } from '@point-sale/core/purchasing/ledger';
-import { parseChange } from '@point-sale/core/sync/changes';
-import { purchaseSubject } from '@point-sale/core/sync/subjects';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { expect, test } from 'vitest';
 import { saveUser } from '../src/access/users';

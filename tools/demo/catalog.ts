@@ -1,7 +1,7 @@
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
-import type { Operator } from '@point-sale/till/access/operator';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
+import type { Operator } from '@point-sale/till/operations/operator';
 
 type Item = [name: string, pence: number, unit?: string];
 

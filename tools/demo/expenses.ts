@@ -1,7 +1,7 @@
 import { taxIncludedIn } from '@point-sale/core/expenses/tax';
 import { addDays } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { listRates } from '@point-sale/till/tax/rates';
 
 /** `amount` is in major units, and comes round every `every` days, last `ago` days ago. */

@@ -2,7 +2,7 @@ import { groupBy } from '@point-sale/core/collections';
 import { costOfQuantity, ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { wholePacksFor } from '@point-sale/core/purchasing/packs';
 import { addDays } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
@@ -13,7 +13,7 @@ import { listVendors, saveVendor } from '@point-sale/till/purchasing/vendors';
 import type { Random } from '../simulate/random';
 
 const supplier = (id: string, name: string, termsDays: number, packOf: number, category?: RegExp) => ({
-  vendor: { id, name, termsDays, contactName: 'Trade desk', email: `orders@${id}.example.com` },
+  vendor: { id, name, termsDays, contactName: 'Trade context', email: `orders@${id}.example.com` },
   packSize: packOf * ONE_UNIT,
   category,
 });

@@ -1,6 +1,6 @@
 import { HUNDRED_PERCENT, ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
-import type { Operator } from '@point-sale/till/access/operator';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { refundSale, voidSale } from '@point-sale/till/sales/undo';
 import { ringUp, type WantedLine } from '../harness/selling';
 import type { Random } from '../simulate/random';

@@ -1,10 +1,10 @@
 import { numberFormats } from '@point-sale/core/money/formats';
 import type { DayRange } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
 import { listStores } from '@point-sale/till/business/stores';
 import { listCategoryViews } from '@point-sale/till/catalog/categories';
 import { listProducts } from '@point-sale/till/catalog/product-queries';
 import { listExpenses } from '@point-sale/till/expenses/expenses';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { readStatement } from '@point-sale/till/purchasing/statement';
 import { listVendors } from '@point-sale/till/purchasing/vendors';
@@ -14,8 +14,8 @@ import { readTaxReport } from '@point-sale/till/reports/tax-report';
 import { readTopProducts } from '@point-sale/till/reports/top-products';
 import { listSales } from '@point-sale/till/sales/history';
 import { listMovements } from '@point-sale/till/stock/movements';
-import { listWithdrawals } from '@point-sale/till/sync/failed';
-import { listUnsynced } from '@point-sale/till/sync/unsynced';
+import { listWithdrawals } from '@point-sale/till/syncing/failed';
+import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { listRates } from '@point-sale/till/tax/rates';
 
 // A release's fixture stores these figures under these names. When a query changes its shape, change

@@ -4,8 +4,8 @@ import { emptyCart, type Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
 import { dueBy } from '@point-sale/core/sales/settlement';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
 import { readProducts } from '@point-sale/till/catalog/product-queries';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { cartItemOf } from '@point-sale/till/sales/open-cart';
 import { sell } from '@point-sale/till/sales/sell';
 

@@ -5,11 +5,13 @@ import { join } from 'node:path';
 import type { LoginRequest, RegisterRequest } from '@point-sale/core/access/api';
 import { readConfig, type Config } from '@point-sale/server/config';
 import { startServer, type RunningServer } from '@point-sale/server/start';
-import type { Operator } from '@point-sale/till/access/operator';
-import { adoptSession, logIn, registerBusiness, type Session } from '@point-sale/till/access/session';
+import { logIn, registerBusiness } from '@point-sale/till/access/session';
 import { currentStore } from '@point-sale/till/business/stores';
+import { adoptSession } from '@point-sale/till/open-till';
+import type { Operator } from '@point-sale/till/operations/operator';
 import type { Device } from '@point-sale/till/ports';
 import { syncOnce } from '@point-sale/till/sync/engine';
+import type { Session } from '@point-sale/till/till';
 import { nodeDevice } from './node-device';
 
 /** The real server on a free port, with data that is deleted when it closes. */

@@ -1,10 +1,10 @@
 import { numberFormats, type NumberFormats } from '@point-sale/core/money/formats';
 import { Refusal } from '@point-sale/core/refusal';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
 import { saveBusiness } from '@point-sale/till/business/business';
 import { saveStore } from '@point-sale/till/business/stores';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { createRate } from '@point-sale/till/tax/rates';
 import { nodeDevice } from '../harness/node-device';

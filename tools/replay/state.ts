@@ -1,5 +1,5 @@
-import type { Operator } from '@point-sale/till/access/operator';
 import { readProduct } from '@point-sale/till/catalog/product-queries';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { readVendor } from '@point-sale/till/purchasing/vendors';
 import { readTaxReport } from '@point-sale/till/reports/tax-report';

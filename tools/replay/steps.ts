@@ -1,6 +1,6 @@
+import { targetMissing } from '@point-sale/core/log/check-kit';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import { targetMissing } from '@point-sale/core/sync/check-kit';
-import type { Operator } from '@point-sale/till/access/operator';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { cancelOrder, saveOrder } from '@point-sale/till/purchasing/orders';

@@ -1,12 +1,15 @@
 import { groupBy } from '@point-sale/core/collections';
+import { ofKind, type Change, type LoggedChange } from '@point-sale/core/log/changes';
+import { isDefinition } from '@point-sale/core/log/kinds';
+import { fromStored } from '@point-sale/core/log/stored';
 import { pullAnswer } from '@point-sale/core/sync/api';
-import { isDefinition, ofKind, type Change } from '@point-sale/core/sync/changes';
 import { rebuildCaches } from '@point-sale/till/log/rebuild';
+import { openTill } from '@point-sale/till/open-till';
 import { serverOf } from '@point-sale/till/sync/client';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { changesIn, countUnsynced, withDependants } from '@point-sale/till/sync/outbox';
 import { countUnrestored } from '@point-sale/till/sync/recovery';
-import { openTill, type Till } from '@point-sale/till/till';
+import type { Till } from '@point-sale/till/till';
 import { nodeDevice } from '../harness/node-device';
 import { readCaches } from '../harness/snapshot';
 import type { Shop } from './shop';
@@ -25,11 +28,11 @@ function requireSame(what: string, actual: string[], expected: string[]) {
 }
 
 /** The server's whole log, as it hands it to the owner. */
-async function readServerLog({ tablets: [owners] }: Shop): Promise<Change[]> {
-  const log: Change[] = [];
+async function readServerLog({ tablets: [owners] }: Shop): Promise<LoggedChange[]> {
+  const log: LoggedChange[] = [];
   for (let since = '', remaining = 1; owners && remaining > 0;) {
     const page = await serverOf(owners.till)({ url: '/sync/pull', params: { since } }, pullAnswer);
-    log.push(...page.changes);
+    log.push(...page.changes.map(fromStored));
     ({ cursor: since, remaining } = page);
   }
   return log;

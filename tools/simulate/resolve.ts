@@ -1,8 +1,8 @@
-import type { Operator } from '@point-sale/till/access/operator';
-import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/sync/failed';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { countUnsynced } from '@point-sale/till/sync/outbox';
 import { hasUnrestored } from '@point-sale/till/sync/recovery';
-import { listUnsynced } from '@point-sale/till/sync/unsynced';
+import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/syncing/failed';
+import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import type { Shop } from './shop';
 import type { Tablet } from './tablet';
 import type { World } from './world';

@@ -1,11 +1,11 @@
 import { doneAnswer, type LoginRequest } from '@point-sale/core/access/api';
 import type { Role } from '@point-sale/core/access/schemas';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
-import type { Operator } from '@point-sale/till/access/operator';
 import { registerBusiness } from '@point-sale/till/access/session';
 import { saveUser } from '@point-sale/till/access/users';
 import { listStores, saveStore } from '@point-sale/till/business/stores';
 import { saveProduct } from '@point-sale/till/catalog/products';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { serverOf } from '@point-sale/till/sync/client';
 import { createRate } from '@point-sale/till/tax/rates';

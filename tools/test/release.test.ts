@@ -1,10 +1,10 @@
 import { verifyPin } from '@point-sale/till/access/pins';
 import { rebuildCaches } from '@point-sale/till/log/rebuild';
 import { transferPhotos } from '@point-sale/till/photos/transfer';
-import { openTally } from '@point-sale/till/purchasing/tally';
+import { openDeliveryDraft } from '@point-sale/till/purchasing/delivery-draft';
 import { loadCart } from '@point-sale/till/sales/open-cart';
-import { approveFailed, withdrawFailed } from '@point-sale/till/sync/failed';
-import { listUnsynced } from '@point-sale/till/sync/unsynced';
+import { approveFailed, withdrawFailed } from '@point-sale/till/syncing/failed';
+import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { expect, test } from 'vitest';
 import { readFigures } from '../harness/figures';
 import { memoryFiles } from '../harness/photo-files';
@@ -39,9 +39,9 @@ test.each(['owner', 'manager'])("the %s's tablet shows what release 0.1.0 showed
 test('an open cart and a half-counted delivery are still there', async () => {
   const cart = await loadCart(await openReleasedTablet('owner'));
   expect(cart.lines).toMatchObject([{ name: 'Candle', qty: 2000, unitPrice: 944 }]);
-  const { tally } = await openTally(await openReleasedTablet('manager'), shop.orderBeingReceived);
-  expect(tally.invoiceNumber).toBe('H-1201');
-  expect(Object.values(tally.lines)[0]).toMatchObject({ packs: '1', looseUnits: '4' });
+  const { draft } = await openDeliveryDraft(await openReleasedTablet('manager'), shop.orderBeingReceived);
+  expect(draft.invoiceNumber).toBe('H-1201');
+  expect(Object.values(draft.lines)[0]).toMatchObject({ packs: '1', looseUnits: '4' });
 });
 
 test.each(['server', 'backup'])('a new tablet gets the same figures from the %s', async (source) => {

@@ -1,44 +1,26 @@
+import type { LoggedChange } from '../log/changes';
+import { rulesOf } from '../log/kinds';
 import { Refusal } from '../refusal';
-import { saleNeedsApproval } from '../sales/approval';
-import type { Change } from '../sync/changes';
-import { may, permissionToMake, worksIn, type Member } from './permissions';
-
-export type Members = ReadonlyMap<string, Member>;
+import { may, memberAfter, type Member, type Members } from './permissions';
 
 export const notAllowed = () => new Refusal('forbidden', 'Your role does not allow this in this store.');
 
-/** A manager manages the staff of their own stores, and never an owner. */
-export const mayManage = (manager: Member, target: Member) =>
-  may(manager, 'manageUsers', null) &&
-  (manager.role === 'owner' ||
-    (target.role !== 'owner' && target.storeIds.every((storeId) => worksIn(manager, storeId))));
-
-function mayMake(member: Member | undefined, change: Change, members: Members): boolean {
-  if (!member || !may(member, permissionToMake[change.kind], change.storeId)) return false;
-  switch (change.kind) {
-    case 'sale':
-      return may(member, 'approve', change.storeId) || !saleNeedsApproval(change.data);
-    case 'user':
-      return mayManage(member, change.data) && mayManage(member, members.get(change.data.id) ?? change.data);
-    case 'userPin': {
-      const target = members.get(change.data.id);
-      return target !== undefined && (target.id === member.id || mayManage(member, target));
-    }
-    case 'ledgerDigest':
-      return false;
-    default:
-      return true;
-  }
+function mayMake(member: Member | undefined, change: LoggedChange, members: Members): boolean {
+  const rules = rulesOf(change.kind);
+  if (!member || !may(member, rules.permission, change.storeId)) return false;
+  return rules.mayMake?.(member, change, members) ?? true;
 }
 
-function removesLastOwner(change: Change, members: Members): boolean {
+function removesLastOwner(change: LoggedChange, members: Members): boolean {
   if (change.kind !== 'user') return false;
   const others = [...members.values()].filter((member) => member.id !== change.data.id);
-  return ![...others, change.data].some((member) => member.role === 'owner' && member.active);
+  return ![...others, memberAfter(change.data, members)].some(
+    (member) => member.role === 'owner' && member.active,
+  );
 }
 
 /** Both the tablet's account and the actor (or the approver) must be allowed to make the change. */
-export function authorize(change: Change, accountId: string, members: Members): void {
+export function authorize(change: LoggedChange, accountId: string, members: Members): void {
   const allows = (userId: string | null) => userId !== null && mayMake(members.get(userId), change, members);
   const approves = (userId: string | null) =>
     allows(userId) && may(members.get(userId ?? ''), 'approve', change.storeId);

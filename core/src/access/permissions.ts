@@ -1,4 +1,3 @@
-import type { ChangeKind } from '../sync/changes';
 import type { Role, User } from './schemas';
 
 const everyone = ['owner', 'manager', 'cashier'] as const;
@@ -27,36 +26,8 @@ export const permissions = {
 } as const satisfies Record<string, readonly Role[]>;
 export type Permission = keyof typeof permissions;
 
-export const permissionToMake: Record<ChangeKind, Permission> = {
-  business: 'manageBusiness',
-  store: 'manageStores',
-  storeSettings: 'manageSettings',
-  user: 'manageUsers',
-  userPin: 'setOwnPin',
-  taxRate: 'manageTaxes',
-  taxPercent: 'manageTaxes',
-  category: 'manageCatalog',
-  product: 'manageCatalog',
-  typedCost: 'manageCatalog',
-  stockAdjustment: 'adjustStock',
-  sale: 'sell',
-  refund: 'undoSales',
-  saleVoid: 'undoSales',
-  vendor: 'purchase',
-  order: 'purchase',
-  orderLine: 'purchase',
-  orderSent: 'purchase',
-  orderCancelled: 'purchase',
-  delivery: 'purchase',
-  vendorReturn: 'purchase',
-  vendorEntry: 'purchase',
-  reversal: 'purchase',
-  ledgerDigest: 'purchase',
-  expense: 'manageExpenses',
-  withdrawal: 'approve',
-};
-
 export type Member = Pick<User, 'id' | 'role' | 'storeIds' | 'active'>;
+export type Members = ReadonlyMap<string, Member>;
 
 export const worksIn = (member: Member, storeId: string) =>
   member.role === 'owner' || member.storeIds.includes(storeId);
@@ -70,3 +41,18 @@ export const may = (member: Member | undefined, permission: Permission, storeId:
   member.active &&
   (permissions[permission] as readonly Role[]).includes(member.role) &&
   (storeId === null || worksIn(member, storeId));
+
+/** A manager manages the staff of their own stores, and never an owner. */
+export const mayManage = (manager: Member, target: Member) =>
+  may(manager, 'manageUsers', null) &&
+  (manager.role === 'owner' ||
+    (target.role !== 'owner' && target.storeIds.every((storeId) => worksIn(manager, storeId))));
+
+/** A user's access once these fields are set. A user who is not known yet has none. */
+export const memberAfter = (fields: Partial<Member> & { id: string }, members: Members): Member => ({
+  role: 'cashier',
+  storeIds: [],
+  active: false,
+  ...members.get(fields.id),
+  ...fields,
+});

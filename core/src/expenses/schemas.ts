@@ -11,7 +11,7 @@ export const expense = z
     /** The tax that `amount` includes. */
     tax: field.amount,
     /** Names the tax, and says how it divides between parts. */
-    rate: appliedRate.nullable().default(null),
+    rate: appliedRate.nullable(),
     note: field.note,
     photo: field.photoHash.nullable(),
     archived: z.boolean(),

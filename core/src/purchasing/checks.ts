@@ -1,10 +1,10 @@
 import { LIMITS } from '../limits';
+import { ofKind, type Change } from '../log/changes';
+import { conflict, requireFigures, targetMissing, type Check } from '../log/check-kit';
 import { Refusal } from '../refusal';
-import { movingAverageCost } from '../stock/moving-average';
-import { ofKind, type Change } from '../sync/changes';
-import { conflict, requireFigures, targetMissing, type Check, type Checks } from '../sync/check-kit';
+import { averageCost } from '../stock/moving-average';
 import { quantityText } from './amending';
-import { findDocument, purchaseHistory, stands } from './history';
+import { findDocument, purchaseHistory, isNotReversed } from './history';
 import { unitsIn } from './packs';
 import {
   deliveredLine,
@@ -47,14 +47,19 @@ function requireNotBefore(day: string, target: { data: { day: string } }) {
     throw new Refusal('invalid', 'It cannot be dated before the document that it undoes.');
 }
 
-const checkOrderLine: Check<'orderLine'> = ({ data: line }, { earlier, currencyDigits }) => {
+export const checkOrderLine: Check<'orderLine'> = ({ data: line }, { earlier, currencyDigits }) => {
   requireOrder(earlier);
   const units = unitsIn(line, line.packSize);
   if (units === 0) throw new Refusal('invalid', 'Enter more than zero.');
   if (units > LIMITS.quantity || priceOrderLine(line, currencyDigits).total > LIMITS.amount) throw tooLarge();
 };
 
-const checkDelivery: Check<'delivery'> = ({ id, data: delivery }, { earlier, currencyDigits }) => {
+export const checkOrderSent: Check<'orderSent'> = (_, { earlier }) => requireOrder(earlier);
+
+export const checkOrderCancelled: Check<'orderCancelled'> = ({ data }, { earlier }) =>
+  requireSent(data.vendorId, earlier);
+
+export const checkDelivery: Check<'delivery'> = ({ id, data: delivery }, { earlier, currencyDigits }) => {
   if (delivery.purchaseId !== id) requireSent(delivery.vendorId, earlier);
   const orderLineIds = new Set(ofKind(earlier, 'orderLine').map(({ data }) => data.id));
   if (delivery.lines.some(({ orderLineId }) => orderLineId !== null && !orderLineIds.has(orderLineId))) {
@@ -63,16 +68,14 @@ const checkDelivery: Check<'delivery'> = ({ id, data: delivery }, { earlier, cur
   requireDistinct(delivery.lines.flatMap(({ orderLineId }) => orderLineId ?? []));
   requireFigures(delivery, priceDelivery(delivery.lines, delivery.freight, currencyDigits));
   // A cost past the limit would make every later sale of the product invalid.
-  const unitCosts = landedCosts(delivery).map(({ event }) =>
-    movingAverageCost([{ ...event, base: 0 }], currencyDigits),
-  );
+  const unitCosts = landedCosts(delivery).map((line) => averageCost(0, 0, line, currencyDigits));
   if (unitCosts.some((unitCost) => unitCost > LIMITS.unitCost)) throw tooLarge();
 };
 
-const checkReturn: Check<'vendorReturn'> = ({ data }, { earlier }) => {
+export const checkReturn: Check<'vendorReturn'> = ({ data }, { earlier }) => {
   const delivery = purchaseHistory(earlier).deliveries.find(({ id }) => id === data.deliveryId);
   if (!delivery) throw targetMissing();
-  if (!stands(delivery)) throw conflict('A reversed delivery cannot be returned.');
+  if (!isNotReversed(delivery)) throw conflict('A reversed delivery cannot be returned.');
   requireVendor(data.vendorId, [delivery]);
   requireNotBefore(data.day, delivery);
   requireDistinct(data.lines.map(({ line }) => line));
@@ -85,7 +88,7 @@ const checkReturn: Check<'vendorReturn'> = ({ data }, { earlier }) => {
   }
 };
 
-const checkReversal: Check<'reversal'> = ({ data }, { earlier }) => {
+export const checkReversal: Check<'reversal'> = ({ data }, { earlier }) => {
   const target = findDocument(purchaseHistory(earlier), data.targetId);
   if (!target) throw targetMissing();
   requireVendor(data.vendorId, [target]);
@@ -94,16 +97,7 @@ const checkReversal: Check<'reversal'> = ({ data }, { earlier }) => {
     if (target.kind === 'delivery' && invoiceDifference(target.data) !== 0) return;
     throw new Refusal('invalid', 'That document has no invoice difference.');
   }
-  if (target.kind === 'delivery' && target.returns.some(stands)) {
+  if (target.kind === 'delivery' && target.returns.some(isNotReversed)) {
     throw conflict('A delivery with a return cannot be reversed. Reverse the return first.');
   }
-};
-
-export const purchasingChecks: Checks = {
-  orderLine: checkOrderLine,
-  orderSent: (_, { earlier }) => requireOrder(earlier),
-  orderCancelled: ({ data }, { earlier }) => requireSent(data.vendorId, earlier),
-  delivery: checkDelivery,
-  vendorReturn: checkReturn,
-  reversal: checkReversal,
 };

@@ -1,6 +1,7 @@
-import { byId, compareText, groupBy } from '../collections';
+import { compareText, groupBy } from '../collections';
+import { ofKind, type Change, type ChangeOf } from '../log/changes';
 import { sumBy } from '../money/arithmetic';
-import { ofKind, type Change, type ChangeOf } from '../sync/changes';
+import { linesAsSent, type LateEdit } from './as-sent';
 import { packsFilledBy, unitsIn } from './packs';
 import { deliveredLine } from './pricing';
 import type { OrderLine, OrderStatus } from './schemas';
@@ -39,9 +40,12 @@ export interface Purchase {
   closedShort: boolean;
   /** Made offline on an order that was cancelled or filled meanwhile, and not yet looked at. */
   flaggedDeliveryIds: string[];
+  lateEdits: LateEdit[];
+  /** The late edits that nobody has looked at yet. */
+  flaggedEdits: LateEdit[];
 }
 
-export const stands = ({ reversal }: { reversal: Reversal | null }) => reversal === null;
+export const isNotReversed = ({ reversal }: { reversal: Reversal | null }) => reversal === null;
 export const isOpen = (status: OrderStatus) => status === 'ordered' || status === 'partially_received';
 
 /** A purchase's delivery, return or ledger entry. */
@@ -55,7 +59,7 @@ export const unitsHeld = ({ data, returnedUnits }: DeliveryHistory, line: number
   deliveredLine(data, line).units - (returnedUnits[line] ?? 0);
 
 /** A reversal that races a return counts for nothing until the server has chosen between them. */
-export function standingChanges(changes: readonly Change[]): Change[] {
+export function changesInEffect(changes: readonly Change[]): Change[] {
   const reversedIds = new Set(ofKind(changes, 'reversal').map(({ data }) => data.targetId));
   const returnedFrom = new Set(
     ofKind(changes, 'vendorReturn').flatMap(({ id, data }) => (reversedIds.has(id) ? [] : data.deliveryId)),
@@ -66,7 +70,7 @@ export function standingChanges(changes: readonly Change[]): Change[] {
 }
 
 function readDocuments(changes: readonly Change[]) {
-  const reversals = ofKind(standingChanges(changes), 'reversal');
+  const reversals = ofKind(changesInEffect(changes), 'reversal');
   const reversalOf = (id: string, differenceOnly = false) =>
     reversals.find(({ data }) => data.targetId === id && data.differenceOnly === differenceOnly) ?? null;
   const withReversal = <Fact extends Change>(fact: Fact) => ({ ...fact, reversal: reversalOf(fact.id) });
@@ -78,7 +82,7 @@ function readDocuments(changes: readonly Change[]) {
   const deliveries = ofKind(changes, 'delivery').map((delivery): DeliveryHistory => {
     const returns = returnsByDelivery.get(delivery.id) ?? [];
     const returnedUnits = delivery.data.lines.map(() => 0);
-    for (const { line, units } of returns.filter(stands).flatMap(({ data }) => data.lines)) {
+    for (const { line, units } of returns.filter(isNotReversed).flatMap(({ data }) => data.lines)) {
       returnedUnits[line] = (returnedUnits[line] ?? 0) + units;
     }
     return {
@@ -95,7 +99,7 @@ function readDocuments(changes: readonly Change[]) {
 function arrivalsByOrderLine(deliveries: readonly DeliveryHistory[]) {
   const arrivals = deliveries.flatMap(({ id, data, returns }) => {
     const toReplace = groupBy(
-      returns.flatMap((made) => (stands(made) && made.data.replace ? made.data.lines : [])),
+      returns.flatMap((made) => (isNotReversed(made) && made.data.replace ? made.data.lines : [])),
       ({ line }) => line,
     );
     return data.lines.map(({ orderLineId, units, excess }, index) => {
@@ -117,10 +121,11 @@ export function purchaseHistory(changes: readonly Change[]): Purchase {
   const [sent = null] = ofKind(changes, 'orderSent');
   const cancels = ofKind(changes, 'orderCancelled');
   const { deliveries, entries } = readDocuments(changes);
-  const standing = deliveries.filter(stands);
+  const standing = deliveries.filter(isNotReversed);
   const arrivals = arrivalsByOrderLine(standing);
 
-  const lines = [...byId(ofKind(changes, 'orderLine').map(({ data }) => data)).values()]
+  const { lines: ordered, lateEdits } = linesAsSent(ofKind(changes, 'orderLine'), sent);
+  const lines = ordered
     .filter(({ id, removed }) => !removed || arrivals.has(id))
     .sort((a, b) => a.position - b.position || compareText(a.id, b.id))
     .map((line): LineProgress => {
@@ -155,6 +160,8 @@ export function purchaseHistory(changes: readonly Change[]): Purchase {
     // A delivery with no order is over once it is reversed.
     status: statusOf(sent !== null, cancels.length > 0 || order === null, standing.length > 0, complete),
     closedShort: cancels.length > 0 && standing.length > 0 && !complete,
+    lateEdits,
+    flaggedEdits: lateEdits.filter(({ change }) => !order?.data.reviewedEditIds.includes(change.id)),
     flaggedDeliveryIds: standing
       .map(({ id }) => id)
       .filter(
@@ -162,3 +169,6 @@ export function purchaseHistory(changes: readonly Change[]): Purchase {
       ),
   };
 }
+
+export const isFlagged = ({ flaggedDeliveryIds, flaggedEdits }: Purchase) =>
+  flaggedDeliveryIds.length + flaggedEdits.length > 0;

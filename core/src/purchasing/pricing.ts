@@ -1,3 +1,4 @@
+import { stampForProduct, type Envelope } from '../log/changes';
 import { COST_DIGITS, costOfQuantity, nextShare, scale, spread, sum, sumBy } from '../money/arithmetic';
 import { Refusal } from '../refusal';
 import type { CostEvent } from '../stock/moving-average';
@@ -41,11 +42,27 @@ export function landedCosts({
 }: Pick<Delivery, 'lines' | 'freight' | 'freightTax'>) {
   const values = lines.map(withoutTax);
   const shares = spread(freight - freightTax, sum(values) > 0 ? values : lines.map(({ units }) => units));
-  return lines.map(({ productId, units, base }, index) => {
-    const value = (values[index] ?? 0) + (shares[index] ?? 0);
-    return { productId, event: { kind: 'delivered', units, value, base } satisfies CostEvent };
-  });
+  return lines.map((line, index) => ({ ...line, value: (values[index] ?? 0) + (shares[index] ?? 0) }));
 }
+
+export const deliveryCostEvents = (
+  delivery: Pick<Envelope, 'id' | 'at' | 'productStamps'> & { data: Parameters<typeof landedCosts>[0] },
+) =>
+  landedCosts(delivery.data).map(({ productId, units, value, base, since, ...line }) => {
+    const happenedAt = line.happenedAt ?? stampForProduct(delivery, productId);
+    return {
+      productId,
+      event: {
+        kind: 'delivered',
+        documentId: delivery.id,
+        happenedAt,
+        units,
+        value,
+        base,
+        since,
+      } satisfies CostEvent,
+    };
+  });
 
 export function deliveredLine(delivery: Delivery, line: number): DeliveryLine {
   const delivered = delivery.lines[line];

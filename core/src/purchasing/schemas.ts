@@ -26,6 +26,8 @@ export const order = z.object({
   note: field.note,
   /** Flagged deliveries that a manager has looked at and kept. */
   keptDeliveryIds: z.array(field.id).max(LIMITS.linesPerDocument),
+  /** Edits of the draft that came after it was sent, and that a manager has looked at. */
+  reviewedEditIds: z.array(field.id).max(LIMITS.editsPerOrder),
   /** A discarded draft. */
   archived: z.boolean(),
 });
@@ -46,17 +48,24 @@ export const orderLine = packedProduct.extend({
   position: z.int().min(0),
   packs: field.positiveQuantity,
   removed: z.boolean(),
+  /** Whether the tablet that last changed it knew that the order was sent. */
+  amended: z.boolean(),
 });
 export type OrderLine = z.infer<typeof orderLine>;
 
-/** An order's Send or Cancel. */
-export const orderEvent = z.object({
-  orderId: field.id,
-  vendorId: field.id,
-  day: field.day,
+const orderEvent = z.object({ orderId: field.id, vendorId: field.id, day: field.day });
+
+export const orderSent = orderEvent.extend({
+  /** The changes of its lines that this tablet knew of, which make the order as it was sent. Null is all of them. */
+  lineChangeIds: z.array(field.id).max(LIMITS.editsPerOrder).nullable(),
+});
+export type OrderSent = z.infer<typeof orderSent>;
+
+export const orderCancelled = orderEvent.extend({
   /** The deliveries that this tablet knew of. */
   deliveryIds: z.array(field.id).max(LIMITS.linesPerDocument),
 });
+export type OrderCancelled = z.infer<typeof orderCancelled>;
 
 const ledgerFields = {
   vendorId: field.id,
@@ -74,7 +83,11 @@ const deliveryLine = packedProduct.extend({
   orderLineId: field.id.nullable(),
   /** The units beyond what was outstanding, which the receiver confirmed. */
   excess: field.quantity,
-  /** This tablet's stock at that moment, leaving out all deliveries and returns to vendors. */
+  /** When the goods came, if that was before they were entered. */
+  happenedAt: field.instant.nullable(),
+  /** The product's last count that this tablet knew of. */
+  since: field.instant.nullable(),
+  /** This tablet's stock, leaving out this delivery and all that was delivered or returned after `since`. */
   base: z.int(),
 });
 export type DeliveryLine = z.infer<typeof deliveryLine>;
@@ -121,6 +134,8 @@ export const vendorReturn = z.object({
   total: field.amount,
 });
 
+export type VendorReturn = z.infer<typeof vendorReturn>;
+
 export const vendorEntryTypes = ['opening', 'charge', 'creditNote', 'payment', 'vendorRefund'] as const;
 export type VendorEntryType = (typeof vendorEntryTypes)[number];
 
@@ -165,6 +180,8 @@ export const reversal = z.object({
   differenceOnly: z.boolean(),
   reason: field.reason,
 });
+
+export type Reversal = z.infer<typeof reversal>;
 
 /** Another store's ledger entry, as the server shows it to a manager: days and amounts only. */
 export const ledgerDigest = z.object({

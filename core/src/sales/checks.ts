@@ -1,7 +1,7 @@
+import { conflict, requireFigures, targetMissing, type Check } from '../log/check-kit';
 import { costOfQuantity, QUANTITY_DIGITS } from '../money/arithmetic';
 import { decimalText } from '../money/decimal';
 import { Refusal } from '../refusal';
-import { conflict, requireFigures, targetMissing, type Check } from '../sync/check-kit';
 import { priceCart } from './pricing';
 import { priceRefund, saleHistory } from './refunds';
 import { settleInFull } from './settlement';

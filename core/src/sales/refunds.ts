@@ -1,6 +1,6 @@
+import { ofKind, type Change, type ChangeOf } from '../log/changes';
 import { nextShare, sum, sumBy } from '../money/arithmetic';
 import { Refusal } from '../refusal';
-import { ofKind, type Change, type ChangeOf } from '../sync/changes';
 import type { PaymentMethod, RefundLine, Sale, SaleStatus } from './schemas';
 import { dueBy } from './settlement';
 

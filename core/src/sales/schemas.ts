@@ -106,3 +106,4 @@ export const refund = z.object({
 export type Refund = z.infer<typeof refund>;
 
 export const saleVoid = z.object({ saleId: field.id, day: field.day, reason: field.note });
+export type SaleVoid = z.infer<typeof saleVoid>;

@@ -1,24 +1,51 @@
-import { COST_DIGITS, divideHalfAwayFromZero, ONE_UNIT } from '../money/arithmetic';
+import { COST_DIGITS, divideHalfAwayFromZero, ONE_UNIT, sumBy } from '../money/arithmetic';
+
+interface Goods {
+  documentId: string;
+  happenedAt: number;
+  /** Negative for a return. */
+  units: number;
+}
 
 /** A typed `value` is a unit cost. A delivered one is the line without tax plus its freight, in minor units. */
 export type CostEvent =
   | { kind: 'typed'; value: number }
-  | { kind: 'delivered'; units: number; value: number; base: number }
-  | { kind: 'returned'; units: number };
+  | ({ kind: 'delivered'; value: number; base: number; since: number | null } & Goods)
+  | ({ kind: 'returned' } & Goods);
+
+/** The unit cost once a delivered line joins the `held` units. */
+export function averageCost(
+  held: number,
+  cost: number,
+  line: { units: number; value: number },
+  currencyDigits: number,
+) {
+  const toCostScale = BigInt(ONE_UNIT * 10 ** (COST_DIGITS - currencyDigits));
+  const worth = BigInt(held) * BigInt(cost) + BigInt(line.value) * toCostScale;
+  return divideHalfAwayFromZero(worth, BigInt(held + line.units));
+}
+
+/** Units delivered less units returned, after a count. What happened before it is in the figure counted. */
+export const boughtSince = (events: readonly CostEvent[], since: number | null, ownDocumentId?: string) =>
+  sumBy(events, (event) =>
+    event.kind !== 'typed' && (event.happenedAt > (since ?? -1) || event.documentId === ownDocumentId)
+      ? event.units
+      : 0,
+  );
 
 /** Folds one product's unreversed events, in the order they were made, into its unit cost. */
 export function movingAverageCost(events: readonly CostEvent[], currencyDigits: number): number {
-  const toCostScale = BigInt(ONE_UNIT * 10 ** (COST_DIGITS - currencyDigits));
   let cost = 0;
-  let purchased = 0;
-  for (const event of events) {
-    if (event.kind === 'typed') cost = event.value;
-    else if (event.kind === 'returned') purchased -= event.units;
-    else {
-      const held = Math.max(event.base + purchased, 0);
-      const worth = BigInt(held) * BigInt(cost) + BigInt(event.value) * toCostScale;
-      cost = divideHalfAwayFromZero(worth, BigInt(held + event.units));
-      purchased += event.units;
+  // Stock that never had a cost takes its first delivery's, and does not drag the average towards zero.
+  let hasHadCost = false;
+  for (const [index, event] of events.entries()) {
+    if (event.kind === 'typed') {
+      cost = event.value;
+      hasHadCost ||= cost > 0;
+    } else if (event.kind === 'delivered') {
+      const held = event.base + boughtSince(events.slice(0, index), event.since, event.documentId);
+      cost = averageCost(hasHadCost ? Math.max(held, 0) : 0, cost, event, currencyDigits);
+      hasHadCost = true;
     }
   }
   return cost;

@@ -3,8 +3,7 @@ import * as field from '../fields';
 
 export const adjustmentReasons = ['count', 'damage', 'theft', 'return'] as const;
 export type AdjustmentReason = (typeof adjustmentReasons)[number];
-export type MovementReason =
-  AdjustmentReason | 'sale' | 'refund' | 'void' | 'receive' | 'vendorReturn' | 'reversal';
+export type MovementReason = AdjustmentReason | 'sale' | 'refund' | 'void' | 'receive' | 'vendorReturn';
 
 export const stockAdjustment = z.object({
   productId: field.id,
@@ -14,5 +13,10 @@ export const stockAdjustment = z.object({
 });
 export type StockAdjustment = z.infer<typeof stockAdjustment>;
 
+/** States the figure counted. Its size is whatever brings stock to that figure, however late earlier movements arrive. */
+export const stockCount = stockAdjustment.omit({ delta: true }).extend({ counted: field.signedQuantity });
+export type StockCount = z.infer<typeof stockCount>;
+
 /** A cost typed in the Product Editor. The moving average starts again from it. */
 export const typedCost = z.object({ productId: field.id, unitCost: field.unitCost });
+export type TypedCost = z.infer<typeof typedCost>;

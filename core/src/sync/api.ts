@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
-import type { Change } from './changes';
 
-export const PROTOCOL_VERSION = 1;
+/** It moves whenever a release adds a kind or a field, which an older tablet or server would drop. */
+export const PROTOCOL_VERSION = 2;
 export const PROTOCOL_HEADER = 'x-point-sale-protocol';
 export const HEARTBEAT_INTERVAL = 20_000;
 
 export const errorAnswer = z.object({ message: z.string() });
+
+/** The first protocol's servers do not say which they speak. */
+export const healthAnswer = z.object({ status: z.literal('ok'), protocol: z.int().optional() });
 
 /** Each change is parsed on its own, so that one bad record cannot hold up the rest. */
 export const pushRequest = z.object({
@@ -50,14 +53,16 @@ export const pullRequest = z.object({
   limit: z.coerce.number().int().min(1).max(LIMITS.changesPerPull).default(500),
   /** How many failed changes the tablet holds, for the owner's list of tablets. */
   failed: z.coerce.number().int().min(0).max(1e9).default(0),
-  /** Also send what this tablet pushed. */
+  /** Send what this tablet pushed whole, and not only as ids. */
   own: z.stringbool().default(false),
 });
 export type PullRequest = z.infer<typeof pullRequest>;
 
 export const pullAnswer = z.object({
-  /** The server checked these when it took them. */
-  changes: z.array(z.custom<Change>()),
+  /** In their stored form. The server checked them when it took them. */
+  changes: z.array(z.custom<object>()),
+  /** The changes in this stretch of the log that this tablet pushed itself. */
+  ownIds: z.array(z.string()),
   cursor: z.string(),
   /** How far this page ends from the end of the log. */
   remaining: z.int(),

@@ -1,18 +1,20 @@
+import { byId } from '../collections';
+import { ofKind, type Change, type ChangeOf } from '../log/changes';
 import { Refusal } from '../refusal';
-import type { Change } from '../sync/changes';
 import { currentRate } from './lookup';
 import type { TaxRate } from './schemas';
 
 export const kindsThatChooseRates = ['business', 'store', 'category', 'product'] as const;
 
 /** The rate that a definition names for itself or as a default. */
-export function chosenRateId({ kind, data }: Change): string | null {
+function chosenRateId({ kind, data }: Change): string | null {
   if (kind === 'product') return data.archived ? null : data.taxRateId;
   if (kind === 'category') return data.archived ? null : data.defaultRateId;
   return kind === 'business' || kind === 'store' ? data.defaultRateId : null;
 }
 
-export const lacksReplacement = (rate: TaxRate) => rate.archived && rate.replacedById === null;
+export const lacksReplacement = (rate: Partial<TaxRate>) =>
+  rate.archived === true && rate.replacedById === null;
 
 export const isRateInUse = (
   rates: ReadonlyMap<string, TaxRate>,
@@ -22,3 +24,8 @@ export const isRateInUse = (
 
 export const needsReplacement = () =>
   new Refusal('rateInUse', 'This rate is in use. Choose the rate that replaces it.').at('replacedById');
+
+export function requireUnused({ data }: ChangeOf<'taxRate'>, records: readonly Change[]): void {
+  const rates = byId(ofKind(records, 'taxRate').map((rate) => rate.data));
+  if (isRateInUse(rates, data.id, records.map(chosenRateId))) throw needsReplacement();
+}

@@ -48,3 +48,16 @@ export function wallClock(instant: number, timeZone: string): string {
 
 export const businessDay = (instant: number, timeZone: string): Day =>
   wallClock(instant, timeZone).slice(0, 10);
+
+/** The first instant of a day in a time zone. It is searched for, since summer time can skip midnight itself. */
+export function startOfDay(day: Day, timeZone: string): number {
+  let [before, start] = [(Date.parse(day) - DAY_LENGTH) / MINUTE, (Date.parse(day) + DAY_LENGTH) / MINUTE];
+  while (start - before > 1) {
+    const middle = Math.floor((before + start) / 2);
+    if (businessDay(middle * MINUTE, timeZone) < day) before = middle;
+    else start = middle;
+  }
+  return start * MINUTE;
+}
+
+export const endOfDay = (day: Day, timeZone: string) => startOfDay(addDays(day, 1), timeZone) - 1;

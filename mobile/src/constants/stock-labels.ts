@@ -11,5 +11,4 @@ export const movementLabels: Record<MovementReason, string> = {
   void: 'Void',
   receive: 'Delivery',
   vendorReturn: 'Return to vendor',
-  reversal: 'Reversal',
 };

@@ -1,7 +1,7 @@
 import type { Permission } from '@point-sale/core/access/permissions';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import type { Operator, Workplace } from '@point-sale/till/access/operator';
-import type { SyncEngine, SyncStatus } from '@point-sale/till/sync/engine';
+import type { Operator, Workplace } from '@point-sale/till/operations/operator';
+import type { SyncEngine, SyncStatus } from '@point-sale/till/syncing/status';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,8 +1,14 @@
-import type { Operator } from '@point-sale/till/access/operator';
+import type { Operator } from '@point-sale/till/operations/operator';
+import type { Topic } from '@point-sale/till/syncing/status';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useShop } from './useShop';
+
+/** A query says what it depends on, as in `listSales.reads = topics('sales')`. */
+interface Reading {
+  reads: readonly Topic[];
+}
 
 const queryIds = new Map<unknown, number>();
 
@@ -12,17 +18,18 @@ function idOf(query: unknown): number {
 }
 
 /**
- * Reads through one of the till's queries, and again whenever stored data changes while the screen is in front.
+ * Reads through one of the till's queries, and again whenever what it reads changes while the screen is in front.
  * `query` must be a module-level function; `args` must be JSON.
  */
 export function useTillQuery<Args extends unknown[], Result>(
-  query: (operator: Operator, ...args: Args) => Promise<Result>,
+  query: ((operator: Operator, ...args: Args) => Promise<Result>) & Reading,
   ...args: Args
 ) {
   const { operator, day } = useShop();
   return useQuery({
     queryKey: [idOf(query), operator.userId, operator.storeId, day, args],
     queryFn: () => query(operator, ...args),
+    meta: { reads: query.reads },
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
@@ -32,7 +39,7 @@ const PAGE = 40;
 
 /** For a list that grows as it scrolls. It starts again from one page when the filter changes. */
 export function usePagedQuery<Filter extends { limit?: number }, Row>(
-  query: (operator: Operator, filter: Filter) => Promise<Row[]>,
+  query: ((operator: Operator, filter: Filter) => Promise<Row[]>) & Reading,
   filter: NoInfer<Filter>,
 ) {
   const key = JSON.stringify(filter);

@@ -1,5 +1,6 @@
+import { topics, type Topic } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 
 const SYNC_REFRESH_INTERVAL = 400;
 
@@ -8,17 +9,24 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
 });
 
-/** Refreshes what is on screen at once after a local change, and in batches during a sync. */
+/** Refreshes the queries that a change touches: at once after a local change, and in batches during a sync. */
 export function refreshQueriesWith(till: Till): () => void {
   let batch: ReturnType<typeof setTimeout> | undefined;
+  const stale = new Set<Topic>();
+
   async function refresh() {
     clearTimeout(batch);
     batch = undefined;
+    const changed = [...stale];
+    stale.clear();
+    const predicate = ({ meta }: Query) =>
+      ((meta?.reads as Topic[] | undefined) ?? topics()).some((topic) => changed.includes(topic));
     // A first read that is still under way would be kept as fresh, though it may predate the change.
-    await queryClient.cancelQueries({ fetchStatus: 'fetching', type: 'active' });
-    await queryClient.invalidateQueries();
+    await queryClient.cancelQueries({ fetchStatus: 'fetching', type: 'active', predicate });
+    await queryClient.invalidateQueries({ predicate });
   }
-  const unsubscribe = till.subscribe((source) => {
+  const unsubscribe = till.subscribe(({ source, changed }) => {
+    for (const topic of changed) stale.add(topic);
     if (source === 'local') void refresh();
     else batch ??= setTimeout(refresh, SYNC_REFRESH_INTERVAL);
   });

@@ -1,5 +1,5 @@
 import { addToCart, emptyCart, repriceCart, type Cart, type CartItem } from '@point-sale/core/sales/cart';
-import type { Operator } from '@point-sale/till/access/operator';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { saveCart } from '@point-sale/till/sales/open-cart';
 import { create } from 'zustand';
 import { i18n } from '@/lib/i18n';

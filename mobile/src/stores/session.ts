@@ -1,6 +1,7 @@
-import { adoptSession, forgetSession, resumeSession, type Session } from '@point-sale/till/access/session';
-import { startSync, type SyncEngine } from '@point-sale/till/sync/engine';
-import type { Till } from '@point-sale/till/till';
+import { forgetSession } from '@point-sale/till/access/session';
+import { adoptSession, resumeSession } from '@point-sale/till/open-till';
+import { startSync, type SyncEngine } from '@point-sale/till/syncing/status';
+import type { Session, Till } from '@point-sale/till/till';
 import { create } from 'zustand';
 import { startStockNotifications } from '@/components/alerts/stock-notifications';
 import { startPhotos } from '@/components/photos/photo-library';
@@ -21,6 +22,8 @@ export interface OpenTill {
 interface SessionState {
   started: boolean;
   startError: unknown;
+  /** While an older version's data is being brought up to date, how much is done, from 0 to 1. */
+  upgraded: number | null;
   /** Null while signed out. */
   open: OpenTill | null;
   /** The server ended the last session; nobody here chose to sign out. */
@@ -38,6 +41,7 @@ const lockedOut = { userId: null, locked: true, passwordProven: false, resetting
 
 export const useSession = create<SessionState>(() => ({
   started: false,
+  upgraded: null,
   startError: null,
   open: null,
   expired: false,
@@ -63,10 +67,16 @@ function run(till: Till): OpenTill {
   return { till, sync, close };
 }
 
+/** Shows the progress of an upgrade, if opening the till needs one. */
+const showingUpgrade = <Opened>(open: (onUpgrade: (upgraded: number) => void) => Promise<Opened>) =>
+  open((upgraded) => useSession.setState({ upgraded })).finally(() =>
+    useSession.setState({ upgraded: null }),
+  );
+
 export async function startApp(): Promise<void> {
   try {
     await Promise.all([prepareHost(), loadPreferences()]);
-    const till = await resumeSession(device);
+    const till = await showingUpgrade((onUpgrade) => resumeSession(device, onUpgrade));
     useSession.setState({ started: true, startError: null, open: till && run(till) });
   } catch (startError) {
     useSession.setState({ startError });
@@ -86,7 +96,7 @@ export async function signOut({ expired = false } = {}): Promise<void> {
 export async function signIn(session: Session, { resettingPin = false } = {}): Promise<void> {
   await signOut();
   await closing;
-  const open = run(await adoptSession(device, session));
+  const open = run(await showingUpgrade((onUpgrade) => adoptSession(device, session, onUpgrade)));
   noteActivity();
   useSession.setState({ open, expired: false, ...lockedOut, passwordProven: true, resettingPin });
 }

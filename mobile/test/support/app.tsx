@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { setOwnPin } from '@point-sale/till/access/pins';
-import { adoptSession } from '@point-sale/till/access/session';
 import { applyChanges } from '@point-sale/till/log/changes';
-import { readBookmark, writeBookmark } from '@point-sale/till/sync/bookmark';
+import { adoptSession } from '@point-sale/till/open-till';
+import { readPullProgress, writePullProgress } from '@point-sale/till/sync/pull-progress';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
@@ -56,7 +56,7 @@ export async function seedTablet() {
     change('user', { id: userId, displayName: 'Owner', role: 'owner', storeIds: [], active: true }),
   ];
   await applyChanges(till.db, founding, 'synced', till);
-  await writeBookmark(till.db, { ...(await readBookmark(till.db)), syncedAt: 1 });
+  await writePullProgress(till.db, { ...(await readPullProgress(till.db)), syncedAt: 1 });
   const owner = { till, userId, storeId };
   await setOwnPin(owner, PIN);
   return owner;

@@ -1,5 +1,5 @@
 import type { SetAccountRequest } from '@point-sale/core/access/api';
-import { mayManage } from '@point-sale/core/access/authorize';
+import { mayManage } from '@point-sale/core/access/permissions';
 import type { Database, Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { MINUTE } from '@point-sale/core/time/days';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from '../database/tables';
 import { HttpError, signedOut } from '../http/errors';
 import type { Services } from '../http/services';
@@ -30,13 +30,14 @@ export async function readSigningKey(db: Database): Promise<string> {
 export const signAccessToken = (app: FastifyInstance, now: number, tabletId: string) =>
   app.jwt.sign({ sub: tabletId }, { expiresIn: ACCESS_TOKEN_LIFE / 1000, clockTimestamp: now });
 
+export const protocolOf = ({ headers }: FastifyRequest) =>
+  Number(headers[PROTOCOL_HEADER] ?? PROTOCOL_VERSION);
+
 /** Runs before the body is read. The token only names the tablet: role and stores are read on every call. */
 export function requireTablet(app: FastifyInstance, { engine, config }: Services) {
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request) => {
-    if (Number(request.headers[PROTOCOL_HEADER] ?? PROTOCOL_VERSION) < PROTOCOL_VERSION) {
-      throw new HttpError(426, 'Update the app on this tablet to sync again.');
-    }
+    if (protocolOf(request) > PROTOCOL_VERSION) throw new HttpError(426, 'Update the server to sync again.');
     const token = await request
       .jwtVerify<{ sub: string }>({ clockTimestamp: config.now() })
       .catch(() => null);

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { RegisterRequest } from '@point-sale/core/access/api';
 import type { User } from '@point-sale/core/access/schemas';
 import { suggestStoreCode } from '@point-sale/core/business/numbering';
-import type { Change } from '@point-sale/core/sync/changes';
+import type { Change } from '@point-sale/core/log/changes';
 import { inScope } from '../database/engine';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
@@ -17,13 +17,14 @@ const SERVER = 'server';
 
 function foundingChanges(request: RegisterRequest, businessId: string, owner: User, at: number): Change[] {
   const { businessName, currency, storeName, timeZone = 'UTC' } = request;
-  const stamp = () => ({
+  const envelope = () => ({
     id: randomUUID(),
     storeId: null,
     tabletId: SERVER,
     actorId: owner.id,
     approverId: null,
     at,
+    stamp: at,
   });
   const business = {
     id: businessId,
@@ -41,9 +42,9 @@ function foundingChanges(request: RegisterRequest, businessId: string, owner: Us
     active: true,
   };
   return [
-    { ...stamp(), kind: 'business', data: business },
-    { ...stamp(), kind: 'store', storeId: store.id, data: store },
-    { ...stamp(), kind: 'user', data: owner },
+    { ...envelope(), kind: 'business', data: business },
+    { ...envelope(), kind: 'store', storeId: store.id, data: store },
+    { ...envelope(), kind: 'user', data: owner },
   ];
 }
 

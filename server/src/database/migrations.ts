@@ -71,8 +71,19 @@ const createTables = (bytesType: ColumnDataType): Migration => ({
   },
 });
 
+const addRecordVersions: Migration = {
+  up: ({ schema }) =>
+    schema
+      .createTable('recordVersions')
+      .addColumn('businessId', 'text', (column) => column.notNull().references('businesses.id'))
+      .addColumn('subject', 'text', (column) => column.notNull())
+      .addColumn('changeIds', 'text', (column) => column.notNull())
+      .addPrimaryKeyConstraint('recordVersionsKey', ['businessId', 'subject'])
+      .execute(),
+};
+
 export async function migrate(db: Database, bytesType: ColumnDataType): Promise<void> {
-  const migrations = { '001-tables': createTables(bytesType) };
+  const migrations = { '001-tables': createTables(bytesType), '002-record-versions': addRecordVersions };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && error.message.includes('previously executed migration')) {

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { permissions, permissionToMake, type Permission } from '@point-sale/core/access/permissions';
+import { permissions, type Permission } from '@point-sale/core/access/permissions';
 import { roles } from '@point-sale/core/access/schemas';
-import { businessWideKinds, changeKinds } from '@point-sale/core/sync/changes';
+import { businessWideKinds, changeKinds, kinds } from '@point-sale/core/log/kinds';
 import { sql } from 'kysely';
 import type { Database } from './tables';
 
 /** The few expressions that each engine spells its own way. */
-export interface Spelling {
+export interface SqlDialect {
   /** The transaction's scope; null when unset. */
   business: string;
   account: string;
@@ -26,14 +26,14 @@ const roleAllows = (member: string, kind: string) =>
   roles
     .map((role) => {
       const allowed = changeKinds.filter((kind) =>
-        permissions[permissionToMake[kind]].some((r) => r === role),
+        permissions[kinds[kind].permission].some((r) => r === role),
       );
       return `(${member}.role = '${role}' and ${kind} in ${list(allowed)})`;
     })
     .join(' or ');
 
 /** The database's own rules, as SQL conditions on a row. They repeat the server's checks, should those fail. */
-function ruleConditions({ business, account, elements, dataField }: Spelling) {
+function ruleConditions({ business, account, elements, dataField }: SqlDialect) {
   const storesOf = (array: string) => `(select store.value from ${elements(array)} as store)`;
   const someMember = (alias: string, condition: string) =>
     `exists (select 1 from members ${alias} where ${alias}.business_id = ${business} and ${condition})`;
@@ -45,6 +45,9 @@ function ruleConditions({ business, account, elements, dataField }: Spelling) {
     or (${role} <> 'owner' and not exists (select 1 from ${elements(storeIds)} as theirs
       where theirs.value not in ${storesOf('m.store_ids')}))))`;
   const managesTarget = manages('t.role', 't.store_ids');
+  // An edit that carries no role or stores grants nothing, so it needs only the right to manage its user.
+  const mayGrant = (row: string) =>
+    manages(`coalesce(${dataField(`${row}.body`, 'role')}, 'cashier')`, dataField(`${row}.body`, 'storeIds'));
 
   const mayMake = (row: string, userId: string, standing = 'm.active = 1') =>
     someMember(
@@ -53,7 +56,7 @@ function ruleConditions({ business, account, elements, dataField }: Spelling) {
       and (${row}.store_id is null or m.role = 'owner' or ${row}.store_id in ${storesOf('m.store_ids')})
       and case ${row}.kind
         when 'business' then ${dataField(`${row}.body`, 'id')} = ${business}
-        when 'user' then ${manages(dataField(`${row}.body`, 'role'), dataField(`${row}.body`, 'storeIds'))}
+        when 'user' then ${mayGrant(row)}
           and not ${someMember('t', `t.id = ${dataField(`${row}.body`, 'id')} and not ${managesTarget}`)}
         when 'userPin' then
           ${someMember('t', `t.id = ${dataField(`${row}.body`, 'id')} and (t.id = m.id or ${managesTarget})`)}
@@ -89,8 +92,8 @@ function ruleConditions({ business, account, elements, dataField }: Spelling) {
 }
 
 /** Each guarded table, with the conditions to read a row and to add one. No row is ever changed or removed. */
-export function guardedTables(spelling: Spelling) {
-  const { readChange, addChange, usePhoto } = ruleConditions(spelling);
+export function guardedTables(dialect: SqlDialect) {
+  const { readChange, addChange, usePhoto } = ruleConditions(dialect);
   return [
     { table: 'changes', read: readChange, add: addChange },
     { table: 'photos', read: usePhoto, add: usePhoto },

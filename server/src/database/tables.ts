@@ -1,5 +1,5 @@
 import type { Role } from '@point-sale/core/access/schemas';
-import type { ChangeKind } from '@point-sale/core/sync/changes';
+import type { ChangeKind } from '@point-sale/core/log/changes';
 import type { Kysely } from 'kysely';
 
 export interface Tables {
@@ -46,6 +46,11 @@ export interface Tables {
     size: number;
     body: string;
   };
+  /**
+   * For a record that has been edited, the ids of the changes still in effect, as JSON, so that its past is not read again.
+   * Backups leave it out: a record with no row is read whole.
+   */
+  recordVersions: { businessId: string; subject: string; changeIds: string };
   photos: { businessId: string; hash: string; bytes: Buffer };
   /** Views of what the transaction's scope may read. */
   visibleChanges: Tables['changes'];

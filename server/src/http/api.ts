@@ -1,6 +1,6 @@
+import { healthAnswer, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { sql } from 'kysely';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { requireTablet } from '../accounts/authenticate';
 import { accountRoutes } from '../accounts/routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
@@ -11,14 +11,14 @@ import type { Services } from './services';
 const health = {
   summary: 'Check that the server and its database answer',
   security: [],
-  response: { 200: z.object({ status: z.literal('ok') }) },
+  response: { 200: healthAnswer },
 };
 
 export const apiRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   app.get('/health', { schema: health }, async () => {
     await sql`select 1`.execute(services.engine.db);
-    return { status: 'ok' as const };
+    return { status: 'ok' as const, protocol: PROTOCOL_VERSION };
   });
   await app.register(signInRoutes, services);
   await app.register(async (signedIn) => {

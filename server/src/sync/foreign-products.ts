@@ -1,16 +1,15 @@
 import type { Member } from '@point-sale/core/access/permissions';
 import { inBatches } from '@point-sale/core/collections';
+import type { LoggedChange } from '@point-sale/core/log/changes';
+import { productIdsOf } from '@point-sale/core/log/kinds';
+import { ownSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Change } from '@point-sale/core/sync/changes';
 import { receivedStoreIds } from '../accounts/members';
 import type { Database } from '../database/tables';
+import { VALUES_PER_QUERY } from './log';
 
-const SUBJECTS_PER_QUERY = 1000;
-
-const productSubjectsOf = ({ data }: Change) =>
-  [data, ...('lines' in data ? data.lines : [])].flatMap((part) =>
-    'productId' in part ? `product:${part.productId}` : [],
-  );
+const productSubjectsOf = (change: LoggedChange) =>
+  productIdsOf(change).map((id) => ownSubject('product', id));
 
 /**
  * Tablets keep stock and cost by product alone. The function that this returns refuses a change
@@ -20,13 +19,13 @@ export async function guardForeignProducts(
   trx: Database,
   businessId: string,
   account: Member | undefined,
-  changes: Change[],
+  changes: LoggedChange[],
 ) {
   const storeIds = account && receivedStoreIds(account);
   if (!storeIds) return () => {};
   const subjects = [...new Set(changes.flatMap(productSubjectsOf))];
   const foreign = new Set<string>();
-  for (const batch of inBatches(subjects, SUBJECTS_PER_QUERY)) {
+  for (const batch of inBatches(subjects, VALUES_PER_QUERY)) {
     const rows = await trx
       .selectFrom('visibleChanges')
       .select('subject')
@@ -36,7 +35,7 @@ export async function guardForeignProducts(
       .execute();
     for (const { subject } of rows) foreign.add(subject);
   }
-  return (change: Change) => {
+  return (change: LoggedChange) => {
     if (productSubjectsOf(change).some((subject) => foreign.has(subject)))
       throw new Refusal('forbidden', 'That product belongs to another store.');
   };

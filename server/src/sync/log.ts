@@ -1,10 +1,12 @@
 import { inBatches } from '@point-sale/core/collections';
-import { isLedgerChange, toLedgerDigest } from '@point-sale/core/purchasing/digest';
-import type { Change } from '@point-sale/core/sync/changes';
-import { subjectOf } from '@point-sale/core/sync/subjects';
+import type { LoggedChange } from '@point-sale/core/log/changes';
+import { subjectOf } from '@point-sale/core/log/kinds';
+import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
+import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import type { Database } from '../database/tables';
 
 const ROWS_PER_INSERT = 100;
+export const VALUES_PER_QUERY = 1000;
 
 export interface Sender {
   businessId: string;
@@ -23,9 +25,9 @@ export const lockLog = (trx: Database, businessId: string, adding = 0) =>
     .executeTakeFirstOrThrow();
 
 /** A ledger entry is followed by its digest, the row that managers of other stores get in its place. */
-function rowsOf(change: Change, { businessId, tabletId, vouchedBy }: Sender) {
-  const row = (id: string, subject: string, content: Change) => {
-    const body = JSON.stringify(content);
+function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sender) {
+  const row = (id: string, subject: string, content: LoggedChange) => {
+    const body = toStoredText(content);
     return {
       businessId,
       id,
@@ -40,14 +42,15 @@ function rowsOf(change: Change, { businessId, tabletId, vouchedBy }: Sender) {
     };
   };
   const itself = row(change.id, subjectOf(change), change);
-  if (!isLedgerChange(change)) return [itself];
+  const digest = toLedgerDigest(change);
+  if (!digest) return [itself];
   // No change can have this id or subject, so a push never meets the digest.
   const name = `digest/${change.id}`;
-  return [itself, row(name, name, toLedgerDigest(change))];
+  return [itself, row(name, name, digest)];
 }
 
 /** Numbers come from the counter row, which leaves no gaps for a pull to skip. Returns the last. */
-export async function appendToLog(trx: Database, sender: Sender, changes: Change[]) {
+export async function appendToLog(trx: Database, sender: Sender, changes: LoggedChange[]) {
   const rows = changes.flatMap((change) => rowsOf(change, sender));
   const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
   const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
@@ -59,15 +62,18 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Change
 export async function readChangesBy(
   trx: Database,
   businessId: string,
-  column: 'id' | 'subject',
-  values: string[],
+  column: 'id' | 'subject' | 'kind',
+  values: readonly string[],
 ) {
-  if (values.length === 0) return [];
-  const rows = await trx
-    .selectFrom('visibleChanges')
-    .select('body')
-    .where('businessId', '=', businessId)
-    .where(column, 'in', values)
-    .execute();
-  return rows.map(({ body }) => JSON.parse(body) as Change);
+  const changes: LoggedChange[][] = [];
+  for (const batch of inBatches([...new Set(values)], VALUES_PER_QUERY)) {
+    const rows = await trx
+      .selectFrom('visibleChanges')
+      .select('body')
+      .where('businessId', '=', businessId)
+      .where(column, 'in', batch)
+      .execute();
+    changes.push(rows.map(fromStoredRow));
+  }
+  return changes.flat();
 }

@@ -51,6 +51,18 @@ async function readPage(trx: Database, caller: Caller, from: Cursor, lastSeq: nu
   return { seq, rows: sizes.length > 0 ? await upTo(seq).select(['subject', 'body']).execute() : [] };
 }
 
+/** What `readPage` leaves out because the tablet sent it. */
+async function readOwnIds(trx: Database, caller: Caller, after: number, upTo: number) {
+  if (upTo <= after) return [];
+  const rows = await visibleTo(trx, caller)
+    .select('id')
+    .where('seq', '>', after)
+    .where('seq', '<=', upTo)
+    .where('sentBy', '=', caller.tabletId)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** Returns the answer as JSON text: the stored changes are spliced in without being parsed. */
 export function pullChanges(
   { engine, config }: Services,
@@ -85,6 +97,7 @@ export function pullChanges(
     const page: Omit<PullAnswer, 'changes'> = {
       cursor: writeCursor({ ...from, seq }),
       remaining: lastSeq - seq,
+      ownIds: own ? [] : await readOwnIds(trx, caller, Math.max(from.seq, from.startedAt), seq),
       restart,
       storeIds,
       serverTime: config.now(),

@@ -1,6 +1,8 @@
+import type { LoggedChange } from '@point-sale/core/log/changes';
+import { parseChange } from '@point-sale/core/log/parse';
+import { fromStored } from '@point-sale/core/log/stored';
 import { Refusal } from '@point-sale/core/refusal';
 import type { PushAnswer, Rejection } from '@point-sale/core/sync/api';
-import { parseChange, type Change } from '@point-sale/core/sync/changes';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Caller } from '../accounts/caller';
 import { saveMember } from '../accounts/members';
@@ -10,6 +12,7 @@ import { aboutField } from '../http/errors';
 import { prepareAdmission, type Admitted } from './admission';
 import { storesDigest, writeCursor } from './cursor';
 import { appendToLog, lockLog, type Sender } from './log';
+import { saveRecordVersions } from './subjects';
 
 function rejectionOf(id: string, error: unknown, log: FastifyBaseLogger): Rejection {
   if (error instanceof Refusal) {
@@ -23,15 +26,21 @@ function rejectionOf(id: string, error: unknown, log: FastifyBaseLogger): Reject
 
 /** Writes up to each edit of a user in turn, so that the database's rules see the staff as the checks did. */
 async function writeAdmitted(trx: Database, sender: Sender, admitted: Admitted[]) {
-  let run: Change[] = [];
+  let run: LoggedChange[] = [];
   let lastSeq: number | undefined;
-  for (const [index, { change, member }] of admitted.entries()) {
+  for (const [index, { change, record }] of admitted.entries()) {
+    const member = record?.kind === 'user' && record.data;
     run.push(change);
     if (!member && index < admitted.length - 1) continue;
     lastSeq = await appendToLog(trx, sender, run);
     if (member) await saveMember(trx, sender.businessId, member);
     run = [];
   }
+  await saveRecordVersions(
+    trx,
+    sender.businessId,
+    admitted.flatMap(({ record }) => record ?? []),
+  );
   return lastSeq;
 }
 
@@ -55,7 +64,7 @@ export async function pushChanges(
       }
     });
   }
-  const changes = sift(offer.changes, parseChange);
+  const changes = sift(offer.changes, (stored) => parseChange(fromStored(stored)));
 
   // The checks read the whole business, since an id or a subject may be taken in another store.
   const cursor = await inScope(engine, { businessId, accountId: null }, async (trx) => {
@@ -69,7 +78,7 @@ export async function pushChanges(
 
     await engine.enter(trx, caller);
     const seq = (await writeAdmitted(trx, sender, admitted)) ?? lastSeq;
-    if (admitted.some(({ member }) => member)) {
+    if (admitted.some(({ change }) => change.kind === 'user')) {
       await engine.publish(trx, { businessId, topic: 'access', byTabletId: tabletId });
     }
     if (seq > lastSeq) await engine.publish(trx, { businessId, topic: 'changes', byTabletId: tabletId });

@@ -1,8 +1,17 @@
 import type { ServerResponse } from 'node:http';
 import { LIMITS } from '@point-sale/core/limits';
-import { pullAnswer, pullRequest, pushAnswer, pushRequest, type PullAnswer } from '@point-sale/core/sync/api';
+import {
+  PROTOCOL_VERSION,
+  pullAnswer,
+  pullRequest,
+  pushAnswer,
+  pushRequest,
+  type PullAnswer,
+} from '@point-sale/core/sync/api';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { protocolOf } from '../accounts/authenticate';
 import { noteSync } from '../accounts/tablets';
+import { HttpError } from '../http/errors';
 import { queueCalls } from '../http/queue';
 import type { Services } from '../http/services';
 import { streamEvents } from './events';
@@ -42,12 +51,18 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
   app.get(
     '/sync/pull',
     { schema: schemas.pull, onRequest: queueCalls(CALLS_AT_ONCE) },
-    async ({ caller, query, log }, reply) => {
-      const page = await pullChanges(services, caller, query);
+    async (request, reply) => {
+      const { caller, query, log } = request;
+
       // A full disk must not keep tablets from reading.
       await noteSync(engine.db, caller, query.failed, config.now()).catch((err: unknown) =>
         log.error({ err }, 'the time of a sync could not be saved'),
       );
+      // An older tablet's pushes are taken, but it would drop the kinds and fields that it does not know.
+      if (protocolOf(request) < PROTOCOL_VERSION)
+        throw new HttpError(426, 'Update the app on this tablet to sync again.');
+
+      const page = await pullChanges(services, caller, query);
       // Fastify sends text as it is, so the page reaches the tablet as the answer that it spells.
       return reply.type('application/json').send(page as unknown as PullAnswer);
     },

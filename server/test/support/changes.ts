@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { businessWideKinds } from '@point-sale/core/log/kinds';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import { priceDelivery, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { priceRefund } from '@point-sale/core/sales/refunds';
-import { businessWideKinds } from '@point-sale/core/sync/changes';
 
 const day = '2027-03-01';
 const vendorId = 'mill';
@@ -108,6 +108,7 @@ const samples = {
   }),
   typedCost: () => ({ productId, unitCost: 10_000 }),
   stockAdjustment: () => ({ productId, delta: 5000, reason: 'count', note: '' }),
+  stockCount: () => ({ productId, counted: 5000, reason: 'count', note: '' }),
   expense: ({ id }) => ({
     id,
     day,
@@ -147,6 +148,7 @@ const samples = {
     expectedOn: null,
     note: '',
     keptDeliveryIds: [],
+    reviewedEditIds: [],
     archived: false,
   }),
   orderLine: ({ id, target }) => ({
@@ -156,9 +158,10 @@ const samples = {
     position: 0,
     packs: 10_000,
     removed: false,
+    amended: false,
   }),
-  orderSent: ({ target }) => ({ orderId: target.data.id, vendorId, day, deliveryIds: [] }),
-  orderCancelled: ({ target }) => target.data,
+  orderSent: ({ target }) => ({ orderId: target.data.id, vendorId, day, lineChangeIds: [] }),
+  orderCancelled: ({ target }) => ({ orderId: target.data.orderId, vendorId, day, deliveryIds: [] }),
   delivery: ({ id }) => ({
     ...{
       vendorId,
@@ -170,7 +173,11 @@ const samples = {
       freight: 0,
       freightTax: 0,
     },
-    ...priceDelivery([{ ...packed, units: 6000, orderLineId: null, excess: 0, base: 0 }], 0, 2),
+    ...priceDelivery(
+      [{ ...packed, units: 6000, orderLineId: null, excess: 0, base: 0, since: null, happenedAt: null }],
+      0,
+      2,
+    ),
   }),
   vendorReturn: ({ target }) => ({
     ...{
@@ -232,8 +239,27 @@ export function changeMaker({ businessId, ...defaults }) {
       ...envelope,
     };
     const storeId = businessWideKinds.includes(kind) ? null : stamp.storeId;
-    return { ...stamp, kind, storeId, data: { ...samples[kind]({ ...stamp, businessId, target }), ...data } };
+    return {
+      ...stamp,
+      stamp: stamp.at,
+      kind,
+      storeId,
+      data: { ...samples[kind]({ ...stamp, businessId, target }), ...data },
+    };
   }
+  /** An edit of the record that `creation` made. */
+  make.edit = (creation, fields, envelope = {}) => {
+    const at = clock++;
+    return {
+      ...creation,
+      id: randomUUID(),
+      at,
+      stamp: at,
+      edit: { creationId: creation.id },
+      data: { id: creation.data.id, ...fields },
+      ...envelope,
+    };
+  };
   /** A change of the kind, last, after those that it needs. */
   make.chain = (kind, storeId = defaults.storeId) => {
     const before = needs[kind] ? make.chain(needs[kind], storeId) : [];

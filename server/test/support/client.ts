@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { createHash, randomUUID } from 'node:crypto';
+import { fromStored, toStored } from '@point-sale/core/log/stored';
 import { changeMaker } from './changes';
 
 export async function call(url, method, path, body?, headers = {}) {
@@ -22,7 +23,7 @@ export function tabletAt(url, session) {
   const bearer = { authorization: `Bearer ${session.accessToken}` };
   const send = (method, path, body?, headers?) => call(url, method, path, body, { ...bearer, ...headers });
   const push = async (changes, options = {}) =>
-    (await send('POST', '/sync/push', { changes, ...options })).body;
+    (await send('POST', '/sync/push', { changes: changes.map(toStored), ...options })).body;
   return {
     session,
     bearer,
@@ -48,7 +49,7 @@ export function tabletAt(url, session) {
         ...pages[0],
         cursor: pages.at(-1).cursor,
         pages,
-        changes: pages.flatMap((page) => page.changes),
+        changes: pages.flatMap((page) => page.changes).map(fromStored),
       };
     },
     putPhoto: (bytes, hash = sha256(bytes)) =>

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { changeKinds } from '@point-sale/core/sync/changes';
+import { changeKinds } from '@point-sale/core/log/kinds';
 import { readConfig } from '../../src/config';
 import { databaseFile } from '../../src/database/open';
 import { startServer } from '../../src/start';

@@ -1,7 +1,10 @@
 import swagger from '@fastify/swagger';
+import { changeKinds } from '@point-sale/core/log/kinds';
+import { envelope } from '@point-sale/core/log/parse';
 import { errorAnswer, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
-import { changeKinds, dataSchemas, envelope } from '@point-sale/core/sync/changes';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { kinds } from '@point-sale/core/log/kinds';
+import { CHANGE_FORMAT } from '@point-sale/core/log/upgrade';
 import { z } from 'zod';
 import { openDatabase, withEngine } from '../../src/database/open';
 import { addRoutes, createApp } from '../../src/http/app';
@@ -9,8 +12,11 @@ import { configOf, newEnvironment } from './storage';
 
 const ref = (name) => ({ $ref: `#/components/schemas/${name}` });
 const jsonSchema = (schema) => ({ ...z.toJSONSchema(schema, { io: 'input' }), $schema: undefined });
-const changeSchema = (kind) =>
-  jsonSchema(envelope.extend({ kind: z.literal(kind), data: dataSchemas[kind] }));
+const changeSchema = (kind) => {
+  const { type, schema } = kinds[kind];
+  const data = type === 'fact' ? schema : z.object(schema.shape).partial().required({ id: true });
+  return jsonSchema(envelope.extend({ v: z.literal(CHANGE_FORMAT), kind: z.literal(kind), data }));
+};
 
 async function describeRoutes(engine, config) {
   const app = await createApp(config);

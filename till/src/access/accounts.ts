@@ -1,9 +1,11 @@
 import { accountsAnswer, doneAnswer, type SetAccountRequest } from '@point-sale/core/access/api';
-import { mayManage, notAllowed } from '@point-sale/core/access/authorize';
+import { notAllowed } from '@point-sale/core/access/authorize';
+import { mayManage } from '@point-sale/core/access/permissions';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { serverOf } from '../sync/client';
 import { ServerRefusal } from '../sync/http';
 import type { Till } from '../till';
-import { requirePermission, type Operator } from './operator';
 
 // Sign-ins live on the server, so all of this needs a connection.
 
@@ -22,6 +24,7 @@ export async function readSignIn(operator: Operator, userId: string): Promise<{ 
   const { accounts } = await serverOf(operator.till)({ url: '/auth/accounts' }, accountsAnswer);
   return { email: accounts.find((account) => account.userId === userId)?.email ?? null };
 }
+readSignIn.reads = topics();
 
 export async function giveSignIn(operator: Operator, request: SetAccountRequest): Promise<void> {
   const { user, users } = await requirePermission(operator, 'manageUsers');

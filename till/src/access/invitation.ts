@@ -1,8 +1,9 @@
 import { setupDetails } from '@point-sale/core/access/setup';
 import { Refusal } from '@point-sale/core/refusal';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { callServer, createHttp } from '../sync/http';
-import { serverAddress } from '../sync/server-address';
-import { requirePermission, type Operator } from './operator';
+import { serverAddress } from './server-address';
 
 const SETUP_CODE = /^https?:\/\/\S+\/setup$/;
 const LOOPBACK = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])([:/]|$)/i;
@@ -23,6 +24,7 @@ export async function readInvitation(operator: Operator) {
   const needsAuthority = https && url?.startsWith('http:');
   return { setupUrl: url && `${url}/setup`, fingerprint: needsAuthority ? https.fingerprint : null };
 }
+readInvitation.reads = topics();
 
 /**
  * The server address for a scanned setup code. The server's name outlasts the address in the code, so it is taken

@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { localValue } from '../database/local-values';
 import type { Database } from '../database/tables';
 import { readRecord, readRecords } from '../log/records';
-import { write, type Writer } from '../log/write';
+import type { Operator } from '../operations/operator';
+import { write, type Writer } from '../operations/write';
 import type { Till } from '../till';
-import type { Operator } from './operator';
 
 const TRIES = 5;
 const LOCKOUT = 5 * MINUTE;

@@ -1,23 +1,23 @@
-import { mayManage, notAllowed } from '@point-sale/core/access/authorize';
-import { shareAStore, worksIn } from '@point-sale/core/access/permissions';
-import { roles, type User } from '@point-sale/core/access/schemas';
+import { notAllowed } from '@point-sale/core/access/authorize';
+import { mayManage, shareAStore, worksIn } from '@point-sale/core/access/permissions';
+import { roles, user as userSchema, type User } from '@point-sale/core/access/schemas';
+import { parseOrRefuse } from '@point-sale/core/fields';
+import { topics } from '../log/news';
 import { readRecords } from '../log/records';
-import { write } from '../log/write';
+import { requirePermission, type Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import type { Till } from '../till';
-import { requirePermission, type Operator } from './operator';
 import { recordPin, requirePinStillUnique } from './pins';
 
-/** Creates a user, or edits one when `id` is given. A PIN is set only when one is given. */
-export const saveUser = (
-  operator: Operator,
-  { pin, ...input }: Omit<User, 'id'> & { id?: string; pin?: string },
-) =>
+/** Creates a user, or changes the given fields of the one with `id`. A PIN is set only when one is given. */
+export const saveUser = (operator: Operator, { pin, ...input }: Partial<User> & { pin?: string }) =>
   write(operator, async (writer) => {
-    const user = { ...input, id: input.id ?? writer.newId() };
-    const before = writer.users.find(({ id }) => id === user.id);
+    const before = writer.users.find(({ id }) => id === input.id);
     // First, or "that PIN is taken" would let anyone at the till test guesses.
     writer.require('manageUsers');
-    if (JSON.stringify({ ...before, ...user }) !== JSON.stringify(before)) writer.record('user', user);
+    const user = parseOrRefuse(userSchema, { ...before, ...input, id: input.id ?? writer.newId() });
+    if (before) writer.edit('user', before, user);
+    else writer.record('user', user);
     if (pin !== undefined) await recordPin(operator.till, writer, user, pin);
     else if (before) await requirePinStillUnique(writer, before, user);
     return user.id;
@@ -40,9 +40,11 @@ export async function listUsers(operator: Operator) {
     .sort((a, b) => Number(b.active) - Number(a.active) || byRoleAndName(a, b))
     .map((user) => ({ ...user, editable: mayManage(self, user) && mayManage(account, user) }));
 }
+listUsers.reads = topics();
 
 export async function readUserToEdit(operator: Operator, userId: string): Promise<User | null> {
   const user = (await listUsers(operator)).find(({ id }) => id === userId) ?? null;
   if (user && !user.editable) throw notAllowed();
   return user;
 }
+readUserToEdit.reads = topics();

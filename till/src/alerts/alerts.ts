@@ -1,7 +1,8 @@
 import { byId } from '@point-sale/core/collections';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import { readProducts, type ProductView } from '../catalog/product-queries';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { readReorderSuggestions, reorderAll, type ReorderSuggestion } from '../purchasing/reorder';
 import { severities } from './projection';
 
@@ -24,6 +25,7 @@ export async function countAlerts(operator: Operator): Promise<{ low: number; ou
     .select([count(severities.low).as('low'), count(severities.out).as('out')])
     .executeTakeFirstOrThrow();
 }
+countAlerts.reads = topics('catalog', 'stock');
 
 export async function listAlerts(
   operator: Operator,
@@ -41,6 +43,7 @@ export async function listAlerts(
     return product && suggestion ? [{ ...product, crossedAt, suggestion }] : [];
   });
 }
+listAlerts.reads = topics('catalog', 'stock', 'purchasing');
 
 /** Puts every low and out product on its vendor's draft order, and returns the drafts' ids. */
 export async function reorderAlerts(operator: Operator): Promise<string[]> {

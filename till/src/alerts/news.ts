@@ -2,10 +2,9 @@ import type { Product } from '@point-sale/core/catalog/schemas';
 import { stockState, type StockState } from '@point-sale/core/stock/state';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
-import { backgroundOf } from '../database/connect';
-import { createPacer } from '../database/pacer';
 import type { Database } from '../database/tables';
-import { movementsOf } from '../stock/movements';
+import { inSlices } from '../log/slices';
+import { readStockHistory } from '../stock/movements';
 import type { Till } from '../till';
 import { severities } from './projection';
 
@@ -43,7 +42,7 @@ const idsOf = (rows: Untold[]) => rows.map(([productId]) => productId);
 async function markTold(till: Till, rows: Untold[]) {
   if (rows.length === 0) return;
   // The severity that was read, not the present one: a sale may have come in between.
-  await createPacer(till.db).inSlices(rows, async (trx, slice) => {
+  await inSlices(till, rows, async (trx, slice) => {
     await sql`update stockAlerts
       set told = value ->> 1, crossedAt = case when value ->> 1 > told then ${till.device.now()} else crossedAt end
       from json_each(${JSON.stringify(slice)}) where productId = value ->> 0`.execute(trx);
@@ -76,7 +75,7 @@ async function newsOf(db: Database, rows: Untold[], mostSingle: number): Promise
 
 /** The products that fell to low or out since the last call. Each crossing is returned once. */
 export async function takeCrossings(till: Till, storeId: string): Promise<StockNews | null> {
-  const { db } = backgroundOf(till.db);
+  const { db } = till;
   const changed = await readUntold(db, storeId, 'known');
   const fallen = changed.filter(([, severity, told]) => severity > (told ?? 0));
   const news = await newsOf(db, fallen, MOST_SINGLE_NOTICES);
@@ -86,7 +85,7 @@ export async function takeCrossings(till: Till, storeId: string): Promise<StockN
 
 /** From now on, new products that have enough stock can cross. Returns how many new ones are short already. */
 export async function meetNewProducts(till: Till, storeId: string): Promise<number> {
-  const arrivals = await readUntold(backgroundOf(till.db).db, storeId, 'new');
+  const arrivals = await readUntold(till.db, storeId, 'new');
   const stocked = arrivals.filter(([, severity]) => severity === severities.ok);
   await markTold(till, stocked);
   return arrivals.length - stocked.length;
@@ -94,10 +93,10 @@ export async function meetNewProducts(till: Till, storeId: string): Promise<numb
 
 /** The products that were short when they arrived. One that was only just created, and has lost no stock, is no news. */
 export async function takeShortArrivals(till: Till, storeId: string): Promise<StockNews | null> {
-  const { db } = backgroundOf(till.db);
+  const { db } = till;
   const short = (await readUntold(db, storeId, 'new')).filter(([, severity]) => severity > severities.ok);
-  const hasLostStock = (productId: string) =>
-    movementsOf(db, productId).select('at').where('delta', '<', 0).limit(1).executeTakeFirst();
+  const hasLostStock = async (productId: string) =>
+    (await readStockHistory(db, productId)).some(({ delta }) => delta < 0);
   const [first, second] = idsOf(short);
   const news = second || (first && (await hasLostStock(first))) ? await newsOf(db, short, 1) : null;
   await markTold(till, short);

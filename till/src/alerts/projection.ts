@@ -2,23 +2,26 @@ import type { StockState } from '@point-sale/core/stock/state';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import type { Projection } from '../log/projection';
+import { touched, type Projection } from '../log/projection';
+import { productsMoved } from '../stock/levels';
 
 export const severities = { ok: 0, low: 1, out: 2 } as const satisfies Record<StockState, number>;
 
-export interface AlertsTables {
-  /** Each product's stock state, and what this tablet has said of it. A rebuild leaves the latter alone. */
-  stockAlerts: {
-    productId: string;
-    storeId: string;
-    sortName: string;
-    /** Null for a product that is archived or dropped, which raises no alert. */
-    reorderLevel: number | null;
-    severity: number;
-    /** The severity when the tablet last looked; null for a product that it has not seen before. */
-    told: number | null;
-    crossedAt: number | null;
-  };
+declare module '../database/tables' {
+  interface Tables {
+    /** Each product's stock state, and what this tablet has said of it. A rebuild leaves the latter alone. */
+    stockAlerts: {
+      productId: string;
+      storeId: string;
+      sortName: string;
+      /** Null for a product that is archived or dropped, which raises no alert. */
+      reorderLevel: number | null;
+      severity: number;
+      /** The severity when the tablet last looked; null for a product that it has not seen before. */
+      told: number | null;
+      crossedAt: number | null;
+    };
+  }
 }
 
 /** Copies what an alert needs of its product, so that a sale never has to read the product's wide row. */
@@ -38,14 +41,15 @@ const severity = sql`(
   from (select coalesce((select qty from stock where productId = stockAlerts.productId), 0) as qty))`;
 
 export const alertsProjection: Projection = {
+  version: 1,
   tables: {},
   rowsOf: () => [],
-  async afterWrite(db, { products = [], stock = [] }) {
-    const edited = products.map(({ id }) => id);
-    const touched = [...edited, ...stock.map(({ productId }) => productId)];
+  async afterWrite(db, changed) {
+    const edited = touched(changed, 'products').map(({ id }) => id);
+    const ids = [...edited, ...productsMoved(changed)];
     if (edited.length > 0) await noteProducts(db, edited);
-    if (touched.length === 0) return;
+    if (ids.length === 0) return;
     await sql`update stockAlerts set severity = ${severity}
-      where productId in ${anyOf(touched)} and severity != ${severity}`.execute(db);
+      where productId in ${anyOf(ids)} and severity != ${severity}`.execute(db);
   },
 };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { currentStore } from '../business/stores';
-import { backgroundOf } from '../database/connect';
-import { readBookmark } from '../sync/bookmark';
+import { topics } from '../log/news';
+import { readPullProgress } from '../sync/pull-progress';
 import type { SyncEngine } from '../sync/engine';
 import type { Till } from '../till';
 import { meetNewProducts, takeCrossings, takeShortArrivals, type StockNews } from './news';
@@ -16,7 +16,7 @@ export function watchStock(
   report: (news: StockNews) => void,
   quiet = ARRIVALS_QUIET,
 ): () => void {
-  const { db } = backgroundOf(till.db);
+  const { db } = till;
   let queue = Promise.resolve();
   let queued = false;
   let stopped = false;
@@ -38,10 +38,10 @@ export function watchStock(
 
   async function look() {
     queued = false;
-    const { syncedAt, remaining } = await readBookmark(db);
+    const { syncedAt, remaining } = await readPullProgress(db);
     // In the middle of a pull, stock is history. A pull that was cut off must not silence this tablet's own sales.
     if (syncedAt === null || (remaining > 0 && status.getState().connection === 'online')) return;
-    const store = await currentStore({ ...till, db });
+    const store = await currentStore(till);
     if (!store) return;
     const tell = (news: StockNews | null) => news && report(news);
 
@@ -57,7 +57,9 @@ export function watchStock(
   }
 
   const subscriptions = [
-    till.subscribe(enqueue),
+    till.subscribe(
+      ({ changed }) => changed.some((topic) => topics('catalog', 'stock').includes(topic)) && enqueue(),
+    ),
     status.subscribe((now, before) => {
       if (now.connection !== before.connection || (now.lastSyncAt && !before.lastSyncAt)) enqueue();
     }),

@@ -1,12 +1,18 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
-import { store as storeSchema, type Store, type StoreSettings } from '@point-sale/core/business/schemas';
+import {
+  defaultStoreSettings,
+  store as storeSchema,
+  type Store,
+  type StoreSettings,
+} from '@point-sale/core/business/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
 import { isTimeZone } from '@point-sale/core/time/days';
-import { readWorkplace, requirePermission, type Operator } from '../access/operator';
 import { localValue } from '../database/local-values';
-import { readRecords } from '../log/records';
-import { write } from '../log/write';
+import { topics } from '../log/news';
+import { readRecord, readRecords } from '../log/records';
+import { readWorkplace, requirePermission, type Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import type { Till } from '../till';
 
 const chosenStore = localValue<string>('storeId');
@@ -29,34 +35,50 @@ export async function listOwnStores(operator: Operator): Promise<Store[]> {
   const { can } = await readWorkplace(operator);
   return (await listStores(operator.till)).filter(({ id, active }) => active && can('manageSettings', id));
 }
+listOwnStores.reads = topics();
 
 export async function listAllStores(operator: Operator): Promise<Store[]> {
   await requirePermission(operator, 'manageStores');
   return listStores(operator.till);
 }
+listAllStores.reads = topics();
 
 export const readStore = async (operator: Operator, storeId: string) =>
   (await listAllStores(operator)).find(({ id }) => id === storeId) ?? null;
+readStore.reads = topics();
 
 export async function chooseStore(operator: Operator, storeId: string): Promise<void> {
   if (!(await listOwnStores(operator)).some(({ id }) => id === storeId)) throw notAllowed();
   await chosenStore.write(operator.till.db, storeId);
-  operator.till.announce('local');
+  operator.till.announce('local', 'setUp');
 }
 
-export const saveStore = (operator: Operator, input: Omit<Store, 'id'> & { id?: string }) =>
+/** Creates a store, or changes the given fields of the one with `id`. */
+export const saveStore = (operator: Operator, input: Partial<Store>) =>
   write(operator, async (writer) => {
-    const store = parseOrRefuse(storeSchema, { ...input, id: input.id ?? writer.newId() });
-    const others = (await listStores(operator.till, writer.db)).filter(({ id }) => id !== store.id);
+    const stores = await listStores(operator.till, writer.db);
+    const stored = stores.find(({ id }) => id === input.id);
+    const store = parseOrRefuse(storeSchema, {
+      defaultRateId: null,
+      active: true,
+      ...stored,
+      ...input,
+      id: input.id ?? writer.newId(),
+    });
+    const others = stores.filter((other) => other !== stored);
     if (!isTimeZone(store.timeZone)) throw new Refusal('invalid', 'Choose a time zone.').at('timeZone');
-    if (others.some(({ code }) => code === store.code)) {
+    if (store.code !== stored?.code && others.some(({ code }) => code === store.code)) {
       throw new Refusal('codeTaken', 'Another store already has that code.').at('code');
     }
     if (![store, ...others].some(({ active }) => active))
       throw new Refusal('lastStore', 'A business needs at least one active store.');
-    writer.record('store', store, { storeId: store.id });
+    if (stored) writer.edit('store', stored, store, { storeId: store.id });
+    else writer.record('store', store, { storeId: store.id });
     return store.id;
   });
 
-export const saveStoreSettings = (operator: Operator, edit: Partial<Omit<StoreSettings, 'id'>>) =>
-  write(operator, ({ record, settings }) => record('storeSettings', { ...settings, ...edit }));
+export const saveStoreSettings = (operator: Operator, fields: Partial<Omit<StoreSettings, 'id'>>) =>
+  write(operator, ({ edit, settings }) => edit('storeSettings', settings, fields));
+
+export const readStoreSettings = async (till: Till, storeId: string) =>
+  (await readRecord(till.db, 'storeSettings', storeId)) ?? defaultStoreSettings(storeId);

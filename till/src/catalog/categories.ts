@@ -1,9 +1,10 @@
 import type { Category } from '@point-sale/core/catalog/schemas';
 import { foldText } from '@point-sale/core/catalog/search';
 import { Refusal } from '@point-sale/core/refusal';
-import { requirePermission, type Operator } from '../access/operator';
-import { readRecords } from '../log/records';
-import { write } from '../log/write';
+import { topics } from '../log/news';
+import { readRecord, readRecords } from '../log/records';
+import { requirePermission, type Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import { readStoreRates } from '../tax/rate-book';
 
 export async function listCategories({ till, storeId }: Operator, db = till.db): Promise<Category[]> {
@@ -12,23 +13,31 @@ export async function listCategories({ till, storeId }: Operator, db = till.db):
     .filter(({ archived }) => !archived)
     .sort((a, b) => a.sortOrder - b.sortOrder || a.name.localeCompare(b.name));
 }
+listCategories.reads = topics();
 
 export const saveCategory = (
   operator: Operator,
-  input: { id?: string; name: string; defaultRateId?: string | null },
+  input: { id?: string; name?: string; defaultRateId?: string | null },
 ) =>
-  write(operator, async ({ db, record, newId }) => {
+  write(operator, async ({ db, record, edit, newId }) => {
     const categories = await listCategories(operator, db);
     const id = input.id ?? newId();
-    if (categories.some((other) => other.id !== id && foldText(other.name) === foldText(input.name.trim()))) {
+    if (
+      categories.some(
+        (other) => other.id !== id && foldText(other.name) === foldText(input.name?.trim() ?? ''),
+      )
+    ) {
       throw new Refusal('nameTaken', 'There is already a category with that name.').at('name');
     }
     const blank = {
+      name: '',
       sortOrder: (categories.at(-1)?.sortOrder ?? -1) + 1,
       defaultRateId: null,
       archived: false,
     };
-    record('category', { ...(categories.find((category) => category.id === id) ?? blank), ...input, id });
+    const stored = await readRecord(db, 'category', id);
+    if (stored) edit('category', stored, input);
+    else record('category', { ...blank, ...input, id });
     return id;
   });
 
@@ -48,21 +57,20 @@ export async function listCategoryViews(operator: Operator) {
     productCount: counts.find(({ categoryId }) => categoryId === category.id)?.count ?? 0,
   }));
 }
+listCategoryViews.reads = topics('catalog');
 
 /** Down the list by `places`, or up if that is negative. */
 export const moveCategory = (operator: Operator, id: string, places: number) =>
-  write(operator, async ({ db, record }) => {
+  write(operator, async ({ db, edit }) => {
     const categories = await listCategories(operator, db);
     const from = categories.findIndex((category) => category.id === id);
     if (from < 0) return;
     categories.splice(Math.max(from + places, 0), 0, ...categories.splice(from, 1));
-    for (const [sortOrder, category] of categories.entries()) {
-      if (sortOrder !== category.sortOrder) record('category', { ...category, sortOrder });
-    }
+    for (const [sortOrder, category] of categories.entries()) edit('category', category, { sortOrder });
   });
 
 export const deleteCategory = (operator: Operator, id: string) =>
-  write(operator, async ({ db, record, store }) => {
+  write(operator, async ({ db, edit, store }) => {
     const inUse = await db
       .selectFrom('products')
       .select('id')
@@ -71,5 +79,5 @@ export const deleteCategory = (operator: Operator, id: string) =>
       .executeTakeFirst();
     if (inUse) throw new Refusal('categoryInUse', 'This category has products. Move them first.');
     const category = (await listCategories(operator, db)).find((candidate) => candidate.id === id);
-    if (category) record('category', { ...category, archived: true });
+    if (category) edit('category', category, { archived: true });
   });

@@ -1,6 +1,7 @@
 import { Refusal } from '@point-sale/core/refusal';
 import { anyOf } from '../database/bulk';
-import type { Writer } from '../log/write';
+import type { Database } from '../database/tables';
+import type { Writer } from '../operations/write';
 
 /** Stock and cost are kept by product alone, so a change made in this store must not name another's. */
 export async function requireOwnProducts({ db, store }: Writer, productIds: readonly string[]) {
@@ -11,4 +12,13 @@ export async function requireOwnProducts({ db, store }: Writer, productIds: read
     .where('storeId', '!=', store.id)
     .executeTakeFirst();
   if (foreign) throw new Refusal('forbidden', 'That product belongs to another store.');
+}
+
+export async function isInStore(db: Database, storeId: string, productId: string): Promise<boolean> {
+  const product = await db
+    .selectFrom('products')
+    .select('storeId')
+    .where('id', '=', productId)
+    .executeTakeFirst();
+  return product?.storeId === storeId;
 }

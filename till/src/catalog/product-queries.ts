@@ -4,10 +4,11 @@ import { stockState, type StockState } from '@point-sale/core/stock/state';
 import type { RateSource } from '@point-sale/core/tax/lookup';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import { severities } from '../alerts/projection';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { readStoreRates } from '../tax/rate-book';
 
 export interface ProductView extends Product {
@@ -98,6 +99,7 @@ export const listProducts = (operator: Operator, filter: ProductFilter = {}) =>
   readViews(operator, (query) =>
     query.where('id', 'in', matchingIds(operator.storeId, filter)).orderBy('sortName'),
   );
+listProducts.reads = topics('catalog', 'stock');
 
 /** The unary plus stops SQLite from walking the store's whole index instead of looking up the ids. */
 export const readProducts = (operator: Operator, ids: readonly string[]) =>
@@ -107,6 +109,7 @@ export const readProducts = (operator: Operator, ids: readonly string[]) =>
 
 export const readProduct = async (operator: Operator, id: string) =>
   (await readProducts(operator, [id]))[0] ?? null;
+readProduct.reads = topics('catalog', 'stock');
 
 /** What a scanner or a typed code names: a barcode first, or else a SKU. */
 export async function findByCode(operator: Operator, code: string): Promise<ProductView | null> {

@@ -1,10 +1,11 @@
 import { DEFAULT_UNIT, product as productSchema, type Product } from '@point-sale/core/catalog/schemas';
 import { barcodeKey, skuKey } from '@point-sale/core/catalog/search';
 import { parseOrRefuse } from '@point-sale/core/fields';
+import { changedFields } from '@point-sale/core/log/edits';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '../access/operator';
-import { write, type Writer } from '../log/write';
-import { lastCostEventAt } from '../stock/costs';
+import type { Operator } from '../operations/operator';
+import { write, type Writer } from '../operations/write';
+import { afterCosts } from '../stock/ordering';
 import { requireOwnProducts } from './own-products';
 
 export interface ProductInput extends Partial<Product> {
@@ -56,8 +57,8 @@ async function requireUniqueCodes(writer: Writer, product: Product) {
 }
 
 /** Call it before recording the product, so that no tablet ever holds the product without its stock. */
-export function recordOpeningStock({ record }: Writer, productId: string, delta = 0): void {
-  if (delta !== 0) record('stockAdjustment', { productId, delta, reason: 'count', note: '' });
+export function recordOpeningStock({ record }: Writer, productId: string, counted = 0): void {
+  if (counted !== 0) record('stockCount', { productId, counted, reason: 'count', note: '' });
 }
 
 /** Creates a product, or changes the given fields of the one with `id`. */
@@ -70,17 +71,21 @@ export const saveProduct = (operator: Operator, { unitCost, openingStock, ...edi
       .select('data')
       .where('id', '=', productId)
       .executeTakeFirst();
-    const current = stored ? (JSON.parse(stored.data) as Product) : blankProduct;
-    const product = parseOrRefuse(productSchema, { ...current, ...edit, id: productId });
-    if (!product.archived) await requireUniqueCodes(writer, product);
+    const current = stored && (JSON.parse(stored.data) as Product);
+    const product = parseOrRefuse(productSchema, { ...(current ?? blankProduct), ...edit, id: productId });
+    const changed = changedFields(current ?? {}, product);
+    // Two tablets can give out one code while apart, which must not block an edit of anything else.
+    const claimsCodes = 'sku' in changed || 'barcode' in changed || 'archived' in changed;
+    if (claimsCodes && !product.archived) await requireUniqueCodes(writer, product);
 
     if (!stored) recordOpeningStock(writer, productId, openingStock);
-    if (JSON.stringify(product) !== stored?.data) writer.record('product', product);
-    if (unitCost !== undefined) {
+    if (current) writer.edit('product', current, product);
+    else writer.record('product', product);
+    if (unitCost !== undefined && (current || unitCost !== 0)) {
       writer.record(
         'typedCost',
         { productId, unitCost },
-        { after: await lastCostEventAt(writer.db, [productId]) },
+        { after: await afterCosts(writer.db, [productId]) },
       );
     }
     return productId;

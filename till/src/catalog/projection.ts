@@ -1,26 +1,10 @@
 import { barcodeKey, foldText, productSearchTerms, skuKey } from '@point-sale/core/catalog/search';
 import type { Projection } from '../log/projection';
-
-export interface CatalogTables {
-  products: {
-    id: string;
-    storeId: string;
-    archived: number;
-    categoryId: string | null;
-    taxRateId: string | null;
-    sortName: string;
-    skuKey: string;
-    barcodeKey: string | null;
-    /** The search terms, each after a space. */
-    searchText: string;
-    reorderLevel: number;
-    data: string;
-  };
-  productTerms: { storeId: string; term: string; productId: string };
-}
+import { catalogTables } from './tables';
 
 export const catalogProjection: Projection = {
-  tables: { products: { key: ['id'] }, productTerms: { key: ['storeId', 'term', 'productId'] } },
+  version: 1,
+  tables: catalogTables,
   rowsOf(changes) {
     const latest = changes.at(-1);
     if (latest?.kind !== 'product' || !latest.storeId) return [];

@@ -8,17 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 import type { SqlConnection } from '../ports';
-import { keepingRecords } from './kept-records';
 import type { Database, Tables } from './tables';
-
-/** The same database, for work that nobody is waiting for. */
-export interface Background {
-  db: Database;
-  /** When anything else last used the database, by `performance.now()`. */
-  lastUsedAt: number;
-}
-
-const backgrounds = new WeakMap<Database, Background>();
 
 /** One connection behind one queue, so that nothing can run inside another caller's transaction. */
 function queuedDriver(sqlite: SqlConnection): Driver {
@@ -72,24 +62,11 @@ export async function connect(sqlite: SqlConnection): Promise<Database> {
   await sqlite.query('pragma page_size = 16384', []);
   await sqlite.query('pragma journal_mode = WAL', []);
   await sqlite.query('pragma synchronous = FULL', []);
+  // On Apple's systems an ordinary fsync stops at the drive's cache.
+  await sqlite.query('pragma fullfsync = ON', []);
   // 64 MB holds the stock, costs and month's totals of 50,000 products, which every page of a sync touches.
   await sqlite.query('pragma cache_size = -64000', []);
   // Otherwise each bulk statement copies the pages that it changes to a file, in case it alone must be undone.
   await sqlite.query('pragma temp_store = MEMORY', []);
-  const driver = queuedDriver(keepingRecords(sqlite));
-  const background: Background = { db: databaseOn(driver), lastUsedAt: -Infinity };
-  const noteUse = () => void (background.lastUsedAt = performance.now());
-  const db = databaseOn({
-    ...driver,
-    acquireConnection: () => (noteUse(), driver.acquireConnection()),
-    releaseConnection: (connection) => (noteUse(), driver.releaseConnection(connection)),
-  });
-  backgrounds.set(db, background);
-  return db;
-}
-
-export function backgroundOf(db: Database): Background {
-  const background = backgrounds.get(db);
-  if (!background) throw new Error('Background work cannot run inside a transaction.');
-  return background;
+  return databaseOn(queuedDriver(sqlite));
 }

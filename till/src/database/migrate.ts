@@ -4,10 +4,11 @@ import { sales } from './migrations/002-sales';
 import { purchasing } from './migrations/003-purchasing';
 import { reports } from './migrations/004-reports';
 import { alerts } from './migrations/005-alerts';
+import { fieldEdits } from './migrations/006-field-edits';
 import type { Database } from './tables';
 
 /** A database's format version is how many of these it has had. A released one is never edited. */
-const migrations = [logAndCatalog, sales, purchasing, reports, alerts];
+const migrations = [logAndCatalog, sales, purchasing, reports, alerts, fieldEdits];
 export const FORMAT_VERSION = migrations.length;
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,28 +1,16 @@
-import type { ChangeKind } from '@point-sale/core/sync/changes';
+import type { ChangeKind } from '@point-sale/core/log/changes';
 import type { Generated, Kysely } from 'kysely';
-import type { CatalogTables } from '../catalog/projection';
-import type { RecordTables } from '../log/records';
-import type { HeldPhotoTables, PhotoUseTables } from '../photos/projection';
-import type { PurchasingTables } from '../purchasing/projection';
-import type { ReportsTables } from '../reports/projection';
-import type { AlertsTables } from '../alerts/projection';
-import type { SalesTables } from '../sales/projection';
-import type { StockTables } from '../stock/projection';
 
 export type SyncState = 'pending' | 'synced' | 'failed';
 
-/** Computed from the changes, and can be rebuilt from them. */
-export interface DerivedTables
-  extends
-    RecordTables,
-    CatalogTables,
-    StockTables,
-    SalesTables,
-    PurchasingTables,
-    ReportsTables,
-    PhotoUseTables {}
+/** Computed from the changes, and rebuilt from them. Each subject adds its own, with `declare module`. */
+export interface DerivedTables {
+  /** The definitions that a business has few of. */
+  records: { kind: ChangeKind; id: string; storeId: string | null; data: string };
+}
 
-export interface Tables extends DerivedTables, AlertsTables, HeldPhotoTables {
+/** A subject adds here the tables that belong to this tablet, which need a migration. */
+export interface Tables extends DerivedTables {
   /** Every change that this tablet holds. The pending ones are the outbox. */
   changes: {
     position: Generated<number>;
@@ -34,6 +22,8 @@ export interface Tables extends DerivedTables, AlertsTables, HeldPhotoTables {
     state: SyncState;
     /** 0 once its effects have been backed out. */
     counts: Generated<0 | 1>;
+    /** 1 once later edits have replaced all that it set. */
+    superseded: Generated<0 | 1>;
     failure: string | null;
     body: string;
   };
@@ -41,7 +31,6 @@ export interface Tables extends DerivedTables, AlertsTables, HeldPhotoTables {
   unrestored: { position: number };
   /** What belongs to this tablet and never syncs. */
   localValues: { key: string; value: string };
-  productCosts: { productId: string; unitCost: number };
 }
 
 export type Database = Kysely<Tables>;

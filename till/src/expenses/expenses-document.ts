@@ -2,7 +2,6 @@ import { groupBy } from '@point-sale/core/collections';
 import type { Expense } from '@point-sale/core/expenses/schemas';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import { sql } from 'kysely';
-import type { Operator } from '../access/operator';
 import {
   requireRoom,
   tableOf,
@@ -11,6 +10,7 @@ import {
   type ExportJob,
   type Translate,
 } from '../exports/document';
+import type { Operator } from '../operations/operator';
 import { headingOf } from '../reports/heading';
 import { openScope, within, type ReportScope } from '../reports/scope';
 import { parseExpense } from './expenses';

@@ -1,15 +1,18 @@
 import type { Expense } from '@point-sale/core/expenses/schemas';
+import { ofKind } from '@point-sale/core/log/changes';
+import { ownSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
 import type { DayRange } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import type { Database } from '../database/tables';
-import { write } from '../log/write';
+import { readSubject } from '../log/changes';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import { requireRange, sumOf, within } from '../reports/scope';
 
 /** The id is chosen when the form opens, so that a double tap makes one expense. */
-export type ExpenseInput = Pick<Expense, 'id' | 'day' | 'category' | 'amount'> &
-  Partial<Pick<Expense, 'tax' | 'rate' | 'note' | 'photo'>>;
+export type ExpenseInput = Pick<Expense, 'id'> & Partial<Omit<Expense, 'archived'>>;
 
 export const parseExpense = ({ data }: { data: string }) => JSON.parse(data) as Expense;
 
@@ -23,23 +26,37 @@ async function findExpense(db: Database, storeId: string, id: string) {
   return row ? parseExpense(row) : null;
 }
 
+/** Creates an expense, or changes the given fields of one. One that was deleted meanwhile stays deleted. */
 export const saveExpense = (operator: Operator, input: ExpenseInput) =>
-  write(operator, ({ record, day }) => {
-    record('expense', { tax: 0, rate: null, note: '', photo: null, ...input, archived: false });
-    if (input.day > day) throw new Refusal('invalid', 'Choose today or an earlier day.').at('day');
+  write(operator, async ({ db, record, edit, day }) => {
+    const [stored] = ofKind(await readSubject(db, ownSubject('expense', input.id)), 'expense');
+    const blank = {
+      day,
+      category: '',
+      amount: 0,
+      tax: 0,
+      rate: null,
+      note: '',
+      photo: null,
+      archived: false,
+    };
+    if (stored) edit('expense', stored.data, input);
+    else record('expense', { ...blank, ...input });
+    if ((input.day ?? day) > day) throw new Refusal('invalid', 'Choose today or an earlier day.').at('day');
     return input.id;
   });
 
 export const deleteExpense = (operator: Operator, id: string) =>
-  write(operator, async ({ db, record }) => {
+  write(operator, async ({ db, edit }) => {
     const expense = await findExpense(db, operator.storeId, id);
-    if (expense) record('expense', { ...expense, archived: true });
+    if (expense) edit('expense', expense, { archived: true });
   });
 
 export async function readExpense(operator: Operator, id: string): Promise<Expense | null> {
   await requirePermission(operator, 'manageExpenses');
   return findExpense(operator.till.db, operator.storeId, id);
 }
+readExpense.reads = topics('expenses');
 
 async function expensesIn(operator: Operator, range: DayRange) {
   await requirePermission(operator, 'manageExpenses');
@@ -62,6 +79,7 @@ export async function listExpenses(
     .execute();
   return rows.map(parseExpense);
 }
+listExpenses.reads = topics('expenses');
 
 export const sumExpenses = async (operator: Operator, range: DayRange) =>
   operator.till.db
@@ -69,6 +87,7 @@ export const sumExpenses = async (operator: Operator, range: DayRange) =>
     .select([sumOf('amount'), sumOf('tax')])
     .where(await expensesIn(operator, range))
     .executeTakeFirstOrThrow();
+sumExpenses.reads = topics('expenses');
 
 /** Those that the store has used most, to offer in the editor. */
 export async function listExpenseCategories(operator: Operator): Promise<string[]> {
@@ -83,3 +102,4 @@ export async function listExpenseCategories(operator: Operator): Promise<string[
     .execute();
   return rows.map(({ category }) => category);
 }
+listExpenseCategories.reads = topics('expenses');

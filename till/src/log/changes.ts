@@ -1,24 +1,35 @@
 import { byId, groupBy, inBatches } from '@point-sale/core/collections';
-import { compareChanges, type Change } from '@point-sale/core/sync/changes';
-import { subjectOf, targetOf } from '@point-sale/core/sync/subjects';
+import type { Change, LoggedChange } from '@point-sale/core/log/changes';
+import { subjectOf, targetOf } from '@point-sale/core/log/kinds';
+import { mergeEdits, supersededIn } from '@point-sale/core/log/merge';
+import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
 import { anyOf } from '../database/bulk';
 import type { Database, SyncState } from '../database/tables';
 import { rederive } from './derive';
-import type { ProjectionContext } from './projection';
+import type { Log } from './log';
 
 const CHANGES_PER_INSERT = 100;
 
-export const parseBody = ({ body }: { body: string }) => JSON.parse(body) as Change;
-
-/** The changes that count, by subject, each group in the order its changes were made. */
-export async function readSubjects(db: Database, subjects: Iterable<string>): Promise<Map<string, Change[]>> {
+/** The changes that count, by subject, without the edits that later ones have replaced. */
+export async function readLogged(
+  db: Database,
+  subjects: Iterable<string>,
+): Promise<Map<string, LoggedChange[]>> {
   const rows = await db
     .selectFrom('changes')
     .select('body')
     .where('subject', 'in', anyOf(subjects))
+    .where('superseded', '=', 0)
     .where('counts', '=', 1)
     .execute();
-  return groupBy(rows.map(parseBody).sort(compareChanges), subjectOf);
+  return groupBy(rows.map(fromStoredRow), subjectOf);
+}
+
+/** Each subject's facts and whole records, in the order they were made. */
+export async function readSubjects(db: Database, subjects: Iterable<string>): Promise<Map<string, Change[]>> {
+  return new Map(
+    [...(await readLogged(db, subjects))].map(([subject, changes]) => [subject, mergeEdits(changes)]),
+  );
 }
 
 export const readSubject = async (db: Database, subject: string) =>
@@ -28,7 +39,7 @@ export const hasChange = async (db: Database, id: string) =>
   (await db.selectFrom('changes').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
 
 /** A body is bound as a parameter: inside one JSON parameter, SQLite would parse and print it twice over. */
-async function storeChanges(trx: Database, changes: readonly Change[], state: SyncState) {
+async function storeChanges(trx: Database, changes: readonly LoggedChange[], state: SyncState) {
   for (const batch of inBatches(changes, CHANGES_PER_INSERT)) {
     const rows = batch.map((change) => ({
       id: change.id,
@@ -37,7 +48,7 @@ async function storeChanges(trx: Database, changes: readonly Change[], state: Sy
       storeId: change.storeId,
       targetId: targetOf(change),
       state,
-      body: JSON.stringify(change),
+      body: toStoredText(change),
     }));
     await trx
       .insertInto('changes')
@@ -58,58 +69,64 @@ async function storeChanges(trx: Database, changes: readonly Change[], state: Sy
   }
 }
 
+/** Updates all that is derived from some subjects, given their changes before and after. */
+export async function updateSubjects(
+  trx: Database,
+  before: Iterable<LoggedChange[]>,
+  after: LoggedChange[][],
+  log: Log,
+): Promise<void> {
+  const merged = after.map(mergeEdits);
+  await rederive(trx, { before: [...before].map(mergeEdits), after: merged }, log);
+
+  const superseded = supersededIn(after.flat(), merged.flat()).map(({ id }) => id);
+  if (superseded.length > 0)
+    await trx.updateTable('changes').set({ superseded: 1 }).where('id', 'in', anyOf(superseded)).execute();
+  log.noteChanged('changes');
+}
+
 /** The one way in, for changes made here and changes pulled, in any order and any number of times. */
 export async function applyChanges(
   trx: Database,
-  changes: readonly Change[],
+  changes: readonly LoggedChange[],
   state: Exclude<SyncState, 'failed'>,
-  context: ProjectionContext,
-  /** What `readSubjects` gives for these changes, if the caller has just read it. */
-  alreadyRead?: ReadonlyMap<string, Change[]>,
+  log: Log,
+  /** What `readLogged` gives for these changes, if the caller has just read it. */
+  alreadyRead?: ReadonlyMap<string, LoggedChange[]>,
 ): Promise<void> {
   if (changes.length === 0) return;
   const arriving = groupBy(changes, subjectOf);
-  const held = alreadyRead ?? (await readSubjects(trx, arriving.keys()));
+  const held = alreadyRead ?? (await readLogged(trx, arriving.keys()));
   await storeChanges(trx, changes, state);
+
   const after = [...arriving].map(([subject, group]) => [
     ...byId([...(held.get(subject) ?? []), ...group]).values(),
   ]);
-  await rederive(trx, { before: [...held.values()], after }, context);
+  await updateSubjects(trx, held.values(), after, log);
 }
 
 /** Undoes the effects of changes, which stay in the log. */
-export async function backOutChanges(
-  trx: Database,
-  ids: readonly string[],
-  context: ProjectionContext,
-): Promise<void> {
+export async function backOutChanges(trx: Database, ids: readonly string[], log: Log): Promise<void> {
   if (ids.length === 0) return;
   const rows = await trx.selectFrom('changes').select('subject').where('id', 'in', anyOf(ids)).execute();
-  const before = [
-    ...(
-      await readSubjects(
-        trx,
-        rows.map(({ subject }) => subject),
-      )
-    ).values(),
-  ];
+  const subjects = rows.map(({ subject }) => subject);
+  const before = await readLogged(trx, subjects);
+
   await trx.updateTable('changes').set({ counts: 0 }).where('id', 'in', anyOf(ids)).execute();
-  const gone = new Set(ids);
-  await rederive(
-    trx,
-    { before, after: before.map((group) => group.filter(({ id }) => !gone.has(id))) },
-    context,
-  );
+  // What these changes had replaced is in effect again.
+  await trx
+    .updateTable('changes')
+    .set({ superseded: 0 })
+    .where('subject', 'in', anyOf(subjects))
+    .where('superseded', '=', 1)
+    .execute();
+  await updateSubjects(trx, before.values(), [...(await readLogged(trx, subjects)).values()], log);
 }
 
 /** Backs changes out and forgets them. */
-export async function dropChanges(
-  trx: Database,
-  ids: readonly string[],
-  context: ProjectionContext,
-): Promise<void> {
+export async function dropChanges(trx: Database, ids: readonly string[], log: Log): Promise<void> {
   if (ids.length === 0) return;
-  await backOutChanges(trx, ids, context);
+  await backOutChanges(trx, ids, log);
   await markRestored(trx, ids);
   await trx.deleteFrom('changes').where('id', 'in', anyOf(ids)).execute();
 }

@@ -1,21 +1,22 @@
-import { compareChanges, type Change } from '@point-sale/core/sync/changes';
+import type { Change } from '@point-sale/core/log/changes';
 import { deleteRows, insertRows, type Row } from '../database/bulk';
 import type { Database } from '../database/tables';
-import type { ProjectionContext, TableShape } from './projection';
-import { projections } from './projections';
-import { createTotals } from './totals';
+import type { Log } from './log';
+import type { TableShape } from './projection';
 
 type RowsByTable = Record<string, Row[]>;
 
-export const derivedTables = Object.assign({}, ...projections.map(({ tables }) => tables)) as Record<
-  string,
-  TableShape<Row>
->;
+export const derivedTablesOf = ({ projections }: Pick<Log, 'projections'>) =>
+  projections.flatMap(({ tables }) => Object.entries(tables) as [string, TableShape<Row>][]);
 
-/** Collects the rows that leave (-1) and join (1) one table. `write` stores the difference, and returns its rows. */
-interface Difference {
-  add: (row: Row, sign: 1 | -1) => void;
-  write: (db: Database) => Promise<Row[]>;
+function project(log: Log, subjects: readonly Change[][]): RowsByTable {
+  const rows: RowsByTable = {};
+  for (const changes of subjects.filter(({ length }) => length > 0)) {
+    for (const part of log.projections.flatMap(({ rowsOf }) => rowsOf(changes, log) as RowsByTable[])) {
+      for (const table in part) (rows[table] ??= []).push(...(part[table] ?? []));
+    }
+  }
+  return rows;
 }
 
 function without(rows: Row[], others: Row[]): Row[] {
@@ -24,64 +25,64 @@ function without(rows: Row[], others: Row[]): Row[] {
   return rows.filter((row) => !unchanged.has(JSON.stringify(row)));
 }
 
-function differenceOfRows(table: string, key: string[]): Difference {
-  const [before, after]: [Row[], Row[]] = [[], []];
-  return {
-    add: (row, sign) => void (sign > 0 ? after : before).push(row),
-    async write(db) {
-      const [removed, added] = [without(before, after), without(after, before)];
-      await deleteRows(db, table, key, removed);
-      await insertRows(db, table, added, 'do nothing', key);
-      return [...removed, ...added];
-    },
-  };
+async function replaceRows(
+  db: Database,
+  table: string,
+  { key }: TableShape<Row>,
+  before: Row[],
+  after: Row[],
+) {
+  const [removed, added] = [without(before, after), without(after, before)];
+  await deleteRows(db, table, key, removed);
+  await insertRows(db, table, added, 'do nothing', key);
+  return { removed, added };
 }
 
-function differenceOfTotals(table: string, key: string[], sums: string[]): Difference {
-  const totals = createTotals(key, sums);
-  return {
-    add: totals.add,
-    async write(db) {
-      const changed = totals.rows();
-      const additions = [...sums, 'sources'].map(
-        (column) => `"${column}" = "${column}" + excluded."${column}"`,
-      );
-      await insertRows(db, table, changed, `do update set ${additions.join()}`, key);
-      const shrunk = changed.filter(({ sources }) => Number(sources) < 0);
-      await deleteRows(db, table, key, shrunk, 'sources = 0');
-      return changed;
-    },
-  };
+async function moveTotals(
+  db: Database,
+  table: string,
+  { key, sums = [] }: TableShape<Row>,
+  before: Row[],
+  after: Row[],
+) {
+  const totals = new Map<string, Row>();
+  const columns = [...sums, 'sources'];
+  const zeros = Object.fromEntries(columns.map((column) => [column, 0]));
+
+  function add(row: Row, sign: 1 | -1) {
+    const id = key.map((column) => row[column]).join('\n');
+    const total = (totals.get(id) ?? { ...row, ...zeros }) as Record<string, number>;
+    for (const column of columns)
+      (total[column] as number) += column === 'sources' ? sign : sign * Number(row[column]);
+    totals.set(id, total);
+  }
+  for (const row of before) add(row, -1);
+  for (const row of after) add(row, 1);
+
+  const moved = [...totals.values()].filter((total) => columns.some((column) => total[column] !== 0));
+  const additions = columns.map((column) => `"${column}" = "${column}" + excluded."${column}"`);
+  await insertRows(db, table, moved, `do update set ${additions.join()}`, key);
+  const shrunk = moved.filter(({ sources }) => Number(sources) < 0);
+  await deleteRows(db, table, key, shrunk, 'sources = 0');
+  return { removed: [], added: moved };
 }
 
-/** Moves the derived tables from what the `before` groups come to, to what the `after` groups do. */
+/** Moves the derived tables from what some subjects came to `before`, to what they come to `after`. */
 export async function rederive(
   db: Database,
-  { before, after }: { before: Change[][]; after: Change[][] },
-  context: ProjectionContext,
+  subjects: { before: Change[][]; after: Change[][] },
+  log: Log,
 ): Promise<void> {
-  const differences = new Map(
-    Object.entries(derivedTables).map(([table, { key, sums }]) => [
-      table,
-      sums ? differenceOfTotals(table, key, sums) : differenceOfRows(table, key),
-    ]),
-  );
-  function project(group: Change[], sign: 1 | -1) {
-    if (group.length === 0) return;
-    const changes = [...group].sort(compareChanges);
-    for (const { rowsOf } of projections) {
-      for (const part of rowsOf(changes, context) as RowsByTable[]) {
-        for (const table in part) {
-          const { add } = differences.get(table) as Difference;
-          for (const row of part[table] ?? []) add(row, sign);
-        }
-      }
-    }
-  }
-  for (const group of before) project(group, -1);
-  for (const group of after) project(group, 1);
+  const [before, after] = [project(log, subjects.before), project(log, subjects.after)];
+  const [removed, added]: [RowsByTable, RowsByTable] = [{}, {}];
 
-  const touched: RowsByTable = {};
-  for (const [table, { write }] of differences) touched[table] = await write(db);
-  for (const { afterWrite } of projections) await afterWrite?.(db, touched, context);
+  for (const [table, shape] of derivedTablesOf(log)) {
+    const [was, is] = [before[table] ?? [], after[table] ?? []];
+    if (was.length + is.length === 0) continue;
+    const changed = await (shape.sums ? moveTotals : replaceRows)(db, table, shape, was, is);
+    [removed[table], added[table]] = [changed.removed, changed.added];
+    // Also when its rows are the same, since a document's screen shows more than they hold.
+    log.noteChanged(shape.topic);
+  }
+  for (const { afterWrite } of log.projections) await afterWrite?.(db, { removed, added }, log);
 }

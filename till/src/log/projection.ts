@@ -1,10 +1,15 @@
-import type { Change } from '@point-sale/core/sync/changes';
+import type { Change } from '@point-sale/core/log/changes';
 import type { Database, DerivedTables } from '../database/tables';
+import type { Topic } from './news';
 
 export type DerivedTable = keyof DerivedTables;
 export type Rows = { [Table in DerivedTable]?: DerivedTables[Table][] };
 
 export interface TableShape<Row> {
+  /** What is announced when its rows change. */
+  topic: Topic;
+  /** The statements that make it and its indexes. Changing one rebuilds the derived tables. */
+  create: string[];
   key: (keyof Row & string)[];
   /**
    * Makes it a table of totals: rows with one key are added up in these columns. Such a table also
@@ -12,6 +17,15 @@ export interface TableShape<Row> {
    */
   sums?: (keyof Row & string)[];
 }
+
+/** The rows that left and joined each table. A table of totals lists, as added, by how much each moved. */
+export interface ChangedRows {
+  removed: Rows;
+  added: Rows;
+}
+
+export const touched = <Table extends DerivedTable>({ removed, added }: ChangedRows, table: Table) =>
+  [...(removed[table] ?? []), ...(added[table] ?? [])] as unknown as DerivedTables[Table][];
 
 export interface ProjectionContext {
   currencyDigits: number;
@@ -22,9 +36,13 @@ export interface ProjectionContext {
  * follow from comparing that before and after, so no feature has code to undo itself.
  */
 export interface Projection {
+  /** Raise it when the same changes come to other rows. Each tablet then rebuilds its derived tables. */
+  version: number;
   tables: { [Table in DerivedTable]?: TableShape<DerivedTables[Table]> };
-  /** Pure. `changes` share a subject and are in the order they were made; any of them may be yet to arrive. */
+  /** Pure. `changes` share a subject, merged and in the order they were made; any of them may be yet to arrive. */
   rowsOf: (changes: readonly Change[], context: ProjectionContext) => Rows[];
-  /** Updates what spans subjects, given every row that was just added or removed. */
-  afterWrite?: (db: Database, touched: Rows, context: ProjectionContext) => Promise<void>;
+  /** Updates what spans subjects. */
+  afterWrite?: (db: Database, changed: ChangedRows, context: ProjectionContext) => Promise<void>;
+  /** The server was restored from a backup, and may have lost what travels apart from the log. */
+  afterRestore?: (db: Database) => Promise<void>;
 }

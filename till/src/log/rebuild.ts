@@ -1,37 +1,119 @@
+import { subjectOf, targetOf } from '@point-sale/core/log/kinds';
+import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
+import { CHANGE_FORMAT } from '@point-sale/core/log/upgrade';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
-import type { Till } from '../till';
-import { readSubjects } from './changes';
-import { derivedTables, rederive } from './derive';
+import { localValue } from '../database/local-values';
+import type { Database } from '../database/tables';
+import { readLogged, updateSubjects } from './changes';
+import { derivedTablesOf } from './derive';
+import type { Log } from './log';
 
-const SUBJECTS_PER_PAGE = 1000;
+const CHANGES_PER_STEP = 2000;
 
-/** Every table that can be computed from the changes: projected, or kept by an `afterWrite`. */
-export const cacheTables = [...Object.keys(derivedTables), 'productCosts'];
-
-/** Computes stock, costs, balances and totals again from the changes, all or nothing. */
-export async function rebuildCaches(till: Till): Promise<void> {
-  await till.db.transaction().execute(async (trx) => {
-    for (const table of cacheTables) await sql`delete from ${sql.id(table)}`.execute(trx);
-    for (let last = ''; ;) {
-      const rows = await trx
-        .selectFrom('changes')
-        .select('subject')
-        .distinct()
-        .where('subject', '>', last)
-        .orderBy('subject')
-        .limit(SUBJECTS_PER_PAGE)
-        .execute();
-      const subjects = rows.map(({ subject }) => subject);
-      if (subjects.length === 0) return;
-      await rederive(trx, { before: [], after: [...(await readSubjects(trx, subjects)).values()] }, till);
-      last = subjects.at(-1) ?? last;
-    }
-  });
-  till.announce('sync');
+/** Saved with each step, so that a rebuild carries on after a power cut. */
+interface Rebuild {
+  version: string;
+  tables: string[];
+  /** First each change is filed again in today's format; then the derived tables are filled. */
+  stage: 'refiling' | 'deriving' | 'done';
+  /** The last position in the log that this stage has dealt with. */
+  position: number;
 }
 
-export async function recomputeTotals(operator: Operator): Promise<void> {
-  await requirePermission(operator, 'manageSettings');
-  await rebuildCaches(operator.till);
+const stored = localValue<Rebuild>('derivedTables');
+
+/** It moves with the format of changes, a projection's version, or a table's definition. */
+const versionOf = (log: Log) =>
+  JSON.stringify([
+    CHANGE_FORMAT,
+    log.projections.map(({ version }) => version),
+    derivedTablesOf(log).map(([, { create }]) => create),
+  ]);
+
+async function emptyTables(trx: Database, log: Log): Promise<Rebuild> {
+  for (const table of (await stored.read(trx))?.tables ?? [])
+    await sql`drop table ${sql.id(table)}`.execute(trx);
+  const tables = derivedTablesOf(log);
+  for (const statement of tables.flatMap(([, { create }]) => create)) await sql.raw(statement).execute(trx);
+  return { version: versionOf(log), tables: tables.map(([table]) => table), stage: 'refiling', position: 0 };
+}
+
+const changesAfter = (trx: Database, position: number) =>
+  trx
+    .selectFrom('changes')
+    .where('position', '>', position)
+    .where('position', '<=', position + CHANGES_PER_STEP);
+
+async function refile(trx: Database, position: number): Promise<void> {
+  const rows = await changesAfter(trx, position).select(['position', 'body']).execute();
+  const filed = rows.map((row) => {
+    const change = fromStoredRow(row);
+    return [row.position, change.kind, subjectOf(change), targetOf(change), toStoredText(change)];
+  });
+  await sql`update changes
+    set kind = filed ->> 1, subject = filed ->> 2, targetId = filed ->> 3, body = filed ->> 4, superseded = 0
+    from (select jsonb(value) as filed from json_each(${JSON.stringify(filed)}) limit -1 offset 0)
+    where position = filed ->> 0`.execute(trx);
+}
+
+/** Each subject is derived whole, at the step that holds its first change. */
+async function derive(trx: Database, position: number, log: Log): Promise<void> {
+  const rows = await changesAfter(trx, position)
+    .select('subject')
+    .groupBy('subject')
+    .having(
+      sql<boolean>`not exists (
+      select 1 from changes earlier indexed by changesBySubject
+      where earlier.subject = changes.subject and earlier.position <= ${position})`,
+    )
+    .execute();
+  const subjects = await readLogged(
+    trx,
+    rows.map(({ subject }) => subject),
+  );
+  await updateSubjects(trx, [], [...subjects.values()], log);
+}
+
+const lastPosition = async (db: Database) =>
+  (
+    await db
+      .selectFrom('changes')
+      .select(({ fn }) => fn.max('position').as('last'))
+      .executeTakeFirst()
+  )?.last ?? 0;
+
+async function nextState(trx: Database, log: Log, rebuild: Rebuild | null): Promise<Rebuild> {
+  if (!rebuild) return emptyTables(trx, log);
+  const refiling = rebuild.stage === 'refiling';
+  await (refiling ? refile(trx, rebuild.position) : derive(trx, rebuild.position, log));
+
+  const position = rebuild.position + CHANGES_PER_STEP;
+  if (position < (await lastPosition(trx))) return { ...rebuild, position };
+  return { ...rebuild, stage: refiling ? 'deriving' : 'done', position: 0 };
+}
+
+async function takeStep(trx: Database, log: Log, rebuild: Rebuild | null): Promise<Rebuild> {
+  const next = await nextState(trx, log, rebuild);
+  await stored.write(trx, next);
+  return next;
+}
+
+/** Rebuilds the derived tables if their version has moved. Nothing else may use the log meanwhile. */
+export async function bringUpToDate(log: Log, onProgress?: (share: number) => void): Promise<void> {
+  const found = await stored.read(log.db);
+  let rebuild = found?.version === versionOf(log) ? found : null;
+  while (rebuild?.stage !== 'done') {
+    const last = await lastPosition(log.db);
+    if (last > 0) onProgress?.(((rebuild?.position ?? 0) / last + Number(rebuild?.stage === 'deriving')) / 2);
+    rebuild = await log.db.transaction().execute((trx) => takeStep(trx, log, rebuild));
+  }
+}
+
+/** The same on a till that is in use, and so in one transaction. */
+export async function rebuildCaches(log: Log): Promise<void> {
+  await log.db.transaction().execute(async (trx) => {
+    let rebuild: Rebuild | null = null;
+    while (rebuild?.stage !== 'done') rebuild = await takeStep(trx, log, rebuild);
+  });
+  log.announce('sync');
 }

@@ -1,4 +1,4 @@
-import type { ChangeOf, DataOf } from '@point-sale/core/sync/changes';
+import type { ChangeOf, DataOf } from '@point-sale/core/log/changes';
 import type { Database } from '../database/tables';
 import type { Projection } from './projection';
 
@@ -16,12 +16,20 @@ const recordKinds = [
 ] as const;
 type RecordKind = (typeof recordKinds)[number];
 
-export interface RecordTables {
-  records: { kind: RecordKind; id: string; storeId: string | null; data: string };
-}
-
 export const recordsProjection: Projection = {
-  tables: { records: { key: ['kind', 'id'] } },
+  version: 1,
+  tables: {
+    records: {
+      topic: 'setUp',
+      key: ['kind', 'id'],
+      create: [
+        `create table records (
+        kind text not null, id text not null, storeId text, data text not null,
+        primary key (kind, id)
+      ) without rowid`,
+      ],
+    },
+  },
   rowsOf(changes) {
     const latest = changes.at(-1);
     if (!recordKinds.some((kind) => kind === latest?.kind)) return [];

@@ -1,4 +1,3 @@
-import { backgroundOf } from '../database/connect';
 import { backoffDelay } from '../sync/backoff';
 import type { SyncEngine } from '../sync/engine';
 import type { Till } from '../till';
@@ -16,7 +15,7 @@ export function startPhotoTransfer(
   const { signal } = stopping;
   const missing = new Set<string>();
   // Whatever cannot be removed now is tried again at the next start.
-  let queue = removeUnusedPhotos(backgroundOf(till.db).db, files).catch(() => {});
+  let queue = removeUnusedPhotos(till.db, files).catch(() => {});
   let queued = false;
   let retries = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;

@@ -2,13 +2,12 @@ import { doneAnswer } from '@point-sale/core/access/api';
 import type { AxiosRequestConfig } from 'axios';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { backgroundOf } from '../database/connect';
+import type { Tables } from '../database/tables';
 import { serverOf } from '../sync/client';
 import type { Till } from '../till';
 import type { Bytes, PhotoFiles } from './photos';
-import type { HeldPhotoTables } from './projection';
 
-type PhotoState = HeldPhotoTables['heldPhotos']['state'];
+type PhotoState = Tables['heldPhotos']['state'];
 
 export interface TransferOptions {
   signal?: AbortSignal;
@@ -33,7 +32,7 @@ export async function transferPhotos(
   files: PhotoFiles,
   { signal, onArrival, missing = new Set() }: TransferOptions = {},
 ): Promise<void> {
-  const { db } = backgroundOf(till.db);
+  const { db } = till;
   const call = <T extends z.ZodType>(hash: string, request: AxiosRequestConfig, answer: T) =>
     serverOf(till)({ url: `/photos/${hash}`, signal, ...request }, answer);
   const mark = (hash: string, state: PhotoState) =>

@@ -1,8 +1,8 @@
 import type { VendorEntry } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '../access/operator';
 import { hasChange } from '../log/changes';
-import { write, type Writer } from '../log/write';
+import type { Operator } from '../operations/operator';
+import { write, type Writer } from '../operations/write';
 import { requireNotFuture, requireVendor } from './purchases';
 
 type Essentials = Pick<VendorEntry, 'vendorId' | 'type' | 'amount'>;

@@ -1,10 +1,10 @@
 import { byId } from '@point-sale/core/collections';
+import { targetMissing } from '@point-sale/core/log/check-kit';
 import { costOfQuantity } from '@point-sale/core/money/arithmetic';
-import { targetMissing } from '@point-sale/core/sync/check-kit';
 import { summarizeTax } from '@point-sale/core/tax/summary';
-import { readWorkplace, type Operator } from '../access/operator';
 import { readProducts } from '../catalog/product-queries';
 import { fileNameOf, tableOf, type ExportDocument, type ExportJob } from '../exports/document';
+import { readWorkplace, type Operator } from '../operations/operator';
 import { viewPurchase } from './order-queries';
 import { termsName } from './wording';
 

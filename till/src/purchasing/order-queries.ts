@@ -7,9 +7,10 @@ import { priceOrderLine } from '@point-sale/core/purchasing/pricing';
 import type { OrderStatus } from '@point-sale/core/purchasing/schemas';
 import type { Day } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
+import { topics } from '../log/news';
 import { readRecord } from '../log/records';
+import { requirePermission, type Operator } from '../operations/operator';
 import { purchaseIdOf, readPurchase, readVendors } from './purchases';
 
 export interface OrderFilter {
@@ -74,6 +75,7 @@ export async function listOrders(
     late: isLate(row.status, row.expectedOn, day),
   }));
 }
+listOrders.reads = topics('purchasing');
 
 export type PurchaseView = NonNullable<Awaited<ReturnType<typeof viewPurchase>>>;
 
@@ -99,3 +101,4 @@ export async function viewPurchase(operator: Operator, id: string) {
     late: isLate(purchase.status, purchase.order?.data.expectedOn ?? null, day),
   };
 }
+viewPurchase.reads = topics('purchasing');

@@ -1,15 +1,21 @@
 import { byId } from '@point-sale/core/collections';
 import { LIMITS } from '@point-sale/core/limits';
+import { ofKind } from '@point-sale/core/log/changes';
+import { purchaseSubject } from '@point-sale/core/log/subjects';
 import { checkAmendment } from '@point-sale/core/purchasing/amending';
-import { isOpen, type Purchase } from '@point-sale/core/purchasing/history';
+import { isOpen, type LineProgress, type Purchase } from '@point-sale/core/purchasing/history';
 import { orderLine, type Order, type OrderLine } from '@point-sale/core/purchasing/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '../access/operator';
-import { write, type Writer } from '../log/write';
+import { readLogged } from '../log/changes';
+import type { Operator } from '../operations/operator';
+import { write, type Writer } from '../operations/write';
 import { readLineSources, readPurchase, requireActiveVendor, requireOrder } from './purchases';
 
-export interface OrderLineInput extends Pick<OrderLine, 'productId' | 'packs' | 'packSize' | 'packCost'> {
+/** A new line, or the fields to change of the one with `id`. */
+export interface OrderLineInput extends Partial<
+  Pick<OrderLine, 'productId' | 'packs' | 'packSize' | 'packCost'>
+> {
   id?: string;
   rateId?: string | null;
 }
@@ -23,7 +29,10 @@ export interface OrderInput extends Partial<Pick<Order, 'id' | 'vendorId' | 'exp
   send?: boolean;
 }
 
-const sameData = (a: object, b: object | undefined) => JSON.stringify(a) === JSON.stringify(b);
+function editLine({ edit }: Writer, { sent }: Purchase, line: LineProgress, fields: Partial<OrderLine>) {
+  const edited = edit('orderLine', line, { ...fields, amended: sent !== null });
+  if (sent) checkAmendment(line, edited);
+}
 
 /** Returns how many lines the order then has. */
 async function recordLines(writer: Writer, orderId: string, purchase: Purchase, input: OrderInput) {
@@ -31,33 +40,52 @@ async function recordLines(writer: Writer, orderId: string, purchase: Purchase, 
   const held = byId(purchase.lines);
   const { productOf, rateOf } = await readLineSources(
     writer,
-    lines.map(({ productId }) => productId),
+    lines.flatMap(({ productId }) => productId ?? []),
   );
+  const listed = new Set(purchase.lines.filter(({ removed }) => !removed).map(({ id }) => id));
   let position = purchase.lines.at(-1)?.position ?? -1;
-  const edited = lines.map(({ id = writer.newId(), rateId = null, ...line }) => {
+
+  for (const { id = writer.newId(), productId, rateId, packs, packSize, packCost } of lines) {
     const stored = held.get(id);
-    return {
-      ...line,
-      id,
-      orderId,
-      name: stored?.productId === line.productId ? stored.name : productOf(line.productId).name,
-      rate: stored?.rate?.id === rateId ? stored.rate : rateOf(rateId, writer.day),
-      position: stored?.position ?? ++position,
+    const keepsRate = rateId === undefined || rateId === stored?.rate?.id;
+    const terms = {
+      packs,
+      packSize,
+      packCost,
+      rate: keepsRate ? (stored?.rate ?? null) : rateOf(rateId, writer.day),
       removed: false,
     };
-  });
-  const standing = purchase.lines.filter(({ removed }) => !removed);
-  const removed = standing.flatMap((line) =>
-    removedLineIds.includes(line.id) ? { ...line, removed: true } : [],
-  );
-
-  for (const line of [...edited, ...removed].map((edit) => parseOrRefuse(orderLine, edit))) {
-    const stored = held.get(line.id);
-    if (stored && sameData({ ...stored, ...line }, stored)) continue;
-    if (stored && purchase.sent) checkAmendment(stored, line);
-    writer.record('orderLine', line);
+    if (stored) {
+      editLine(writer, purchase, stored, terms);
+    } else if (productId) {
+      const line = {
+        ...terms,
+        id,
+        orderId,
+        productId,
+        name: productOf(productId).name,
+        position: ++position,
+      };
+      writer.record('orderLine', parseOrRefuse(orderLine, { ...line, amended: purchase.sent !== null }));
+    } else {
+      throw new Refusal('lineRemoved', 'Another tablet has removed a line that you changed.');
+    }
+    listed.add(id);
   }
-  return new Set([...standing, ...edited].map(({ id }) => id)).size - removed.length;
+  for (const line of purchase.lines.filter(({ id, removed }) => !removed && removedLineIds.includes(id))) {
+    editLine(writer, purchase, line, { removed: true });
+    listed.delete(line.id);
+  }
+  return listed.size;
+}
+
+async function recordSend({ db, record, day, changes }: Writer, orderId: string, vendorId: string | null) {
+  const vendor = await requireActiveVendor(db, vendorId);
+  const stored = (await readLogged(db, [purchaseSubject(orderId)])).get(purchaseSubject(orderId)) ?? [];
+  const lineChanges = ofKind([...stored, ...changes], 'orderLine').filter(
+    ({ data }) => data.orderId === orderId,
+  );
+  record('orderSent', { orderId, vendorId: vendor.id, day, lineChangeIds: lineChanges.map(({ id }) => id) });
 }
 
 export async function recordOrder(writer: Writer, input: OrderInput): Promise<string> {
@@ -77,9 +105,17 @@ export async function recordOrder(writer: Writer, input: OrderInput): Promise<st
     throw new Refusal('alreadySent', 'The vendor cannot change once the order is sent.').at('vendorId');
   }
   if (vendorId !== null && vendorId !== purchase.vendorId) await requireActiveVendor(db, vendorId);
-  const head = stored ?? { id, number: await writer.nextNumber('PO-'), day, keptDeliveryIds: [] };
-  const order = { ...head, vendorId, expectedOn, note, archived: false };
-  if (!sameData(order, stored)) writer.record('order', order);
+  const fields = { vendorId, expectedOn, note, archived: false };
+  if (stored) writer.edit('order', stored, fields);
+  else
+    writer.record('order', {
+      ...fields,
+      id,
+      number: await writer.nextNumber('PO-'),
+      day,
+      keptDeliveryIds: [],
+      reviewedEditIds: [],
+    });
 
   const lineCount = await recordLines(writer, id, purchase, input);
   if (lineCount > LIMITS.linesPerDocument) {
@@ -89,10 +125,7 @@ export async function recordOrder(writer: Writer, input: OrderInput): Promise<st
   }
   if (lineCount === 0 && (input.send || purchase.sent))
     throw new Refusal('invalid', 'Add at least one line.');
-  if (input.send && !purchase.sent) {
-    const vendor = await requireActiveVendor(db, vendorId);
-    writer.record('orderSent', { orderId: id, vendorId: vendor.id, day, deliveryIds: [] });
-  }
+  if (input.send && !purchase.sent) await recordSend(writer, id, vendorId);
   return id;
 }
 
@@ -120,10 +153,10 @@ export const duplicateOrder = (operator: Operator, orderId: string) =>
   });
 
 export const discardDraft = (operator: Operator, orderId: string) =>
-  write(operator, async ({ db, record }) => {
+  write(operator, async ({ db, edit }) => {
     const { order, status } = await requireOrder(db, orderId);
     if (status !== 'draft') throw new Refusal('alreadySent', 'A sent order is cancelled, not discarded.');
-    record('order', { ...order.data, archived: true });
+    edit('order', order.data, { archived: true });
   });
 
 /** Cancels an order, or its remainder once some of it has arrived. */
@@ -139,10 +172,7 @@ export const cancelOrder = (operator: Operator, orderId: string) =>
 
 /** Clears an order's flag: its deliveries are all real. */
 export const keepFlaggedDeliveries = (operator: Operator, orderId: string) =>
-  write(operator, async ({ db, record }) => {
+  write(operator, async ({ db, edit }) => {
     const { order, flaggedDeliveryIds } = await requireOrder(db, orderId);
-    record('order', {
-      ...order.data,
-      keptDeliveryIds: [...order.data.keptDeliveryIds, ...flaggedDeliveryIds],
-    });
+    edit('order', order.data, { keptDeliveryIds: [...order.data.keptDeliveryIds, ...flaggedDeliveryIds] });
   });

@@ -1,21 +1,21 @@
 import { foldText } from '@point-sale/core/catalog/search';
+import { stampForProduct } from '@point-sale/core/log/changes';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import {
+  isFlagged,
+  isNotReversed,
   isOpen,
   purchaseHistory,
-  stands,
   type DeliveryHistory,
   type Purchase,
   type Reversible,
 } from '@point-sale/core/purchasing/history';
 import { ledgerEntries } from '@point-sale/core/purchasing/ledger';
-import { deliveredLine, landedCosts, priceOrderLine } from '@point-sale/core/purchasing/pricing';
-import type { MovementReason } from '@point-sale/core/stock/schemas';
+import { deliveredLine, deliveryCostEvents, priceOrderLine } from '@point-sale/core/purchasing/pricing';
 import type { Projection, Rows } from '../log/projection';
 import { costRows, movementRows } from '../stock/projection';
+import { purchasingTables } from './tables';
 import { purchaseTaxRows } from './tax-paid';
-
-export type { PurchasingTables } from './tables';
 
 function listRows(purchase: Purchase, currencyDigits: number): Rows {
   const { order, lines, deliveries, status } = purchase;
@@ -45,7 +45,7 @@ function listRows(purchase: Purchase, currencyDigits: number): Rows {
         hasOrder: Number(order !== null),
         status,
         closedShort: Number(purchase.closedShort),
-        flagged: Number(purchase.flaggedDeliveryIds.length > 0),
+        flagged: Number(isFlagged(purchase)),
         expectedOn: order?.data.expectedOn ?? null,
         total: direct?.data.total ?? sumBy(lines, (line) => priceOrderLine(line, currencyDigits).total),
         orderedUnits,
@@ -63,24 +63,14 @@ function listRows(purchase: Purchase, currencyDigits: number): Rows {
   };
 }
 
-/** The goods move, and move back on the day of a reversal. */
-function stockRows(
-  document: Reversible<'delivery' | 'vendorReturn'>,
-  reason: MovementReason,
-  moves: { productId: string; delta: number }[],
-): Rows[] {
-  const moved = movementRows(document, document.id, reason, moves);
-  if (!document.reversal) return [moved];
-  const back = moves.map(({ productId, delta }) => ({ productId, delta: -delta }));
-  return [moved, movementRows(document.reversal, document.id, 'reversal', back)];
-}
-
 function deliveryRows(delivery: DeliveryHistory): Rows[] {
   const { id: deliveryId, at, data } = delivery;
   const { purchaseId, vendorId, day } = data;
-  const moves = data.lines.map(({ productId, units }) => ({ productId, delta: units }));
-  const moved = stockRows(delivery, 'receive', moves);
-  if (!stands(delivery)) return moved;
+  const moves = data.lines.map(({ productId, units, happenedAt }) => ({
+    productId,
+    delta: units,
+    happenedAt,
+  }));
   const deliveredLines = data.lines.map(({ productId, units, packSize, packCost, rate }, line) => {
     return {
       productId,
@@ -96,7 +86,11 @@ function deliveryRows(delivery: DeliveryHistory): Rows[] {
       rateId: rate?.id ?? null,
     };
   });
-  return [...moved, costRows(delivery, landedCosts(data)), { deliveredLines }];
+  return [
+    movementRows(delivery, deliveryId, 'receive', moves),
+    costRows(delivery, deliveryCostEvents(delivery)),
+    { deliveredLines },
+  ];
 }
 
 function returnRows(delivery: DeliveryHistory, made: Reversible<'vendorReturn'>): Rows[] {
@@ -107,20 +101,19 @@ function returnRows(delivery: DeliveryHistory, made: Reversible<'vendorReturn'>)
   const moves = lines.map(({ productId, units }) => ({ productId, delta: -units }));
   const events = lines.map(({ productId, units }) => ({
     productId,
-    event: { kind: 'returned', units } as const,
+    event: {
+      kind: 'returned',
+      documentId: made.id,
+      happenedAt: stampForProduct(made, productId),
+      units: -units,
+    } as const,
   }));
-  return [...stockRows(made, 'vendorReturn', moves), costRows(made, stands(made) ? events : [])];
+  return [movementRows(made, made.id, 'vendorReturn', moves), costRows(made, events)];
 }
 
 export const purchasingProjection: Projection = {
-  tables: {
-    purchases: { key: ['id'] },
-    awaitedLines: { key: ['productId', 'orderId', 'lineId'] },
-    deliveredLines: { key: ['productId', 'at', 'deliveryId', 'line'] },
-    vendorLedger: { key: ['vendorId', 'day', 'at', 'id', 'part'] },
-    vendorBalances: { key: ['vendorId'], sums: ['balance'] },
-    purchaseTax: { key: ['storeId', 'day', 'rate', 'parts', 'figure'], sums: ['amount'] },
-  },
+  version: 1,
+  tables: purchasingTables,
   rowsOf(changes, { currencyDigits }) {
     if (!changes.some(({ kind, data }) => kind === 'order' || 'purchaseId' in data)) return [];
     const purchase = purchaseHistory(changes);
@@ -132,10 +125,13 @@ export const purchasingProjection: Projection = {
         vendorBalances: vendorLedger.map(({ vendorId, amount }) => ({ vendorId, balance: amount })),
       },
       { purchaseTax: purchaseTaxRows(purchase) },
-      ...purchase.deliveries.flatMap((delivery) => [
-        ...deliveryRows(delivery),
-        ...delivery.returns.flatMap((made) => returnRows(delivery, made)),
-      ]),
+      // For stock and cost, a reversed delivery or return never happened.
+      ...purchase.deliveries
+        .filter(isNotReversed)
+        .flatMap((delivery) => [
+          ...deliveryRows(delivery),
+          ...delivery.returns.filter(isNotReversed).flatMap((made) => returnRows(delivery, made)),
+        ]),
     ];
   },
 };

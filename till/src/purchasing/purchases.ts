@@ -1,20 +1,20 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
+import { targetMissing } from '@point-sale/core/log/check-kit';
+import { purchaseSubject } from '@point-sale/core/log/subjects';
 import { purchaseHistory, type Purchase } from '@point-sale/core/purchasing/history';
 import type { Vendor } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import { targetMissing } from '@point-sale/core/sync/check-kit';
-import { purchaseSubject } from '@point-sale/core/sync/subjects';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
 import type { Day } from '@point-sale/core/time/days';
-import type { Workplace } from '../access/operator';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { readSubject } from '../log/changes';
 import { readRecord, readRecords } from '../log/records';
+import type { Workplace } from '../operations/operator';
 import { readStoreRates } from '../tax/rate-book';
 
 /** A workplace with the database to read through: inside a write, the writer itself. */
-export type Desk = Workplace & { db: Database };
+export type QueryContext = Workplace & { db: Database };
 
 export const readPurchase = async (db: Database, purchaseId: string): Promise<Purchase> =>
   purchaseHistory(await readSubject(db, purchaseSubject(purchaseId)));
@@ -60,24 +60,23 @@ export const dayNotBefore = (today: Day, target: { data: { day: Day } }) =>
   today < target.data.day ? target.data.day : today;
 
 /** Looks up what a new line takes from its product and its rate. */
-export async function readLineSources(desk: Desk, productIds: readonly string[]) {
-  const { book } = await readStoreRates(desk.db, desk);
-  const rows = await desk.db
+export async function readLineSources(context: QueryContext, productIds: readonly string[]) {
+  const { book } = await readStoreRates(context.db, context);
+  const rows = await context.db
     .selectFrom('products')
     .leftJoin('stock', 'stock.productId', 'products.id')
-    .select(['id', 'storeId', 'data', 'qty', 'purchased'])
+    .select(['id', 'storeId', 'data', 'qty', 'countedAt'])
     .where('id', 'in', anyOf(productIds))
     .execute();
   const products = new Map(rows.map((row) => [row.id, row]));
   return {
     productOf(productId: string) {
       const row = products.get(productId);
-      if (row?.storeId !== desk.store.id) throw new Refusal('invalid', 'This store has no such product.');
-      const stockQty = row.qty ?? 0;
+      if (row?.storeId !== context.store.id) throw new Refusal('invalid', 'This store has no such product.');
       return {
         name: (JSON.parse(row.data) as Product).name,
-        stockQty,
-        base: stockQty - (row.purchased ?? 0),
+        stockQty: row.qty ?? 0,
+        countedAt: row.countedAt,
       };
     },
     rateOf(rateId: string | null, day: Day) {

@@ -1,21 +1,29 @@
 import { byId, groupBy } from '@point-sale/core/collections';
 import { documentLines, parseOrRefuse, day as dayField } from '@point-sale/core/fields';
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import { stillADraft } from '@point-sale/core/purchasing/checks';
 import { isOpen, type LineProgress } from '@point-sale/core/purchasing/history';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
-import { billedTotal, landedCosts, priceDelivery } from '@point-sale/core/purchasing/pricing';
+import { billedTotal, deliveryCostEvents, priceDelivery } from '@point-sale/core/purchasing/pricing';
 import { invoice, pack, type Invoice, type Pack } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
 import { movingAverageCost } from '@point-sale/core/stock/moving-average';
 import type { Day } from '@point-sale/core/time/days';
-import { requirePermission, type Operator } from '../access/operator';
 import { hasChange } from '../log/changes';
-import { write } from '../log/write';
-import { lastCostEventAt, readUnitCosts } from '../stock/costs';
-import { readLineSources, requireActiveVendor, requireNotFuture, requireOrder, type Desk } from './purchases';
+import { requirePermission, type Operator } from '../operations/operator';
+import { write } from '../operations/write';
+import { afterCosts } from '../stock/ordering';
+import { placeGoods } from './arrival';
+import {
+  readLineSources,
+  requireActiveVendor,
+  requireNotFuture,
+  requireOrder,
+  type QueryContext,
+} from './purchases';
 import { findInvoice, readBalance } from './statement';
-import { storedTally } from './tally';
+import { storedDeliveryDraft } from './delivery-draft';
 
 /** Of an order's line, at the order's cost unless another was billed; or of a product that was not ordered. */
 export type ReceivedLine = Count &
@@ -33,9 +41,11 @@ export interface DeliveryInput extends Partial<Invoice> {
   paidBy?: PaymentMethod | null;
   /** The receiver has confirmed that more came than was outstanding. */
   acceptExcess?: boolean;
+  /** A count on the delivery's own day raised stock because these goods were on the shelf already. */
+  includedInCount?: boolean;
 }
 
-async function readSource({ db }: Desk, { id, orderId, vendorId = null }: DeliveryInput) {
+async function readSource({ db }: QueryContext, { id, orderId, vendorId = null }: DeliveryInput) {
   if (!orderId) {
     const vendor = await requireActiveVendor(db, vendorId);
     return { purchaseId: id, vendorId: vendor.id, ordered: new Map<string, LineProgress>() };
@@ -46,13 +56,13 @@ async function readSource({ db }: Desk, { id, orderId, vendorId = null }: Delive
   return { purchaseId: orderId, vendorId: sent.data.vendorId, ordered: byId(lines) };
 }
 
-async function draftDelivery(desk: Desk, input: DeliveryInput, currencyDigits: number) {
+async function draftDelivery(context: QueryContext, input: DeliveryInput, currencyDigits: number) {
   const { invoiceNumber = '', invoiceTotal = null, freight = 0, freightTax = 0 } = input;
   const billed = parseOrRefuse(invoice, { invoiceNumber, invoiceTotal, freight, freightTax });
-  const day = parseOrRefuse(dayField, input.day ?? desk.day);
-  requireNotFuture(day, desk.day);
-  const { ordered, ...source } = await readSource(desk, input);
-  const { productOf, rateOf } = await readLineSources(desk, [
+  const day = parseOrRefuse(dayField, input.day ?? context.day);
+  requireNotFuture(day, context.day);
+  const { ordered, ...source } = await readSource(context, input);
+  const { productOf, rateOf } = await readLineSources(context, [
     ...[...ordered.values()].map(({ productId }) => productId),
     ...input.lines.flatMap((line) => ('productId' in line ? line.productId : [])),
   ]);
@@ -67,19 +77,39 @@ async function draftDelivery(desk: Desk, input: DeliveryInput, currencyDigits: n
     return { ...orderLine, orderLineId: orderLine.id, packCost: line.packCost ?? orderLine.packCost };
   }
   const counts = parseOrRefuse(documentLines(count), input.lines);
-  const lines = input.lines
+  const counted = input.lines
     .map(termsOf)
     .map(({ productId, rate, orderLineId, outstandingUnits, ...terms }, index) => {
       const { packSize, packCost } = parseOrRefuse(pack, terms);
       const units = unitsIn(counts[index] ?? {}, packSize);
       if (units === 0) throw new Refusal('invalid', 'Enter more than zero.');
-      const { name, base } = productOf(productId);
+      const { name } = productOf(productId);
       const excess = Math.max(units - outstandingUnits, 0);
-      return { productId, name, packSize, packCost, rate, units, orderLineId, excess, base };
+      return { productId, name, packSize, packCost, rate, units, orderLineId, excess };
     });
+
+  const goods = await placeGoods(
+    context,
+    [...groupBy(counted, ({ productId }) => productId)].map(([productId, group]) => ({
+      ...productOf(productId),
+      productId,
+      units: sumBy(group, ({ units }) => units),
+    })),
+    { day, includedInCount: input.includedInCount ?? false },
+  );
+  const placements = new Map(goods.map(({ productId, placement }) => [productId, placement]));
+  const lines = counted.map((line) => ({
+    happenedAt: null,
+    since: null,
+    base: 0,
+    ...line,
+    ...placements.get(line.productId),
+  }));
+
   return {
     delivery: { ...source, ...billed, day, ...priceDelivery(lines, freight, currencyDigits) },
     productOf,
+    goods,
   };
 }
 
@@ -95,7 +125,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
     if (excessive && !input.acceptExcess) {
       throw new Refusal('excess', 'That is more of {{name}} than is outstanding.', { name: excessive.name });
     }
-    const after = await lastCostEventAt(
+    const after = await afterCosts(
       db,
       delivery.lines.map(({ productId }) => productId),
     );
@@ -115,7 +145,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
       };
       writer.record('vendorEntry', { type: 'payment', vendorId, purchaseId, ...details });
     }
-    await storedTally(operator.storeId, input.orderId ?? null).clear(db);
+    await storedDeliveryDraft(operator.storeId, input.orderId ?? null).clear(db);
     return id;
   });
 
@@ -124,26 +154,21 @@ export type DeliveryPreview = Awaited<ReturnType<typeof previewDelivery>>;
 /** What receiving this would do to stock, cost and the vendor's balance. */
 export async function previewDelivery(operator: Operator, input: DeliveryInput) {
   const { db, currencyDigits } = operator.till;
-  const desk = { ...(await requirePermission(operator, 'purchase')), db };
-  const { delivery, productOf } = await draftDelivery(desk, input, currencyDigits);
-  const arrivals = groupBy(landedCosts(delivery), ({ productId }) => productId);
-  const costs = await readUnitCosts(db, [...arrivals.keys()]);
-
-  const products = [...arrivals].map(([productId, landed]) => {
-    const { name, stockQty } = productOf(productId);
-    const unitCost = costs.get(productId) ?? 0;
-    // All that was delivered before is in today's stock and cost, so the fold can start from those.
-    const events = landed.map(({ event }) => ({ ...event, base: stockQty }));
-    return {
-      productId,
-      name,
-      stock: { before: stockQty, after: events.reduce((qty, { units }) => qty + units, stockQty) },
-      cost: {
-        before: unitCost,
-        after: movingAverageCost([{ kind: 'typed', value: unitCost }, ...events], currencyDigits),
-      },
+  const context = { ...(await requirePermission(operator, 'purchase')), db };
+  const { delivery, productOf, goods } = await draftDelivery(context, input, currencyDigits);
+  const arriving = groupBy(
+    deliveryCostEvents({ id: input.id, at: context.now, data: delivery }),
+    ({ productId }) => productId,
+  );
+  const products = goods.map(({ productId, stock, mayBeCounted, earlier }) => {
+    const events = (arriving.get(productId) ?? []).map(({ event }) => event);
+    const cost = {
+      before: movingAverageCost(earlier, currencyDigits),
+      after: movingAverageCost([...earlier, ...events], currencyDigits),
     };
+    return { productId, name: productOf(productId).name, stock, cost, mayBeCounted };
   });
+
   const balance = await readBalance(db, delivery.vendorId);
   const owed = billedTotal(delivery);
   return {

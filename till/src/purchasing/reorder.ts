@@ -3,9 +3,9 @@ import { LIMITS } from '@point-sale/core/limits';
 import { unitsIn } from '@point-sale/core/purchasing/packs';
 import { suggestedPacks } from '@point-sale/core/purchasing/reorder';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
-import { write } from '../log/write';
+import type { Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import { recordOrder } from './orders';
 import { readSupply, type Supply } from './supply';
 

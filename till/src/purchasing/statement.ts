@@ -1,8 +1,9 @@
 import type { LedgerEntry } from '@point-sale/core/purchasing/ledger';
 import type { DayRange } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import type { Database } from '../database/tables';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 
 export interface StatementLine extends Omit<LedgerEntry, 'purchaseId'> {
   /** What to open. Null for an entry of a store that is not the user's, which shows its day and amount only. */
@@ -62,6 +63,7 @@ export async function readStatement(
   });
   return { opening: balance, lines: lines.reverse(), closing };
 }
+readStatement.reads = topics('purchasing');
 
 /** The unreversed delivery that already carries this invoice number, whatever its letter case. */
 export async function findInvoice(db: Database, vendorId: string, invoiceNumber: string) {

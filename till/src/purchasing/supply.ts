@@ -3,9 +3,10 @@ import { ONE_UNIT, sumBy } from '@point-sale/core/money/arithmetic';
 import type { Pack } from '@point-sale/core/purchasing/schemas';
 import { currentRate } from '@point-sale/core/tax/lookup';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import { readProducts, type ProductView } from '../catalog/product-queries';
 import { anyOf } from '../database/bulk';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { readStoreRates } from '../tax/rate-book';
 import { readVendors } from './purchases';
 
@@ -66,6 +67,7 @@ export async function readSupply(operator: Operator, productIds: readonly string
     };
   });
 }
+readSupply.reads = topics('catalog', 'stock', 'purchasing');
 
 /** What is on order for a product, and its unreversed deliveries, newest first. */
 export async function readProductPurchases(operator: Operator, productId: string, limit = 10) {
@@ -98,3 +100,4 @@ export async function readProductPurchases(operator: Operator, productId: string
     delivered: delivered.map(named),
   };
 }
+readProductPurchases.reads = topics('purchasing');

@@ -1,16 +1,15 @@
 import { groupBy } from '@point-sale/core/collections';
-import { signOf } from '@point-sale/core/purchasing/digest';
 import type { Purchase, Reversible } from '@point-sale/core/purchasing/history';
+import { signOf } from '@point-sale/core/purchasing/postings';
 import { deliveredLine } from '@point-sale/core/purchasing/pricing';
 import { statesTax } from '@point-sale/core/purchasing/schemas';
 import { withoutTax, type TaxedLine } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { Day, DayRange } from '@point-sale/core/time/days';
 import { anyOf } from '../database/bulk';
-import type { Database } from '../database/tables';
-import type { PurchasingTables } from './tables';
+import type { Database, DerivedTables } from '../database/tables';
 
-type TaxRow = PurchasingTables['purchaseTax'];
+type TaxRow = DerivedTables['purchaseTax'];
 
 /** Freight, a charge or a credit note, which states the tax that it includes. */
 const stated = (total: number, tax: number): TaxedLine[] =>

@@ -1,15 +1,15 @@
 import { documentLines, parseOrRefuse } from '@point-sale/core/fields';
+import { targetMissing } from '@point-sale/core/log/check-kit';
 import { findDocument, type DeliveryHistory } from '@point-sale/core/purchasing/history';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
 import { deliveredLine, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { returnedUnits } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import { targetMissing } from '@point-sale/core/sync/check-kit';
-import type { Operator } from '../access/operator';
 import type { Database } from '../database/tables';
 import { hasChange } from '../log/changes';
-import { write } from '../log/write';
-import { lastCostEventAt } from '../stock/costs';
+import type { Operator } from '../operations/operator';
+import { write } from '../operations/write';
+import { afterCosts } from '../stock/ordering';
 import { dayNotBefore, purchaseIdOf, readPurchase } from './purchases';
 
 export interface ReturnInput {
@@ -49,7 +49,7 @@ export const returnToVendor = (operator: Operator, input: ReturnInput) =>
     if (delivery.kind !== 'delivery') throw targetMissing();
     if (input.lines.length === 0) throw new Refusal('invalid', 'Enter how many units go back.');
     const priced = draftReturn(delivery, input.lines);
-    const after = await lastCostEventAt(
+    const after = await afterCosts(
       writer.db,
       priced.lines.map(({ line }) => deliveredLine(delivery.data, line).productId),
     );

@@ -1,5 +1,4 @@
 import { wallClock, type DayRange } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '../access/operator';
 import {
   fileNameOf,
   requireRoom,
@@ -9,6 +8,7 @@ import {
   type ExportJob,
   type Translate,
 } from '../exports/document';
+import { readWorkplace, type Operator } from '../operations/operator';
 import { requireVendor } from './purchases';
 import { readStatement, type StatementLine } from './statement';
 import { listVendors, type VendorAccount } from './vendors';

@@ -6,11 +6,12 @@ import { ageBalance, ageingHorizon, overdueOf, type Ageing } from '@point-sale/c
 import { vendor as vendorSchema, type Vendor } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Day } from '@point-sale/core/time/days';
-import { requirePermission, type Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
+import { topics } from '../log/news';
 import { readRecord } from '../log/records';
-import { write } from '../log/write';
+import { requirePermission, type Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import { recordEntry } from './entries';
 import { readVendors } from './purchases';
 
@@ -47,7 +48,8 @@ export const saveVendor = (operator: Operator, { opening, ...edit }: VendorInput
     if (!vendor.archived && !(stored && namesake(stored)) && vendors.some(namesake)) {
       throw new Refusal('nameTaken', 'There is already a vendor with that name.').at('name');
     }
-    writer.record('vendor', vendor);
+    if (stored) writer.edit('vendor', stored, vendor);
+    else writer.record('vendor', vendor);
     if (opening?.amount && !stored) {
       await recordEntry(writer, { id: writer.newId(), vendorId: id, type: 'opening', ...opening });
     }
@@ -82,6 +84,7 @@ export async function listVendorChoices(operator: Operator): Promise<Vendor[]> {
   await requirePermission(operator, 'purchase');
   return (await readVendors(operator.till.db)).sort(byName);
 }
+listVendorChoices.reads = topics();
 
 /** By name, archived ones too. One vendor's credit does not lower what is `owed` to the others. */
 export async function listVendors(operator: Operator) {
@@ -94,9 +97,11 @@ export async function listVendors(operator: Operator) {
     overdue: sumBy(vendors, ({ overdue }) => overdue),
   };
 }
+listVendors.reads = topics('purchasing');
 
 export async function readVendor(operator: Operator, vendorId: string): Promise<VendorAccount | null> {
   const { day } = await requirePermission(operator, 'purchase');
   const vendor = await readRecord(operator.till.db, 'vendor', vendorId);
   return (await withAccounts(operator.till.db, vendor ? [vendor] : [], day))[0] ?? null;
 }
+readVendor.reads = topics('purchasing');

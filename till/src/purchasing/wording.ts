@@ -1,4 +1,5 @@
-import type { LedgerEntry, LedgerType } from '@point-sale/core/purchasing/ledger';
+import type { LedgerEntry } from '@point-sale/core/purchasing/ledger';
+import type { LedgerType } from '@point-sale/core/purchasing/postings';
 import type { Translate } from '../exports/document';
 
 // The words that the screens and the shared files have in common.

@@ -1,7 +1,7 @@
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { Letterhead, Refund, Sale } from '@point-sale/core/sales/schemas';
 import { changeGiven } from '@point-sale/core/sales/settlement';
-import type { ChangeOf } from '@point-sale/core/sync/changes';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { summarizeTax, type RateSummary } from '@point-sale/core/tax/summary';
 import { wallClock } from '@point-sale/core/time/days';

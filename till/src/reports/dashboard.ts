@@ -3,8 +3,9 @@ import { dayCount, periodLength, periodsOf, unitFor } from '@point-sale/core/rep
 import { addTakings, performanceOf } from '@point-sale/core/reports/takings';
 import { addDays } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import type { Operator } from '../access/operator';
 import type { Database } from '../database/tables';
+import { topics } from '../log/news';
+import type { Operator } from '../operations/operator';
 import { openScope, within, type Covered, type ReportScope } from './scope';
 import { selectTakings } from './takings';
 
@@ -49,3 +50,4 @@ export async function readDashboard(operator: Operator, scope: ReportScope) {
     .sort((a, b) => b.revenue - a.revenue || a.name.localeCompare(b.name));
   return { ...performanceOf(addTakings(rows)), cashiers, trend: await readTrend(db, covered) };
 }
+readDashboard.reads = topics('sales');

@@ -1,5 +1,5 @@
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import type { SaleStatus } from '@point-sale/core/sales/schemas';
-import type { ChangeOf } from '@point-sale/core/sync/changes';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/tables';
 

@@ -1,8 +1,9 @@
 import { tabletsAnswer, type TabletsAnswer } from '@point-sale/core/sync/api';
 import { addDays, businessDay, type Day } from '@point-sale/core/time/days';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '../access/operator';
 import { localValue } from '../database/local-values';
+import { topics } from '../log/news';
+import type { Operator } from '../operations/operator';
 import { serverOf } from '../sync/client';
 import type { Till } from '../till';
 import { openScope, type ReportScope } from './scope';
@@ -67,3 +68,4 @@ export async function readGaps(operator: Operator, scope: ReportScope): Promise<
   }
   return gaps;
 }
+readGaps.reads = topics('changes');

@@ -1,6 +1,6 @@
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import { sum } from '@point-sale/core/money/arithmetic';
 import type { RefundLine, SaleLine, SaleStatus } from '@point-sale/core/sales/schemas';
-import type { ChangeOf } from '@point-sale/core/sync/changes';
 import { ratePct, withoutTax } from '@point-sale/core/tax/line-tax';
 import type { ColumnOf, Translate } from '../exports/document';
 import { methodLabels, saleStatusLabels } from '../receipts/wording';

@@ -1,3 +1,4 @@
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import {
   addTakings,
@@ -8,9 +9,7 @@ import {
   type Takings,
 } from '@point-sale/core/reports/takings';
 import type { SaleStatus } from '@point-sale/core/sales/schemas';
-import type { ChangeOf } from '@point-sale/core/sync/changes';
 import { wallClock } from '@point-sale/core/time/days';
-import type { Operator } from '../access/operator';
 import {
   cellsOf,
   figuresTable,
@@ -21,6 +20,7 @@ import {
   type Translate,
 } from '../exports/document';
 import { pacer } from '../exports/pacing';
+import type { Operator } from '../operations/operator';
 import { documentsOn } from './documents-by-day';
 import { headingOf } from './heading';
 import { adjustmentColumns, lineColumns } from './sales-log-columns';

@@ -3,8 +3,9 @@ import * as field from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
 import type { DayRange } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
 import { listStores } from '../business/stores';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 
 /** What a report covers. A null `storeId` is every store whose reports the operator may see. */
 export interface ReportScope {
@@ -31,6 +32,7 @@ async function reportableStores(operator: Operator) {
 
 /** Closed stores too, since their sales still belong in a return. */
 export const listReportStores = async (operator: Operator) => (await reportableStores(operator)).stores;
+listReportStores.reads = topics();
 
 export type OpenScope = Awaited<ReturnType<typeof openScope>>;
 

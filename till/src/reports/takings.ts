@@ -1,7 +1,8 @@
 import { noTakings, performanceOf, takingsFigures, type Performance } from '@point-sale/core/reports/takings';
 import type { DayRange } from '@point-sale/core/time/days';
-import { requirePermission, type Operator } from '../access/operator';
 import type { Database } from '../database/tables';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { requireRange, sumOf, within, type Covered } from './scope';
 
 export const selectTakings = (db: Database, covered: Covered) =>
@@ -26,3 +27,4 @@ export async function readDrawerTotals(
   const { cost, grossProfit, margin, ...totals } = performanceOf(takings);
   return totals;
 }
+readDrawerTotals.reads = topics('sales');

@@ -1,6 +1,5 @@
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { Flow, SalesTaxRow, TaxSummary } from '@point-sale/core/reports/tax-summary';
-import type { Operator } from '../access/operator';
 import {
   figuresTable,
   tableOf,
@@ -10,6 +9,7 @@ import {
   type Table,
   type Translate,
 } from '../exports/document';
+import type { Operator } from '../operations/operator';
 import { headingOf } from './heading';
 import { readGaps } from './late-tablets';
 import { openScope } from './scope';

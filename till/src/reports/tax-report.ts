@@ -4,12 +4,13 @@ import { periodLength, periodWithin, type Period, type PeriodUnit } from '@point
 import { taxClassKey } from '@point-sale/core/reports/tax-class';
 import { summarizeTaxEntries, type TaxEntry } from '@point-sale/core/reports/tax-summary';
 import { sql } from 'kysely';
-import type { Operator } from '../access/operator';
 import type { Database } from '../database/tables';
 import { parseExpense } from '../expenses/expenses';
+import { topics } from '../log/news';
+import type { Operator } from '../operations/operator';
 import { readPurchaseTax } from '../purchasing/tax-paid';
-import { partColumns } from './projection';
 import { openScope, sumOf, within, type Covered, type ReportScope } from './scope';
+import { partColumns } from './tables';
 import { sumTakings } from './takings';
 
 export interface TaxReportScope extends ReportScope {
@@ -78,3 +79,4 @@ export async function readTaxReport(operator: Operator, { by, ...scope }: TaxRep
     }));
   return { ...whole, by, periods, rounding, revenue: whole.base.net + whole.collected + rounding };
 }
+readTaxReport.reads = topics('sales', 'purchasing', 'expenses');

@@ -1,9 +1,10 @@
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import { sum, sumBy } from '@point-sale/core/money/arithmetic';
 import { taxClassKey, taxClassOf } from '@point-sale/core/reports/tax-class';
-import type { ChangeOf } from '@point-sale/core/sync/changes';
 import { withoutTax, type TaxedLine } from '@point-sale/core/tax/line-tax';
 import { sql } from 'kysely';
-import type { Operator } from '../access/operator';
+import { topics } from '../log/news';
+import type { Operator } from '../operations/operator';
 import { documentsOn } from './documents-by-day';
 import { openScope, within, type ReportScope } from './scope';
 
@@ -66,3 +67,4 @@ export async function listTaxRowSales(
   }
   return found;
 }
+listTaxRowSales.reads = topics('sales');

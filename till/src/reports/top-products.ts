@@ -4,9 +4,10 @@ import { sumBy } from '@point-sale/core/money/arithmetic';
 import { fewestPeriods, periodsOf, type Period } from '@point-sale/core/reports/periods';
 import type { DayRange } from '@point-sale/core/time/days';
 import { sql, type RawBuilder } from 'kysely';
-import type { Operator } from '../access/operator';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
+import { topics } from '../log/news';
+import type { Operator } from '../operations/operator';
 import { openScope, type ReportScope } from './scope';
 
 // Adding up every product would take as long as the shop is large. Instead each month's best sellers are
@@ -105,3 +106,4 @@ export async function readTopProducts(operator: Operator, scope: ReportScope): P
     return { ...ranked, name, unit };
   });
 }
+readTopProducts.reads = topics('sales', 'catalog');

@@ -1,8 +1,8 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
 import { may } from '@point-sale/core/access/permissions';
 import type { User } from '@point-sale/core/access/schemas';
-import { requirePermission, type Operator } from '../access/operator';
 import { verifyPin } from '../access/pins';
+import { requirePermission, type Operator } from '../operations/operator';
 
 export const approversIn = (users: readonly User[], storeId: string) =>
   users.filter((user) => may(user, 'approve', storeId));

@@ -1,10 +1,11 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
+import { saleSubject } from '@point-sale/core/log/subjects';
 import { saleHistory, type SaleHistory } from '@point-sale/core/sales/refunds';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
-import { saleSubject } from '@point-sale/core/sync/subjects';
 import type { DayRange } from '@point-sale/core/time/days';
-import { requirePermission, type Operator } from '../access/operator';
 import { readSubject } from '../log/changes';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 
 export interface SaleFilter {
   range?: DayRange;
@@ -41,6 +42,7 @@ export async function listSales(
   const rows = await query.orderBy('day', 'desc').orderBy('at', 'desc').limit(limit).execute();
   return rows.map((row) => ({ ...row, methods: row.methods.split(',').filter(Boolean) as PaymentMethod[] }));
 }
+listSales.reads = topics('sales', 'changes');
 
 export async function readSale(operator: Operator, saleId: string): Promise<SaleHistory | null> {
   const { can } = await requirePermission(operator, 'sell');
@@ -49,6 +51,7 @@ export async function readSale(operator: Operator, saleId: string): Promise<Sale
     throw notAllowed();
   return history;
 }
+readSale.reads = topics('sales');
 
 export type SaleDetail = NonNullable<Awaited<ReturnType<typeof readSaleDetail>>>;
 
@@ -62,3 +65,4 @@ export async function readSaleDetail(operator: Operator, saleId: string) {
     .executeTakeFirstOrThrow();
   return { ...history, syncState: state };
 }
+readSaleDetail.reads = topics('sales', 'changes');

@@ -1,5 +1,5 @@
 import type { Letterhead } from '@point-sale/core/sales/schemas';
-import type { Workplace } from '../access/operator';
+import type { Workplace } from '../operations/operator';
 
 export const letterheadOf = ({ business, store, settings, user }: Workplace): Letterhead => ({
   businessName: business.name,

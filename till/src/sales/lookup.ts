@@ -1,6 +1,6 @@
 import { isPartOfName } from '@point-sale/core/sales/entry';
-import type { Operator } from '../access/operator';
 import { findByCode, listProducts, type ProductView } from '../catalog/product-queries';
+import type { Operator } from '../operations/operator';
 
 /** What Enter in the search box means: the product with that code, or else up to two with that in their name. */
 export async function findForSale(operator: Operator, entry: string): Promise<ProductView[]> {

@@ -1,8 +1,9 @@
 import { emptyCart, type Cart, type CartItem } from '@point-sale/core/sales/cart';
-import type { Operator } from '../access/operator';
 import { readProducts, type ProductView } from '../catalog/product-queries';
 import { localValue } from '../database/local-values';
 import { hasChange } from '../log/changes';
+import { topics } from '../log/news';
+import type { Operator } from '../operations/operator';
 
 export const storedCart = (storeId: string) => localValue<Cart>(`cart:${storeId}`);
 
@@ -25,3 +26,4 @@ export const saveCart = ({ till, storeId }: Operator, cart: Cart) => storedCart(
 /** Today's price and rate of each product. */
 export const readOffers = async (operator: Operator, productIds: string[]): Promise<CartItem[]> =>
   productIds.length === 0 ? [] : (await readProducts(operator, productIds)).map(cartItemOf);
+readOffers.reads = topics('catalog');

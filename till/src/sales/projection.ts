@@ -1,30 +1,14 @@
 import { saleHistory } from '@point-sale/core/sales/refunds';
-import type { SaleStatus } from '@point-sale/core/sales/schemas';
 import type { Projection } from '../log/projection';
 import { movementRows } from '../stock/projection';
-
-export interface SalesTables {
-  /** For lists. A sale's lines are read from its change. */
-  sales: {
-    storeId: string;
-    day: string;
-    at: number;
-    id: string;
-    number: string;
-    cashierId: string;
-    status: SaleStatus;
-    /** The payment methods used, joined by commas. */
-    methods: string;
-    /** With cash rounding. */
-    total: number;
-  };
-}
+import { salesTables } from './tables';
 
 const moves = (lines: { productId: string; qty: number }[], sign: 1 | -1) =>
   lines.map(({ productId, qty }) => ({ productId, delta: sign * qty }));
 
 export const salesProjection: Projection = {
-  tables: { sales: { key: ['storeId', 'day', 'at', 'id'] } },
+  version: 1,
+  tables: salesTables,
   rowsOf(changes) {
     const history = saleHistory(changes);
     if (!history) return [];

@@ -3,11 +3,12 @@ import { Refusal } from '@point-sale/core/refusal';
 import { missingApproval, type Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { settleInFull, type Tender } from '@point-sale/core/sales/settlement';
-import type { Operator } from '../access/operator';
 import { requireOwnProducts } from '../catalog/own-products';
 import { hasChange } from '../log/changes';
-import { write } from '../log/write';
+import type { Operator } from '../operations/operator';
+import { write } from '../operations/write';
 import { readUnitCosts } from '../stock/costs';
+import { afterCounts } from '../stock/ordering';
 import { letterheadOf } from './letterhead';
 import { storedCart } from './open-cart';
 
@@ -40,5 +41,6 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
       discountLimit: settings.maxCashierDiscountPct,
     };
     await storedCart(operator.storeId).clear(db);
-    return writer.record('sale', sale, { id: cart.id, approverId: cart.approval?.approverId });
+    const after = await afterCounts(db, productIds);
+    return writer.record('sale', sale, { id: cart.id, after, approverId: cart.approval?.approverId });
   });

@@ -1,11 +1,13 @@
+import { targetMissing } from '@point-sale/core/log/check-kit';
+import { productsOfLines } from '@point-sale/core/log/kind';
+import { saleSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
-import { targetMissing } from '@point-sale/core/sync/check-kit';
 import { priceRefund, saleHistory } from '@point-sale/core/sales/refunds';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
-import { saleSubject } from '@point-sale/core/sync/subjects';
-import type { Operator } from '../access/operator';
 import { hasChange, readSubject } from '../log/changes';
-import { write } from '../log/write';
+import type { Operator } from '../operations/operator';
+import { write } from '../operations/write';
+import { afterCounts } from '../stock/ordering';
 import { letterheadOf } from './letterhead';
 
 export interface RefundInput {
@@ -36,13 +38,22 @@ export const refundSale = (operator: Operator, { id, saleId, lines, method, reas
       method,
       reason,
     };
-    return writer.record('refund', refund, { id });
+    return writer.record('refund', refund, {
+      id,
+      after: await afterCounts(writer.db, productsOfLines(refund)),
+    });
   });
 
 export const voidSale = (operator: Operator, saleId: string, reason = '') =>
   write(operator, async ({ db, record, day }) => {
-    if (saleHistory(await readSubject(db, saleSubject(saleId)))?.voided) {
+    const history = saleHistory(await readSubject(db, saleSubject(saleId)));
+    if (!history) throw targetMissing();
+    if (history.voided) {
       throw new Refusal('alreadyVoided', 'This sale is already voided.');
     }
-    return record('saleVoid', { saleId, day, reason });
+    return record(
+      'saleVoid',
+      { saleId, day, reason },
+      { after: await afterCounts(db, productsOfLines(history.sale.data)) },
+    );
   });

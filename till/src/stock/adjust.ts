@@ -1,15 +1,44 @@
 import { Refusal } from '@point-sale/core/refusal';
-import type { StockAdjustment } from '@point-sale/core/stock/schemas';
-import type { Operator } from '../access/operator';
-import { write } from '../log/write';
+import type { StockAdjustment, StockCount } from '@point-sale/core/stock/schemas';
+import { isInStore } from '../catalog/own-products';
+import type { Operator } from '../operations/operator';
+import { write, type Writer } from '../operations/write';
+import { afterCounts, afterMovements } from './ordering';
+
+export type CountInput = Pick<StockCount, 'productId' | 'counted'> & Partial<StockCount>;
+
+async function requireProduct({ db, store }: Writer, productId: string) {
+  if (!(await isInStore(db, store.id, productId)))
+    throw new Refusal('forbidden', 'This store has no such product.');
+}
 
 export const adjustStock = (operator: Operator, adjustment: StockAdjustment) =>
-  write(operator, async ({ db, store, record }) => {
-    const product = await db
-      .selectFrom('products')
-      .select('storeId')
-      .where('id', '=', adjustment.productId)
-      .executeTakeFirst();
-    if (product?.storeId !== store.id) throw new Refusal('forbidden', 'This store has no such product.');
-    return record('stockAdjustment', adjustment);
+  write(operator, async (writer) => {
+    await requireProduct(writer, adjustment.productId);
+    return writer.record('stockAdjustment', adjustment, {
+      after: await afterCounts(writer.db, [adjustment.productId]),
+    });
+  });
+
+/** Returns the counts' ids. */
+export async function recordCounts(
+  { db, now, record }: Writer,
+  counts: readonly CountInput[],
+): Promise<string[]> {
+  const latest = await afterMovements(
+    db,
+    counts.map(({ productId }) => productId),
+    now,
+  );
+  return counts.map((count) => {
+    const after = new Map([[count.productId, latest.get(count.productId) ?? 0]]);
+    return record('stockCount', { reason: 'count', note: '', ...count }, { after });
+  });
+}
+
+/** Also when it agrees with stock: it still absorbs an earlier sale that has yet to sync. */
+export const countStock = (operator: Operator, count: CountInput) =>
+  write(operator, async (writer) => {
+    await requireProduct(writer, count.productId);
+    return (await recordCounts(writer, [count]))[0];
   });

@@ -1,70 +1,83 @@
 import { byId } from '@point-sale/core/collections';
-import type { StockAdjustment } from '@point-sale/core/stock/schemas';
+import { fromStoredRow } from '@point-sale/core/log/stored';
 import { sql } from 'kysely';
-import { requirePermission, type Operator } from '../access/operator';
-import type { Database } from '../database/tables';
-import type { StockTables } from './projection';
+import { isInStore } from '../catalog/own-products';
+import { anyOf } from '../database/bulk';
+import type { Database, DerivedTables } from '../database/tables';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
+import { stockBefore } from './levels';
 
-export type Movement = Pick<StockTables['stockMovements'], 'at' | 'refId' | 'reason' | 'delta'> & {
-  id: string;
-  userName: string;
-  note: StockAdjustment['note'];
-  stockAfter: number;
-};
+type HistoryRow = Omit<DerivedTables['stockMovements'], 'epochDay'> & { counted: number | null };
 
-/** A product's movements, looked up day by day from the latest, until there are `enough` or no more days. */
-export const movementsOf = (db: Database, productId: string, enough = Number.MAX_SAFE_INTEGER) =>
-  db
-    .selectFrom('stockMovements')
-    .where('stockMovements.productId', '=', productId)
-    .where(
-      'epochDay',
-      'in',
-      sql<number>`(with recursive walk(day, found) as (
-        select max(epochDay), 0 from stockMovements
-        union all
-        select (select max(epochDay) from stockMovements where epochDay < day),
-          found + (select count(*) from stockMovements where epochDay = day and productId = ${productId})
-        from walk where day is not null and found < ${enough}
-      ) select day from walk)`,
-    );
-
-/** Newest first, each with the stock that it left. */
-export async function listMovements(
-  operator: Operator,
-  { productId, limit = 20 }: { productId: string; limit?: number },
-): Promise<Movement[]> {
-  const users = byId((await requirePermission(operator, 'adjustStock')).users);
-  const rows = await movementsOf(operator.till.db, productId, limit)
-    .innerJoin('stock', 'stock.productId', 'stockMovements.productId')
-    .innerJoin('products', 'products.id', 'stock.productId')
-    .select(['at', 'refId', 'reason', 'line', 'delta', 'userId', 'qty'])
-    .select(
-      sql<string | null>`(select body ->> '$.data.note' from changes
-        where changes.id = refId and kind = 'stockAdjustment')`.as('note'),
+/** Looked up day by day from the latest, until there are enough. One statement, so that the stock is theirs. */
+async function readLatest(db: Database, productId: string, limit: number) {
+  const { rows } = await sql<HistoryRow & { qty: number }>`
+    with recursive walk(day, found) as (
+      select max(epochDay), 0 from stockMovements
+      union all
+      select (select max(epochDay) from stockMovements where epochDay < day),
+        found + (select count(*) from stockMovements where epochDay = day and productId = ${productId})
+      from walk where day is not null and found < ${limit}
     )
-    .where('storeId', '=', operator.storeId)
-    .orderBy('at', 'desc')
-    .orderBy('refId', 'desc')
-    .orderBy('reason', 'desc')
-    .orderBy('line', 'desc')
-    .limit(limit)
-    .execute();
+    select *, coalesce((select qty from stock where productId = ${productId}), 0) as qty from (
+      select productId, stamp, ahead, refId, reason, userId, line, delta, null as counted
+      from stockMovements where epochDay in (select day from walk) and productId = ${productId}
+      union all
+      select productId, stamp, ahead, refId, reason, userId, 0, 0, counted from stockCounts where productId = ${productId}
+    ) order by stamp desc, counted is null, refId desc, reason desc, line desc limit ${limit}`.execute(db);
+  return rows;
+}
+
+/** Newest first, each with the stock that it left. A count's `delta` is its difference as it now stands. */
+export async function readStockHistory(db: Database, productId: string, limit = Number.MAX_SAFE_INTEGER) {
+  const rows = await readLatest(db, productId, limit);
+  const found = await stockBefore(
+    db,
+    rows.filter(({ counted }) => counted !== null),
+  );
 
   let stock = rows[0]?.qty ?? 0;
-  return rows.map(({ at, refId, reason, line, delta, userId, note }) => {
-    const stockAfter = stock;
-    stock -= delta;
-    const userName = users.get(userId)?.displayName ?? '';
+  return rows.map(({ stamp, ahead, refId, reason, line, counted, userId, delta }) => {
+    const stockAfter = counted ?? stock;
+    stock = counted === null ? stock - delta : (found.shift()?.qty ?? 0);
     return {
       id: `${refId}:${reason}:${line}`,
-      at,
+      at: stamp - ahead,
       refId,
       reason,
-      delta,
-      userName,
-      note: note ?? '',
+      counted,
+      userId,
+      delta: stockAfter - stock,
       stockAfter,
     };
   });
 }
+
+export type Movement = Awaited<ReturnType<typeof listMovements>>[number];
+
+export async function listMovements(
+  operator: Operator,
+  { productId, limit = 20 }: { productId: string; limit?: number },
+) {
+  const { db } = operator.till;
+  const users = byId((await requirePermission(operator, 'adjustStock')).users);
+  if (!(await isInStore(db, operator.storeId, productId))) return [];
+
+  const history = await readStockHistory(db, productId, limit);
+  const adjustments = await db
+    .selectFrom('changes')
+    .select('body')
+    .where('id', 'in', anyOf(history.map(({ refId }) => refId)))
+    .where('kind', 'in', ['stockAdjustment', 'stockCount'])
+    .execute();
+  const notes = new Map(
+    adjustments.map(fromStoredRow).map(({ id, data }) => [id, 'note' in data ? data.note : '']),
+  );
+  return history.map(({ userId, ...movement }) => ({
+    ...movement,
+    userName: users.get(userId)?.displayName ?? '',
+    note: notes.get(movement.refId) ?? '',
+  }));
+}
+listMovements.reads = topics('catalog', 'stock');

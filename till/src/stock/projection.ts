@@ -1,94 +1,94 @@
+import { stampForProduct, type Change } from '@point-sale/core/log/changes';
 import type { CostEvent } from '@point-sale/core/stock/moving-average';
 import type { MovementReason } from '@point-sale/core/stock/schemas';
-import type { Change } from '@point-sale/core/sync/changes';
-import { DAY_LENGTH } from '@point-sale/core/time/days';
-import type { Projection, Rows } from '../log/projection';
+import { touched, type Projection, type Rows } from '../log/projection';
 import { refreshCosts } from './costs';
+import { epochDayOf, refreshStock } from './levels';
+import { stockTables } from './tables';
 
-export interface StockTables {
-  stockMovements: {
-    /** Days since 1970. It leads the key so that a sync writes a few pages, and not one for each product. */
-    epochDay: number;
-    productId: string;
-    at: number;
-    /** The document to open: for a void or a reversal, the one that it undoes. */
-    refId: string;
-    reason: MovementReason;
-    line: number;
-    delta: number;
-    userId: string;
-  };
-  /** `purchased` is the part of `qty` that came from, or went back to, vendors. */
-  stock: { productId: string; qty: number; purchased: number };
-  costEvents: {
-    productId: string;
-    at: number;
-    tabletId: string;
-    changeId: string;
-    line: number;
-    event: string;
-  };
+interface Move {
+  productId: string;
+  delta: number;
+  /** If that was before its change was made. */
+  happenedAt?: number | null;
 }
 
-const vendorReasons: MovementReason[] = ['receive', 'vendorReturn', 'reversal'];
+function timing(change: Change, { productId, happenedAt }: Omit<Move, 'delta'>) {
+  const stamp = happenedAt ?? stampForProduct(change, productId);
+  return { stamp, ahead: stamp - (happenedAt ?? change.at) };
+}
 
-/** Stock changes only through these rows. */
-export function movementRows(
-  { at, actorId }: Change,
-  refId: string,
-  reason: MovementReason,
-  moves: { productId: string; delta: number }[],
-): Rows {
-  const fromVendor = vendorReasons.includes(reason);
-  return {
-    stockMovements: moves.map(({ productId, delta }, line) => ({
-      epochDay: Math.floor(at / DAY_LENGTH),
+/** Stock changes only through these rows and through counts. */
+export const movementRows = (change: Change, refId: string, reason: MovementReason, moves: Move[]): Rows => ({
+  stockMovements: moves.map((move, line) => {
+    const { productId, delta } = move;
+    const { stamp, ahead } = timing(change, move);
+    return {
+      epochDay: epochDayOf(stamp),
       productId,
-      at,
+      stamp,
+      ahead,
       refId,
       reason,
       line,
       delta,
-      userId: actorId,
-    })),
-    stock: moves.map(({ productId, delta }) => ({
-      productId,
-      qty: delta,
-      purchased: fromVendor ? delta : 0,
-    })),
-  };
-}
+      userId: change.actorId,
+    };
+  }),
+});
 
-export const costRows = (
-  { at, tabletId, id }: Change,
-  events: { productId: string; event: CostEvent }[],
-): Rows => ({
+export const costRows = (change: Change, events: { productId: string; event: CostEvent }[]): Rows => ({
   costEvents: events.map(({ productId, event }, line) => ({
     productId,
-    at,
-    tabletId,
-    changeId: id,
+    typed: Number(event.kind === 'typed'),
+    stamp: stampForProduct(change, productId),
+    tabletId: change.tabletId,
+    changeId: change.id,
     line,
     event: JSON.stringify(event),
   })),
 });
 
-export const stockProjection: Projection = {
-  tables: {
-    stockMovements: { key: ['epochDay', 'productId', 'at', 'refId', 'reason', 'line'] },
-    stock: { key: ['productId'], sums: ['qty', 'purchased'] },
-    costEvents: { key: ['productId', 'at', 'tabletId', 'changeId', 'line'] },
-  },
-  rowsOf([change]) {
-    if (change?.kind === 'stockAdjustment')
+function rowsOf(change: Change): Rows[] {
+  switch (change.kind) {
+    case 'stockAdjustment':
       return [movementRows(change, change.id, change.data.reason, [change.data])];
-    if (change?.kind !== 'typedCost') return [];
-    return [
-      costRows(change, [
-        { productId: change.data.productId, event: { kind: 'typed', value: change.data.unitCost } },
-      ]),
-    ];
+    case 'stockCount': {
+      const { productId, reason, counted } = change.data;
+      return [
+        {
+          stockCounts: [
+            {
+              productId,
+              ...timing(change, change.data),
+              refId: change.id,
+              reason,
+              counted,
+              userId: change.actorId,
+            },
+          ],
+        },
+      ];
+    }
+    case 'typedCost': {
+      const { productId, unitCost } = change.data;
+      return [costRows(change, [{ productId, event: { kind: 'typed', value: unitCost } }])];
+    }
+    default:
+      return [];
+  }
+}
+
+export const stockProjection: Projection = {
+  version: 1,
+  tables: stockTables,
+  rowsOf: (changes) => changes.flatMap(rowsOf),
+  async afterWrite(db, changed, { currencyDigits }) {
+    await refreshStock(db, changed);
+    await refreshCosts(
+      db,
+      touched(changed, 'costEvents').map(({ productId }) => productId),
+      currencyDigits,
+    );
   },
-  afterWrite: (db, { costEvents = [] }, { currencyDigits }) =>
-    refreshCosts(db, new Set(costEvents.map(({ productId }) => productId)), currencyDigits),
 };

@@ -1,12 +1,13 @@
 import { byId } from '@point-sale/core/collections';
+import type { LoggedChange } from '@point-sale/core/log/changes';
+import { fromStored } from '@point-sale/core/log/stored';
 import type { PullAnswer } from '@point-sale/core/sync/api';
-import type { Change } from '@point-sale/core/sync/changes';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { applyChanges, markRestored } from '../log/changes';
-import { writeBookmark, type Bookmark } from './bookmark';
+import { inSlices } from '../log/slices';
+import { writePullProgress, type PullProgress } from './pull-progress';
 import { confirmClock } from './clock';
-import { ageLatePushes } from './late-pushes';
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import type { Round } from './round';
 
@@ -15,7 +16,7 @@ export interface Fetched {
   clockError: number;
 }
 
-function bookmarkAfter(before: Bookmark, page: PullAnswer, now: number): Bookmark {
+function progressAfter(before: PullProgress, page: PullAnswer, now: number): PullProgress {
   const { cursor, storeIds, remaining, restart, changes } = page;
   const continues = before.remaining > 0 && !restart;
   return {
@@ -29,7 +30,7 @@ function bookmarkAfter(before: Bookmark, page: PullAnswer, now: number): Bookmar
 }
 
 /** After a restart most of the log is here already, and only needs ticking off. */
-async function withoutHeld(trx: Database, changes: Change[]): Promise<Change[]> {
+async function withoutHeld(trx: Database, changes: LoggedChange[]): Promise<LoggedChange[]> {
   const ids = changes.map(({ id }) => id);
   await markRestored(trx, ids);
   const rows = await trx
@@ -43,42 +44,34 @@ async function withoutHeld(trx: Database, changes: Change[]): Promise<Change[]> 
   return changes.filter(({ id, kind }) => held.get(id)?.kind !== kind);
 }
 
-/** With `within`, the page joins that transaction. Otherwise it gives way to the till, in slices. */
-export async function applyPage(
-  round: Round,
-  before: Bookmark,
-  { page, clockError }: Fetched,
-  within?: Database,
-) {
+export async function applyPage(round: Round, before: PullProgress, { page, clockError }: Fetched) {
   const { till, db } = round;
   const now = till.device.now();
-  const bookmark = bookmarkAfter(before, page, now);
-  const mayRepeat = page.changes.length > 0 && (bookmark.recovering || (await hasUnrestored(within ?? db)));
+  const progress = progressAfter(before, page, now);
+  const mayRepeat = page.changes.length > 0 && (progress.recovering || (await hasUnrestored(db)));
 
-  // A slice can be applied twice, so the bookmark waits for the page's last.
-  async function applySlice(trx: Database, changes: Change[], isLast: boolean) {
+  const arrived = page.changes.map(fromStored);
+
+  // The cursor moves with the page's last slice. After a power cut the earlier ones are applied again, which does no harm.
+  async function applySlice(trx: Database, changes: LoggedChange[], isLast: boolean) {
     await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till);
     if (!isLast) return;
-    await writeBookmark(trx, bookmark);
-    if (page.remaining > 0) return;
-    await confirmClock(trx, clockError, now);
-    await ageLatePushes(trx, page.serverTime);
+    await writePullProgress(trx, progress);
+    if (page.remaining === 0) await confirmClock(trx, clockError, now);
   }
 
   const { restart } = page;
   if (restart) {
     await db.transaction().execute(async (trx) => {
       await beginRecovery(trx, restart, till);
-      await applySlice(trx, page.changes, true);
+      await applySlice(trx, arrived, true);
     });
     await dropLostStores(round, page.storeIds);
-  } else if (within) {
-    await applySlice(within, page.changes, true);
   } else {
-    await round.inSlices(page.changes, applySlice);
+    await inSlices(till, arrived, applySlice);
   }
   if (restart || page.changes.length > 0 || before.remaining > 0)
     round.noteChanges({ quietly: before.syncedAt === null });
-  round.onPage?.(page, bookmark, clockError);
-  return bookmark;
+  round.onPage?.(page, progress, clockError);
+  return progress;
 }

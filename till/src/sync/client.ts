@@ -1,9 +1,9 @@
 import { tokens } from '@point-sale/core/access/api';
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import { saveSession } from '../access/session';
 import type { Till } from '../till';
 import { callServer, createHttp, isAboutTheCall, Outage, ServerRefusal } from './http';
+import { saveSession } from './saved-session';
 
 export type ServerClient = <T extends z.ZodType>(
   request: AxiosRequestConfig,

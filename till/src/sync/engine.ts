@@ -1,9 +1,9 @@
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { createStore } from 'zustand/vanilla';
-import { backgroundOf } from '../database/connect';
 import type { Till } from '../till';
 import { backoffDelay } from './backoff';
-import { readBookmark, type Bookmark } from './bookmark';
+import { requireCurrentServer, ServerOutdated } from './protocol';
+import { readPullProgress, type PullProgress } from './pull-progress';
 import { checkClock, type ClockWarning } from './clock';
 import { Outage, ServerRefusal } from './http';
 import { watchServer } from './live-updates';
@@ -14,7 +14,7 @@ import { finishRecovery } from './recovery';
 import { startRound, type RoundOptions } from './round';
 
 export interface SyncStatus {
-  connection: 'connecting' | 'online' | 'offline' | 'error' | 'outdated' | 'signedOut';
+  connection: 'connecting' | 'online' | 'offline' | 'error' | 'appOutdated' | 'serverOutdated' | 'signedOut';
   /** Why the connection is `error`, such as a full disk. */
   error: unknown;
   pending: number;
@@ -34,10 +34,11 @@ export type SyncEngine = ReturnType<typeof startSync>;
 async function runRound(till: Till, options: RoundOptions): Promise<void> {
   const round = startRound(till, options);
   try {
+    await requireCurrentServer(round);
     // While recovering, what the server lost goes first: the outbox may build on it.
-    if (!(await readBookmark(round.db)).recovering) await pushPending(round);
-    for (let bookmark; (bookmark = await pullChanges(round)).recovering;)
-      await finishRecovery(round, bookmark);
+    if (!(await readPullProgress(round.db)).recovering) await pushPending(round);
+    for (let progress; (progress = await pullChanges(round)).recovering;)
+      await finishRecovery(round, progress);
   } finally {
     round.announce();
   }
@@ -48,11 +49,12 @@ export const syncOnce = (till: Till, onPage?: (page: PullAnswer) => void) => run
 
 function connectionAfter(error: unknown): SyncStatus['connection'] {
   if (error instanceof Outage) return 'offline';
+  if (error instanceof ServerOutdated) return 'serverOutdated';
   const status = error instanceof ServerRefusal ? error.status : null;
-  return status === 401 ? 'signedOut' : status === 426 ? 'outdated' : 'error';
+  return status === 401 ? 'signedOut' : status === 426 ? 'appOutdated' : 'error';
 }
 
-const statusAt = ({ remaining, total, syncedAt }: Bookmark) => ({
+const statusAt = ({ remaining, total, syncedAt }: PullProgress) => ({
   remaining,
   progress: remaining > 0 ? 1 - remaining / total : Number(syncedAt !== null),
   lastSyncAt: syncedAt,
@@ -71,7 +73,7 @@ export function startSync(till: Till) {
     clockError: 0,
     clockWarning: null,
   }));
-  const { db } = backgroundOf(till.db);
+  const { db } = till;
   const stopping = new AbortController();
   let running: Promise<void> | null = null;
   let wanted = false;
@@ -80,7 +82,7 @@ export function startSync(till: Till) {
 
   async function readStatus() {
     const clockWarning = await checkClock(db, status.getState().clockError, till.device.now());
-    status.setState({ clockWarning, ...statusAt(await readBookmark(db)), ...(await countUnsynced(db)) });
+    status.setState({ clockWarning, ...statusAt(await readPullProgress(db)), ...(await countUnsynced(db)) });
   }
   const refreshStatus = () =>
     readStatus().catch((error: unknown) => status.setState({ connection: 'error', error }));
@@ -94,8 +96,8 @@ export function startSync(till: Till) {
           failures = 0;
           status.setState({ connection: 'online' });
         },
-        onPage: (_, bookmark, clockError) =>
-          status.setState({ connection: 'online', clockError, ...statusAt(bookmark) }),
+        onPage: (_, progress, clockError) =>
+          status.setState({ connection: 'online', clockError, ...statusAt(progress) }),
       });
       failures = 0;
       live.serverAnswered(wasFailing);
@@ -126,7 +128,7 @@ export function startSync(till: Till) {
   const syncUnlessBackingOff = () => void (failures === 0 && syncNow());
 
   const live = watchServer(till, { onConnect: () => void syncNow(), onNews: syncUnlessBackingOff });
-  const unsubscribe = till.subscribe((source) => {
+  const unsubscribe = till.subscribe(({ source }) => {
     void refreshStatus();
     if (source === 'local') syncUnlessBackingOff();
   });

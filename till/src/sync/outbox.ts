@@ -1,12 +1,12 @@
+import { fromStoredRow } from '@point-sale/core/log/stored';
 import type { Rejection } from '@point-sale/core/sync/api';
 import { CHARACTERS_PER_PUSH } from '@point-sale/core/sync/size';
 import { sql, type Expression } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { applyChanges, backOutChanges, hasChange, parseBody } from '../log/changes';
+import { applyChanges, backOutChanges, hasChange } from '../log/changes';
 import type { Till } from '../till';
-import { readBookmark, writeBookmark } from './bookmark';
-import { watchForLatePushes } from './late-pushes';
+import { readPullProgress, writePullProgress } from './pull-progress';
 
 export const outgoingColumns = ['changes.position', 'id', 'targetId', 'counts', 'body'] as const;
 
@@ -19,7 +19,7 @@ export interface Outgoing {
 }
 
 /** The server's word on one change. With no rejection, it was accepted. */
-export interface Verdict {
+export interface PushResult {
   change: Outgoing;
   rejection: Pick<Rejection, 'code' | 'reason'> | null;
 }
@@ -30,7 +30,7 @@ const isUnsynced = sql<boolean>`state != 'synced'`;
 export const changesIn = (db: Database, state: 'pending' | 'failed') =>
   db.selectFrom('changes').where(isUnsynced).where('state', '=', state);
 
-/** The ids of the given changes, of those that undo them, and of those that undo these in turn. */
+/** The ids of the given changes, of those that undo or edit them, and so on. */
 export const withDependants = (ids: Expression<unknown>) => sql<string>`(
   with recursive chain(id) as (
     select * from ${ids} union select later.id from chain join changes later on later.targetId = chain.id
@@ -47,7 +47,7 @@ export async function countUnsynced(db: Database): Promise<{ pending: number; fa
   return { pending: count('pending'), failed: count('failed') };
 }
 
-/** The oldest pending changes after `position`. One that undoes a failed change waits behind it. */
+/** The oldest pending changes after `position`. One that undoes or edits a failed change waits behind it. */
 export const nextPending = (db: Database, position: number, limit: number): Promise<Outgoing[]> =>
   changesIn(db, 'pending')
     .select(outgoingColumns)
@@ -76,31 +76,31 @@ export async function requeueFailed(db: Database, id?: string): Promise<void> {
 
 /** A change of a lost store can be accepted long after the rest was dropped. The next pull then drops it too. */
 async function noteLostStores(trx: Database, accepted: Outgoing[]): Promise<void> {
-  const bookmark = await readBookmark(trx);
-  if (bookmark.storeIds === null || bookmark.recovering) return;
+  const progress = await readPullProgress(trx);
+  if (progress.storeIds === null || progress.recovering) return;
   const stray = await trx
     .selectFrom('changes')
     .select('id')
     .where('id', 'in', anyOf(accepted.map(({ id }) => id)))
     .where('storeId', 'is not', null)
-    .where('storeId', 'not in', anyOf(bookmark.storeIds))
+    .where('storeId', 'not in', anyOf(progress.storeIds))
     .limit(1)
     .executeTakeFirst();
-  if (stray) await writeBookmark(trx, { ...bookmark, recovering: true });
+  if (stray) await writePullProgress(trx, { ...progress, recovering: true });
 }
 
-export async function recordVerdicts(trx: Database, verdicts: Verdict[], till: Till): Promise<void> {
-  const accepted = verdicts.filter(({ rejection }) => !rejection).map(({ change }) => change);
+export async function recordPushResults(trx: Database, results: PushResult[], till: Till): Promise<void> {
+  const accepted = results.filter(({ rejection }) => !rejection).map(({ change }) => change);
   await trx
     .updateTable('changes')
     .set({ state: 'synced' })
     .where('id', 'in', anyOf(accepted.map(({ id }) => id)))
     .execute();
-  await applyChanges(trx, accepted.filter(({ counts }) => !counts).map(parseBody), 'synced', till);
+  await applyChanges(trx, accepted.filter(({ counts }) => !counts).map(fromStoredRow), 'synced', till);
   await noteLostStores(trx, accepted);
-  if (accepted.length < verdicts.length) await watchForLatePushes(trx);
+  till.noteChanged('changes');
 
-  for (const { change, rejection } of verdicts) {
+  for (const { change, rejection } of results) {
     if (!rejection) continue;
     const { id, targetId } = change;
     if (rejection.code === 'targetMissing' && targetId && (await hasChange(trx, targetId))) continue;

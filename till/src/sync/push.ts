@@ -2,18 +2,19 @@ import { byId } from '@point-sale/core/collections';
 import { LIMITS } from '@point-sale/core/limits';
 import { pushAnswer } from '@point-sale/core/sync/api';
 import type { Database } from '../database/tables';
+import { inSlices } from '../log/slices';
 import { isAboutTheCall, ServerRefusal } from './http';
-import { fitInOnePush, nextPending, recordVerdicts, type Outgoing, type Verdict } from './outbox';
+import { fitInOnePush, nextPending, recordPushResults, type Outgoing, type PushResult } from './outbox';
 import { together, type Round } from './round';
 
 /** Changes to send, and what to do with the answers. */
-export interface Shipment {
+export interface PushPlan {
   restoring: boolean;
   next: (last: Outgoing | undefined, limit: number) => Promise<Outgoing[]>;
-  record: (trx: Database, verdicts: Verdict[]) => Promise<void>;
+  record: (trx: Database, results: PushResult[]) => Promise<void>;
 }
 
-async function send(round: Round, batch: Outgoing[], restoring: boolean): Promise<Verdict[]> {
+async function send(round: Round, batch: Outgoing[], restoring: boolean): Promise<PushResult[]> {
   if (batch.length === 0) return [];
   const request = {
     method: 'POST',
@@ -40,27 +41,27 @@ async function send(round: Round, batch: Outgoing[], restoring: boolean): Promis
 }
 
 /** One batch is on its way at a time, in order, while the last is recorded and the next is read. */
-export async function ship(round: Round, { restoring, next, record }: Shipment): Promise<void> {
+export async function pushInBatches(round: Round, { restoring, next, record }: PushPlan): Promise<void> {
   let calls = 0;
   const batchAfter = async (last?: Outgoing) =>
     fitInOnePush(await next(last, round.callSize(calls++, LIMITS.changesPerPush)));
-  async function advance(verdicts: Verdict[], sent: Outgoing[]) {
-    if (verdicts.length > 0) await round.inSlices(verdicts, record);
-    if (verdicts.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();
+  async function advance(results: PushResult[], sent: Outgoing[]) {
+    if (results.length > 0) await inSlices(round.till, results, record);
+    if (results.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();
     return sent.length > 0 ? batchAfter(sent.at(-1)) : [];
   }
 
-  let verdicts: Verdict[] = [];
+  let results: PushResult[] = [];
   let batch = await batchAfter();
-  while (batch.length > 0 || verdicts.length > 0) {
-    [verdicts, batch] = await together(send(round, batch, restoring), advance(verdicts, batch));
+  while (batch.length > 0 || results.length > 0) {
+    [results, batch] = await together(send(round, batch, restoring), advance(results, batch));
   }
   round.announce();
 }
 
 export const pushPending = (round: Round) =>
-  ship(round, {
+  pushInBatches(round, {
     restoring: false,
     next: (last, limit) => nextPending(round.db, last?.position ?? 0, limit),
-    record: (trx, verdicts) => recordVerdicts(trx, verdicts, round.till),
+    record: (trx, results) => recordPushResults(trx, results, round.till),
   });

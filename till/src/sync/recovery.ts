@@ -1,13 +1,14 @@
+import { compareChanges } from '@point-sale/core/log/changes';
+import { fromStoredRow } from '@point-sale/core/log/stored';
 import type { PullAnswer } from '@point-sale/core/sync/api';
-import { compareChanges } from '@point-sale/core/sync/changes';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { backOutChanges, dropChanges, markRestored, parseBody } from '../log/changes';
-import { offerPhotosAgain } from '../photos/photos';
+import { backOutChanges, dropChanges, markRestored } from '../log/changes';
+import { inSlices } from '../log/slices';
 import type { Till } from '../till';
-import { writeBookmark, type Bookmark } from './bookmark';
-import { outgoingColumns, recordVerdicts, requeueFailed, type Verdict } from './outbox';
-import { pushPending, ship } from './push';
+import { writePullProgress, type PullProgress } from './pull-progress';
+import { outgoingColumns, recordPushResults, requeueFailed, type PushResult } from './outbox';
+import { pushPending, pushInBatches } from './push';
 import type { Round } from './round';
 
 // What a tablet does when the server makes it pull from the start. Every step can be cut and run again.
@@ -35,7 +36,7 @@ export async function beginRecovery(trx: Database, restart: NonNullable<PullAnsw
   const digests = await trx.selectFrom('changes').select('id').where('kind', '=', 'ledgerDigest').execute();
   await dropChanges(trx, idsOf(digests), till);
   if (restart !== 'restored') return;
-  await offerPhotosAgain(trx);
+  for (const { afterRestore } of till.projections) await afterRestore?.(trx);
   await trx
     .insertInto('unrestored')
     .orIgnore()
@@ -61,7 +62,7 @@ export async function dropLostStores(round: Round, storeIds: string[] | null): P
       .execute();
     const last = rows.at(-1);
     if (!last) return;
-    await round.inSlices(rows, async (trx, slice) => {
+    await inSlices(round.till, rows, async (trx, slice) => {
       await backOutChanges(trx, idsOf(slice.filter(({ unrestored }) => unrestored !== null)), round.till);
       await dropChanges(trx, idsOf(slice.filter(({ unrestored }) => unrestored === null)), round.till);
     });
@@ -76,24 +77,24 @@ export async function dropLostStores(round: Round, storeIds: string[] | null): P
  */
 async function offerUnrestored(round: Round): Promise<void> {
   let [settled, refused] = [false, false];
-  async function record(trx: Database, verdicts: Verdict[]) {
-    const final = verdicts.filter(({ rejection }) => !rejection || rejection.code === 'conflict');
-    await recordVerdicts(trx, final, round.till);
+  async function record(trx: Database, results: PushResult[]) {
+    const final = results.filter(({ rejection }) => !rejection || rejection.code === 'conflict');
+    await recordPushResults(trx, final, round.till);
     await markRestored(trx, idsOf(final.map(({ change }) => change)));
     settled ||= final.length > 0;
-    refused ||= final.length < verdicts.length;
+    refused ||= final.length < results.length;
   }
   const offers = unrestoredChanges(round.db).select(outgoingColumns);
 
   // Users go newest first: replaying an old deactivation of this account would sign the tablet out.
   const users = await offers.where('kind', '=', 'user').execute();
-  users.sort((a, b) => compareChanges(parseBody(b), parseBody(a)));
-  await ship(round, {
+  users.sort((a, b) => compareChanges(fromStoredRow(b), fromStoredRow(a)));
+  await pushInBatches(round, {
     restoring: true,
     record,
     next: async (last, limit) => users.slice(last ? users.indexOf(last) + 1 : 0).slice(0, limit),
   });
-  await ship(round, {
+  await pushInBatches(round, {
     restoring: true,
     record,
     next: (last, limit) =>
@@ -109,11 +110,11 @@ async function offerUnrestored(round: Round): Promise<void> {
 }
 
 /** For when the pull has reached the end of the log again. */
-export async function finishRecovery(round: Round, bookmark: Bookmark): Promise<void> {
+export async function finishRecovery(round: Round, progress: PullProgress): Promise<void> {
   await offerUnrestored(round);
   // These may have failed only for what the server had forgotten, or under another account.
   await requeueFailed(round.db);
   await pushPending(round);
-  await dropLostStores(round, bookmark.storeIds);
-  await writeBookmark(round.db, { ...bookmark, recovering: false });
+  await dropLostStores(round, progress.storeIds);
+  await writePullProgress(round.db, { ...progress, recovering: false });
 }

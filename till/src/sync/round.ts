@@ -1,19 +1,19 @@
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import { createPacer } from '../database/pacer';
+import { sliceSize } from '../log/slices';
 import type { Till } from '../till';
-import type { Bookmark } from './bookmark';
+import type { PullProgress } from './pull-progress';
 import { serverOf } from './client';
 
 /** Each announcement makes the screens read again, so a long sync makes few. */
 const ANNOUNCE_EVERY = 5000;
 /** Changes per call. Calls start small and grow, so that even a poor connection gets something through. */
-const CALL = { first: 100, growth: 4, inUse: 100 };
+const CALL = { first: 100, growth: 4 };
 
 export interface RoundOptions {
   signal?: AbortSignal;
-  onPage?: (page: PullAnswer, bookmark: Bookmark, clockError: number) => void;
+  onPage?: (page: PullAnswer, progress: PullProgress, clockError: number) => void;
   /** Something was settled or received, even if the round fails later. */
   onProgress?: () => void;
 }
@@ -22,21 +22,17 @@ export type Round = ReturnType<typeof startRound>;
 
 /** What the steps of one sync share. */
 export function startRound(till: Till, { signal, onPage, onProgress }: RoundOptions) {
-  const pacer = createPacer(till.db);
   let announcedAt = performance.now();
   let unannounced = false;
 
   function announce() {
-    if (unannounced) {
-      pacer.expectEcho();
-      till.announce('sync');
-    }
+    if (unannounced) till.announce('sync');
     unannounced = false;
     announcedAt = performance.now();
   }
 
   return {
-    ...pacer,
+    db: till.db,
     till,
     onPage,
     announce,
@@ -44,7 +40,7 @@ export function startRound(till: Till, { signal, onPage, onProgress }: RoundOpti
       serverOf(till)({ ...request, signal }, answer),
     /** How many changes the call after `calls` earlier ones should carry. */
     callSize: (calls: number, most: number) =>
-      Math.min(CALL.first * CALL.growth ** calls, pacer.tillInUse() ? CALL.inUse : most),
+      Math.min(CALL.first * CALL.growth ** calls, Math.max(sliceSize(till), CALL.first), most),
     /** `quietly` leaves the announcement to the end of the round. */
     noteChanges({ quietly = false } = {}) {
       unannounced = true;

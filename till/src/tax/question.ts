@@ -1,9 +1,9 @@
 import { tabletLetters } from '@point-sale/core/business/numbering';
-import { readWorkplace, type Operator } from '../access/operator';
 import { localValue } from '../database/local-values';
+import { topics } from '../log/news';
 import { readRecords } from '../log/records';
+import { readWorkplace, type Operator } from '../operations/operator';
 
-// Skipping is no edit of the business: on a tablet that is behind, that would undo someone else's.
 const skipped = localValue<true>('taxQuestionSkipped');
 
 /** "How do you charge tax?" is asked on the tablet that created the business, until a rate is added or it is skipped. */
@@ -13,8 +13,9 @@ export async function isTaxQuestionOpen(operator: Operator): Promise<boolean> {
   const { can } = await readWorkplace(operator);
   return can('manageTaxes') && (await readRecords(db, ['taxRate'])).taxRate.length === 0;
 }
+isTaxQuestionOpen.reads = topics();
 
 export async function skipTaxQuestion({ till }: Operator): Promise<void> {
   await skipped.write(till.db, true);
-  till.announce('local');
+  till.announce('local', 'setUp');
 }

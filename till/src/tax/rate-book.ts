@@ -1,9 +1,9 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { byId, compareText, groupBy } from '@point-sale/core/collections';
 import { chooseRate, type RateBook } from '@point-sale/core/tax/lookup';
-import type { Workplace } from '../access/operator';
 import type { Database } from '../database/tables';
 import { readRecords } from '../log/records';
+import type { Workplace } from '../operations/operator';
 
 /** The business's rates, and how one store's products resolve to them today. */
 export async function readStoreRates(db: Database, { business, store, day }: Workplace) {

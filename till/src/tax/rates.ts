@@ -4,9 +4,10 @@ import { needsReplacement } from '@point-sale/core/tax/archiving';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
 import { taxPercentId, type AppliedRate, type TaxPart, type TaxRate } from '@point-sale/core/tax/schemas';
 import type { Day } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '../access/operator';
+import { topics } from '../log/news';
 import { readRecord, readRecords } from '../log/records';
-import { write, type Writer } from '../log/write';
+import { readWorkplace, type Operator } from '../operations/operator';
+import { write, type Writer } from '../operations/write';
 import { readStoreRates } from './rate-book';
 import { readRateUsage } from './usage';
 
@@ -26,13 +27,12 @@ async function requireRate({ db }: Writer, id: string): Promise<TaxRate> {
 }
 
 /** Receipts, reports and the catalog's CSV tell rates apart by name. */
-async function recordRate({ db, record }: Writer, rate: TaxRate) {
+async function requireOwnName({ db }: Writer, rate: TaxRate) {
   const { taxRate: rates } = await readRecords(db, ['taxRate']);
   const isNamesake = (other: TaxRate) =>
     other.id !== rate.id && !other.archived && foldText(other.name) === foldText(rate.name.trim());
   if (!rate.archived && rates.some(isNamesake))
     throw new Refusal('nameTaken', 'There is already a rate with that name.').at('name');
-  record('taxRate', rate);
 }
 
 export const createRate = (
@@ -44,16 +44,20 @@ export const createRate = (
     const rate = { ...details, id, archived: false, replacedById: null };
     // The percentage goes first, so that no tablet sees the rate without one.
     recordPercent(writer, rate, parts);
-    await recordRate(writer, rate);
-    if (isDefault) writer.record('business', { ...writer.business, defaultRateId: id });
+    await requireOwnName(writer, rate);
+    writer.record('taxRate', rate);
+    if (isDefault) writer.edit('business', writer.business, { defaultRateId: id });
     return id;
   });
 
 export const editRate = (
   operator: Operator,
   id: string,
-  edit: Partial<Pick<TaxRate, 'name' | 'kind' | 'inclusive'>>,
-) => write(operator, async (writer) => recordRate(writer, { ...(await requireRate(writer, id)), ...edit }));
+  fields: Partial<Pick<TaxRate, 'name' | 'kind' | 'inclusive'>>,
+) =>
+  write(operator, async (writer) =>
+    requireOwnName(writer, writer.edit('taxRate', await requireRate(writer, id), fields)),
+  );
 
 /** Whatever names the rate follows the link to its replacement, so no product is edited. */
 export const archiveRate = (operator: Operator, id: string, replacedById: string | null) =>
@@ -64,7 +68,7 @@ export const archiveRate = (operator: Operator, id: string, replacedById: string
     } else if ((await requireRate(writer, replacedById)).archived) {
       throw new Refusal('invalid', 'Choose a rate that is not archived.').at('replacedById');
     }
-    await recordRate(writer, { ...rate, archived: true, replacedById });
+    writer.edit('taxRate', rate, { archived: true, replacedById });
   });
 
 /** From today unless a later day is given. It replaces a percentage for the same day. */
@@ -74,9 +78,9 @@ export const changePercent = (operator: Operator, change: { rateId: string; part
   );
 
 export const withdrawPercent = (operator: Operator, percentId: string) =>
-  write(operator, async ({ db, record, day }) => {
+  write(operator, async ({ db, edit, day }) => {
     const percent = await readRecord(db, 'taxPercent', percentId);
-    if (percent) record('taxPercent', { ...percent, day, withdrawn: true });
+    if (percent) edit('taxPercent', percent, { day, withdrawn: true });
   });
 
 /** The rates that can be chosen, as they stand today. */
@@ -88,3 +92,4 @@ export async function listRates(operator: Operator): Promise<AppliedRate[]> {
     .flatMap(({ id }) => rateOnDay(book, id, workplace.day) ?? [])
     .sort((a, b) => a.name.localeCompare(b.name));
 }
+listRates.reads = topics();

@@ -1,6 +1,7 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
-import { requirePermission, type Operator } from '../access/operator';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
 import { readStoreRates } from './rate-book';
 import { readRateUsage } from './usage';
 
@@ -51,9 +52,11 @@ export async function readTaxSetUp(operator: Operator) {
     untaxedCount: productCount(null),
   };
 }
+readTaxSetUp.reads = topics('catalog');
 
 export const readRate = async (operator: Operator, rateId: string) =>
   (await readTaxSetUp(operator)).rates.find(({ id }) => id === rateId) ?? null;
+readRate.reads = topics('catalog');
 
 /** A few of the products that a rate reaches, to show what changing it would do. */
 export async function sampleProducts(operator: Operator, rateId: string): Promise<Product[]> {
@@ -74,6 +77,7 @@ export async function sampleProducts(operator: Operator, rateId: string): Promis
     .execute();
   return rows.map(({ data }) => JSON.parse(data) as Product);
 }
+sampleProducts.reads = topics('catalog');
 
 /** The rate that a product with these choices would get in the operator's store, and why. */
 export async function explainRate(operator: Operator, choices: Pick<Product, 'taxRateId' | 'categoryId'>) {
@@ -87,3 +91,4 @@ export async function explainRate(operator: Operator, choices: Pick<Product, 'ta
     categoryName: categories.get(choices.categoryId ?? '')?.name ?? null,
   };
 }
+explainRate.reads = topics();

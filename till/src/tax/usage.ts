@@ -1,8 +1,8 @@
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import { isRateInUse } from '@point-sale/core/tax/archiving';
-import type { Workplace } from '../access/operator';
 import type { Database } from '../database/tables';
 import { readRecords } from '../log/records';
+import type { Workplace } from '../operations/operator';
 import { readStoreRates } from './rate-book';
 
 /** Which products each rate reaches across all stores, counted in groups that resolve alike. */

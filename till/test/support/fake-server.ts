@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { addRoute } from '../../../tools/harness/network';
 import { nodeDevice } from '../../../tools/harness/node-device';
-import { adoptSession } from '../../src/access/session';
+import { adoptSession } from '../../src/open-till';
 
 const [businessId, storeId, ownerId] = ['business', 'store', 'owner'];
 
@@ -41,6 +42,7 @@ export function fakeServer() {
     calls: [],
     /** When each attempt to open the stream was made. */
     streamAttempts: [],
+    protocol: PROTOCOL_VERSION,
     offline: false,
     streamBlocked: false,
     /** Milliseconds before each answer. */
@@ -74,12 +76,16 @@ export function fakeServer() {
     const changes = server.records.slice(Number(since), Number(since) + limit);
     const cursor = Number(since) + changes.length;
     const page = { changes, cursor: String(cursor), remaining: server.records.length - cursor };
-    return { status: 200, data: { ...page, restart: null, storeIds: null, serverTime: Date.now() } };
+    return {
+      status: 200,
+      data: { ...page, ownIds: [], restart: null, storeIds: null, serverTime: Date.now() },
+    };
   }
 
   const isSignedIn = (authorization) => authorization === `Bearer ${server.accessToken}`;
 
   function answer({ url, params, body }, authorization) {
+    if (url === '/health') return { status: 200, data: { status: 'ok', protocol: server.protocol } };
     if (url === '/auth/refresh')
       return { status: 200, data: { accessToken: server.accessToken, refreshToken: randomUUID() } };
     if (!isSignedIn(authorization)) return { status: 401, data: { message: 'Sign in again.' } };

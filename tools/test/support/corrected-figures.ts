@@ -2,4 +2,21 @@
  * The figures of release 0.1.0 that today's version shows differently on purpose, each under its reason.
  * A correction edits the recorded figures in place, and CHANGELOG.md tells users about it.
  */
-export const corrections = {};
+export const corrections = {
+  "stock that never had a cost takes its first delivery's"(figures) {
+    if ('MAIN/product APPLE/cost' in figures) figures['MAIN/product APPLE/cost'] = 23456;
+  },
+
+  'a reversed delivery or return never happened, so stock history leaves out both entries'(figures) {
+    const rewrite = (sku, entries) => {
+      const key = `MAIN/product ${sku}/history`;
+      if (key in figures) figures[key] = figures[key].flatMap((entry) => entries[entry] ?? entry);
+    };
+    rewrite('CANDLE', { 'vendorReturn | -1000 | 11000 | Owner': [], 'reversal | 1000 | 12000 | Owner': [] });
+    rewrite('SOAP', {
+      'receive | 6000 | 48000 | Owner': [],
+      'sale | -2000 | 46000 | Main cashier': 'sale | -2000 | 40000 | Main cashier',
+      'reversal | -6000 | 40000 | Owner': [],
+    });
+  },
+};

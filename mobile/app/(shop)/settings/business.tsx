@@ -6,8 +6,8 @@ import { FormScreen } from '@/components/form/Form';
 import { goBack } from '@/components/shared/Screen';
 import { FieldFrame } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 
 const schema = businessSchema.pick({ name: true, taxNumber: true });
@@ -15,8 +15,8 @@ const schema = businessSchema.pick({ name: true, taxNumber: true });
 export default function BusinessSettings() {
   const { t } = useTranslation();
   const { operator, business } = useShop();
-  const form = useZodForm(schema, business, async (edit) => {
-    await saveBusiness(operator, edit);
+  const form = useRecordForm(schema, { record: business }, async (changed) => {
+    await saveBusiness(operator, changed);
     notify(t('Settings saved.'));
     goBack('/settings');
   });

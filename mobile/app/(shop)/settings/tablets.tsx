@@ -1,4 +1,4 @@
-import { listTablets, type Tablet } from '@point-sale/till/sync/tablets';
+import { listTablets, type Tablet } from '@point-sale/till/syncing/tablets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { NumberField, TextField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
 import { goBack } from '@/components/shared/Screen';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 
 export default function TillSettings() {
@@ -22,8 +23,8 @@ export default function TillSettings() {
     maxCashierDiscountPct: formats.editable('percent', settings.maxCashierDiscountPct),
     cashStep: settings.cashStep ? formats.editable('money', settings.cashStep) : '',
   };
-  const form = useZodForm(schema, { ...settings, ...typed }, async (edit) => {
-    await saveStoreSettings(operator, edit);
+  const form = useRecordForm(schema, { record: { ...settings, ...typed } }, async (changed) => {
+    await saveStoreSettings(operator, changed);
     notify(t('Settings saved.'));
     goBack('/settings');
   });

@@ -2,7 +2,7 @@ import { numberFormats } from '@point-sale/core/money/formats';
 import type { Crossing, StockNews } from '@point-sale/till/alerts/news';
 import { watchStock } from '@point-sale/till/alerts/watch';
 import { quantityLabel } from '@point-sale/till/receipts/wording';
-import type { SyncEngine } from '@point-sale/till/sync/engine';
+import type { SyncEngine } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
 import { deviceLocale, i18n } from '@/lib/i18n';
 import { showNotification, type LocalNotification } from '@/platform/notifications';

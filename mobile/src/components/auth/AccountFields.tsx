@@ -1,4 +1,4 @@
-import { serverAddress } from '@point-sale/till/sync/server-address';
+import { serverAddress } from '@point-sale/till/access/server-address';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

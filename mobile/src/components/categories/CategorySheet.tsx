@@ -9,8 +9,8 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { useZodForm } from '@/hooks/useZodForm';
 import { errorText } from '@/lib/errors';
 
 const schema = categorySchema.pick({ name: true, defaultRateId: true });
@@ -54,10 +54,14 @@ interface CategorySheetProps {
 export function CategorySheet({ category, categories, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const form = useZodForm(schema, category ?? { name: '', defaultRateId: null }, async (edit) => {
-    await saveCategory(operator, { ...edit, id: category?.id });
-    onClose();
-  });
+  const form = useRecordForm(
+    schema,
+    { record: category ?? { name: '', defaultRateId: null }, isNew: !category },
+    async (changed) => {
+      await saveCategory(operator, { ...changed, id: category?.id });
+      onClose();
+    },
+  );
   const remove = useAction(
     (id: string) => deleteCategory(operator, id).then(onClose),
     (error) => form.setError('root', { message: errorText(error) }),

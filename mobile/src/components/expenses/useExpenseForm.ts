@@ -6,8 +6,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { goBack } from '@/components/shared/Screen';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 
 function formSchema(formats: NumberFormats) {
@@ -34,11 +35,14 @@ export function useExpenseForm(expense?: Expense) {
   const typed = (value = 0) => (value === 0 ? '' : formats.editable('money', value));
   const blank = { day, category: '', note: '', photo: null, rate: null };
 
-  const form = useZodForm(
+  const form = useRecordForm(
     schema,
-    { ...blank, ...expense, amount: typed(expense?.amount), tax: typed(expense?.tax) },
-    async (values) => {
-      await saveExpense(operator, { ...values, id });
+    {
+      record: { ...blank, ...expense, amount: typed(expense?.amount), tax: typed(expense?.tax) },
+      isNew: !expense,
+    },
+    async (changed) => {
+      await saveExpense(operator, { ...changed, id });
       notify(t('Expense saved.'));
       goBack('/expenses');
     },

@@ -1,6 +1,6 @@
 import { Refusal } from '@point-sale/core/refusal';
-import type { Operator } from '@point-sale/till/access/operator';
 import { setOwnPin } from '@point-sale/till/access/pins';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gateway } from '@/components/auth/Gateway';

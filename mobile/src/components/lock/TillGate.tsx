@@ -1,9 +1,7 @@
-import { defaultStoreSettings } from '@point-sale/core/business/schemas';
 import { hasPin } from '@point-sale/till/access/pins';
 import { listStaff } from '@point-sale/till/access/users';
-import { currentStore } from '@point-sale/till/business/stores';
-import { readRecord } from '@point-sale/till/log/records';
-import { hasFinishedFirstSync } from '@point-sale/till/sync/bookmark';
+import { currentStore, readStoreSettings } from '@point-sale/till/business/stores';
+import { hasFinishedFirstSync } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
@@ -24,8 +22,7 @@ import { PinSetup } from './PinSetup';
 async function readGate(till: Till) {
   const store = (await hasFinishedFirstSync(till)) && (await currentStore(till));
   if (!store) return null;
-  const { idleLockMin } =
-    (await readRecord(till.db, 'storeSettings', store.id)) ?? defaultStoreSettings(store.id);
+  const { idleLockMin } = await readStoreSettings(till, store.id);
   const staff = await listStaff(till, store.id);
   return { store, staff, idleLockMin, accountHasPin: await hasPin(till, till.session.accountId) };
 }

@@ -1,4 +1,4 @@
-import type { SyncStatus } from '@point-sale/till/sync/engine';
+import type { SyncStatus } from '@point-sale/till/syncing/status';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,7 +10,8 @@ import type { OpenTill } from '@/stores/session';
 const troubles: Partial<Record<SyncStatus['connection'], string>> = {
   offline: 'Offline',
   error: 'Sync problem',
-  outdated: 'Update the app to sync',
+  appOutdated: 'Update the app to sync',
+  serverOutdated: 'Update the server to sync',
 };
 
 export function SyncState({ sync, id }: Pick<OpenTill, 'sync'> & { id?: string }) {

@@ -1,7 +1,7 @@
 import { Refusal } from '@point-sale/core/refusal';
 import { startPhotoTransfer } from '@point-sale/till/photos/background';
 import { keepPhoto } from '@point-sale/till/photos/photos';
-import type { SyncEngine } from '@point-sale/till/sync/engine';
+import type { SyncEngine } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
 import { useEffect } from 'react';
 import { create } from 'zustand';

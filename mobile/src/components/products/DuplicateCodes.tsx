@@ -1,4 +1,4 @@
-import { listDuplicateCodes } from '@point-sale/till/sync/duplicate-codes';
+import { listDuplicateCodes } from '@point-sale/till/catalog/duplicate-codes';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -3,12 +3,12 @@ import * as field from '@point-sale/core/fields';
 import type { NumberFormats, NumberKind } from '@point-sale/core/money/formats';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { blankProduct, saveProduct } from '@point-sale/till/catalog/products';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { goBack } from '@/components/shared/Screen';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 
 const formSchema = (formats: NumberFormats) =>
@@ -44,14 +44,10 @@ function asTyped(formats: NumberFormats, product?: ProductView, barcode = ''): T
 export function useProductForm(product?: ProductView, barcode?: string) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
-  const [opened] = useState(() => asTyped(formats, product, barcode));
-  const schema = formSchema(formats);
+  const record = asTyped(formats, product, barcode);
 
-  return useZodForm(schema, opened, async (values) => {
-    // Only what was edited is saved, so that a delivery's cost or another tablet's edit is not undone.
-    const before: Record<string, unknown> = product ? (schema.safeParse(opened).data ?? {}) : { unitCost: 0 };
-    const edited = Object.entries(values).filter(([name, value]) => value !== before[name]);
-    await saveProduct(operator, { ...Object.fromEntries(edited), id: product?.id });
+  return useRecordForm(formSchema(formats), { record, isNew: !product }, async (changed, { values }) => {
+    await saveProduct(operator, { ...changed, id: product?.id });
     notify(t('{{name}} saved.', { name: values.name }));
     goBack('/products');
   });

@@ -1,8 +1,7 @@
 import { permissions, type Permission } from '@point-sale/core/access/permissions';
 import { numberFormats } from '@point-sale/core/money/formats';
 import { MINUTE } from '@point-sale/core/time/days';
-import { readWorkplace, type Operator } from '@point-sale/till/access/operator';
-import { backgroundOf } from '@point-sale/till/database/connect';
+import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ShopContext, type Shop } from '@/hooks/useShop';
@@ -12,9 +11,7 @@ import { lock, useSession, type OpenTill } from '@/stores/session';
 
 /** Plain data, so that the app redraws only when some of it differs. */
 async function readShop(operator: Operator) {
-  // It runs every minute, and must not pass for someone at the till.
-  const { db } = backgroundOf(operator.till.db);
-  const { business, store, settings, user, users, day, can } = await readWorkplace(operator, db);
+  const { business, store, settings, user, users, day, can } = await readWorkplace(operator);
   const allowed = (Object.keys(permissions) as Permission[]).filter((permission) => can(permission));
   return { business, store, settings, user, users, day, allowed };
 }

@@ -8,11 +8,11 @@ import { useShop } from '@/hooks/useShop';
 import { CountFields } from './CountFields';
 import { lineFields, LineFrame } from './LineFrame';
 import { RateField } from './RateField';
-import type { CountRow, TallyForm, TallyReader } from './tally-form';
+import type { CountRow, DeliveryForm, DraftReader } from './delivery-form';
 
 interface CountLineProps {
-  form: TallyForm;
-  reader: TallyReader;
+  form: DeliveryForm;
+  reader: DraftReader;
   row: CountRow;
   rates: readonly AppliedRate[];
   onFill: () => void;

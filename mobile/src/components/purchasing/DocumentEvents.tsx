@@ -1,10 +1,10 @@
-import { signOf } from '@point-sale/core/purchasing/digest';
 import {
-  stands,
+  isNotReversed,
   unitsHeld,
   type DeliveryHistory,
   type Reversible,
 } from '@point-sale/core/purchasing/history';
+import { signOf } from '@point-sale/core/purchasing/postings';
 import { billedTotal, deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
 import { ledgerTypeName } from '@point-sale/till/purchasing/wording';
 import { router } from 'expo-router';
@@ -52,7 +52,9 @@ export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory
               onPress={() => router.push(`/deliveries/${id}/return`)}
             />
           )}
-          {!delivery.returns.some(stands) && <ReverseButton label={t('Reverse delivery')} targetId={id} />}
+          {!delivery.returns.some(isNotReversed) && (
+            <ReverseButton label={t('Reverse delivery')} targetId={id} />
+          )}
           {difference !== 0 && !differenceReversal && (
             <ReverseButton label={t('Reverse difference')} targetId={id} differenceOnly />
           )}

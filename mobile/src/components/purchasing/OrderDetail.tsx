@@ -1,3 +1,4 @@
+import { isFlagged } from '@point-sale/core/purchasing/history';
 import { orderDocument } from '@point-sale/till/purchasing/order-document';
 import { viewPurchase, type PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { keepFlaggedDeliveries, saveOrder } from '@point-sale/till/purchasing/orders';
@@ -17,6 +18,7 @@ import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDay } from '@/lib/dates';
 import { Clipped } from './Clipped';
+import { LateEditNotice } from './LateEdits';
 import { LineText } from './LineFrame';
 import { OrderActions } from './OrderActions';
 import { OrderBadges } from './OrderRow';
@@ -28,7 +30,7 @@ const FIRST_LINES = 8;
 
 function Heading({ purchase }: { purchase: PurchaseView }) {
   const { t } = useTranslation();
-  const { order, vendor, flaggedDeliveryIds } = purchase;
+  const { order, vendor } = purchase;
   const { number = t('Delivered with no order'), expectedOn, note } = order?.data ?? {};
   return (
     <View className="gap-2">
@@ -37,7 +39,7 @@ function Heading({ purchase }: { purchase: PurchaseView }) {
         <Text variant="small" tone="subtle" selectable className="shrink">
           {expectedOn ? t('{{number}} · Expected {{day}}', { number, day: formatDay(expectedOn) }) : number}
         </Text>
-        <OrderBadges {...purchase} hasOrder={order !== null} flagged={flaggedDeliveryIds.length > 0} />
+        <OrderBadges {...purchase} hasOrder={order !== null} flagged={isFlagged(purchase)} />
       </View>
       {!!note && <Text>{note}</Text>}
     </View>
@@ -51,6 +53,7 @@ function Notices({ purchase }: { purchase: PurchaseView }) {
   const keep = useAction(() => keepFlaggedDeliveries(operator, id));
   if (storeId !== operator.storeId)
     return <Banner text={t('This belongs to another store. Switch to it to receive, return or amend.')} />;
+  if (purchase.flaggedEdits.length > 0) return <LateEditNotice orderId={id} />;
   if (flaggedDeliveryIds.length > 0) {
     return (
       <Banner

@@ -20,13 +20,13 @@ import { goBack } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { VendorField } from '@/components/vendors/VendorField';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 import { LinesLayout } from './LinesLayout';
 import {
-  changesIn,
+  changedLines,
   orderFormSchema,
   typedOrderLine,
   type OrderForm,
@@ -108,25 +108,23 @@ export function OrderEditor({
   const { t } = useTranslation();
   const { operator, formats } = useShop();
   const schema = useMemo(() => orderFormSchema(formats), [formats]);
-  const [{ id, initial }] = useState(() => ({
-    id: purchase?.id ?? operator.till.newId(),
-    initial: {
-      vendorId,
-      expectedOn: purchase?.order?.data.expectedOn ?? null,
-      note: purchase?.order?.data.note ?? '',
-      lines: (purchase?.lines ?? [])
-        .filter(({ removed }) => !removed)
-        .map((line) => typedOrderLine(formats, line, line.rate?.id ?? null)),
-    },
-  }));
+  const [id] = useState(() => purchase?.id ?? operator.till.newId());
+  const record = {
+    vendorId,
+    expectedOn: purchase?.order?.data.expectedOn ?? null,
+    note: purchase?.order?.data.note ?? '',
+    lines: (purchase?.lines ?? [])
+      .filter(({ removed }) => !removed)
+      .map((line) => typedOrderLine(formats, line, line.rate?.id ?? null)),
+  };
   const [search, setSearch] = useState('');
   const sending = useRef(false);
 
-  const form = useZodForm(schema, initial, async (values) => {
+  const form = useRecordForm(schema, { record, isNew: !purchase }, async (changed, { values, shown }) => {
     const send = sending.current;
     await saveOrder(operator, {
-      ...(!purchase && { vendorId }),
-      ...changesIn(schema.parse(initial), values),
+      ...changed,
+      ...changedLines(shown.lines ?? [], values.lines),
       id,
       send,
     });

@@ -2,7 +2,11 @@ import { foldText } from '@point-sale/core/catalog/search';
 import { isOpen } from '@point-sale/core/purchasing/history';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
-import { openTally, saveTally, type Tally } from '@point-sale/till/purchasing/tally';
+import {
+  openDeliveryDraft,
+  saveDeliveryDraft,
+  type DeliveryDraft,
+} from '@point-sale/till/purchasing/delivery-draft';
 import { listRates } from '@point-sale/till/tax/rates';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
@@ -24,12 +28,12 @@ import { OrderTotals } from './OrderTotals';
 import { ProductFinder } from './ProductFinder';
 import { PurchaseScreen } from './PurchaseScreen';
 import { ReviewSheet } from './ReviewSheet';
-import { deliveryOf, tallyReader, type CountRow, type TallyForm, type TallyReader } from './tally-form';
+import { deliveryOf, draftReader, type CountRow, type DeliveryForm, type DraftReader } from './delivery-form';
 import { useCounting } from './useCounting';
 
 interface SummaryProps {
-  form: TallyForm;
-  reader: TallyReader;
+  form: DeliveryForm;
+  reader: DraftReader;
   rows: CountRow[];
   orderId: string | null;
   onReview: () => void;
@@ -39,10 +43,13 @@ interface SummaryProps {
 function Summary({ form, reader, rows, orderId, onReview }: SummaryProps) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const tally = useWatch({ control: form.control }) as Tally;
-  useEffect(() => void saveTally(operator, orderId, tally).catch(notifyError), [operator, orderId, tally]);
+  const draft = useWatch({ control: form.control }) as DeliveryDraft;
+  useEffect(
+    () => void saveDeliveryDraft(operator, orderId, draft).catch(notifyError),
+    [operator, orderId, draft],
+  );
   const counted = rows
-    .flatMap((row) => reader.figuresOf(row, tally.lines[row.id]) ?? [])
+    .flatMap((row) => reader.figuresOf(row, draft.lines[row.id]) ?? [])
     .filter(({ units }) => units > 0);
   return (
     <>
@@ -60,15 +67,15 @@ function Summary({ form, reader, rows, orderId, onReview }: SummaryProps) {
   );
 }
 
-function Counting({ purchase, tally }: { purchase: PurchaseView | null; tally: Tally }) {
+function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: DeliveryDraft }) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
-  const reader = useMemo(() => tallyReader(formats), [formats]);
+  const reader = useMemo(() => draftReader(formats), [formats]);
   const [search, setSearch] = useState('');
   const [reviewing, setReviewing] = useState(false);
   const ordered = purchase?.lines ?? [];
 
-  const form = useZodForm(reader.schema, tally, async (values) => {
+  const form = useZodForm(reader.schema, draft, async (values) => {
     // The review has shown any excess, and its button says so.
     const id = await receiveDelivery(operator, { ...deliveryOf(values, purchase), acceptExcess: true });
     setReviewing(false);
@@ -166,10 +173,10 @@ function Counting({ purchase, tally }: { purchase: PurchaseView | null; tally: T
 /** Counts in a delivery, of an order or with none. */
 export function Receive({ orderId }: { orderId: string | null }) {
   return (
-    <PurchaseScreen query={useTillQuery(openTally, orderId)}>
-      {({ purchase, tally }) => (
+    <PurchaseScreen query={useTillQuery(openDeliveryDraft, orderId)}>
+      {({ purchase, draft }) => (
         // Opens afresh, from the stored count, when another tablet adds a line to the order.
-        <Counting key={purchase?.lines.map(({ id }) => id).join()} purchase={purchase} tally={tally} />
+        <Counting key={purchase?.lines.map(({ id }) => id).join()} purchase={purchase} draft={draft} />
       )}
     </PurchaseScreen>
   );

@@ -23,7 +23,7 @@ import { notify } from '@/stores/feedback';
 import { CountFields } from './CountFields';
 import { LineFrame } from './LineFrame';
 import { LinesLayout } from './LinesLayout';
-import { countText, typedCount } from './tally-form';
+import { countText, typedCount } from './delivery-form';
 import { useGoodsText } from './useGoodsText';
 
 const schemaOf = (formats: NumberFormats) =>

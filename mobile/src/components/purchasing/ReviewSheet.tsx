@@ -1,17 +1,18 @@
 import { invoiceDifference } from '@point-sale/core/purchasing/pricing';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
-import type { Operator } from '@point-sale/till/access/operator';
+import type { Operator } from '@point-sale/till/operations/operator';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import {
   previewDelivery,
   type DeliveryInput,
   type DeliveryPreview,
 } from '@point-sale/till/purchasing/receiving';
+import { topics } from '@point-sale/till/syncing/status';
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipsField, FieldRow, NumberField, TextField } from '@/components/form/Fields';
+import { ChipsField, FieldRow, NumberField, TextField, ToggleField } from '@/components/form/Fields';
 import { Submit } from '@/components/form/Form';
 import { DayPicker } from '@/components/shared/DayPicker';
 import { Banner } from '@/components/ui/Banner';
@@ -26,7 +27,7 @@ import { formatDay } from '@/lib/dates';
 import { errorText } from '@/lib/errors';
 import { AmountLine } from './AmountLine';
 import { Clipped } from './Clipped';
-import { deliveryOf, type TallyForm, type TallyReader } from './tally-form';
+import { deliveryOf, type DeliveryForm, type DraftReader } from './delivery-form';
 
 const FIRST_LINES = 6;
 /** Enter must not confirm: a scanner presses it after reading an invoice's barcode. */
@@ -36,8 +37,9 @@ const previewOf = async (operator: Operator, input: DeliveryInput | null) =>
   input && previewDelivery(operator, input);
 const change = (format: (value: number) => string, { before, after }: { before: number; after: number }) =>
   before === after ? format(after) : `${format(before)} → ${format(after)}`;
+previewOf.reads = topics('catalog', 'stock', 'purchasing');
 
-function InvoiceFields({ form }: { form: TallyForm }) {
+function InvoiceFields({ form }: { form: DeliveryForm }) {
   const { t } = useTranslation();
   const { day: today } = useShop();
   const [day, freight, freightTax] = useWatch({
@@ -102,6 +104,22 @@ const StockEffects = memo(function StockEffects({ products }: Pick<DeliveryPrevi
   );
 });
 
+function CountQuestion({ form, products }: { form: DeliveryForm } & Pick<DeliveryPreview, 'products'>) {
+  const { t } = useTranslation();
+  const names = products.filter(({ mayBeCounted }) => mayBeCounted).map(({ name }) => name);
+  if (names.length === 0) return null;
+  const listed =
+    names.length > FIRST_LINES ? t('{{count}} of these products', { count: names.length }) : names.join(', ');
+  return (
+    <ToggleField
+      form={form}
+      name="includedInCount"
+      label={t('That day’s count included these goods')}
+      hint={t('A count on the delivery’s day raised the stock of {{listed}}.', { listed })}
+    />
+  );
+}
+
 function Warnings({ delivery, repeated }: DeliveryPreview) {
   const { t } = useTranslation();
   const { money, quantity } = useShop().formats;
@@ -127,8 +145,8 @@ function Warnings({ delivery, repeated }: DeliveryPreview) {
 }
 
 interface ReviewSheetProps {
-  form: TallyForm;
-  reader: TallyReader;
+  form: DeliveryForm;
+  reader: DraftReader;
   purchase: PurchaseView | null;
   onClose: () => void;
 }
@@ -163,6 +181,7 @@ export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProp
     >
       <InvoiceFields form={form} />
       {preview && <Warnings {...preview} />}
+      {preview && <CountQuestion form={form} products={preview.products} />}
       {preview && <StockEffects products={preview.products} />}
     </Sheet>
   );

@@ -1,18 +1,20 @@
+import { compareChanges, type Envelope } from '@point-sale/core/log/changes';
 import type { Purchase } from '@point-sale/core/purchasing/history';
-import { compareChanges, type Change } from '@point-sale/core/sync/changes';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { DeliveryEvent, EntryEvent, ReturnEvent } from './DocumentEvents';
+import { LateEditEvent } from './LateEdits';
 import { TimelineEvent } from './TimelineEvent';
 
 /** What has happened to a purchase, newest first. */
 export function Timeline({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const { sent, cancelled, closedShort, deliveries, entries, flaggedDeliveryIds } = purchase;
-  const events = new Map<Change, ReactNode>();
+  const events = new Map<Envelope, ReactNode>();
   if (sent) events.set(sent, <TimelineEvent icon="send" title={t('Sent')} change={sent} />);
+  for (const edit of purchase.lateEdits) events.set(edit.change, <LateEditEvent {...edit} />);
   if (cancelled) {
     const title = closedShort ? t('Remainder cancelled') : t('Order cancelled');
     events.set(cancelled, <TimelineEvent icon="x" title={title} change={cancelled} />);

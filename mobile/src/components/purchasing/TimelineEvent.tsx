@@ -1,4 +1,4 @@
-import type { Change, ChangeOf } from '@point-sale/core/sync/changes';
+import type { ChangeOf, Envelope } from '@point-sale/core/log/changes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { formatDateTime } from '@/lib/dates';
 
-function Byline({ change: { actorId, at } }: { change: Change }) {
+function Byline({ change: { actorId, at } }: { change: Envelope }) {
   const { users, store } = useShop();
   const name = users.find(({ id }) => id === actorId)?.displayName;
   return (
@@ -35,7 +35,7 @@ export function ReversalNote({ reversal }: { reversal: ChangeOf<'reversal'> }) {
 interface TimelineEventProps {
   icon: IconName;
   title: string;
-  change: Change & { reversal?: ChangeOf<'reversal'> | null };
+  change: Envelope & { reversal?: ChangeOf<'reversal'> | null };
   /** What it added to the vendor's balance. */
   amount?: number;
   /** Its number, reference and the like. Blank ones are left out. */

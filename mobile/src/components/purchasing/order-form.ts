@@ -1,4 +1,6 @@
+import { byId } from '@point-sale/core/collections';
 import * as field from '@point-sale/core/fields';
+import { changedFields } from '@point-sale/core/log/edits';
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import { order, type OrderLine } from '@point-sale/core/purchasing/schemas';
 import { z } from 'zod';
@@ -37,16 +39,15 @@ export const typedOrderLine = (
   rateId,
 });
 
-/** Only what this editor changed is saved, so that it cannot undo what another tablet did while it was open. */
-export function changesIn(before: z.output<OrderSchema>, { lines, ...head }: z.output<OrderSchema>) {
-  const unchanged = new Set(before.lines.map((line) => JSON.stringify(line)));
-  const kept = new Set(lines.map(({ id }) => id));
+type Lines = z.output<OrderSchema>['lines'];
+
+/** Of each line that was shown, only the fields that the user changed. */
+export function changedLines(shown: Lines, lines: Lines) {
+  const [before, after] = [byId(shown), byId(lines)];
+  const edits = lines.map((line) => ({ ...changedFields(before.get(line.id) ?? {}, line), id: line.id }));
   return {
-    ...(Object.fromEntries(
-      Object.entries(head).filter(([key, value]) => value !== before[key as keyof typeof head]),
-    ) as Partial<typeof head>),
     // New lines are shown newest first, and stored in the order they were added.
-    lines: lines.filter((line) => !unchanged.has(JSON.stringify(line))).reverse(),
-    removedLineIds: before.lines.map(({ id }) => id).filter((id) => !kept.has(id)),
+    lines: edits.filter((edit) => Object.keys(edit).length > 1).reverse(),
+    removedLineIds: shown.map(({ id }) => id).filter((id) => !after.has(id)),
   };
 }

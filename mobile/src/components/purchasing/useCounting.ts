@@ -2,37 +2,37 @@ import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { LineProgress } from '@point-sale/core/purchasing/history';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { readSupply } from '@point-sale/till/purchasing/supply';
-import { emptyTally, uncounted } from '@point-sale/till/purchasing/tally';
+import { emptyDeliveryDraft, uncounted } from '@point-sale/till/purchasing/delivery-draft';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/useShop';
 import { confirm, notify } from '@/stores/feedback';
-import { countText, type TallyForm, type TallyReader } from './tally-form';
+import { countText, type DeliveryForm, type DraftReader } from './delivery-form';
 import { useGoodsText } from './useGoodsText';
 
 /** The ways to change a count other than by typing in it. */
-export function useCounting(form: TallyForm, reader: TallyReader, ordered: readonly LineProgress[]) {
+export function useCounting(form: DeliveryForm, reader: DraftReader, ordered: readonly LineProgress[]) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
   const { progress } = useGoodsText();
 
   function fill(filled: readonly LineProgress[]) {
-    const tally = form.getValues();
-    const lines = { ...tally.lines };
+    const draft = form.getValues();
+    const lines = { ...draft.lines };
     for (const { id, outstandingUnits, packSize } of filled) {
       lines[id] = { ...uncounted, ...lines[id], ...countText(formats, outstandingUnits, packSize) };
     }
-    form.reset({ ...tally, lines });
+    form.reset({ ...draft, lines });
   }
 
   /** A scan is one unit. It goes to the first of the product's lines that still awaits some. */
   async function countOne({ id: productId, name }: ProductView) {
     const [supply] = await readSupply(operator, [productId]);
     if (!supply) return;
-    const tally = form.getValues();
+    const draft = form.getValues();
     const matches = reader
-      .rowsOf(ordered, tally.extras, [])
+      .rowsOf(ordered, draft.extras, [])
       .filter((row) => row.productId === productId)
-      .map((row) => ({ row, units: 0, looseUnits: 0, ...reader.figuresOf(row, tally.lines[row.id]) }));
+      .map((row) => ({ row, units: 0, looseUnits: 0, ...reader.figuresOf(row, draft.lines[row.id]) }));
     const match =
       matches.find(({ row, units }) => units < (row.ordered?.outstandingUnits ?? 0)) ?? matches[0];
     if (match) {
@@ -53,10 +53,10 @@ export function useCounting(form: TallyForm, reader: TallyReader, ordered: reado
       rateId,
     };
     form.reset({
-      ...tally,
-      vendorId: tally.vendorId ?? vendorId,
-      extras: [...tally.extras, extra],
-      lines: { ...tally.lines, [extra.id]: { ...uncounted, looseUnits: '1' } },
+      ...draft,
+      vendorId: draft.vendorId ?? vendorId,
+      extras: [...draft.extras, extra],
+      lines: { ...draft.lines, [extra.id]: { ...uncounted, looseUnits: '1' } },
     });
     notify(
       ordered.length > 0 ? t('{{name}} was not ordered. It is added at the top.', { name }) : `${name}: 1`,
@@ -64,10 +64,10 @@ export function useCounting(form: TallyForm, reader: TallyReader, ordered: reado
   }
 
   function removeExtra(extraIndex: number) {
-    const { extras, lines, ...tally } = form.getValues();
+    const { extras, lines, ...draft } = form.getValues();
     const others = Object.entries(lines).filter(([id]) => id !== extras[extraIndex]?.id);
     form.reset({
-      ...tally,
+      ...draft,
       extras: extras.filter((_, index) => index !== extraIndex),
       lines: Object.fromEntries(others),
     });
@@ -78,7 +78,7 @@ export function useCounting(form: TallyForm, reader: TallyReader, ordered: reado
     const message = t('The count and the invoice details are cleared.');
     if (!(await confirm({ title, message, confirmLabel: t('Clear'), danger: true }))) return;
     form.reset(
-      emptyTally(
+      emptyDeliveryDraft(
         form.getValues('id'),
         ordered.map(({ id }) => id),
       ),

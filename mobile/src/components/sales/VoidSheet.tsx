@@ -1,5 +1,5 @@
 import { note } from '@point-sale/core/fields';
-import type { ChangeOf } from '@point-sale/core/sync/changes';
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import { voidSale } from '@point-sale/till/sales/undo';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,6 +1,6 @@
 import { changePasswordRequest } from '@point-sale/core/access/api';
 import { changePassword, endServerSession } from '@point-sale/till/access/accounts';
-import { countUnsynced } from '@point-sale/till/sync/outbox';
+import { countUnsynced } from '@point-sale/till/syncing/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

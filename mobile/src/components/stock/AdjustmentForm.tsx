@@ -1,7 +1,7 @@
 import * as field from '@point-sale/core/fields';
 import { adjustmentReasons, stockAdjustment, type AdjustmentReason } from '@point-sale/core/stock/schemas';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { adjustStock } from '@point-sale/till/stock/adjust';
+import { adjustStock, countStock } from '@point-sale/till/stock/adjust';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,21 +36,28 @@ export function AdjustmentForm({ product }: { product: ProductView }) {
   const { withUnit, change } = useStockText();
   const schema = stockAdjustment
     .pick({ reason: true, note: true })
-    .extend({ direction: z.enum(directions), delta: typedNumber(formats, 'quantity', field.quantity) })
-    .transform(({ direction, delta: typed, ...rest }) => ({
-      ...rest,
-      delta: { add: typed, remove: 0 - typed, set: typed - product.stockQty }[direction],
+    .extend({ direction: z.enum(directions), qty: typedNumber(formats, 'quantity', field.quantity) })
+    .refine(({ direction, qty }) => direction === 'set' || qty > 0, {
+      path: ['qty'],
+      message: 'Enter a change other than zero.',
+    })
+    .transform((typed) => ({
+      ...typed,
+      delta: { add: typed.qty, remove: 0 - typed.qty, set: typed.qty - product.stockQty }[typed.direction],
     }));
 
   const form = useZodForm(
     schema,
-    { reason: 'count', direction: 'set', delta: '', note: '' },
-    async (adjustment) => {
-      await adjustStock(operator, { ...adjustment, productId: product.id });
+    { reason: 'count', direction: 'set', qty: '', note: '' },
+    async ({ direction, qty, delta, ...why }) => {
+      const about = { ...why, productId: product.id };
+      await (direction === 'set'
+        ? countStock(operator, { ...about, counted: qty })
+        : adjustStock(operator, { ...about, delta }));
       notify(
         t('{{name}} now has {{stock}} in stock.', {
           name: product.name,
-          stock: withUnit(product.stockQty + adjustment.delta, product.unit),
+          stock: withUnit(product.stockQty + delta, product.unit),
         }),
       );
       goBack('/stock/adjust');
@@ -82,13 +89,7 @@ export function AdjustmentForm({ product }: { product: ProductView }) {
           label={t('Change')}
           options={directions.map((value) => ({ value, label: t(directionLabels[value]) }))}
         />
-        <NumberField
-          form={form}
-          name="delta"
-          label={t('Quantity')}
-          trailing={product.unit}
-          className={half}
-        />
+        <NumberField form={form} name="qty" label={t('Quantity')} trailing={product.unit} className={half} />
       </FieldRow>
       {delta !== undefined && (
         <View className="gap-1">

@@ -25,24 +25,26 @@ const documentFolders: Partial<Record<MovementReason, 'sales' | 'orders'>> = {
   void: 'sales',
   receive: 'orders',
   vendorReturn: 'orders',
-  reversal: 'orders',
 };
 
 function MovementRow({
-  movement: { at, refId, reason, delta, userName, note, stockAfter },
+  movement: { at, refId, reason, delta, counted, userName, note, stockAfter },
 }: {
   movement: Movement;
 }) {
   const { t } = useTranslation();
   const { formats, store } = useShop();
   const { change } = useStockText();
+  const quantity = formats.quantity(stockAfter);
   const folder = documentFolders[reason];
   return (
     <Row
       title={[t(movementLabels[reason]), note].filter(Boolean).join(': ')}
       subtitle={[formatDateTime(at, store.timeZone), userName].filter(Boolean).join(' · ')}
       figure={change(delta)}
-      caption={t('{{quantity}} left', { quantity: formats.quantity(stockAfter) })}
+      caption={
+        counted === null ? t('{{quantity}} left', { quantity }) : t('{{quantity}} counted', { quantity })
+      }
       onPress={folder && (() => router.push(`/${folder}/${refId}`))}
     />
   );

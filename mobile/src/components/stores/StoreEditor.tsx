@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { SelectField, TextField, ToggleField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
 import { goBack } from '@/components/shared/Screen';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 
 const schema = storeSchema.pick({ name: true, code: true, timeZone: true, active: true });
@@ -16,9 +16,9 @@ export function StoreEditor({ store }: { store?: Store }) {
   const { t } = useTranslation();
   const { operator, store: current } = useShop();
   const start = store ?? { name: '', code: '', timeZone: current.timeZone, active: true };
-  const form = useZodForm(schema, start, async (edit) => {
-    await saveStore(operator, { defaultRateId: null, ...store, ...edit });
-    notify(t('{{name}} saved.', { name: edit.name }));
+  const form = useRecordForm(schema, { record: start, isNew: !store }, async (changed, { values }) => {
+    await saveStore(operator, { ...changed, id: store?.id });
+    notify(t('{{name}} saved.', { name: values.name }));
     goBack('/stores');
   });
   const zone = { form, name: 'timeZone', label: t('Time zone') } as const;

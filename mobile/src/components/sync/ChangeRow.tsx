@@ -1,5 +1,5 @@
-import { kindLabels } from '@point-sale/core/sync/summary';
-import type { UnsyncedChange } from '@point-sale/till/sync/unsynced';
+import { kinds } from '@point-sale/core/log/kinds';
+import type { UnsyncedChange } from '@point-sale/till/syncing/unsynced';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
@@ -13,7 +13,7 @@ export function ChangeRow({ change, onPress }: { change: UnsyncedChange; onPress
   const { kind, title, amount, at, madeBy, failure, counts, waiting } = change;
   return (
     <Row
-      title={[t(kindLabels[kind]), title].filter(Boolean).join(' ')}
+      title={[t(kinds[kind].label), title].filter(Boolean).join(' ')}
       subtitle={[formatDateTime(at, store.timeZone), madeBy].filter(Boolean).join(' · ')}
       figure={amount === null ? undefined : formats.money(amount)}
       badges={

@@ -1,6 +1,6 @@
-import { dataSchemas } from '@point-sale/core/sync/changes';
-import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/sync/failed';
-import type { UnsyncedChange } from '@point-sale/till/sync/unsynced';
+import { withdrawal } from '@point-sale/core/sync/schemas';
+import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/syncing/failed';
+import type { UnsyncedChange } from '@point-sale/till/syncing/unsynced';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,12 +21,12 @@ interface Props {
   onClose: () => void;
 }
 
-const withdrawal = dataSchemas.withdrawal.pick({ reason: true });
+const schema = withdrawal.pick({ reason: true });
 
 function WithdrawSheet({ change, onClose }: Props) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const form = useZodForm(withdrawal, { reason: '' }, async ({ reason }) => {
+  const form = useZodForm(schema, { reason: '' }, async ({ reason }) => {
     await withdrawFailed(operator, change.id, reason);
     onClose();
     notify(t('Withdrawn.'));

@@ -1,5 +1,5 @@
-import { approveFailed, retryFailed } from '@point-sale/till/sync/failed';
-import { listUnsynced } from '@point-sale/till/sync/unsynced';
+import { approveFailed, retryFailed } from '@point-sale/till/syncing/failed';
+import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { listUnsynced } from '@point-sale/till/sync/unsynced';
+import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';

@@ -1,4 +1,4 @@
-import { recomputeTotals } from '@point-sale/till/log/rebuild';
+import { recomputeTotals } from '@point-sale/till/syncing/repair';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';

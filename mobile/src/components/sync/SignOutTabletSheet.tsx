@@ -1,5 +1,5 @@
 import { signOutTabletRequest } from '@point-sale/core/access/api';
-import { signOutTablet, type Tablet } from '@point-sale/till/sync/tablets';
+import { signOutTablet, type Tablet } from '@point-sale/till/syncing/tablets';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form/Form';
 import { AccountPassword } from '@/components/settings/AccountPassword';

@@ -1,6 +1,5 @@
-import type { ClockWarning } from '@point-sale/till/sync/clock';
-import type { SyncStatus } from '@point-sale/till/sync/engine';
-import { countAwaitingRestore } from '@point-sale/till/sync/unsynced';
+import type { ClockWarning, SyncStatus } from '@point-sale/till/syncing/status';
+import { countAwaitingRestore } from '@point-sale/till/syncing/unsynced';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -15,7 +14,10 @@ import { errorText } from '@/lib/errors';
 // Both hold translation keys.
 const troubles: Partial<Record<SyncStatus['connection'], string>> = {
   offline: 'The server cannot be reached. Keep selling: changes are saved here, and sent when it is back.',
-  outdated: 'The server needs a newer app. Keep selling, and update the app to sync again.',
+  appOutdated:
+    'This app is older than the server. Keep selling: your changes are still sent. Update the app to receive those of other tablets.',
+  serverOutdated:
+    'The server is older than this app. Keep selling: changes are saved here, and sent once the server is updated.',
 };
 const clockWarnings: Record<ClockWarning, string> = {
   ahead: "This tablet's clock is ahead of the server's. Correct it, or sales may get the wrong day.",

@@ -1,4 +1,4 @@
-import type { Tablet } from '@point-sale/till/sync/tablets';
+import type { Tablet } from '@point-sale/till/syncing/tablets';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';

@@ -1,4 +1,4 @@
-import { listWithdrawals } from '@point-sale/till/sync/failed';
+import { listWithdrawals } from '@point-sale/till/syncing/failed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -51,7 +51,7 @@ export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' |
           label={t('Store {{name}}', { name: store.name })}
           noneLabel={t('Same as the business')}
           value={store.defaultRateId}
-          onChange={(defaultRateId) => save(() => saveStore(operator, { ...store, defaultRateId }))}
+          onChange={(defaultRateId) => save(() => saveStore(operator, { id: store.id, defaultRateId }))}
         />
       ))}
       <View className="mt-2">

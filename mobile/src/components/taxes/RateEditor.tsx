@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/Form';
 import { goBack } from '@/components/shared/Screen';
 import { Button } from '@/components/ui/Button';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { useZodForm } from '@/hooks/useZodForm';
 import { confirm, notify } from '@/stores/feedback';
 import { ArchiveSheet } from './ArchiveSheet';
 import { PercentHistory } from './PercentHistory';
@@ -27,10 +27,10 @@ export function RateEditor({ rate }: { rate: RateView }) {
     rate.productCount > 0 &&
     (edit.inclusive !== rate.inclusive || (edit.kind === 'standard') !== (rate.kind === 'standard'));
 
-  const form = useZodForm(
+  const form = useRecordForm(
     schema,
-    { name: rate.name, kind: rate.kind, inclusive: rate.inclusive },
-    async (edit) => {
+    { record: { name: rate.name, kind: rate.kind, inclusive: rate.inclusive } },
+    async (changed, { values }) => {
       const question = {
         title: t('Change what customers pay?'),
         message: t(
@@ -39,9 +39,9 @@ export function RateEditor({ rate }: { rate: RateView }) {
         ),
         confirmLabel: t('Change it'),
       };
-      if (changesPrices(edit) && !(await confirm(question))) return;
-      await editRate(operator, rate.id, edit);
-      notify(t('{{name}} saved.', { name: edit.name }));
+      if (changesPrices(values) && !(await confirm(question))) return;
+      await editRate(operator, rate.id, changed);
+      notify(t('{{name}} saved.', { name: values.name }));
       goBack('/settings/taxes');
     },
   );

@@ -1,6 +1,7 @@
 import { pinDigits, roles, user as userSchema, type User } from '@point-sale/core/access/schemas';
 import { saveUser } from '@point-sale/till/access/users';
 import { listOwnStores } from '@point-sale/till/business/stores';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +12,9 @@ import { goBack } from '@/components/shared/Screen';
 import { Chip } from '@/components/ui/Chips';
 import { FieldFrame } from '@/components/ui/Input';
 import { roleHints, roleLabels } from '@/constants/labels';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 import { SignInSection } from './SignInSection';
 
@@ -25,22 +26,19 @@ const savedUser = userSchema.safeExtend({
 function useUserForm(user?: User) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const blank = () => ({
+  const [blank] = useState(() => ({
     id: operator.till.newId(),
     displayName: '',
     role: 'cashier' as const,
     storeIds: [operator.storeId],
     active: true,
+  }));
+  const record = { ...(user ?? blank), pin: '' };
+  return useRecordForm(user ? savedUser : newUser, { record, isNew: !user }, async (changed, { values }) => {
+    await saveUser(operator, { ...changed, id: record.id });
+    notify(t('{{name}} saved.', { name: values.displayName }));
+    goBack('/users');
   });
-  return useZodForm(
-    user ? savedUser : newUser,
-    { ...(user ?? blank()), pin: '' },
-    async ({ pin, ...edit }) => {
-      await saveUser(operator, { ...edit, pin: pin || undefined });
-      notify(t('{{name}} saved.', { name: edit.displayName }));
-      goBack('/users');
-    },
-  );
 }
 
 function StoreChoices({ form }: { form: ReturnType<typeof useUserForm> }) {

@@ -1,8 +1,9 @@
 import { vendorEntryTypes } from '@point-sale/core/purchasing/schemas';
-import type { Operator } from '@point-sale/till/access/operator';
+import type { Operator } from '@point-sale/till/operations/operator';
 import { listOrders, type OrderSummary } from '@point-sale/till/purchasing/order-queries';
 import { readStatement, type StatementLine } from '@point-sale/till/purchasing/statement';
 import { readVendor } from '@point-sale/till/purchasing/vendors';
+import { topics } from '@point-sale/till/syncing/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,6 +32,7 @@ async function listActivity(
   const { lines } = await readStatement(operator, vendorId, { latest: limit });
   return lines.reverse().map((line) => ({ id: `${line.id}:${line.part}`, line }));
 }
+listActivity.reads = topics('purchasing');
 
 function NoActivity({ vendorId, tab }: { vendorId: string; tab: Tab }) {
   const { t } = useTranslation();

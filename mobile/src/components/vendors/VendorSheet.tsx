@@ -6,8 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/hooks/useZodForm';
 
 const schemaOf = (formats: NumberFormats) =>
   vendorSchema.omit({ id: true, archived: true }).extend({
@@ -28,11 +29,11 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
   const { operator, formats, day: today } = useShop();
   const [id] = useState(() => vendor?.id ?? operator.till.newId());
   const { termsDays, ...texts } = vendor ?? { ...blankVendor, name: '' };
-  const form = useZodForm(
+  const form = useRecordForm(
     schemaOf(formats),
-    { ...texts, termsDays: String(termsDays), amount: '', day: today },
-    async ({ amount, day, ...edit }) => {
-      await saveVendor(operator, { ...edit, id, opening: { amount, day } });
+    { record: { ...texts, termsDays: String(termsDays), amount: '', day: today }, isNew: !vendor },
+    async ({ amount = 0, day, ...changed }) => {
+      await saveVendor(operator, { ...changed, id, opening: { amount, day } });
       onClose();
       onSaved?.(id);
     },

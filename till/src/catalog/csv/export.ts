@@ -1,7 +1,7 @@
 import { byId } from '@point-sale/core/collections';
 import { numberFormats, type NumberKind } from '@point-sale/core/money/formats';
 import Papa from 'papaparse';
-import { requirePermission, type Operator } from '../../access/operator';
+import { requirePermission, type Operator } from '../../operations/operator';
 import { readProducts, type ProductView } from '../product-queries';
 import { guardText } from './cells';
 import { columns, headings, type Column } from './columns';

@@ -1,23 +1,18 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { barcodeKey, foldText, skuKey } from '@point-sale/core/catalog/search';
-import { sumBy } from '@point-sale/core/money/arithmetic';
+import { byId } from '@point-sale/core/collections';
 import { Refusal } from '@point-sale/core/refusal';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
-import { requirePermission, type Operator, type Workplace } from '../../access/operator';
 import { anyOf } from '../../database/bulk';
-import { backgroundOf } from '../../database/connect';
-import { createPacer } from '../../database/pacer';
 import type { Database } from '../../database/tables';
-import { writeWithin, type Writer } from '../../log/write';
+import { requirePermission, type Operator, type Workplace } from '../../operations/operator';
+import { writeInSlices, type Writer } from '../../operations/write';
 import { readStoreRates } from '../../tax/rate-book';
 import { recordOpeningStock } from '../products';
 import { planRows, type StoreCatalog } from './plan';
 import { previewFile, type ImportPreview } from './preview';
 import type { ImportRow } from './rows';
 import type { Progress } from './turns';
-
-/** The pacer's smallest slice is a few of these, enough to be worth a commit on slow storage. */
-const ROWS_PER_STEP = 8;
 
 async function readCatalog(db: Database, workplace: Workplace, rows: ImportRow[]): Promise<StoreCatalog> {
   const { book, categories, rateFor } = await readStoreRates(db, workplace);
@@ -52,7 +47,7 @@ async function readCatalog(db: Database, workplace: Workplace, rows: ImportRow[]
 
 export async function previewImport(operator: Operator, bytes: Uint8Array, onProgress?: Progress) {
   const workplace = await requirePermission(operator, 'manageCatalog');
-  const { db } = backgroundOf(operator.till.db);
+  const { db } = operator.till;
   return previewFile(
     bytes,
     workplace.business.currency,
@@ -65,6 +60,7 @@ export async function previewImport(operator: Operator, bytes: Uint8Array, onPro
 async function recordRows(writer: Writer, rows: ImportRow[]): Promise<number> {
   const catalog = await readCatalog(writer.db, writer, rows);
   const { planned, errors } = planRows(rows, catalog);
+  const stored = byId(catalog.products);
   const madeCategories = new Map<string, string>();
   let sortOrder = Math.max(-1, ...catalog.categories.map((category) => category.sortOrder));
 
@@ -84,11 +80,14 @@ async function recordRows(writer: Writer, rows: ImportRow[]): Promise<number> {
       recordOpeningStock(writer, id, row.stock);
       if (row.cost) writer.record('typedCost', { productId: id, unitCost: row.cost });
     }
-    writer.record('product', {
+    const saved = {
       ...product,
       id,
       categoryId: newCategory ? categoryIdOf(newCategory) : product.categoryId,
-    });
+    };
+    const before = stored.get(id);
+    if (before) writer.edit('product', before, saved);
+    else writer.record('product', saved);
   }
   return errors.length;
 }
@@ -97,16 +96,12 @@ async function recordRows(writer: Writer, rows: ImportRow[]): Promise<number> {
 export async function applyImport(operator: Operator, { planned }: ImportPreview, onProgress?: Progress) {
   await requirePermission(operator, 'manageCatalog');
   const rows = planned.filter(({ action }) => action !== 'none').map(({ row }) => row);
-  const starts = rows.map((_, place) => place).filter((place) => place % ROWS_PER_STEP === 0);
-  let done: { start: number; skipped: number }[] = [];
+  let [done, skipped] = [0, 0];
   try {
-    await createPacer(operator.till.db).inSlices(starts, async (trx, steps) => {
-      const [start = 0] = steps;
-      const slice = rows.slice(start, start + steps.length * ROWS_PER_STEP);
-      onProgress?.(start / Math.max(rows.length, 1));
-      const { outcome: skipped } = await writeWithin(trx, operator, (writer) => recordRows(writer, slice));
-      // Slices that gave way to the till run again, and not always in the same sizes.
-      done = [...done.filter((earlier) => earlier.start < start), { start, skipped }];
+    await writeInSlices(operator, rows, async (writer, slice) => {
+      onProgress?.(done / Math.max(rows.length, 1));
+      skipped += await recordRows(writer, slice);
+      done += slice.length;
     });
   } catch (error) {
     const detail = error instanceof Error ? error.message : String(error);
@@ -115,9 +110,6 @@ export async function applyImport(operator: Operator, { planned }: ImportPreview
       'The import stopped part-way ({{detail}}). Import the file again to finish it.',
       { detail },
     );
-  } finally {
-    operator.till.announce('local');
   }
-  const skipped = sumBy(done, (slice) => slice.skipped);
   return { imported: rows.length - skipped, skipped };
 }

@@ -1,0 +1,37 @@
+import { Refusal, type RefusalParams } from '../refusal';
+import type { Change, ChangeKind, ChangeOf } from './changes';
+
+export interface CheckContext {
+  businessId: string;
+  currency: string;
+  currencyDigits: number;
+  /** The other changes with the same subject, merged and in the order they were made. */
+  earlier: readonly Change[];
+}
+
+/** Throws a `Refusal` if the change may not join its subject. Runs on the till and again on the server. */
+export type Check<Kind extends ChangeKind> = (change: ChangeOf<Kind>, context: CheckContext) => void;
+
+/** Another fact got there first. A fact that the server refuses with this code stops counting. */
+export const conflict = (template: string, params?: RefusalParams) =>
+  new Refusal('conflict', template, params);
+
+export const inAnotherStore = () => new Refusal('forbidden', 'That record belongs to another store.');
+
+export const targetMissing = () =>
+  new Refusal('targetMissing', 'The document that this refers to is not here yet.');
+
+function holds(stated: unknown, computed: unknown): boolean {
+  if (typeof computed !== 'object' || computed === null) return stated === computed;
+  if (typeof stated !== 'object' || stated === null) return false;
+  if (stated === computed) return true;
+  if (Array.isArray(computed) && (stated as unknown[]).length !== computed.length) return false;
+  for (const key in computed) if (!holds(stated[key as never], computed[key as never])) return false;
+  return true;
+}
+
+/** Refuses a document unless it states every figure that was computed for it. */
+export function requireFigures(stated: object, computed: object): void {
+  if (!holds(stated, computed))
+    throw new Refusal('arithmetic', 'The figures of this document do not add up.');
+}

@@ -1,0 +1,68 @@
+import { groupBy } from '@point-sale/core/collections';
+import type { Change, LoggedChange } from '@point-sale/core/log/changes';
+import { isDefinition, rulesOf, subjectOf } from '@point-sale/core/log/kinds';
+import { mergeEdits, versionsOf } from '@point-sale/core/log/merge';
+import type { Database } from '../database/tables';
+import { readChangesBy } from './log';
+
+/** The merged subjects of the changes that are about to join them. */
+export async function readSubjectsOf(
+  trx: Database,
+  businessId: string,
+  changes: LoggedChange[],
+): Promise<Map<string, Change[]>> {
+  const records = changes.filter(isDefinition).map(subjectOf);
+  const edited =
+    records.length === 0
+      ? []
+      : await trx
+          .selectFrom('recordVersions')
+          .selectAll()
+          .where('businessId', '=', businessId)
+          .where('subject', 'in', records)
+          .execute();
+  const listed = new Set(edited.map(({ subject }) => subject));
+  const logged = [
+    ...(await readChangesBy(
+      trx,
+      businessId,
+      'id',
+      edited.flatMap(({ changeIds }) => JSON.parse(changeIds) as string[]),
+    )),
+    ...(await readChangesBy(
+      trx,
+      businessId,
+      'subject',
+      changes.map(subjectOf).filter((subject) => !listed.has(subject)),
+    )),
+  ];
+  return groupBy(mergeEdits(logged), subjectOf);
+}
+
+/** Notes which changes are still in effect for each of these records, if it has been edited. */
+export async function saveRecordVersions(
+  trx: Database,
+  businessId: string,
+  records: Change[],
+): Promise<void> {
+  const edited = records.filter(
+    (record) =>
+      rulesOf(record.kind).subject === 'itself' &&
+      versionsOf(record).some(({ edit }, index) => edit ?? index > 0),
+  );
+  const rows = [...new Map(edited.map((record) => [subjectOf(record), record]))].map(([subject, record]) => ({
+    businessId,
+    subject,
+    changeIds: JSON.stringify(versionsOf(record).map(({ id }) => id)),
+  }));
+  if (rows.length === 0) return;
+  await trx
+    .insertInto('recordVersions')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['businessId', 'subject'])
+        .doUpdateSet(({ ref }) => ({ changeIds: ref('excluded.changeIds') })),
+    )
+    .execute();
+}

@@ -1,0 +1,80 @@
+import { currencyDigits } from '@point-sale/core/money/currency';
+import { v7 as uuid } from 'uuid';
+import { alertsProjection } from './alerts/projection';
+import { catalogProjection } from './catalog/projection';
+import { connect } from './database/connect';
+import { localValue } from './database/local-values';
+import { migrate } from './database/migrate';
+import { expensesProjection } from './expenses/projection';
+import { createNews } from './log/news';
+import { bringUpToDate } from './log/rebuild';
+import { recordsProjection } from './log/records';
+import { photosProjection } from './photos/projection';
+import type { Device } from './ports';
+import { purchasingProjection } from './purchasing/projection';
+import { reportsProjection } from './reports/projection';
+import { salesProjection } from './sales/projection';
+import { stockProjection } from './stock/projection';
+import { readSession, removeSession, saveSession } from './sync/saved-session';
+import type { Session, Till } from './till';
+
+/** Their `afterWrite`s run in this order: alerts follow stock. */
+const projections = [
+  recordsProjection,
+  catalogProjection,
+  stockProjection,
+  salesProjection,
+  purchasingProjection,
+  expensesProjection,
+  reportsProjection,
+  alertsProjection,
+  photosProjection,
+];
+
+const signedInAs = localValue<string>('tabletId');
+
+/** Hears how far, from 0 to 1, the data of an older version has been brought up to date. */
+type OnUpgrade = (share: number) => void;
+
+export async function openTill(device: Device, session: Session, onUpgrade?: OnUpgrade): Promise<Till> {
+  const till: Till = {
+    ...createNews(),
+    db: await connect(await device.openDatabase(`business-${session.businessId}.db`)),
+    projections,
+    attention: 'nobody',
+    device,
+    session,
+    currencyDigits: currencyDigits(session.currency),
+    // Ids that grow with time keep inserts at the end of each index.
+    newId: () => uuid({ msecs: device.now(), random: device.randomBytes(16) }),
+  };
+  try {
+    await migrate(till.db);
+    await bringUpToDate(till, onUpgrade);
+    return till;
+  } catch (error) {
+    // It holds the file's lock, which the next try needs.
+    await till.db.destroy();
+    throw error;
+  }
+}
+
+/** Opens the till for a session that the server has just granted, and remembers it. */
+export async function adoptSession(device: Device, session: Session, onUpgrade?: OnUpgrade): Promise<Till> {
+  const till = await openTill(device, session, onUpgrade);
+  await signedInAs.write(till.db, session.tabletId);
+  await saveSession(device, session);
+  return till;
+}
+
+export async function resumeSession(device: Device, onUpgrade?: OnUpgrade): Promise<Till | null> {
+  const session = await readSession(device);
+  if (!session) return null;
+  const till = await openTill(device, session, onUpgrade);
+  if ((await signedInAs.read(till.db)) === session.tabletId) return till;
+
+  // Secure storage can outlive a reinstall. With a new database, the old letters would repeat numbers.
+  await till.db.destroy();
+  await removeSession(device);
+  return null;
+}

@@ -1,0 +1,83 @@
+import type { PaymentMethod } from '@point-sale/core/sales/schemas';
+import { localValue } from '../database/local-values';
+import { hasChange } from '../log/changes';
+import { topics } from '../log/news';
+import { requirePermission, type Operator } from '../operations/operator';
+import { viewPurchase } from './order-queries';
+
+/** One line's fields, as they were typed. */
+export interface DraftLine {
+  packs: string;
+  looseUnits: string;
+  packCost: string;
+}
+
+/** A product that came without having been ordered. */
+export interface ExtraLine {
+  id: string;
+  productId: string;
+  name: string;
+  packSize: string;
+  /** What was last paid, which holds unless another cost is typed. */
+  packCost: number;
+  rateId: string | null;
+}
+
+/** A delivery that is still being counted. It stays on this tablet, through a lock or a restart. */
+export interface DeliveryDraft {
+  /** Becomes the delivery's id. */
+  id: string;
+  vendorId: string | null;
+  /** By the id of an order's line or of an extra line. */
+  lines: Record<string, DraftLine>;
+  extras: ExtraLine[];
+  /** Null for the day on which it is confirmed. */
+  day: string | null;
+  invoiceNumber: string;
+  invoiceTotal: string;
+  freight: string;
+  freightTax: string;
+  paidBy: PaymentMethod | null;
+  includedInCount: boolean;
+}
+
+export const uncounted: DraftLine = { packs: '', looseUnits: '', packCost: '' };
+
+export const storedDeliveryDraft = (storeId: string, orderId: string | null) =>
+  localValue<DeliveryDraft>(`deliveryDraft:${storeId}:${orderId ?? 'no-order'}`);
+
+export const emptyDeliveryDraft = (id: string, lineIds: readonly string[]): DeliveryDraft => ({
+  id,
+  vendorId: null,
+  lines: Object.fromEntries(lineIds.map((lineId) => [lineId, { ...uncounted }])),
+  extras: [],
+  day: null,
+  invoiceNumber: '',
+  invoiceTotal: '',
+  freight: '',
+  freightTax: '',
+  paidBy: null,
+  includedInCount: false,
+});
+
+/** The count so far, with the order that it is of. Null if there is no such order. */
+export async function openDeliveryDraft(operator: Operator, orderId: string | null) {
+  const { till, storeId } = operator;
+  await requirePermission(operator, 'purchase');
+  const purchase = orderId ? await viewPurchase(operator, orderId) : null;
+  if (orderId && !purchase?.order) return null;
+  const blank = emptyDeliveryDraft(till.newId(), purchase?.lines.map(({ id }) => id) ?? []);
+  const stored = await storedDeliveryDraft(storeId, orderId).read(till.db);
+  const unfinished = stored && !(await hasChange(till.db, stored.id));
+  return {
+    purchase,
+    draft: unfinished ? { ...blank, ...stored, lines: { ...blank.lines, ...stored.lines } } : blank,
+  };
+}
+openDeliveryDraft.reads = topics('purchasing');
+
+export const saveDeliveryDraft = (
+  { till, storeId }: Operator,
+  orderId: string | null,
+  draft: DeliveryDraft,
+) => storedDeliveryDraft(storeId, orderId).write(till.db, draft);

@@ -1,0 +1,42 @@
+import type { SaleStatus } from '@point-sale/core/sales/schemas';
+import type { Projection } from '../log/projection';
+
+declare module '../database/tables' {
+  interface DerivedTables {
+    /** For lists. A sale's lines are read from its change. */
+    sales: {
+      storeId: string;
+      day: string;
+      at: number;
+      id: string;
+      number: string;
+      cashierId: string;
+      status: SaleStatus;
+      /** The payment methods used, joined by commas. */
+      methods: string;
+      /** With cash rounding. */
+      total: number;
+    };
+  }
+}
+
+export const salesTables: Projection['tables'] = {
+  sales: {
+    topic: 'sales',
+    key: ['storeId', 'day', 'at', 'id'],
+    create: [
+      `create table sales (
+        storeId text not null,
+        day text not null,
+        at integer not null,
+        id text not null,
+        number text not null,
+        cashierId text not null,
+        status text not null,
+        methods text not null,
+        total integer not null,
+        primary key (storeId, day, at, id)
+      ) without rowid`,
+    ],
+  },
+};

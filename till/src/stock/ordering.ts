@@ -1,0 +1,34 @@
+import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '../database/bulk';
+import type { Database } from '../database/tables';
+import { daysWithMovements, epochDayOf } from './levels';
+
+// Each of these gives a change's `after`: for each product, what this tablet knows to have come before it.
+
+const lastCount = sql`coalesce((select countedAt from stock where productId = value), -1)`;
+
+const lastCostEvent = (typed: 0 | 1) =>
+  sql`coalesce((select max(stamp) from costEvents where productId = value and typed = ${sql.lit(typed)}), -1)`;
+
+async function readFor(db: Database, productIds: readonly string[], stamp: RawBuilder<unknown>) {
+  const { rows } = await sql<{ productId: string; stamp: number }>`
+    select value as productId, ${stamp} as stamp from ${anyOf(new Set(productIds))}`.execute(db);
+  return new Map(rows.map((row) => [row.productId, row.stamp]));
+}
+
+/** For a sale or any other movement, which a count by a clock that is ahead must not absorb. */
+export const afterCounts = (db: Database, productIds: readonly string[]) =>
+  readFor(db, productIds, lastCount);
+
+/** For a delivery, a return or a typed cost. */
+export const afterCosts = (db: Database, productIds: readonly string[]) =>
+  readFor(db, productIds, sql`max(${lastCount}, ${lastCostEvent(0)}, ${lastCostEvent(1)})`);
+
+/** For a count, which absorbs every movement that its tablet shows. */
+export const afterMovements = (db: Database, productIds: readonly string[], now: number) =>
+  readFor(
+    db,
+    productIds,
+    sql`max(${lastCount}, (select coalesce(max(stamp), -1) from stockMovements
+      where epochDay in ${daysWithMovements(epochDayOf(now))} and productId = value))`,
+  );
