@@ -56,6 +56,10 @@ test('Android does not restart the screen for a scanner that connects', () => {
   expect(handled.split('|')).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
 });
 
+test('Android in Arabic or Hebrew does not mirror the English screens and the PIN pad', () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/_supportsRTL"[^>]*>false</);
+});
+
 test('iOS starts as a scene, and keeps its data out of iCloud', () => {
   expect(read('ios/PointSale/Info.plist')).toContain('<key>UIApplicationSceneManifest</key>');
   expect(read('ios/PointSale/AppDelegate.swift')).toMatch(
