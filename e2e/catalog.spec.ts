@@ -4,9 +4,11 @@ import { findByCode } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { adjustStock } from '@point-sale/till/stock/adjust';
 import { syncOnce } from '@point-sale/till/sync/engine';
+import { createRate } from '@point-sale/till/tax/rates';
+import { workbook } from '../till/test/support/catalog-files';
 import { expect, test } from './support/fixtures';
 import { sellAtCheckout } from './support/selling';
-import { button, createBusiness, field, openTill, text, visit } from './support/steps';
+import { button, choose, createBusiness, field, openTill, text, visit } from './support/steps';
 
 const milk = {
   name: 'Milk',
@@ -181,7 +183,8 @@ test('a file is previewed and imported, gives one alert, and its export changes 
   const csv = (buffer) => ({ name: 'products.csv', mimeType: 'text/csv', buffer });
   await openTill(page, shop, { path: '/products/import' });
   await pickFile(page, 'Choose file', csv(Buffer.from(lines.join('\r\n'))));
-  await expect(text(page, 'Line 6, Barcode: 4.00638E+12')).toBeVisible();
+  await expect(text(page, 'Row 6 · Cheese')).toBeVisible();
+  await expect(text(page, 'Barcode: 4.00638E+12')).toBeVisible();
   await expect(text(page, '$2.50')).toBeVisible();
   await button(page, 'Import 2 products').click();
   await expect(text(page, 'Stock alerts: 2 out of stock.')).toBeVisible();
@@ -190,4 +193,48 @@ test('a file is previewed and imported, gives one alert, and its export changes 
   await pickFile(page, 'Choose file', csv(await readFile(await download.path())));
   await expect(text(page, 'A · 036000291452')).toBeVisible();
   await expect(button(page, 'Nothing to import')).toBeDisabled();
+});
+
+test("another till's workbook is imported with the user's choice of sheet, store, column and tax", async ({
+  page,
+  shop,
+}) => {
+  await saveProduct(shop.owner, { ...milk, sku: '00188' });
+  await createRate(shop.owner, {
+    name: 'Food',
+    kind: 'standard',
+    inclusive: true,
+    parts: [{ name: 'Food', pct: 50_000 }],
+  });
+  const buffer = workbook({
+    Notes: [['Ring the dairy'], ['Order bags']],
+    Items: [
+      'Handle,SKU,Name,Aisle,Option 1 value,Price [Pier],In stock [Pier],Price [Mall],In stock [Mall],Tax - VAT (7%)'.split(
+        ',',
+      ),
+      ['milk', 188, 'Milk', null, null, 1.4, 1, 1.5, 9, 'N'],
+      ['soup', 2, 'Soup', 'Hot', 'Cup', 3, 1, 3.25, -4, 'Y'],
+      ['soup', 3, null, null, 'Bowl', 4, 1, 4.5, 6],
+    ],
+  });
+  await openTill(page, shop, { path: '/products/import' });
+  await pickFile(page, 'Choose file', { name: 'items.xlsx', mimeType: 'application/zip', buffer });
+  await choose(page, 'Sheet', 'Notes');
+  await expect(text(page, /No column was found for Name, Price/)).toBeVisible();
+  await choose(page, 'Sheet', 'Items');
+  await choose(page, 'Store in the file', 'Mall');
+  await choose(page, 'Column for Category', 'Aisle');
+  await expect(text(page, /2 products would not get the tax/)).toBeVisible();
+  await choose(page, 'In the file: VAT .7%.', 'Food');
+  await page.getByRole('radio', { name: 'Changed 1' }).click();
+  await expect(text(page, 'Price: $1.29 → $1.50')).toBeVisible();
+  await expect(text(page, 'Stock: 3 → 9 (not applied)')).toBeVisible();
+  await page.getByRole('checkbox', { name: "Use the file's stock" }).click();
+  await button(page, 'Import 3 products').click();
+
+  const synced = (code) => syncOnce(shop.owner.till).then(() => findByCode(shop.owner, code));
+  await expect
+    .poll(() => synced('3'))
+    .toMatchObject({ name: 'Soup - Bowl', categoryName: 'Hot', salePrice: 450, rate: { name: 'Food' } });
+  expect(await synced('00188')).toMatchObject({ salePrice: 150, stockQty: 9000 });
 });

@@ -1,14 +1,20 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import { numberFormats } from '@point-sale/core/money/formats';
 import { Refusal } from '@point-sale/core/refusal';
-import { headings, type LineError } from '@point-sale/till/catalog/csv/columns';
-import type { PlannedRow, StoreCatalog } from '@point-sale/till/catalog/csv/plan';
-import { previewFile } from '@point-sale/till/catalog/csv/preview';
-import { requireImportableSize } from '@point-sale/till/catalog/csv/table';
+import { fields, headings, type RowError } from '@point-sale/till/catalog/file/fields';
+import { readLayout } from '@point-sale/till/catalog/file/layout';
+import type { PlannedRow } from '@point-sale/till/catalog/file/plan';
+import { previewTable, readCatalogFile } from '@point-sale/till/catalog/file/preview';
+import { requireImportableSize } from '@point-sale/till/spreadsheet/sheet';
 
+const USAGE = 'Usage: npm run -s import-preview -- FILE [--sheet NAME] [--store NAME]';
 const { plain, currency } = numberFormats('USD', 'en');
-const emptyShop: StoreCatalog = { products: [], categories: [], rates: [], rateFor: () => null };
+const emptyShop = {
+  currency,
+  catalogFor: async () => ({ products: [], categories: [], rates: [], rateFor: () => null }),
+};
 
 const describeProduct = ({ row, product, newCategory, rate }: PlannedRow) => ({
   name: product.name,
@@ -21,42 +27,78 @@ const describeProduct = ({ row, product, newCategory, rate }: PlannedRow) => ({
   unit: product.unit,
   stock: plain('quantity', row.stock ?? 0),
   reorderLevel: plain('quantity', product.reorderLevel),
+  archived: row.archived,
 });
 
-function describeError({ line, column, value, refusal }: LineError) {
-  const cell = column ? `, ${headings[column]} "${value}"` : '';
+function describeError({ number, product, field, value, refusal }: RowError) {
+  const cell = field ? `, ${headings[field]} "${value}"` : '';
+  const message = `Row ${number}${product && ` (${product})`}${cell}: ${refusal.message}`;
+  return { line: number, product, column: field && headings[field], value, message };
+}
+
+/** The place of the name that an option gives, or else the first. */
+function choose(option: string, names: string[], wanted: string | undefined, warnings: string[]): number {
+  const choice = `--${option} takes one of: ${names.join(', ') || 'none in this file'}.`;
+  if (wanted !== undefined && !names.includes(wanted)) throw new Refusal(option, '{{choice}}', { choice });
+  if (wanted === undefined && names.length > 1)
+    warnings.push(`This is the ${option} "${names[0]}". ${choice}`);
+  return wanted === undefined ? 0 : names.indexOf(wanted);
+}
+
+async function describeFile(path: string, wanted: { sheet?: string; store?: string }) {
+  requireImportableSize(statSync(path).size);
+  const warnings: string[] = [];
+  const tables = await readCatalogFile(readFileSync(path));
+  const sheets = tables.map(({ name }) => name);
+  const table = tables[choose('sheet', sheets, wanted.sheet, warnings)] ?? tables[0];
+  const { stores } = readLayout(table, currency);
+  const store = stores[choose('store', stores, wanted.store, warnings)];
+  const { layout, planned, errors, skipped, taxes } = await previewTable(table, emptyShop, { store });
+  if (layout.question) throw layout.question;
+
+  const rounded = planned.filter(({ row }) => row.rounded).length;
+  if (rounded > 0) warnings.push(`Products with a number that was rounded: ${rounded}.`);
+  for (const { row } of planned.filter(({ barcodeLeftOut }) => barcodeLeftOut)) {
+    warnings.push(`Row ${row.number} (${row.name}) goes without its barcode, which an earlier row has.`);
+  }
+  for (const { heading } of layout.ignoredTaxes)
+    warnings.push(`The tax column "${heading}" is not imported.`);
+  for (const { text, unmatched } of taxes) {
+    if (unmatched > 0)
+      warnings.push(`The shop has no tax rate for "${text}". Products affected: ${unmatched}.`);
+  }
   return {
-    line,
-    column: column && headings[column],
-    value,
-    message: `Line ${line}${cell}: ${refusal.message}`,
+    products: planned.map(describeProduct),
+    errors: errors.map(describeError),
+    ignoredColumns: layout.ignored.map(({ heading, letters }) => heading || letters),
+    columns: Object.fromEntries(fields.map((field) => [field, layout.mapping[field]?.heading ?? null])),
+    skipped: skipped.map(({ number, reason }) => ({ line: number, reason })),
+    warnings,
   };
 }
 
-async function describeFile(path: string) {
+function describeRefusal(error: unknown) {
+  if (!(error instanceof Refusal) && !(error instanceof Error && 'syscall' in error)) throw error;
+  const errors = [{ line: null, column: null, value: '', message: error.message }];
+  return { products: [], errors, ignoredColumns: [], columns: {}, skipped: [], warnings: [] };
+}
+
+function readArguments() {
   try {
-    requireImportableSize(statSync(path).size);
-    const { planned, errors, ignoredColumns } = await previewFile(
-      readFileSync(path),
-      currency,
-      async () => emptyShop,
-    );
-    return { products: planned.map(describeProduct), errors: errors.map(describeError), ignoredColumns };
-  } catch (error) {
-    if (!(error instanceof Refusal) && !(error instanceof Error && 'syscall' in error)) throw error;
-    return {
-      products: [],
-      errors: [{ line: null, column: null, value: '', message: error.message }],
-      ignoredColumns: [],
-    };
+    const options = { sheet: { type: 'string' }, store: { type: 'string' } } as const;
+    return parseArgs({ options, allowPositionals: true });
+  } catch {
+    return { positionals: [], values: {} };
   }
 }
 
-const [file, extra] = process.argv.slice(2);
+const { positionals, values } = readArguments();
+const [file, extra] = positionals;
 if (!file || extra) {
-  console.error('Usage: npm run -s import-preview -- FILE');
+  console.error(USAGE);
   process.exitCode = 2;
 } else {
   // npm runs a script from the project's root, wherever it was typed.
-  console.log(JSON.stringify(await describeFile(resolve(process.env.INIT_CWD ?? '.', file)), null, 2));
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  console.log(JSON.stringify(await describeFile(path, values).catch(describeRefusal), null, 2));
 }

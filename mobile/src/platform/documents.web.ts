@@ -1,8 +1,11 @@
 import type * as native from './documents';
 
-export const pickCsvFile: typeof native.pickCsvFile = () =>
+export const pickSpreadsheet: typeof native.pickSpreadsheet = () =>
   new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.csv,.tsv,.txt' });
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: '.csv,.xlsx,.tsv,.txt',
+    });
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];

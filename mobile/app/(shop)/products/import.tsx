@@ -1,8 +1,10 @@
+import { rowsToSave } from '@point-sale/till/catalog/file/selection';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CatalogFileGuide } from '@/components/products/CatalogFileGuide';
-import { ImportPreviewList } from '@/components/products/ImportPreviewList';
-import { useCatalogFile } from '@/components/products/useCatalogFile';
+import { CatalogFileGuide } from '@/components/catalog-file/CatalogFileGuide';
+import { ImportPreviewList } from '@/components/catalog-file/ImportPreviewList';
+import { useCatalogFile } from '@/components/catalog-file/useCatalogFile';
 import { Screen } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -11,8 +13,11 @@ import { Text } from '@/components/ui/Text';
 
 export default function ImportProducts() {
   const { t } = useTranslation();
-  const { file, progress, message, choose, apply, share } = useCatalogFile();
-  const count = file?.preview.planned.filter(({ action }) => action !== 'none').length;
+  const { file, overwrites, setOverwrites, progress, message, choose, revise, apply, share } =
+    useCatalogFile();
+  const saving = useMemo(() => rowsToSave(file?.preview.planned ?? [], overwrites), [file, overwrites]);
+  const count = saving.length;
+  const taxDiffers = useMemo(() => saving.some(({ taxDoubt }) => taxDoubt), [saving]);
 
   const footer = progress ? (
     <>
@@ -21,16 +26,23 @@ export default function ImportProducts() {
     </>
   ) : (
     file && (
-      <Button
-        large
-        disabled={!count}
-        label={
-          count
-            ? t('Import {{count}} products', { count, defaultValue_one: 'Import 1 product' })
-            : t('Nothing to import')
-        }
-        onPress={() => apply(file.preview)}
-      />
+      <>
+        {taxDiffers && (
+          <Text variant="small" tone="warning">
+            {t("Some products would not get the file's tax. See Taxes above.")}
+          </Text>
+        )}
+        <Button
+          large
+          disabled={!count}
+          label={
+            count
+              ? t('Import {{count}} products', { count, defaultValue_one: 'Import 1 product' })
+              : t('Nothing to import')
+          }
+          onPress={() => apply(file)}
+        />
+      </>
     )
   );
   return (
@@ -51,7 +63,7 @@ export default function ImportProducts() {
         </View>
       )}
       {file ? (
-        <ImportPreviewList preview={file.preview} />
+        <ImportPreviewList {...{ file, overwrites }} onRevise={revise} onOverwrite={setOverwrites} />
       ) : (
         <CatalogFileGuide onChoose={choose} onExport={share} />
       )}

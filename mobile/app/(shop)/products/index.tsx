@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnfinishedImport } from '@/components/catalog-file/UnfinishedImport';
 import { DuplicateCodes } from '@/components/products/DuplicateCodes';
 import { ProductBrowser } from '@/components/products/ProductBrowser';
 import { ProductLookup } from '@/components/products/ProductLookup';
@@ -25,6 +26,7 @@ export default function Products() {
   return (
     <Screen fill width="list" title={t('Products')} actions={actions}>
       <ProductBrowser onOpen={manages ? (id) => router.push(`/products/${id}`) : setLookedUp}>
+        {manages && <UnfinishedImport />}
         {manages && <DuplicateCodes />}
       </ProductBrowser>
       {!!lookedUp && <ProductLookup id={lookedUp} onClose={() => setLookedUp(null)} />}

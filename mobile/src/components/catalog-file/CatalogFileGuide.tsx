@@ -1,4 +1,4 @@
-import { headings } from '@point-sale/till/catalog/csv/columns';
+import { headings } from '@point-sale/till/catalog/file/fields';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body } from '@/components/shared/Screen';
@@ -6,26 +6,26 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { UnfinishedImport } from './UnfinishedImport';
 
 export function CatalogFileGuide({ onChoose, onExport }: { onChoose: () => void; onExport: () => void }) {
   const { t } = useTranslation();
   return (
     <Body width="list">
+      <UnfinishedImport />
       <Section title={t('Import')}>
         <Text>
           {t(
-            'Save your spreadsheet as CSV UTF-8, with these columns in any order. Name, SKU and Price are required.',
+            "Choose an .xlsx or CSV file: an export from Loyverse, Square, Shopify, WooCommerce or Lightspeed, a supplier's list, or your own sheet. It needs a name and a price, and can have any of these.",
           )}
         </Text>
         <View className="flex-row flex-wrap gap-2">
           {Object.values(headings).map((heading) => (
-            <Badge key={heading} label={heading} />
+            <Badge key={heading} label={t(heading)} />
           ))}
         </View>
         <Text variant="small" tone="subtle">
-          {t(
-            'A SKU that you already have updates that product. Stock and cost apply only to new products. You see a preview before anything changes.',
-          )}
+          {t('A SKU that you already have updates that product. You see a preview before anything changes.')}
         </Text>
         <Button icon="upload" label={t('Choose file')} className="self-start" onPress={onChoose} />
       </Section>

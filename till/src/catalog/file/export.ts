@@ -3,10 +3,10 @@ import { numberFormats, type NumberKind } from '@point-sale/core/money/formats';
 import Papa from 'papaparse';
 import { requirePermission, type Operator } from '../../operations/operator';
 import { readProducts, type ProductView } from '../product-queries';
-import { guardText } from './cells';
-import { columns, headings, type Column } from './columns';
-import { unambiguous } from './numbers';
-import { inTurns, type Progress } from './turns';
+import { guardText } from '../../spreadsheet/cells';
+import { fields, headings, type Field } from './fields';
+import { unambiguous } from '../../spreadsheet/numbers';
+import { inTurns, type Progress } from '../../spreadsheet/turns';
 
 /** It tells Excel that the file is UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -20,7 +20,7 @@ export async function exportCatalog(operator: Operator, onProgress?: Progress): 
   const { business } = await requirePermission(operator, 'manageCatalog');
   const { plain } = numberFormats(business.currency, 'en');
   const number = (kind: NumberKind, value: number) => unambiguous(plain(kind, value));
-  const cellsOf = (product: ProductView): Record<Column, string> => ({
+  const cellsOf = (product: ProductView): Record<Field, string> => ({
     name: guardText(product.name),
     sku: guardText(product.sku),
     barcode: guardText(product.barcode ?? ''),
@@ -43,7 +43,7 @@ export async function exportCatalog(operator: Operator, onProgress?: Progress): 
   async function add(ids: string[]) {
     const products = byId(await readProducts(operator, ids));
     const cells = ids.flatMap((id) => products.get(id) ?? []).map(cellsOf);
-    parts.push(asLines(cells.map((row) => columns.map((column) => row[column]))));
+    parts.push(asLines(cells.map((row) => fields.map((field) => row[field]))));
   }
   await inTurns(
     listed.map(({ id }) => id),

@@ -1,4 +1,4 @@
-import { sleep } from '../../sleep';
+import { sleep } from '../sleep';
 
 const ITEMS_PER_TURN = 1000;
 

@@ -1,0 +1,30 @@
+import type { Refusal } from '@point-sale/core/refusal';
+
+/** What a file can say of a product, with the headings of an export, in its order. */
+export const headings = {
+  name: 'Name',
+  sku: 'SKU',
+  barcode: 'Barcode',
+  category: 'Category',
+  cost: 'Cost',
+  price: 'Price',
+  taxRate: 'Tax rate',
+  unit: 'Unit',
+  stock: 'Stock',
+  reorderLevel: 'Reorder level',
+} as const;
+export type Field = keyof typeof headings;
+export const fields = Object.keys(headings) as Field[];
+export const requiredFields: Field[] = ['name', 'price'];
+export const numberFields: Field[] = ['cost', 'price', 'stock', 'reorderLevel'];
+
+/** Why one row cannot be imported. */
+export interface RowError {
+  /** The spreadsheet's number for the row. */
+  number: number;
+  /** Its name, or else its SKU, as the file has it. */
+  product: string;
+  field: Field | null;
+  value: string;
+  refusal: Refusal;
+}

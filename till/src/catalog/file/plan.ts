@@ -1,0 +1,161 @@
+import type { Product } from '@point-sale/core/catalog/schemas';
+import { foldText } from '@point-sale/core/catalog/search';
+import { Refusal } from '@point-sale/core/refusal';
+import type { AppliedRate } from '@point-sale/core/tax/schemas';
+import { inTurns, type Progress } from '../../spreadsheet/turns';
+import type { ProductView } from '../product-queries';
+import { blankProduct } from '../products';
+import { createClaims, createRecogniser, findTakenBarcodes } from './codes';
+import { fields, type Field, type RowError } from './fields';
+import type { ImportRow } from './rows';
+import type { StoreCatalog } from './store-catalog';
+import { matchRate } from './taxes';
+
+/** The product's name for each field that it holds itself. Cost and stock are facts apart from it. */
+export const productKeys = {
+  name: 'name',
+  sku: 'sku',
+  barcode: 'barcode',
+  category: 'categoryId',
+  price: 'salePrice',
+  taxRate: 'taxRateId',
+  unit: 'unit',
+  reorderLevel: 'reorderLevel',
+} as const;
+
+export interface PlannedRow {
+  row: ImportRow;
+  action: 'create' | 'update' | 'none';
+  /** The product as the preview showed it. Null for a new one. */
+  before: ProductView | null;
+  /** Its values after the import, with no category while `newCategory` is yet to be made. */
+  product: Pick<Product, (typeof productKeys)[keyof typeof productKeys] | 'archived'>;
+  /** Where the file differs from `before`. */
+  changes: Field[];
+  newCategory: string | null;
+  /** The tax that it will sell at. */
+  rate: AppliedRate | null;
+  /** Why that may not be the tax that the file states. */
+  taxDoubt: Refusal | null;
+  /** It goes without the file's barcode, which an earlier row has. */
+  barcodeLeftOut: boolean;
+}
+
+export interface PlanChoices {
+  /** For a tax in the file's words, the rate to give. Null leaves the product's tax, or the default. */
+  taxes?: ReadonlyMap<string, string | null>;
+  /** A new product with no price is imported at zero, where it would be an error. */
+  allowUnpriced?: boolean;
+}
+
+/** What is an error in a file that was written for this till. In any other, the row is imported and flagged. */
+interface Strictness {
+  /** A tax that fits none of the shop's rates. */
+  strictTaxes: boolean;
+  /** A barcode that an earlier row has, which other tills allow. */
+  strictBarcodes: boolean;
+}
+
+const noPrice = new Refusal(
+  'noPrice',
+  'This product has no fixed price. Give it one in the file, or import it at zero.',
+  {},
+  'price',
+);
+
+function changesOf({
+  row,
+  before,
+  product,
+  newCategory,
+}: Pick<PlannedRow, 'row' | 'before' | 'product' | 'newCategory'>): Field[] {
+  if (!before) return [];
+  return fields.filter((field) => {
+    if (field === 'cost') return row.cost !== undefined && row.cost !== before.unitCost;
+    if (field === 'stock') return row.stock !== undefined && row.stock !== before.stockQty;
+    return (
+      product[productKeys[field]] !== before[productKeys[field]] || (field === 'category' && !!newCategory)
+    );
+  });
+}
+
+/** What importing each row would do. A blank cell leaves an existing product's value alone. */
+export async function planRows(
+  rows: readonly ImportRow[],
+  catalog: StoreCatalog,
+  { taxes, allowUnpriced, strictTaxes, strictBarcodes }: PlanChoices & Strictness,
+  onProgress?: Progress,
+) {
+  const recognise = createRecogniser(rows, catalog.products);
+  const claims = createClaims();
+  const categoryIds = new Map(catalog.categories.map(({ id, name }) => [foldText(name), id]));
+
+  function planRow(row: ImportRow): PlannedRow {
+    const { before, sku, barcode } = recognise(row);
+    if (row.price === undefined && !before && !allowUnpriced) throw noPrice;
+    const current = before ?? blankProduct;
+    const categoryId = row.category ? (categoryIds.get(foldText(row.category)) ?? null) : current.categoryId;
+    const newCategory = (!categoryId && row.category) || null;
+    const barcodeLeftOut = !strictBarcodes && !!row.barcode && claims.hasBarcode(barcode);
+    const otherBarcode = claims.hasBarcode(current.barcode) ? null : current.barcode;
+    const product: PlannedRow['product'] = {
+      name: row.name,
+      sku,
+      barcode: barcodeLeftOut ? otherBarcode : barcode,
+      categoryId,
+      salePrice: row.price ?? before?.salePrice ?? 0,
+      taxRateId: current.taxRateId,
+      unit: row.unit ?? current.unit,
+      reorderLevel: row.reorderLevel ?? current.reorderLevel,
+      archived: before?.archived ?? row.archived ?? false,
+    };
+
+    let taxDoubt = null;
+    if (row.taxRate) {
+      const match = taxes?.has(row.taxRate)
+        ? taxes.get(row.taxRate)
+        : matchRate(row.taxRate, product, catalog);
+      if (match instanceof Refusal) taxDoubt = match;
+      else product.taxRateId = match ?? product.taxRateId;
+    }
+    const changes = changesOf({ row, before, product, newCategory });
+    const action = before ? (changes.length > 0 ? 'update' : 'none') : 'create';
+    return {
+      row,
+      action,
+      before,
+      product,
+      changes,
+      newCategory,
+      rate: catalog.rateFor(product),
+      taxDoubt,
+      barcodeLeftOut,
+    };
+  }
+
+  const planned: PlannedRow[] = [];
+  const errors: RowError[] = [];
+  function refuse(row: ImportRow, refusal: Refusal) {
+    const field = refusal.field as Field;
+    const value = field === 'sku' && row.skuIsMadeUp ? '' : String(row[field] ?? '');
+    errors.push({ number: row.number, product: row.name, field, value, refusal });
+  }
+  function add(row: ImportRow) {
+    try {
+      const plan = planRow(row);
+      const refusals = [...claims.add(plan), ...(strictTaxes && plan.taxDoubt ? [plan.taxDoubt] : [])];
+      for (const refusal of refusals) refuse(row, refusal);
+      if (refusals.length === 0) planned.push(plan);
+    } catch (refusal) {
+      if (!(refusal instanceof Refusal)) throw refusal;
+      refuse(row, refusal);
+    }
+  }
+  await inTurns(rows, (slice) => slice.forEach(add), onProgress);
+
+  const taken = findTakenBarcodes(planned, catalog.products);
+  for (const [{ row }, { name }] of taken) {
+    refuse(row, new Refusal('barcodeTaken', '{{name}} already has this barcode.', { name }, 'barcode'));
+  }
+  return { planned: planned.filter((row) => !taken.has(row)), errors };
+}
