@@ -5,7 +5,7 @@ export interface CheckContext {
   businessId: string;
   currency: string;
   currencyDigits: number;
-  /** The other changes with the same subject, merged and in the order they were made. */
+  /** The other changes of its subject and of those that it joins, merged and in the order they were made. */
   earlier: readonly Change[];
 }
 

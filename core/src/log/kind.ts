@@ -42,6 +42,8 @@ export interface FactRules<Kind extends ChangeKind> extends Rules<Kind> {
   type: 'fact';
   /** The fact that this one undoes or builds on. It waits in the outbox while that one is refused. */
   target: ((data: DataOf<Kind>) => string | null) | null;
+  /** Further subjects that it is read with, as an invoice is with each of its deliveries' orders. It is checked against them all at once. */
+  joins?: (data: DataOf<Kind>) => string[];
   /** What it does to a vendor's balance. */
   ledger: ((data: DataOf<Kind>) => Posting) | null;
 }

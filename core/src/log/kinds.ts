@@ -46,6 +46,14 @@ export function subjectOf(change: LoggedChange): string {
     : subject(change.data as DataOf<ChangeKind>);
 }
 
+export function subjectsJoinedBy(change: LoggedChange): string[] {
+  const rules = rulesOf(change.kind);
+  if (rules.type !== 'fact' || !rules.joins || change.edit) return [];
+  return [...new Set(rules.joins(change.data))].filter((subject) => subject !== subjectOf(change));
+}
+
+export const subjectsOf = (change: LoggedChange) => [subjectOf(change), ...subjectsJoinedBy(change)];
+
 /** The change that the server must have before this one. */
 export function targetOf(change: LoggedChange): string | null {
   const rules = rulesOf(change.kind);

@@ -82,8 +82,23 @@ const addRecordVersions: Migration = {
       .execute(),
 };
 
+const addChangeLinks: Migration = {
+  up: ({ schema }) =>
+    schema
+      .createTable('changeLinks')
+      .addColumn('businessId', 'text', (column) => column.notNull().references('businesses.id'))
+      .addColumn('subject', 'text', (column) => column.notNull())
+      .addColumn('changeId', 'text', (column) => column.notNull())
+      .addPrimaryKeyConstraint('changeLinksKey', ['businessId', 'subject', 'changeId'])
+      .execute(),
+};
+
 export async function migrate(db: Database, bytesType: ColumnDataType): Promise<void> {
-  const migrations = { '001-tables': createTables(bytesType), '002-record-versions': addRecordVersions };
+  const migrations = {
+    '001-tables': createTables(bytesType),
+    '002-record-versions': addRecordVersions,
+    '003-change-links': addChangeLinks,
+  };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && error.message.includes('previously executed migration')) {

@@ -37,7 +37,7 @@ async function prepareRole(db: Database): Promise<string> {
     if current_setting('is_superuser') = 'off' then grant ${role} to current_user; end if;
     execute format('grant usage on schema %I to ${role}', current_schema());
     grant select, insert on changes, photos, visible_changes, visible_photos to ${role};
-    grant select, insert, update on businesses, accounts, members, tablets, record_versions to ${role};
+    grant select, insert, update on businesses, accounts, members, tablets, record_versions, change_links to ${role};
   end $$`.execute(db);
   return GUARDED_ROLE;
 }

@@ -51,6 +51,8 @@ export interface Tables {
    * Backups leave it out: a record with no row is read whole.
    */
   recordVersions: { businessId: string; subject: string; changeIds: string };
+  /** The subjects that a change joins besides its own. */
+  changeLinks: { businessId: string; subject: string; changeId: string };
   photos: { businessId: string; hash: string; bytes: Buffer };
   /** Views of what the transaction's scope may read. */
   visibleChanges: Tables['changes'];

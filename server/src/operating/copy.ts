@@ -1,5 +1,6 @@
 import type { Engine } from '../database/engine';
 import type { Database } from '../database/tables';
+import { insertLinks } from '../sync/log';
 
 interface Side {
   engine: Engine;
@@ -30,5 +31,7 @@ export async function copyBusinesses(from: Side, to: Side): Promise<void> {
     for (const table of Object.keys(KEYS) as (keyof typeof KEYS)[]) {
       await copyTable(from.trx, to.trx, business.id, table);
     }
+    const links = from.trx.selectFrom('changeLinks').selectAll().where('businessId', '=', business.id);
+    await insertLinks(to.trx, await links.execute());
   }
 }

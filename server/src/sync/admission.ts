@@ -1,9 +1,10 @@
 import { authorize } from '@point-sale/core/access/authorize';
 import { byId, groupBy } from '@point-sale/core/collections';
+import { addToSubjects, earlierThan } from '@point-sale/core/log/by-subject';
 import type { Change, LoggedChange } from '@point-sale/core/log/changes';
 import { checkChange, requireNothingUndone } from '@point-sale/core/log/check-change';
 import { isDefinition, rulesOf, subjectOf } from '@point-sale/core/log/kinds';
-import { findRecord, mergeEdits, withChange } from '@point-sale/core/log/merge';
+import { findRecord, mergeEdits } from '@point-sale/core/log/merge';
 import { parseChange } from '@point-sale/core/log/parse';
 import { Refusal } from '@point-sale/core/refusal';
 import { dequal } from 'dequal';
@@ -65,7 +66,7 @@ export async function prepareAdmission(
     if (stored && isRepeat(stored, change)) return null;
     if (stored) throw new Refusal('idTaken', 'Another record already has this id.');
 
-    const earlier = subjects.get(subjectOf(change)) ?? [];
+    const earlier = earlierThan(change, subjects);
     authorize(vouchedBy ? { ...change, actorId: vouchedBy, approverId: null } : change, accountId, members);
     requireOwnProducts(change);
     const whole = checkChange(change, {
@@ -80,10 +81,10 @@ export async function prepareAdmission(
       businessCheckOf(change)?.check(whole, [...subjects.values()].flat());
     }
 
-    const merged = withChange(earlier, change);
+    addToSubjects(change, subjects);
+    const merged = subjects.get(subjectOf(change)) ?? [];
     const record = isDefinition(change) ? findRecord(merged, change) : undefined;
     known.set(change.id, change);
-    subjects.set(subjectOf(change), merged);
     if (record?.kind === 'user') members.set(record.data.id, record.data);
     return { change, record };
   };

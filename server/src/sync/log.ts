@@ -1,9 +1,9 @@
 import { inBatches } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
-import { subjectOf } from '@point-sale/core/log/kinds';
+import { subjectOf, subjectsJoinedBy } from '@point-sale/core/log/kinds';
 import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 
 const ROWS_PER_INSERT = 100;
 export const VALUES_PER_QUERY = 1000;
@@ -56,7 +56,36 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Logged
   const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
   for (const batch of inBatches(numbered, ROWS_PER_INSERT))
     await trx.insertInto('changes').values(batch).execute();
+
+  const links = changes.flatMap((change) =>
+    subjectsJoinedBy(change).map((subject) => ({
+      businessId: sender.businessId,
+      subject,
+      changeId: change.id,
+    })),
+  );
+  await insertLinks(trx, links);
   return lastSeq;
+}
+
+export async function insertLinks(trx: Database, links: Tables['changeLinks'][]): Promise<void> {
+  for (const batch of inBatches(links, ROWS_PER_INSERT))
+    await trx.insertInto('changeLinks').values(batch).execute();
+}
+
+/** The ids of the changes that join these subjects from others. */
+export async function readJoiningIds(trx: Database, businessId: string, subjects: readonly string[]) {
+  const ids: string[] = [];
+  for (const batch of inBatches(subjects, VALUES_PER_QUERY)) {
+    const links = await trx
+      .selectFrom('changeLinks')
+      .select('changeId')
+      .where('businessId', '=', businessId)
+      .where('subject', 'in', batch)
+      .execute();
+    ids.push(...links.map(({ changeId }) => changeId));
+  }
+  return ids;
 }
 
 export async function readChangesBy(

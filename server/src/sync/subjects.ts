@@ -1,16 +1,18 @@
-import { groupBy } from '@point-sale/core/collections';
+import { byId } from '@point-sale/core/collections';
+import { groupUnder, type Subjects } from '@point-sale/core/log/by-subject';
 import type { Change, LoggedChange } from '@point-sale/core/log/changes';
-import { isDefinition, rulesOf, subjectOf } from '@point-sale/core/log/kinds';
+import { isDefinition, rulesOf, subjectOf, subjectsOf } from '@point-sale/core/log/kinds';
 import { mergeEdits, versionsOf } from '@point-sale/core/log/merge';
 import type { Database } from '../database/tables';
-import { readChangesBy } from './log';
+import { readChangesBy, readJoiningIds } from './log';
 
 /** The merged subjects of the changes that are about to join them. */
 export async function readSubjectsOf(
   trx: Database,
   businessId: string,
   changes: LoggedChange[],
-): Promise<Map<string, Change[]>> {
+): Promise<Subjects> {
+  const wanted = new Set(changes.flatMap(subjectsOf));
   const records = changes.filter(isDefinition).map(subjectOf);
   const edited =
     records.length === 0
@@ -23,20 +25,18 @@ export async function readSubjectsOf(
           .execute();
   const listed = new Set(edited.map(({ subject }) => subject));
   const logged = [
-    ...(await readChangesBy(
-      trx,
-      businessId,
-      'id',
-      edited.flatMap(({ changeIds }) => JSON.parse(changeIds) as string[]),
-    )),
+    ...(await readChangesBy(trx, businessId, 'id', [
+      ...edited.flatMap(({ changeIds }) => JSON.parse(changeIds) as string[]),
+      ...(await readJoiningIds(trx, businessId, [...wanted])),
+    ])),
     ...(await readChangesBy(
       trx,
       businessId,
       'subject',
-      changes.map(subjectOf).filter((subject) => !listed.has(subject)),
+      [...wanted].filter((subject) => !listed.has(subject)),
     )),
   ];
-  return groupBy(mergeEdits(logged), subjectOf);
+  return groupUnder(wanted, mergeEdits([...byId(logged).values()]));
 }
 
 /** Notes which changes are still in effect for each of these records, if it has been edited. */

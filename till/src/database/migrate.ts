@@ -5,10 +5,11 @@ import { purchasing } from './migrations/003-purchasing';
 import { reports } from './migrations/004-reports';
 import { alerts } from './migrations/005-alerts';
 import { fieldEdits } from './migrations/006-field-edits';
+import { changeLinks } from './migrations/007-change-links';
 import type { Database } from './tables';
 
 /** A database's format version is how many of these it has had. A released one is never edited. */
-const migrations = [logAndCatalog, sales, purchasing, reports, alerts, fieldEdits];
+const migrations = [logAndCatalog, sales, purchasing, reports, alerts, fieldEdits, changeLinks];
 export const FORMAT_VERSION = migrations.length;
 
 export async function migrate(db: Database): Promise<void> {

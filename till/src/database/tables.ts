@@ -27,6 +27,8 @@ export interface Tables extends DerivedTables {
     failure: string | null;
     body: string;
   };
+  /** The subjects that a change joins besides its own. */
+  changeLinks: { subject: string; changeId: string };
   /** Changes that had synced before the server was restored from a backup, and that it has not shown since. */
   unrestored: { position: number };
   /** What belongs to this tablet and never syncs. */

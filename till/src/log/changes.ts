@@ -1,42 +1,56 @@
-import { byId, groupBy, inBatches } from '@point-sale/core/collections';
-import type { Change, LoggedChange } from '@point-sale/core/log/changes';
-import { subjectOf, targetOf } from '@point-sale/core/log/kinds';
+import { byId, inBatches } from '@point-sale/core/collections';
+import { groupBySubject, groupUnder, type Subjects } from '@point-sale/core/log/by-subject';
+import type { LoggedChange } from '@point-sale/core/log/changes';
+import { subjectOf, subjectsJoinedBy, targetOf } from '@point-sale/core/log/kinds';
 import { mergeEdits, supersededIn } from '@point-sale/core/log/merge';
 import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
-import { anyOf } from '../database/bulk';
+import { anyOf, insertRows } from '../database/bulk';
 import type { Database, SyncState } from '../database/tables';
 import { rederive } from './derive';
 import type { Log } from './log';
 
 const CHANGES_PER_INSERT = 100;
 
+type Logged = ReadonlyMap<string, LoggedChange[]>;
+
 /** The changes that count, by subject, without the edits that later ones have replaced. */
 export async function readLogged(
   db: Database,
   subjects: Iterable<string>,
 ): Promise<Map<string, LoggedChange[]>> {
-  const rows = await db
-    .selectFrom('changes')
-    .select('body')
-    .where('subject', 'in', anyOf(subjects))
+  const wanted = new Set(subjects);
+  const named = anyOf(wanted);
+  const counting = db.selectFrom('changes').select('body').where('counts', '=', 1);
+  const joining = db.selectFrom('changeLinks').select('changeId').where('subject', 'in', named);
+  const rows = await counting
+    .where('subject', 'in', named)
     .where('superseded', '=', 0)
-    .where('counts', '=', 1)
+    .unionAll(counting.where('id', 'in', joining).where('subject', 'not in', named))
     .execute();
-  return groupBy(rows.map(fromStoredRow), subjectOf);
+  return groupUnder(wanted, rows.map(fromStoredRow));
 }
 
+const mergeEach = (subjects: Logged): Subjects =>
+  new Map([...subjects].map(([subject, changes]) => [subject, mergeEdits(changes)]));
+
 /** Each subject's facts and whole records, in the order they were made. */
-export async function readSubjects(db: Database, subjects: Iterable<string>): Promise<Map<string, Change[]>> {
-  return new Map(
-    [...(await readLogged(db, subjects))].map(([subject, changes]) => [subject, mergeEdits(changes)]),
-  );
-}
+export const readSubjects = async (db: Database, subjects: Iterable<string>) =>
+  mergeEach(await readLogged(db, subjects));
 
 export const readSubject = async (db: Database, subject: string) =>
   (await readSubjects(db, [subject])).get(subject) ?? [];
 
 export const hasChange = async (db: Database, id: string) =>
   (await db.selectFrom('changes').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
+
+export const linkChanges = (trx: Database, changes: readonly LoggedChange[]) =>
+  insertRows(
+    trx,
+    'changeLinks',
+    changes.flatMap((change) =>
+      subjectsJoinedBy(change).map((subject) => ({ subject, changeId: change.id })),
+    ),
+  );
 
 /** A body is bound as a parameter: inside one JSON parameter, SQLite would parse and print it twice over. */
 async function storeChanges(trx: Database, changes: readonly LoggedChange[], state: SyncState) {
@@ -67,19 +81,17 @@ async function storeChanges(trx: Database, changes: readonly LoggedChange[], sta
       )
       .execute();
   }
+  await linkChanges(trx, changes);
 }
 
 /** Updates all that is derived from some subjects, given their changes before and after. */
-export async function updateSubjects(
-  trx: Database,
-  before: Iterable<LoggedChange[]>,
-  after: LoggedChange[][],
-  log: Log,
-): Promise<void> {
-  const merged = after.map(mergeEdits);
-  await rederive(trx, { before: [...before].map(mergeEdits), after: merged }, log);
+export async function updateSubjects(trx: Database, before: Logged, after: Logged, log: Log): Promise<void> {
+  const merged = mergeEach(after);
+  await rederive(trx, { before: mergeEach(before), after: merged }, log);
 
-  const superseded = supersededIn(after.flat(), merged.flat()).map(({ id }) => id);
+  const superseded = supersededIn([...after.values()].flat(), [...merged.values()].flat()).map(
+    ({ id }) => id,
+  );
   if (superseded.length > 0)
     await trx.updateTable('changes').set({ superseded: 1 }).where('id', 'in', anyOf(superseded)).execute();
   log.noteChanged('changes');
@@ -92,23 +104,31 @@ export async function applyChanges(
   state: Exclude<SyncState, 'failed'>,
   log: Log,
   /** What `readLogged` gives for these changes, if the caller has just read it. */
-  alreadyRead?: ReadonlyMap<string, LoggedChange[]>,
+  alreadyRead?: Logged,
 ): Promise<void> {
   if (changes.length === 0) return;
-  const arriving = groupBy(changes, subjectOf);
+  const arriving = groupBySubject(changes);
   const held = alreadyRead ?? (await readLogged(trx, arriving.keys()));
   await storeChanges(trx, changes, state);
 
-  const after = [...arriving].map(([subject, group]) => [
-    ...byId([...(held.get(subject) ?? []), ...group]).values(),
-  ]);
-  await updateSubjects(trx, held.values(), after, log);
+  const after = new Map(
+    [...arriving].map(([subject, group]) => [
+      subject,
+      [...byId([...(held.get(subject) ?? []), ...group]).values()],
+    ]),
+  );
+  await updateSubjects(trx, held, after, log);
 }
 
 /** Undoes the effects of changes, which stay in the log. */
 export async function backOutChanges(trx: Database, ids: readonly string[], log: Log): Promise<void> {
   if (ids.length === 0) return;
-  const rows = await trx.selectFrom('changes').select('subject').where('id', 'in', anyOf(ids)).execute();
+  const rows = await trx
+    .selectFrom('changes')
+    .select('subject')
+    .where('id', 'in', anyOf(ids))
+    .union(trx.selectFrom('changeLinks').select('subject').where('changeId', 'in', anyOf(ids)))
+    .execute();
   const subjects = rows.map(({ subject }) => subject);
   const before = await readLogged(trx, subjects);
 
@@ -120,7 +140,7 @@ export async function backOutChanges(trx: Database, ids: readonly string[], log:
     .where('subject', 'in', anyOf(subjects))
     .where('superseded', '=', 1)
     .execute();
-  await updateSubjects(trx, before.values(), [...(await readLogged(trx, subjects)).values()], log);
+  await updateSubjects(trx, before, await readLogged(trx, subjects), log);
 }
 
 /** Backs changes out and forgets them. */
@@ -128,6 +148,7 @@ export async function dropChanges(trx: Database, ids: readonly string[], log: Lo
   if (ids.length === 0) return;
   await backOutChanges(trx, ids, log);
   await markRestored(trx, ids);
+  await trx.deleteFrom('changeLinks').where('changeId', 'in', anyOf(ids)).execute();
   await trx.deleteFrom('changes').where('id', 'in', anyOf(ids)).execute();
 }
 

@@ -1,4 +1,5 @@
-import type { Change } from '@point-sale/core/log/changes';
+import type { Subjects } from '@point-sale/core/log/by-subject';
+import { subjectOf } from '@point-sale/core/log/kinds';
 import { deleteRows, insertRows, type Row } from '../database/bulk';
 import type { Database } from '../database/tables';
 import type { Log } from './log';
@@ -9,10 +10,13 @@ type RowsByTable = Record<string, Row[]>;
 export const derivedTablesOf = ({ projections }: Pick<Log, 'projections'>) =>
   projections.flatMap(({ tables }) => Object.entries(tables) as [string, TableShape<Row>][]);
 
-function project(log: Log, subjects: readonly Change[][]): RowsByTable {
+function project(log: Log, subjects: Subjects): RowsByTable {
   const rows: RowsByTable = {};
-  for (const changes of subjects.filter(({ length }) => length > 0)) {
-    for (const part of log.projections.flatMap(({ rowsOf }) => rowsOf(changes, log) as RowsByTable[])) {
+  for (const [subject, changes] of subjects) {
+    if (!changes.some((change) => subjectOf(change) === subject)) continue;
+    for (const part of log.projections.flatMap(
+      ({ rowsOf }) => rowsOf(changes, log, subject) as RowsByTable[],
+    )) {
       for (const table in part) (rows[table] ??= []).push(...(part[table] ?? []));
     }
   }
@@ -70,7 +74,7 @@ async function moveTotals(
 /** Moves the derived tables from what some subjects came to `before`, to what they come to `after`. */
 export async function rederive(
   db: Database,
-  subjects: { before: Change[][]; after: Change[][] },
+  subjects: { before: Subjects; after: Subjects },
   log: Log,
 ): Promise<void> {
   const [before, after] = [project(log, subjects.before), project(log, subjects.after)];

@@ -39,8 +39,11 @@ export interface Projection {
   /** Raise it when the same changes come to other rows. Each tablet then rebuilds its derived tables. */
   version: number;
   tables: { [Table in DerivedTable]?: TableShape<DerivedTables[Table]> };
-  /** Pure. `changes` share a subject, merged and in the order they were made; any of them may be yet to arrive. */
-  rowsOf: (changes: readonly Change[], context: ProjectionContext) => Rows[];
+  /**
+   * Pure. `changes` are the subject's own and those that join it, merged and in the order they were made.
+   * Any of them may be yet to arrive.
+   */
+  rowsOf: (changes: readonly Change[], context: ProjectionContext, subject: string) => Rows[];
   /** Updates what spans subjects. */
   afterWrite?: (db: Database, changed: ChangedRows, context: ProjectionContext) => Promise<void>;
   /** The server was restored from a backup, and may have lost what travels apart from the log. */

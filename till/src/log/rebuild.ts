@@ -4,7 +4,7 @@ import { CHANGE_FORMAT } from '@point-sale/core/log/upgrade';
 import { sql } from 'kysely';
 import { localValue } from '../database/local-values';
 import type { Database } from '../database/tables';
-import { readLogged, updateSubjects } from './changes';
+import { linkChanges, readLogged, updateSubjects } from './changes';
 import { derivedTablesOf } from './derive';
 import type { Log } from './log';
 
@@ -46,10 +46,11 @@ const changesAfter = (trx: Database, position: number) =>
 
 async function refile(trx: Database, position: number): Promise<void> {
   const rows = await changesAfter(trx, position).select(['position', 'body']).execute();
-  const filed = rows.map((row) => {
-    const change = fromStoredRow(row);
-    return [row.position, change.kind, subjectOf(change), targetOf(change), toStoredText(change)];
+  const changes = rows.map(fromStoredRow);
+  const filed = changes.map((change, index) => {
+    return [rows[index]?.position, change.kind, subjectOf(change), targetOf(change), toStoredText(change)];
   });
+  await linkChanges(trx, changes);
   await sql`update changes
     set kind = filed ->> 1, subject = filed ->> 2, targetId = filed ->> 3, body = filed ->> 4, superseded = 0
     from (select jsonb(value) as filed from json_each(${JSON.stringify(filed)}) limit -1 offset 0)
@@ -71,7 +72,7 @@ async function derive(trx: Database, position: number, log: Log): Promise<void> 
     trx,
     rows.map(({ subject }) => subject),
   );
-  await updateSubjects(trx, [], [...subjects.values()], log);
+  await updateSubjects(trx, new Map(), subjects, log);
 }
 
 const lastPosition = async (db: Database) =>

@@ -2,11 +2,12 @@ import { authorize } from '@point-sale/core/access/authorize';
 import { memberAfter, type Member } from '@point-sale/core/access/permissions';
 import type { User } from '@point-sale/core/access/schemas';
 import { byId } from '@point-sale/core/collections';
+import { addToSubjects, earlierThan } from '@point-sale/core/log/by-subject';
 import { ofKind, type LoggedChange } from '@point-sale/core/log/changes';
 import { checkChange } from '@point-sale/core/log/check-change';
 import { placeAfter } from '@point-sale/core/log/edits';
-import { subjectOf } from '@point-sale/core/log/kinds';
-import { mergeEdits, withChange } from '@point-sale/core/log/merge';
+import { subjectsOf } from '@point-sale/core/log/kinds';
+import { mergeEdits } from '@point-sale/core/log/merge';
 import { requireSendable } from '@point-sale/core/sync/size';
 import type { Database } from '../database/tables';
 import { applyChanges, readLogged } from '../log/changes';
@@ -22,17 +23,17 @@ export async function commitChanges(
 ): Promise<void> {
   if (made.length === 0) return;
   const { accountId, businessId, currency } = till.session;
-  const held = await readLogged(db, made.map(subjectOf));
+  const held = await readLogged(db, made.flatMap(subjectsOf));
   const subjects = new Map([...held].map(([subject, changes]) => [subject, mergeEdits(changes)]));
   const members: Map<string, Member> = byId(users);
 
   const changes = made.map((unplaced) => {
-    const earlier = subjects.get(subjectOf(unplaced)) ?? [];
+    const earlier = earlierThan(unplaced, subjects);
     const change = placeAfter(unplaced, earlier);
     requireSendable(change);
     authorize(change, accountId, members);
     checkChange(change, { businessId, currency, currencyDigits: till.currencyDigits, earlier });
-    subjects.set(subjectOf(change), withChange(earlier, change));
+    addToSubjects(change, subjects);
     if (change.kind === 'user') members.set(change.data.id, memberAfter(change.data, members));
     return change;
   });
