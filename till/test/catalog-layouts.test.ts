@@ -97,7 +97,7 @@ test("a bundle's parts repeat its SKU", async () => {
 test.each([
   'Part No.,Description,Trade Price (ex VAT),RRP inc. VAT',
   'Item,Description,Unit price,RRP (GBP)',
-  'Supplier code,Product name,Wholesale,MSRP',
+  'Supplier code,Product name (EN),Wholesale (each),MSRP',
 ])("a supplier's list: %s", async (header) => {
   expect((await previewCsv(header, 'H-1,Hinge,2.10,4.99')).products).toMatchObject([
     { sku: 'H-1', name: 'Hinge', cost: 21_000, salePrice: 499 },

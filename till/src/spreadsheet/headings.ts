@@ -25,6 +25,8 @@ const STORE = ' {store}';
 const LONGEST_HEADING = 120;
 /** A question mark stays, since "In stock?" is not "In stock". */
 const WORD = /[^\s!-/:->@[-`{-~£¥\u20a0-\u20c0‘’“”–—]+/g;
+/** As in "Stock (pcs)". It could change the meaning, so any other fitting column is preferred. */
+const REMARK = /\([^\d()]{1,8}\)$/;
 const currencyCodes = new Set(currencies.map(({ code }) => code.toLowerCase()));
 
 const wordsOf = (heading: string) => foldText(heading).replace(/#/g, ' no ').match(WORD) ?? [];
@@ -35,6 +37,7 @@ interface Reading<Field> {
   /** The synonym's place in its field's list. */
   rank: number;
   currency?: string;
+  remarked?: boolean;
   store?: string;
   /** "Price [Quay]" and "Current quantity Quay" name a store, where "Price per kg" may not. */
   surelyStore?: boolean;
@@ -63,6 +66,8 @@ function headingReader<Field extends string>(synonyms: Synonyms<Field>) {
       byKey.get(key) ??
       (currencyCodes.has(currency) && byKey.get(key.slice(0, -3))?.map((entry) => ({ ...entry, currency })));
     if (plain) return plain;
+    const remarked = REMARK.test(heading) && byKey.get(headingKey(heading.replace(REMARK, '')));
+    if (remarked) return remarked.map((entry) => ({ ...entry, remarked: true }));
 
     let start = '';
     let longest: Reading<Field>[] = [];
@@ -103,12 +108,12 @@ export function matchColumns<Field extends string>(
   wanted: { currency: string; store?: string },
 ): Record<Field, FileColumn[]> {
   const read = headingReader(synonyms);
-  const isForeign = ({ currency }: Reading<Field>) =>
-    !!currency && currency !== wanted.currency.toLowerCase();
+  const isDoubtful = ({ currency, remarked }: Reading<Field>) =>
+    remarked ?? (!!currency && currency !== wanted.currency.toLowerCase());
   const readings = columns
     .flatMap((column) => read(column.heading).map((reading) => ({ ...reading, column })))
     .filter(({ store, surelyStore }) => !store || (wanted.store ? store === wanted.store : surelyStore))
-    .sort((a, b) => Number(isForeign(a)) - Number(isForeign(b)) || a.rank - b.rank);
+    .sort((a, b) => Number(isDoubtful(a)) - Number(isDoubtful(b)) || a.rank - b.rank);
   const byField = groupBy(readings, ({ field }) => field as string);
   return Object.fromEntries(
     Object.keys(synonyms).map((field) => [field, byField.get(field)?.map(({ column }) => column) ?? []]),

@@ -1,48 +1,37 @@
-import { rowsToSave } from '@point-sale/till/catalog/file/selection';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CatalogFileGuide } from '@/components/catalog-file/CatalogFileGuide';
+import { ImportButton } from '@/components/catalog-file/ImportButton';
 import { ImportPreviewList } from '@/components/catalog-file/ImportPreviewList';
 import { useCatalogFile } from '@/components/catalog-file/useCatalogFile';
 import { Screen } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Progress } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 
 export default function ImportProducts() {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { file, overwrites, setOverwrites, progress, message, choose, revise, apply, share } =
     useCatalogFile();
-  const saving = useMemo(() => rowsToSave(file?.preview.planned ?? [], overwrites), [file, overwrites]);
-  const count = saving.length;
-  const taxDiffers = useMemo(() => saving.some(({ taxDoubt }) => taxDoubt), [saving]);
 
+  const chooseAgain = { label: t('Choose file'), disabled: !!progress, onPress: choose };
+  const action = isTablet ? (
+    <Button variant="outline" {...chooseAgain} />
+  ) : (
+    <IconButton icon="folder" {...chooseAgain} />
+  );
   const footer = progress ? (
     <>
       <Text variant="small">{`${progress.label} ${Math.round(progress.value * 100)}%`}</Text>
       <Progress {...progress} />
     </>
   ) : (
-    file && (
-      <>
-        {taxDiffers && (
-          <Text variant="small" tone="warning">
-            {t("Some products would not get the file's tax. See Taxes above.")}
-          </Text>
-        )}
-        <Button
-          large
-          disabled={!count}
-          label={
-            count
-              ? t('Import {{count}} products', { count, defaultValue_one: 'Import 1 product' })
-              : t('Nothing to import')
-          }
-          onPress={() => apply(file)}
-        />
-      </>
+    file &&
+    !file.preview.layout.question && (
+      <ImportButton preview={file.preview} overwrites={overwrites} onPress={() => apply(file)} />
     )
   );
   return (
@@ -52,9 +41,7 @@ export default function ImportProducts() {
       back="/products"
       title={file ? t('Import preview') : t('Import / export')}
       subtitle={file?.name}
-      actions={
-        file && <Button variant="outline" label={t('Choose file')} disabled={!!progress} onPress={choose} />
-      }
+      actions={file && action}
       footer={footer}
     >
       {message && (
@@ -65,7 +52,7 @@ export default function ImportProducts() {
       {file ? (
         <ImportPreviewList {...{ file, overwrites }} onRevise={revise} onOverwrite={setOverwrites} />
       ) : (
-        <CatalogFileGuide onChoose={choose} onExport={share} />
+        <CatalogFileGuide busy={!!progress} onChoose={choose} onExport={share} />
       )}
     </Screen>
   );

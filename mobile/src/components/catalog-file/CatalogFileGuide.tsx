@@ -8,11 +8,17 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { UnfinishedImport } from './UnfinishedImport';
 
-export function CatalogFileGuide({ onChoose, onExport }: { onChoose: () => void; onExport: () => void }) {
+interface CatalogFileGuideProps {
+  busy: boolean;
+  onChoose: () => void;
+  onExport: () => void;
+}
+
+export function CatalogFileGuide({ busy, onChoose, onExport }: CatalogFileGuideProps) {
   const { t } = useTranslation();
   return (
     <Body width="list">
-      <UnfinishedImport />
+      {!busy && <UnfinishedImport />}
       <Section title={t('Import')}>
         <Text>
           {t(
@@ -27,7 +33,13 @@ export function CatalogFileGuide({ onChoose, onExport }: { onChoose: () => void;
         <Text variant="small" tone="subtle">
           {t('A SKU that you already have updates that product. You see a preview before anything changes.')}
         </Text>
-        <Button icon="upload" label={t('Choose file')} className="self-start" onPress={onChoose} />
+        <Button
+          icon="upload"
+          label={t('Choose file')}
+          className="self-start"
+          disabled={busy}
+          onPress={onChoose}
+        />
       </Section>
       <Section title={t('Export')}>
         <Text>{t("This store's products in the same columns, to edit and import again.")}</Text>
@@ -36,6 +48,7 @@ export function CatalogFileGuide({ onChoose, onExport }: { onChoose: () => void;
           icon="download"
           label={t('Export CSV')}
           className="self-start"
+          disabled={busy}
           onPress={onExport}
         />
       </Section>

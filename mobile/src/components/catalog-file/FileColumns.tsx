@@ -40,7 +40,7 @@ export function FileColumns({ file, onRevise }: FileChoiceProps) {
   const { t } = useTranslation();
   const nameOf = useColumnName();
   const { tables, table, choices, preview } = file;
-  const { stores, mapping, ignored, question } = preview.layout;
+  const { stores, mapping, ignored, taxFlags, clues, question } = preview.layout;
   return (
     <>
       {tables.length > 1 && (
@@ -71,6 +71,7 @@ export function FileColumns({ file, onRevise }: FileChoiceProps) {
             required={requiredFields}
             columns={table.columns}
             mapping={mapping}
+            notes={taxFlags.length + clues.taxable.length > 0 ? { taxRate: t('See Taxes below') } : {}}
             onChange={(field, column) =>
               onRevise({ ...file, choices: { ...choices, columns: { ...choices.columns, [field]: column } } })
             }

@@ -37,11 +37,11 @@ export function FileTaxes({ file, onRevise }: FileChoiceProps) {
         <Banner
           tone="warning"
           text={t(
-            '{{count}} products would not get the tax that the file gives them. Choose a rate here, or add it under Taxes and choose the file again.',
+            '{{count}} products would not get the tax that the file gives them. Choose a rate here, or add it in Menu → Taxes and choose the file again.',
             {
               count: unmatched,
               defaultValue_one:
-                '1 product would not get the tax that the file gives it. Choose a rate here, or add it under Taxes and choose the file again.',
+                '1 product would not get the tax that the file gives it. Choose a rate here, or add it in Menu → Taxes and choose the file again.',
             },
           )}
         />

@@ -27,7 +27,7 @@ const skipReasons: Record<SkipReason, string> = {
 
 export function ErrorRow({ error: { number, product, field, value, refusal } }: { error: RowError }) {
   const { t } = useTranslation();
-  const cell = field && [t(headings[field]), value].filter(Boolean).join(': ');
+  const cell = field && value && `${t(headings[field])}: ${value}`;
   return (
     <View className="gap-1 border-b border-rule p-3">
       <Text variant="strong" numberOfLines={2}>

@@ -8,7 +8,7 @@ import {
 } from '@point-sale/till/catalog/file/preview';
 import type { Overwrites } from '@point-sale/till/catalog/file/selection';
 import { requireImportableSize } from '@point-sale/till/spreadsheet/sheet';
-import type { Table } from '@point-sale/till/spreadsheet/tables';
+import type { Table } from '@point-sale/till/spreadsheet/table';
 import type { Progress } from '@point-sale/till/spreadsheet/turns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,12 +65,14 @@ export function useCatalogFile() {
 
   const apply = ({ name, preview }: CatalogFile) =>
     run(t('Importing. You can keep selling meanwhile.'), async (onProgress) => {
+      // The preview's choices are made, and progress should not redraw its list.
+      onProgress(0);
+      setFile(null);
       const options = { ...overwrites, fileName: name };
       // The notices are for someone who has gone back to selling.
       const { imported, skipped } = await applyImport(operator, preview.planned, options, onProgress).catch(
         (error) => {
           notifyError(error);
-          setFile(null);
           throw error;
         },
       );
@@ -80,7 +82,6 @@ export function useCatalogFile() {
             skipped,
           })
         : t('{{count}} products imported.', { count: imported, defaultValue_one: '1 product imported.' });
-      setFile(null);
       notify(text);
       setMessage({ tone: 'success', text });
     });

@@ -13,6 +13,8 @@ interface ColumnMappingProps<Field extends string> {
   required: readonly Field[];
   columns: FileColumn[];
   mapping: Mapping<Field>;
+  /** What to say of a field that is filled from no single column. */
+  notes?: Partial<Record<Field, string>>;
   onChange: (field: Field, column: FileColumn | null) => void;
 }
 
@@ -23,7 +25,7 @@ export function useColumnName() {
 
 /** A tile for each field, with the file's column that fills it and some of that column's values. A tap changes it. */
 export function ColumnMapping<Field extends string>(props: ColumnMappingProps<Field>) {
-  const { labels, required, columns, mapping, onChange } = props;
+  const { labels, required, columns, mapping, notes, onChange } = props;
   const { t } = useTranslation();
   const nameOf = useColumnName();
   const [open, setOpen] = useState<Field | null>(null);
@@ -33,7 +35,7 @@ export function ColumnMapping<Field extends string>(props: ColumnMappingProps<Fi
   function tile(field: Field) {
     const column = mapping[field];
     const missing = !column && required.includes(field);
-    const choice = column ? nameOf(column) : missing ? t('Choose…') : t('Not imported');
+    const choice = column ? nameOf(column) : missing ? t('Choose…') : (notes?.[field] ?? t('Not imported'));
     return (
       <View key={field} className="w-1/2 p-1 md:w-1/5">
         <Touchable

@@ -8,7 +8,7 @@ import {
   type FileColumn,
   type Mapping,
 } from '../../spreadsheet/headings';
-import type { Table } from '../../spreadsheet/tables';
+import type { Table } from '../../spreadsheet/table';
 import { fields, headings, numberFields, requiredFields, type Field } from './fields';
 import { clueSynonyms, fieldSynonyms, NO, YES, type Clue } from './synonyms';
 
@@ -136,13 +136,17 @@ export function readLayout(table: Table, currency: string, choices: ColumnChoice
   for (const field of fields) if (chosen.includes(guessed[field])) mapping[field] = null;
   Object.assign(mapping, choices.columns);
 
-  // A store's price overrides the general one, and some tills keep UPC and EAN apart.
+  // A store's price overrides the general one, some tills keep UPC and EAN apart, and a reporting category is optional.
   const storePrice = wanted.store && guessed.price && isOfStore(guessed.price, wanted.store);
   const runnerUp = (field: Field) =>
     literal || mapping[field] !== guessed[field]
       ? undefined
       : matches[field].find((other) => other !== guessed[field] && other.samples.length > 0);
-  const fallbacks = { price: storePrice ? runnerUp('price') : undefined, barcode: runnerUp('barcode') };
+  const fallbacks = {
+    price: storePrice ? runnerUp('price') : undefined,
+    barcode: runnerUp('barcode'),
+    category: /^reporting/i.test(guessed.category?.heading ?? '') ? runnerUp('category') : undefined,
+  };
 
   const taxes = columns.filter(({ heading }) => TAX_WORD.test(heading) || PERCENT_IN_BRACKETS.test(heading));
   const readsFlags = !mapping.taxRate && choices.columns?.taxRate === undefined;

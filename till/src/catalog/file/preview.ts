@@ -2,7 +2,7 @@ import { groupBy } from '@point-sale/core/collections';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { requirePermission, type Operator } from '../../operations/operator';
 import { headingKey } from '../../spreadsheet/headings';
-import { readTables, type Table } from '../../spreadsheet/tables';
+import { readTables, type Table } from '../../spreadsheet/table';
 import type { Progress } from '../../spreadsheet/turns';
 import type { SkippedRow } from './entries';
 import { headings, type RowError } from './fields';

@@ -14,7 +14,7 @@ import {
   withoutCurrency,
 } from '../../spreadsheet/numbers';
 import { isFilled, type Cell } from '../../spreadsheet/sheet';
-import type { Table } from '../../spreadsheet/tables';
+import type { Table } from '../../spreadsheet/table';
 import { inTurns, type Progress } from '../../spreadsheet/turns';
 import { readEntries, type Entry } from './entries';
 import { fields, numberFields, type Field, type RowError } from './fields';
