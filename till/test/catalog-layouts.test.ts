@@ -132,3 +132,25 @@ test.each([
     { name: 'Jam', salePrice: 400 },
   ]);
 });
+
+test('a blank override gives way to the column beside it', async () => {
+  const { products } = await previewCsv(
+    'System ID,UPC,EAN,Custom SKU,Item,Price,Tax,MSRP,Tax Class,Default Cost',
+    '210001,036000291452,,,Tube,$7.99,Yes,$8.99,Parts,3.10',
+    '210002,,4006381333931,PUMP,Pump,$20.00,No,$25.00,Parts,9',
+  );
+  expect(products).toMatchObject([
+    { sku: '210001', barcode: '036000291452', salePrice: 799, taxRate: 'Parts' },
+    { sku: 'PUMP', barcode: '4006381333931', taxRate: 'No tax' },
+  ]);
+});
+
+test('long names that differ only in the middle stay apart', async () => {
+  const around = 'word '.repeat(10);
+  const { products } = await previewCsv(
+    'Title,Price',
+    `${around}red ${around},1`,
+    `${around}blue ${around},1`,
+  );
+  expect(new Set(products.map(({ name }) => name)).size).toBe(2);
+});

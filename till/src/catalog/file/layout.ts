@@ -41,6 +41,7 @@ const TAX_WORD =
 const PERCENT_IN_BRACKETS = /\([\d.,]+ ?%\)/;
 const ROW_KIND =
   /^(?:simple|variable|variation|grouped|external|physical|service|(?:non-?)?inventory(?: part)?)(?:,|$)/i;
+const OVERRIDE = /^(?:customsku|reportingcategory)$/;
 const ADVISED_PRICE = /^(?:unit)?(?:rrp|m?srp|ssp|rsp|mrp|recommended|suggested|retail|sell|shelf)/;
 const BARE_PRICE = /^(?:unit|item|list)?price(?:each|ex(?:cl)?vat|[a-z]{3})?$/;
 
@@ -87,6 +88,20 @@ function withOwnHeadings(matches: Matches): Matches {
     if (own) narrowed[field] = [own];
   }
   return narrowed;
+}
+
+/** Some columns are filled only where they override another, and some tills keep UPC and EAN apart. */
+function fallbacksFor(mapping: Layout['mapping'], matches: Matches, store?: string): Layout['fallbacks'] {
+  const fallbacks: Layout['fallbacks'] = {};
+  for (const field of fields) {
+    const column = mapping[field];
+    const [best, next] = matches[field].filter(({ samples }) => samples.length > 0);
+    if (column !== best || !next) continue;
+    const overrides =
+      OVERRIDE.test(headingKey(column.heading)) || (field === 'price' && !!store && isOfStore(column, store));
+    if (overrides || field === 'barcode') fallbacks[field] = next;
+  }
+  return fallbacks;
 }
 
 function questionAbout(table: Table, mapping: Layout['mapping'], chosen: ColumnChoices['columns'] = {}) {
@@ -136,22 +151,15 @@ export function readLayout(table: Table, currency: string, choices: ColumnChoice
   for (const field of fields) if (chosen.includes(guessed[field])) mapping[field] = null;
   Object.assign(mapping, choices.columns);
 
-  // A store's price overrides the general one, some tills keep UPC and EAN apart, and a reporting category is optional.
-  const storePrice = wanted.store && guessed.price && isOfStore(guessed.price, wanted.store);
-  const runnerUp = (field: Field) =>
-    literal || mapping[field] !== guessed[field]
-      ? undefined
-      : matches[field].find((other) => other !== guessed[field] && other.samples.length > 0);
-  const fallbacks = {
-    price: storePrice ? runnerUp('price') : undefined,
-    barcode: runnerUp('barcode'),
-    category: /^reporting/i.test(guessed.category?.heading ?? '') ? runnerUp('category') : undefined,
-  };
+  const fallbacks = literal ? {} : fallbacksFor(mapping, matches, wanted.store);
 
   const taxes = columns.filter(({ heading }) => TAX_WORD.test(heading) || PERCENT_IN_BRACKETS.test(heading));
   const readsFlags = !mapping.taxRate && choices.columns?.taxRate === undefined;
   const taxFlags = readsFlags ? taxes.filter((column) => /\d ?%/.test(column.heading) && isFlag(column)) : [];
-  if (choices.columns?.taxRate === null) clues.taxable = [];
+  const taxedOrNot = literal
+    ? []
+    : found.taxRate.filter((column) => column !== mapping.taxRate && isFlag(column));
+  clues.taxable = choices.columns?.taxRate === null ? [] : [...clues.taxable, ...taxedOrNot];
 
   const { handle, option, parent, part, taxable, archived, active } = clues;
   const used = new Set(

@@ -53,6 +53,7 @@ const familyOf = (entry: Entry) => entry.handle || nameOf(entry);
 
 /** Gives each entry a name and a SKU of its own, which depend on what the other entries have. */
 export function createNamer(entries: Entry[]) {
+  const shortNames = new Set<string>();
   const sharesName = sharing(entries, (entry) => [nameOf(entry)]);
   const sharesVariant = sharing(entries, (entry) => [familyOf(entry), ...optionsOf(entry)]);
   const sharesSku = sharing(entries, (entry) => [skuOf(entry)]);
@@ -74,7 +75,14 @@ export function createNamer(entries: Entry[]) {
       );
       const room = LONGEST_NAME - Math.min(name.length, SHORTEST_STEM);
       const ending = name && options.length > 0 ? shortened(` - ${options.join(' / ')}`, room) : '';
-      return shortened(name, LONGEST_NAME - ending.length) + ending;
+      const short = shortened(name, LONGEST_NAME - ending.length) + ending;
+      if (!short.includes('…')) return short;
+      // The part that went may have been all that set it apart.
+      const isTaken = shortNames.has(short);
+      shortNames.add(short);
+      return isTaken
+        ? `${shortened(short, LONGEST_NAME - 5)} ${hashOf([name, ...options]).slice(-4)}`
+        : short;
     },
     /** Some tills let variants, and even products, share a SKU. Each adds what sets it apart. */
     sku(entry: Entry, written: string): string {
