@@ -9,7 +9,7 @@ import { idsOf, newBusiness } from './support/client';
 import { atEnd, configOf, newEnvironment, onPostgres, serve } from './support/storage';
 
 // Written out from the product's rules, and not read from the table that is under test.
-const OWNERS_ONLY = ['business', 'store', 'taxRate', 'taxPercent'];
+const OWNERS_ONLY = ['business', 'store', 'tax', 'taxRate', 'taxPercent'];
 const IN_NO_STORE = ['vendor'];
 function allowed(role, kind, inOwnStore) {
   if (role === 'owner') return true;

@@ -9,8 +9,13 @@ export const business = z.object({
   currency: currencyCode,
   taxNumber: field.shortText,
   defaultRateId: field.id.nullable(),
+  /** Left out until set-up has asked. Read it through `reclaimsTax`. */
+  reclaimsTax: z.boolean().optional(),
 });
 export type Business = z.infer<typeof business>;
+
+/** A business that does not reclaim the tax that it pays enters costs as paid, and sees no purchase-tax fields. */
+export const reclaimsTax = (business: Pick<Business, 'reclaimsTax'>) => business.reclaimsTax !== false;
 
 export const store = z.object({
   id: field.id,

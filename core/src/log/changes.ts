@@ -7,7 +7,7 @@ import type * as purchasing from '../purchasing/schemas';
 import type { Refund, Sale, SaleVoid } from '../sales/schemas';
 import type { StockAdjustment, StockCount, TypedCost } from '../stock/schemas';
 import type { Withdrawal } from '../sync/schemas';
-import type { TaxPercent, TaxRate } from '../tax/schemas';
+import type { Tax, TaxPercent, TaxRate } from '../tax/schemas';
 
 /** Records that are created whole and then edited field by field. */
 interface Definitions {
@@ -18,6 +18,7 @@ interface Definitions {
   user: User;
   userPin: UserPin;
 
+  tax: Tax;
   taxRate: TaxRate;
   taxPercent: TaxPercent;
 

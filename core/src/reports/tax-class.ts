@@ -1,4 +1,4 @@
-import type { AppliedRate, RateKind } from '../tax/schemas';
+import type { AppliedRate, RateKind, TaxPart } from '../tax/schemas';
 
 export type ReportedRate = Omit<AppliedRate, 'inclusive'>;
 
@@ -15,12 +15,16 @@ export type Treatment = RateKind | 'untaxed' | 'exemptSale';
 export const treatmentOf = ({ rate, exemption }: TaxClass): Treatment =>
   exemption !== null ? 'exemptSale' : (rate?.kind ?? 'untaxed');
 
-type RateTuple = [id: string, name: string, kind: RateKind, parts: [name: string, pct: number][]];
+type PartTuple = [name: string, pct: number, taxId?: string];
+type RateTuple = [id: string, name: string, kind: RateKind, parts: PartTuple[]];
+
+const toTuple = ({ name, pct, taxId }: TaxPart): PartTuple => (taxId ? [name, pct, taxId] : [name, pct]);
+const toPart = ([name, pct, taxId]: PartTuple): TaxPart => (taxId ? { name, pct, taxId } : { name, pct });
 
 /** Short text that is the same for every line of one class. */
 export function taxClassKey(rate: ReportedRate | null, exemption: string | null): string {
   if (exemption !== null || !rate) return JSON.stringify(exemption);
-  const tuple: RateTuple = [rate.id, rate.name, rate.kind, rate.parts.map(({ name, pct }) => [name, pct])];
+  const tuple: RateTuple = [rate.id, rate.name, rate.kind, rate.parts.map(toTuple)];
   return JSON.stringify(tuple);
 }
 
@@ -28,5 +32,5 @@ export function taxClassOf(key: string): TaxClass {
   const parsed = JSON.parse(key) as RateTuple | string | null;
   if (!Array.isArray(parsed)) return { rate: null, exemption: parsed };
   const [id, name, kind, parts] = parsed;
-  return { rate: { id, name, kind, parts: parts.map(([name, pct]) => ({ name, pct })) }, exemption: null };
+  return { rate: { id, name, kind, parts: parts.map(toPart) }, exemption: null };
 }

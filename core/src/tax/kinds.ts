@@ -1,9 +1,23 @@
 import { namedSummary, type KindTable } from '../log/kind';
 import { ownSubject } from '../log/subjects';
 import { kindsThatChooseRates, lacksReplacement, requireUnused } from './archiving';
-import { taxPercent, taxRate } from './schemas';
+import { tax, taxPercent, taxRate } from './schemas';
 
 export const taxKinds = {
+  tax: {
+    type: 'definition',
+    label: 'Tax',
+    schema: tax,
+    scope: 'business',
+    subject: 'itself',
+    together: [],
+    unset: () => ({ name: '', number: '', mergedIntoId: null }),
+    needsNoCreation: true,
+    permission: 'manageTaxes',
+    check: null,
+    products: null,
+    summary: ({ id, name }) => ({ title: name || id }),
+  },
   taxRate: {
     type: 'definition',
     label: 'Tax rate',

@@ -1,10 +1,12 @@
 import type { Day } from '../time/days';
 import type { AppliedRate, TaxPercent, TaxRate } from './schemas';
+import { underTheirTaxes, type TaxList } from './taxes';
 
 export interface RateBook {
   rates: ReadonlyMap<string, TaxRate>;
   /** By rate, earliest first, without the withdrawn ones. */
   percents: ReadonlyMap<string, readonly TaxPercent[]>;
+  taxes: TaxList;
 }
 
 const rateSources = ['product', 'category', 'store', 'business'] as const;
@@ -32,7 +34,7 @@ export function rateOnDay(book: RateBook, rateId: string, day: Day): AppliedRate
   if (!rate || !percent) return null;
   const parts =
     rate.kind === 'standard'
-      ? percent.parts.map(({ name, pct }) => ({ name: name || rate.name, pct }))
+      ? underTheirTaxes(book.taxes, rate, percent.parts)
       : [{ name: rate.name, pct: 0 }];
   return { id: rate.id, name: rate.name, kind: rate.kind, inclusive: rate.inclusive, parts };
 }

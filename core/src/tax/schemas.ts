@@ -6,9 +6,26 @@ import { HUNDRED_PERCENT, sumBy } from '../money/arithmetic';
 export const rateKinds = ['standard', 'zero', 'exempt'] as const;
 export type RateKind = (typeof rateKinds)[number];
 
+/** Made from the tax's first name, so that two tablets which add "VAT" apart add one tax. */
+export const taxId = z.string().regex(/^[^\p{C}]{1,100}$/u, 'That is not a valid id.');
+
+/** What a return is filed for. */
+export const tax = z
+  .object({
+    id: taxId,
+    /** Blank for one that is spelled only in its rates. */
+    name: field.shortText,
+    /** The business's registration number for this tax. */
+    number: field.shortText,
+    mergedIntoId: taxId.nullable(),
+  })
+  .refine(({ id, mergedIntoId }) => id !== mergedIntoId, 'A tax cannot be merged into itself.');
+export type Tax = z.infer<typeof tax>;
+
+/** A part goes by its tax's name. In a document it has a `taxId` only where that name does not give it. */
 const partsWith = (name: z.ZodString) =>
   z
-    .array(z.object({ name, pct: field.percent }))
+    .array(z.object({ name, pct: field.percent, taxId: taxId.optional() }))
     .min(1)
     .max(LIMITS.partsPerRate, `Use at most ${LIMITS.partsPerRate} parts.`)
     .refine(
@@ -16,7 +33,7 @@ const partsWith = (name: z.ZodString) =>
       'The parts add up to more than 100%.',
     );
 
-/** A lone part with no name goes by its rate's, and so follows a rename. */
+/** The first release saved a lone part with no name. `unnamed-parts.ts` finds its tax. */
 export function requirePartNames(parts: readonly { name: string }[], context: z.RefinementCtx): void {
   for (const [index, { name }] of parts.entries()) {
     if (parts.length > 1 && !name)
@@ -37,7 +54,12 @@ export type TaxPart = AppliedRate['parts'][number];
 
 export const taxRate = appliedRate
   .omit({ parts: true })
-  .extend({ archived: z.boolean(), replacedById: field.id.nullable() })
+  .extend({
+    archived: z.boolean(),
+    replacedById: field.id.nullable(),
+    /** What a part with no name went by before the rate was renamed. */
+    formerName: field.shortText.optional(),
+  })
   .refine(({ id, replacedById }) => id !== replacedById, 'A rate cannot replace itself.');
 export type TaxRate = z.infer<typeof taxRate>;
 

@@ -84,6 +84,7 @@ const samples = {
     archived: false,
     replacedById: null,
   }),
+  tax: ({ id }) => ({ id, name: 'VAT', number: 'GB 123', mergedIntoId: null }),
   taxPercent: ({ id }) => ({
     id: `${id}:${day}`,
     rateId: id,

@@ -9,6 +9,7 @@ const recordKinds = [
   'storeSettings',
   'user',
   'userPin',
+  'tax',
   'taxRate',
   'taxPercent',
   'category',

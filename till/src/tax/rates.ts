@@ -9,13 +9,13 @@ import { readRecord, readRecords } from '../log/records';
 import { readWorkplace, type Operator } from '../operations/operator';
 import { write, type Writer } from '../operations/write';
 import { readStoreRates } from './rate-book';
+import { pickTaxes, readTaxList } from './taxes';
 import { readRateUsage } from './usage';
 
-/** A lone part does not keep a copy of its rate's name, which a rename would leave behind. */
-function recordPercent({ record, day }: Writer, rate: TaxRate, given: TaxPart[], from = day) {
-  const parts = given.map((part) =>
-    given.length === 1 && part.name.trim() === rate.name.trim() ? { ...part, name: '' } : part,
-  );
+/** Each part names its tax, which is added to the business's list if it is new. A lone one may leave that to the rate. */
+async function recordPercent(writer: Writer, rate: TaxRate, given: TaxPart[], from = writer.day) {
+  const { record, day } = writer;
+  const parts = rate.kind === 'standard' ? await pickTaxes(writer, rate, given) : given;
   const rateId = rate.id;
   record('taxPercent', { id: taxPercentId(rateId, from), rateId, from, day, parts, withdrawn: false });
 }
@@ -43,7 +43,7 @@ export const createRate = (
     const id = writer.newId();
     const rate = { ...details, id, archived: false, replacedById: null };
     // The percentage goes first, so that no tablet sees the rate without one.
-    recordPercent(writer, rate, parts);
+    await recordPercent(writer, rate, parts);
     await requireOwnName(writer, rate);
     writer.record('taxRate', rate);
     if (isDefault) writer.edit('business', writer.business, { defaultRateId: id });
@@ -55,9 +55,13 @@ export const editRate = (
   id: string,
   fields: Partial<Pick<TaxRate, 'name' | 'kind' | 'inclusive'>>,
 ) =>
-  write(operator, async (writer) =>
-    requireOwnName(writer, writer.edit('taxRate', await requireRate(writer, id), fields)),
-  );
+  write(operator, async (writer) => {
+    const rate = await requireRate(writer, id);
+    const isRenamed = fields.name !== undefined && fields.name !== rate.name;
+    const keepsTax = isRenamed && (await readTaxList(writer.db)).ofUnnamedPart.has(id);
+    const formerName = rate.formerName ?? (keepsTax ? rate.name : undefined);
+    await requireOwnName(writer, writer.edit('taxRate', rate, { ...fields, formerName }));
+  });
 
 /** Whatever names the rate follows the link to its replacement, so no product is edited. */
 export const archiveRate = (operator: Operator, id: string, replacedById: string | null) =>

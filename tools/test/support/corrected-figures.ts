@@ -3,6 +3,11 @@
  * A correction edits the recorded figures in place, and CHANGELOG.md tells users about it.
  */
 export const corrections = {
+  'a tax that rates spelled in several ways is one tax'(figures) {
+    for (const key of ['GST included', 'Books', 'Printed books'].map((rate) => `rate ${rate}/parts`))
+      if (key in figures) figures[key] = ['GST | 50000'];
+  },
+
   "stock that never had a cost takes its first delivery's"(figures) {
     if ('MAIN/product APPLE/cost' in figures) figures['MAIN/product APPLE/cost'] = 23456;
   },
