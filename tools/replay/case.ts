@@ -23,6 +23,13 @@ const step = z.discriminatedUnion('do', [
   stepOf('refund', { sale: label, lines: z.array(z.object({ line: z.number(), qty: typed })) }),
   stepOf('void', { sale: label }),
   stepOf('changeRate', { rate: label, ratePct: typed, from: z.string().nullish() }),
+  stepOf('edit', {
+    product: label,
+    price: typed.optional(),
+    rate: label.nullish(),
+    reorderLevel: typed.optional(),
+  }),
+  stepOf('count', { product: label, qty: typed }),
   stepOf('order', {
     lines: z.array(
       z.object({
@@ -38,6 +45,7 @@ const step = z.discriminatedUnion('do', [
     order: label,
     lines: z.array(counted.extend({ unitCost: typed.nullish() })),
     freight: typed.nullish(),
+    day: z.string().nullish(),
   }),
   stepOf('return', { delivery: label, lines: z.array(counted), replace: z.boolean().default(false) }),
   stepOf('reverse', { delivery: label.optional(), payment: label.optional() }),
@@ -75,6 +83,7 @@ export const story = z.object({
         price: typed.default('0'),
         cost: typed.default('0'),
         stock: typed.default('0'),
+        reorderLevel: typed.default('0'),
         rate: label.nullish(),
         category: label.nullish(),
       }),

@@ -59,7 +59,7 @@ async function createProducts(
   rates: Labels,
 ) {
   const [labels, categories] = [new Labels(), new Labels()];
-  for (const [name, { price, cost, stock, rate, category }] of Object.entries(products)) {
+  for (const [name, { price, cost, stock, reorderLevel, rate, category }] of Object.entries(products)) {
     if (category && !categories.has(category)) {
       const defaultRateId = rates.optionalIdOf(defaults.categories?.[category]);
       categories.set(
@@ -73,6 +73,7 @@ async function createProducts(
       salePrice: parse('money', price),
       unitCost: parse('cost', cost),
       openingStock: parse('quantity', stock),
+      reorderLevel: parse('quantity', reorderLevel),
       taxRateId: rates.optionalIdOf(rate),
       categoryId: categories.optionalIdOf(category),
     });

@@ -45,9 +45,11 @@ export async function readState({ formats: { plain }, labels, vendorId }: Stage,
       total: money(total),
       received: lines.map(({ receivedUnits }) => plain('quantity', receivedUnits)),
     })),
-    products: mapValues(products, ({ stockQty, unitCost }) => ({
+    products: mapValues(products, ({ stockQty, unitCost, salePrice, reorderLevel }) => ({
       stock: plain('quantity', stockQty),
       cost: plain('cost', unitCost ?? 0),
+      price: money(salePrice),
+      reorderLevel: plain('quantity', reorderLevel),
     })),
     vendor: vendor && { balance: money(vendor.balance), ageing: vendor.ageing.map(money) },
     taxReport: { collected: money(collected), paid: money(paid) },

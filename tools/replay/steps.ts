@@ -1,5 +1,6 @@
 import { targetMissing } from '@point-sale/core/log/check-kit';
 import type { NumberFormats } from '@point-sale/core/money/formats';
+import { saveProduct } from '@point-sale/till/catalog/products';
 import type { Operator } from '@point-sale/till/operations/operator';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
@@ -7,6 +8,7 @@ import { cancelOrder, saveOrder } from '@point-sale/till/purchasing/orders';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { returnToVendor, reverseDocument } from '@point-sale/till/purchasing/undo';
 import { refundSale, voidSale } from '@point-sale/till/sales/undo';
+import { countStock } from '@point-sale/till/stock/adjust';
 import { changePercent } from '@point-sale/till/tax/rates';
 import { ringUp } from '../harness/selling';
 import { syncAll } from '../harness/shop';
@@ -71,6 +73,18 @@ export async function playStep(
         parts: [{ name: 'Part 1', pct: parse('percent', step.ratePct) }],
         from: step.from ?? undefined,
       });
+    case 'edit':
+      return saveProduct(operator, {
+        id: labels('product').idOf(step.product),
+        ...(step.price !== undefined && { salePrice: parse('money', step.price) }),
+        ...(step.rate !== undefined && { taxRateId: labels('rate').optionalIdOf(step.rate) }),
+        ...(step.reorderLevel !== undefined && { reorderLevel: parse('quantity', step.reorderLevel) }),
+      });
+    case 'count':
+      return countStock(operator, {
+        productId: labels('product').idOf(step.product),
+        counted: parse('quantity', step.qty),
+      });
     case 'order': {
       const lines = step.lines.map(({ product, qty, unitCost, packSize, rate }) => ({
         productId: labels('product').idOf(product),
@@ -89,7 +103,8 @@ export async function playStep(
         ...countOf(formats, counted),
       }));
       const freight = parse('money', step.freight ?? '0');
-      return receiveDelivery(operator, { id, orderId: order.id, lines, freight, acceptExcess: true });
+      const day = step.day ?? undefined;
+      return receiveDelivery(operator, { id, orderId: order.id, lines, freight, day, acceptExcess: true });
     }
     case 'return': {
       const deliveryId = labels('receive').idOf(step.delivery);
