@@ -28,7 +28,7 @@ function requireSame(what: string, actual: string[], expected: string[]) {
 }
 
 /** The server's whole log, as it hands it to the owner. */
-async function readServerLog({ tablets: [owners] }: Shop): Promise<LoggedChange[]> {
+export async function readServerLog({ tablets: [owners] }: Shop): Promise<LoggedChange[]> {
   const log: LoggedChange[] = [];
   for (let since = '', remaining = 1; owners && remaining > 0;) {
     const page = await serverOf(owners.till)({ url: '/sync/pull', params: { since } }, pullAnswer);

@@ -1,4 +1,3 @@
-import type { Operator } from '@point-sale/till/operations/operator';
 import { countUnsynced } from '@point-sale/till/sync/outbox';
 import { hasUnrestored } from '@point-sale/till/sync/recovery';
 import { approveFailed, retryFailed, withdrawFailed } from '@point-sale/till/syncing/failed';
@@ -8,12 +7,6 @@ import type { Tablet } from './tablet';
 import type { World } from './world';
 
 const ROUNDS = 8;
-
-const accountAt = ({ till, storeId }: Tablet): Operator => ({
-  till,
-  storeId,
-  userId: till.session.accountId,
-});
 
 /** Until no tablet has anything more to give or to get. The owner signs in where a manager no longer can. */
 export async function syncEverything({ tablets, ownerAccount }: Shop): Promise<void> {
@@ -32,14 +25,14 @@ export async function syncEverything({ tablets, ownerAccount }: Shop): Promise<v
 /** What a manager does in Settings: retries, then approves or withdraws what is still refused. */
 export async function dealWithFailures(tablet: Tablet, { random, note }: World, approvalOdds: number) {
   const approvedOrWithdrawn = async () => {
-    const operator = accountAt(tablet);
+    const operator = tablet.accountHolder;
     for (const { id } of await listUnsynced(operator, 'failed', 1000)) {
       const approving = random.chance(approvalOdds);
       const act = () => (approving ? approveFailed(operator, [id]) : withdrawFailed(operator, id, 'Gave up'));
       if (await tablet.attempt(act)) note(approving ? 'approval' : 'withdrawal');
     }
   };
-  await tablet.calmly(() => tablet.attempt(() => retryFailed(accountAt(tablet))));
+  await tablet.calmly(() => tablet.attempt(() => retryFailed(tablet.accountHolder)));
   if (await tablet.syncCalmly()) await tablet.attempt(approvedOrWithdrawn);
 }
 

@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree } from './checks';
+import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree, readServerLog } from './checks';
+import { checkAgainstModel } from './model/compare';
 import { seededRandom } from './random';
 import { makeReplayable } from './replay';
 import { dealWithAllFailures, syncEverything } from './resolve';
@@ -11,14 +12,15 @@ import { restoreOlderBackup, takeStep } from './steps';
 import { Tablet } from './tablet';
 import type { World } from './world';
 
-const STEPS = 350;
+const STEPS = 400;
+const RESTORES_BY_SEED = [0, 1, 1, 2];
 
 async function run(world: World, tablets: Tablet[]) {
   const { random, server } = world;
-  const shop = await openSimulatedShop(tablets, random.chance(0.4));
+  const shop = await openSimulatedShop(tablets, random);
   const backUpAt = random.below(STEPS / 2);
   const restoreAt = Array.from(
-    { length: random.pick([0, 1, 1, 2]) ?? 0 },
+    { length: RESTORES_BY_SEED[world.seed % RESTORES_BY_SEED.length] ?? 0 },
     () => backUpAt + random.below(STEPS - backUpAt),
   );
 
@@ -36,6 +38,7 @@ async function run(world: World, tablets: Tablet[]) {
   await dealWithAllFailures(shop, world);
   await checkNothingLost(shop, { settled: true });
   await checkTabletsAgree(shop);
+  await checkAgainstModel(shop, shop.journal.actsIn(await readServerLog(shop)));
 }
 
 /** Runs one shop through one seed's faults, and throws if a promise was broken. `note` hears what happened. */
@@ -47,8 +50,8 @@ export async function simulate(seed: number, note: World['note'] = () => {}): Pr
     () => clock.now,
     () => note('server power cut'),
   );
-  const { endStep, release } = makeReplayable(seed);
-  const world = { seed, dir, clock, server, note, endStep, random: seededRandom(String(seed)) };
+  const release = makeReplayable(seed);
+  const world = { seed, dir, clock, server, note, random: seededRandom(String(seed)) };
   const tablets = [1, 2, 3, 4, 5].map((number) => new Tablet(`tablet-${number}`, world));
   try {
     await run(world, tablets);

@@ -1,48 +1,61 @@
 import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
-import { listStaff, saveUser } from '@point-sale/till/access/users';
+import { listStaff } from '@point-sale/till/access/users';
 import { listStores } from '@point-sale/till/business/stores';
-import { readRecord } from '@point-sale/till/log/records';
-import { cashierOperations, managerOperations, someStores } from './operations';
+import { openForm, saveForm } from './editing';
+import { forms } from './forms';
+import { cashierOperations, managerOperations } from './operations';
 import { dealWithFailures } from './resolve';
+import type { Operation } from './scene';
 import type { Shop } from './shop';
 import type { Tablet } from './tablet';
 import type { World } from './world';
 
 type Step = (tablet: Tablet, shop: Shop, world: World) => unknown;
 
-const work: Step = (tablet, shop, { random, note }) =>
-  tablet.attempt(async () => {
-    const { till } = tablet;
-    const stores = await listStores(till);
+/** Runs an operation as the user whose account the tablet is signed in with, in a store that it still has. */
+const operate = (tablet: Tablet, shop: Shop, { random }: World, operation: Operation) =>
+  shop.journal.perform(tablet, async (intend) => {
+    const stores = await listStores(tablet.till);
     if (!stores.some(({ id }) => id === tablet.storeId)) tablet.storeId = stores[0]?.id ?? tablet.storeId;
-    const staff = await listStaff(till, tablet.storeId);
-    const user = random.chance(0.25)
-      ? staff.find(({ id }) => id === till.session.accountId)
-      : random.pick(staff);
+    return operation({ operator: tablet.accountHolder, random, shop, intend });
+  });
+
+const work: Step = (tablet, shop, world) =>
+  operate(tablet, shop, world, async (scene) => {
+    const { operator, random } = scene;
+    const staff = await listStaff(operator.till, operator.storeId);
+    const user = random.chance(0.25) ? staff.find(({ id }) => id === operator.userId) : random.pick(staff);
     if (!user) return;
     const { name, run } = random.weighted(user.role === 'cashier' ? cashierOperations : managerOperations);
-    const operator = { till, userId: user.id, storeId: tablet.storeId };
-    await run({ operator, random, shop, confirmSale: (id) => tablet.confirmed.set(id, 'sale') });
-    note(name);
+    await run({ ...scene, operator: { ...operator, userId: user.id } });
+    world.note(name);
+  });
+
+/** Saves the form that is open on the tablet. With none, opens one, and either saves it or leaves it open. */
+const edit: Step = (tablet, shop, world) =>
+  operate(tablet, shop, world, async (scene) => {
+    const { storeId } = tablet;
+    const leftOpen = tablet.openForm?.storeId === storeId ? tablet.openForm : null;
+    const form = leftOpen ?? (await openForm(scene));
+    tablet.openForm = form && !leftOpen && scene.random.chance(0.4) ? { ...form, storeId } : null;
+    if (!form || tablet.openForm) return;
+    await saveForm(scene, form);
+    world.note(`${form.name} edit`);
+    if (leftOpen) world.note('stale form');
   });
 
 /** Changes the stores of the account that `tablet` is signed in with, or deactivates it for a while. */
-const changeAccount: Step = async (tablet, shop, { random, note }) => {
-  const [owners] = shop.tablets;
-  await owners?.attempt(async () => {
-    const { till, storeId } = owners;
-    const manager = await readRecord(till.db, 'user', tablet.till.session.accountId);
-    if (manager?.role !== 'manager') return;
-    const storeIds = shop.movesManagers ? someStores(shop, random) : manager.storeIds;
-    const active = !manager.active || random.chance(0.8);
-    await saveUser(
-      { till, storeId, userId: till.session.accountId },
-      { ...manager, storeIds, active, pin: String(100_000 + random.below(900_000)) },
+const changeAccount: Step = (tablet, shop, world) =>
+  operate(shop.tablets[0] ?? tablet, shop, world, async (scene) => {
+    const shown = (await forms.user.list(scene.operator)).find(
+      ({ id }) => id === tablet.till.session.accountId,
     );
-    if (storeIds.join() !== manager.storeIds.join()) note('manager moved');
-    if (!active) note('account deactivated');
+    if (!shown) return;
+    const field = shown.active && scene.random.chance(0.8) ? 'storeIds' : 'active';
+    await saveForm(scene, { name: 'user', shown }, field);
+    if (field === 'storeIds' && shop.movesManagers) world.note('manager moved');
+    if (field === 'active' && shown.active) world.note('account deactivated');
   });
-};
 
 const sync: Step = async (tablet, _, { random, note }) => {
   if (!tablet.signedOut) return tablet.startSync();
@@ -56,6 +69,7 @@ const movePacket: Step = async (_, { tablets }, { random, note }) => {
 
 const steps: [weight: number, step: Step][] = [
   [260, work],
+  [130, edit],
   [25, changeAccount],
   [140, sync],
   [540, movePacket],
@@ -75,8 +89,7 @@ export async function takeStep(shop: Shop, world: World): Promise<void> {
   const tablet = world.random.pick(shop.tablets);
   world.clock.now += world.random.below(2000);
   if (tablet) await world.random.weighted(steps)(tablet, shop, world);
-  world.endStep();
-  for (const each of shop.tablets) if (await each.settle()) world.note('tablet power cut');
+  for (const each of shop.tablets) await each.settle();
 }
 
 export async function restoreOlderBackup({ tablets, movesManagers }: Shop, { random, server, note }: World) {

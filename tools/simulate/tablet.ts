@@ -5,12 +5,14 @@ import type { LoginRequest } from '@point-sale/core/access/api';
 import { Refusal } from '@point-sale/core/refusal';
 import { logIn } from '@point-sale/till/access/session';
 import { adoptSession, resumeSession } from '@point-sale/till/open-till';
+import type { Operator } from '@point-sale/till/operations/operator';
 import type { Device } from '@point-sale/till/ports';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { Outage, ServerRefusal } from '@point-sale/till/sync/http';
 import { changesIn } from '@point-sale/till/sync/outbox';
 import type { Session, Till } from '@point-sale/till/till';
 import { nodeDevice } from '../harness/node-device';
+import type { OpenForm } from './editing';
 import { faultyLink, type Link } from './network';
 import { powerSupply } from './power';
 import { seededRandom } from './random';
@@ -25,6 +27,8 @@ export class Tablet {
   storeId = '';
   clockError = 0;
   signedOut = false;
+  /** A form that someone has opened here and not yet saved. */
+  openForm: (OpenForm & { storeId: string }) | null = null;
   /** The kind of each change that the till told its user was saved, by id. */
   readonly confirmed = new Map<string, string>();
   readonly link: Link;
@@ -35,7 +39,7 @@ export class Tablet {
 
   constructor(
     readonly name: string,
-    world: World,
+    private readonly world: World,
   ) {
     const dir = join(world.dir, name);
     mkdirSync(dir);
@@ -45,6 +49,10 @@ export class Tablet {
       ...nodeDevice({ dir, now: () => world.clock.now + this.clockError, instant: true }),
       randomBytes: seededRandom(`${world.seed}:${name}`).bytes,
     };
+  }
+
+  get accountHolder(): Operator {
+    return { till: this.till, storeId: this.storeId, userId: this.till.session.accountId };
   }
 
   async adopt(account: LoginRequest, session: Session) {
@@ -99,8 +107,7 @@ export class Tablet {
   async attempt(operation: () => Promise<unknown>): Promise<boolean> {
     try {
       await operation();
-      const pending = await changesIn(this.till.db, 'pending').select(['id', 'kind']).execute();
-      for (const { id, kind } of pending) this.confirmed.set(id, kind);
+      await this.confirmPending();
       return true;
     } catch (error) {
       if (error instanceof Refusal || this.power.isOut()) return false;
@@ -109,15 +116,24 @@ export class Tablet {
   }
 
   /** Restarts the app if the power went, and reports whatever else went wrong in the background. */
-  async settle(): Promise<boolean> {
+  async settle(): Promise<void> {
     if (this.syncError) throw this.syncError;
-    if (!this.power.isOut()) return false;
+    if (!this.power.isOut()) return;
     await this.link.hangUp(this.syncing);
     this.power.restore();
     const till = await resumeSession(this.device);
     if (!till) throw new Error(`${this.name} lost its session in a power cut.`);
     this.till = till;
-    return true;
+    await this.confirmPending();
+    this.world.note('tablet power cut');
+  }
+
+  private async confirmPending() {
+    const pending = await changesIn(this.till.db, 'pending')
+      .select(['id', 'kind'])
+      .orderBy('position')
+      .execute();
+    for (const { id, kind } of pending) this.confirmed.set(id, kind);
   }
 
   async close() {

@@ -1,6 +1,9 @@
 import type { Random } from './random';
 import type { SimulatedServer } from './server';
 
+/** Holds every day on which a run can make anything, however wrong its clocks are. */
+export const ALL_DAYS = { from: '2026-01-01', to: '2028-12-31' };
+
 /** What the parts of one run share. */
 export interface World {
   seed: number;
@@ -9,8 +12,6 @@ export interface World {
   /** The true time, which is also the server's. */
   clock: { now: number };
   server: SimulatedServer;
-  /** Moves the stopwatch that paces the tablets' syncs. */
-  endStep: () => void;
   /** Counts what happened, for the run's report. */
   note: (event: string) => void;
 }

@@ -1,0 +1,53 @@
+export interface Goods {
+  productId: string;
+  qty: number;
+}
+
+/** Money across the counter, as the receipt showed it. */
+interface Paid {
+  storeId: string;
+  method: string;
+  amount: number;
+}
+
+/** Something that a user did, in the terms in which they typed it or saw it on the screen. */
+export type Act =
+  | { did: 'create' | 'edit'; form: string; recordId: string; fields: Record<string, unknown> }
+  | { did: 'sell'; goods: Goods[]; paid: Paid }
+  | { did: 'refund'; goods: Goods[]; paid: Paid }
+  | { did: 'void'; saleId: string }
+  | ({ did: 'count' } & Goods)
+  | ({ did: 'adjust' } & Goods)
+  | { did: 'send'; orderId: string }
+  | {
+      did: 'receive';
+      vendorId: string;
+      goods: Goods[];
+      total: number;
+      invoiceTotal: number | null;
+      /** Set when the delivery was dated on an earlier day. */
+      backDated: { day: string; timeZone: string } | null;
+    }
+  | { did: 'return'; vendorId: string; goods: Goods[]; total: number }
+  | { did: 'enter'; vendorId: string; type: string; amount: number }
+  | { did: 'reverse'; targetId: string; differenceOnly: boolean };
+
+/** With the id of the change that carried it. */
+export type NotedAct = Act & {
+  id: string;
+  /** The acts that had reached its tablet by then. */
+  knew: NotedAct[];
+};
+
+/** An act that the server took. */
+export type SavedAct = NotedAct & {
+  /** When it happened to a product. That is later than its tablet's clock said, if it followed a count from the future. */
+  timeFor: (productId: string) => number;
+};
+
+export const isReversed = (acts: readonly SavedAct[], id: string, { differenceOnly = false } = {}) =>
+  acts.some((act) => act.did === 'reverse' && act.targetId === id && act.differenceOnly === differenceOnly);
+
+/** Two tablets may both void a sale, and only the first counts. */
+export const voidOf = (acts: readonly SavedAct[], saleId: string) =>
+  acts.find((act) => act.did === 'void' && act.saleId === saleId);
