@@ -15,7 +15,20 @@ interface GatewayProps {
 /** The frame of every screen before the till is unlocked: an inverted block, and the task beside or below it. */
 export function Gateway({ headline, tagline, title, children }: GatewayProps) {
   const { t } = useTranslation();
-  const wide = useLayout().width >= 1000;
+  const { width, isShort, isFlat } = useLayout();
+  const wide = width >= 1000;
+  const band = (
+    <View className="bg-primary px-6 py-2">
+      <Text variant="heading" tone="inverse" numberOfLines={2}>
+        {headline}
+      </Text>
+      {!isFlat && (
+        <Text variant="small" tone="inverse">
+          {tagline}
+        </Text>
+      )}
+    </View>
+  );
   const block = (
     <View className={`justify-between bg-primary ${wide ? 'w-2/5 p-12' : 'gap-4 p-6 md:gap-16 md:p-12'}`}>
       <Text variant="label" tone="inverse">
@@ -33,8 +46,10 @@ export function Gateway({ headline, tagline, title, children }: GatewayProps) {
     <View className="flex-1 flex-row bg-background">
       {wide && block}
       <ScrollView className="flex-1" contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-        {!wide && block}
-        <View className="w-full max-w-[560px] grow justify-center gap-5 self-center p-6">
+        {!wide && (isShort ? band : block)}
+        <View
+          className={`w-full max-w-[560px] grow justify-center self-center px-6 ${isShort ? 'gap-3 py-3' : 'gap-5 py-6'}`}
+        >
           <Text variant="heading">{title}</Text>
           {children}
         </View>

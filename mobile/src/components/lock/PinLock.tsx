@@ -10,29 +10,8 @@ import { SyncState } from '@/components/navigation/SyncState';
 import { PinPad } from '@/components/shared/PinPad';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { roleLabels } from '@/constants/labels';
 import { unlock, useSession, type OpenTill } from '@/stores/session';
-
-function UserTile({ user, selected, onPress }: { user: User; selected: boolean; onPress: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={selected}
-      label={user.displayName}
-      onPress={onPress}
-      className={`grow gap-1 border p-3 ${selected ? 'border-primary bg-primary' : 'border-rule'}`}
-    >
-      <Text variant="strong" tone={selected ? 'inverse' : 'foreground'} numberOfLines={2}>
-        {user.displayName}
-      </Text>
-      <Text variant="tag" tone={selected ? 'inverse' : 'subtle'}>
-        {t(roleLabels[user.role])}
-      </Text>
-    </Touchable>
-  );
-}
+import { StaffTiles } from './StaffTiles';
 
 export function PinLock({
   open: { till, sync },
@@ -47,7 +26,6 @@ export function PinLock({
   const [chosenId, setChosenId] = useState(useSession.getState().userId);
   const [forgot, setForgot] = useState(false);
   const chosen = staff.length === 1 ? staff[0] : staff.find(({ id }) => id === chosenId);
-  const tileWidth = staff.length === 3 || staff.length > 4 ? 'w-1/2 md:w-1/3' : 'w-1/2';
   const frame = { headline: store.name, tagline: t('The till is locked.') };
 
   if (forgot) {
@@ -65,13 +43,7 @@ export function PinLock({
   }
   return (
     <Gateway {...frame} title={t('Who is at the till?')}>
-      <View role="radiogroup" aria-label={t('Who is at the till?')} className="-m-1 flex-row flex-wrap">
-        {staff.map((user) => (
-          <View key={user.id} className={`p-1 ${tileWidth}`}>
-            <UserTile user={user} selected={user === chosen} onPress={() => setChosenId(user.id)} />
-          </View>
-        ))}
-      </View>
+      <StaffTiles staff={staff} chosen={chosen} onChoose={setChosenId} />
       {chosen && (
         <PinPad
           key={chosen.id}

@@ -1,3 +1,4 @@
+import { inBatches } from '@point-sale/core/collections';
 import { asciiNumerals } from '@point-sale/core/money/numerals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,11 @@ import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { errorText } from '@/lib/errors';
 
 const SHORTEST = 4;
 const LONGEST = 6;
-const DIGIT_ROWS = ['123', '456', '789'];
-const KEY = 'h-16 flex-1 items-center justify-center';
 
 interface PinPadProps {
   label: string;
@@ -24,6 +24,7 @@ interface PinPadProps {
 /** Takes a PIN from its own keys or from a keyboard. */
 export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
   const { t } = useTranslation();
+  const { isShort, isFlat } = useLayout();
   const [pin, setPin] = useState('');
   const [error, setError] = useState<string>();
   const { run } = useAction(onSubmit, (thrown) => setError(errorText(thrown)));
@@ -35,16 +36,32 @@ export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
     setError(undefined);
     void run(pin);
   }
+  const keyLook = `flex-1 items-center justify-center ${isShort ? 'h-12' : 'h-16'}`;
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
       label={digit}
       onPress={() => type(pin + digit)}
-      className={`${KEY} border border-rule`}
+      className={`${keyLook} border border-rule`}
     >
       <Text variant="total">{digit}</Text>
     </Touchable>
   );
+  const keys = [
+    ...[...'123456789'].map(digitKey),
+    <Touchable
+      key="delete"
+      label={t('Delete digit')}
+      onPress={() => type(pin.slice(0, -1))}
+      className={`${keyLook} bg-muted`}
+    >
+      <Icon name="delete" size={24} />
+    </Touchable>,
+    digitKey('0'),
+    <Touchable key="submit" label={submitLabel} onPress={submit} className={`${keyLook} bg-primary`}>
+      <Icon name="arrow-right" size={24} tone="inverse" />
+    </Touchable>,
+  ];
 
   return (
     <View className="gap-2">
@@ -61,26 +78,15 @@ export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
         showSoftInputOnFocus={false}
         submitBehavior="submit"
         blurOnSubmit={false}
-        className="mb-2"
+        hideLabel={isFlat}
+        placeholder={isFlat ? label : undefined}
+        className={isShort ? '' : 'mb-2'}
       />
-      {DIGIT_ROWS.map((row) => (
-        <View key={row} className="flex-row gap-2">
-          {[...row].map(digitKey)}
+      {[...inBatches(keys, isFlat ? 6 : 3)].map((row, index) => (
+        <View key={index} className="flex-row gap-2">
+          {row}
         </View>
       ))}
-      <View className="flex-row gap-2">
-        <Touchable
-          label={t('Delete digit')}
-          onPress={() => type(pin.slice(0, -1))}
-          className={`${KEY} bg-muted`}
-        >
-          <Icon name="delete" size={24} />
-        </Touchable>
-        {digitKey('0')}
-        <Touchable label={submitLabel} onPress={submit} className={`${KEY} bg-primary`}>
-          <Icon name="arrow-right" size={24} tone="inverse" />
-        </Touchable>
-      </View>
     </View>
   );
 }

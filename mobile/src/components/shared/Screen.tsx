@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import { useFeedback } from '@/stores/feedback';
 
 /** Back through the history, or to `fallback` when the screen was opened by its address. */
@@ -24,22 +25,26 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, back, actions, width = 'full' }: HeaderProps) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
+  const spacing = isShort ? 'min-h-14 flex-row items-start py-1' : `pb-4 ${back ? '' : 'pt-4 md:pt-6'}`;
   return (
     <View className="items-center border-b border-rule">
-      <View className={`w-full px-4 pb-4 md:px-6 ${widths[width]} ${back ? '' : 'pt-4 md:pt-6'}`}>
+      <View className={`w-full px-4 md:px-6 ${widths[width]} ${spacing}`}>
         {back && (
           <Touchable
             label={t('Back')}
             onPress={() => goBack(back)}
-            className="h-12 flex-row items-center gap-2 self-start pr-4"
+            className={`h-12 flex-row items-center gap-2 self-start ${isShort ? '-ml-3 w-12 justify-center' : 'pr-4'}`}
           >
-            <Icon name="arrow-left" size={16} tone="subtle" />
-            <Text variant="label">{t('Back')}</Text>
+            <Icon name="arrow-left" size={isShort ? 24 : 16} tone="subtle" />
+            {!isShort && <Text variant="label">{t('Back')}</Text>}
           </Touchable>
         )}
-        <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-3">
-          <View className="max-w-full">
-            <Text variant="title" numberOfLines={2}>
+        <View
+          className={`flex-row flex-wrap justify-between gap-x-4 ${isShort ? 'flex-1 items-center' : 'items-end gap-y-3'}`}
+        >
+          <View className={`max-w-full ${isShort ? 'min-h-12 justify-center' : ''}`}>
+            <Text variant={isShort ? 'heading' : 'title'} numberOfLines={2}>
               {title}
             </Text>
             {!!subtitle && (
