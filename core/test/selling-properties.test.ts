@@ -77,7 +77,7 @@ describe.each([
       const returned = [];
       function refund(line, qty) {
         if (qty === 0) return;
-        returned.push(...priceRefund(sale, [{ line, qty, before: back[line] }], 'card', 0).lines);
+        returned.push(...priceRefund(sale, [{ line, qty, before: back[line] }]).lines);
         back[line] += qty;
       }
       for (const [which, much] of picks) {

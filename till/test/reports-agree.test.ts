@@ -128,9 +128,7 @@ function addUpReceipts(histories, { from, to }) {
     .filter(inRange);
   const net = (valueOf) => sumBy(receipts, ({ sign, data }) => sign * valueOf(data));
   const paidBy = (data, method) =>
-    sumBy(data.payments ?? [{ method: data.method, amount: data.total + data.rounding }], (payment) =>
-      payment.method === method ? payment.amount : 0,
-    );
+    sumBy(data.payments, (payment) => (payment.method === method ? payment.amount : 0));
   const printedParts = (data) => summarizeTax(data.lines).flatMap(({ parts }) => parts);
   return {
     revenue: net((data) => data.total + data.rounding),

@@ -126,6 +126,7 @@ export async function seedCatalog(
         sku: `${category.slice(0, 3).toUpperCase()}-${100 + serial}`,
         barcode: inStoreBarcode(serial),
         unitCost: salePrice * (rate ? 62 : 48),
+        fractional: unit === 'kg',
         reorderLevel: 8 * ONE_UNIT,
         openingStock: (60 + ((serial * 37) % 50)) * ONE_UNIT,
       });

@@ -3,7 +3,7 @@ import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { emptyCart, type Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
-import { dueBy } from '@point-sale/core/sales/settlement';
+import { cashStepFor, dueBy } from '@point-sale/core/sales/settlement';
 import { readProducts } from '@point-sale/till/catalog/product-queries';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { cartItemOf } from '@point-sale/till/sales/open-cart';
@@ -43,5 +43,6 @@ export async function ringUp(
   const cart = await fillCart(operator, wanted, extras);
   const { total } = priceCart(cart);
   const { settings } = await readWorkplace(operator);
-  return sell(operator, cart, total > 0 ? [{ method, amount: dueBy(method, total, settings.cashStep) }] : []);
+  const amount = dueBy(method, total, cashStepFor(total, settings.cashStep));
+  return sell(operator, cart, total > 0 ? [{ method, amount }] : []);
 }

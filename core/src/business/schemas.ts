@@ -42,6 +42,10 @@ export const storeSettings = z.object({
   maxCashierDiscountPct: field.percent,
   /** Cash is rounded to a multiple of this; 0 turns rounding off. */
   cashStep: field.amount,
+  /** A barcode that no product has can be sold at a typed price. */
+  sellsUnknownCodes: z.boolean(),
+  /** What the barcodes of the store's scales hold. A `wholePrice` has no decimals. */
+  scaleLabels: z.enum(['off', 'weight', 'price', 'wholePrice']),
 });
 export type StoreSettings = z.infer<typeof storeSettings>;
 
@@ -52,4 +56,6 @@ export const defaultStoreSettings = (storeId: string): StoreSettings => ({
   idleLockMin: 5,
   maxCashierDiscountPct: HUNDRED_PERCENT / 10,
   cashStep: 0,
+  sellsUnknownCodes: true,
+  scaleLabels: 'off',
 });

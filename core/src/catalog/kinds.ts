@@ -1,5 +1,6 @@
 import { namedSummary, type KindTable } from '../log/kind';
 import { category, product } from './schemas';
+import { isMeasure } from './units';
 
 export const catalogKinds = {
   category: {
@@ -20,7 +21,8 @@ export const catalogKinds = {
     schema: product,
     scope: 'store',
     subject: 'itself',
-    together: [],
+    together: [['unit', 'fractional']],
+    unset: ({ unit }) => ({ fractional: typeof unit === 'string' && isMeasure(unit), asksPrice: false }),
     permission: 'manageCatalog',
     check: null,
     products: null,

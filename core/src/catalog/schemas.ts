@@ -18,8 +18,12 @@ export const product = z.object({
   barcode: field.shortText.min(1).nullable(),
   categoryId: field.id.nullable(),
   salePrice: field.amount,
+  /** Checkout asks for the price each time, and offers `salePrice`. */
+  asksPrice: z.boolean(),
   taxRateId: field.id.nullable(),
   unit: z.string().trim().min(1, 'Enter a unit.').max(20, 'Use at most 20 characters.'),
+  /** Sold by weight or measure. Anything else is sold in whole units. */
+  fractional: z.boolean(),
   reorderLevel: field.quantity,
   photo: field.photoHash.nullable(),
   archived: z.boolean(),

@@ -69,5 +69,5 @@ export type KindTable = { [Kind in ChangeKind]: RulesOf<Kind> };
 
 export const namedSummary = ({ name }: { name: string }): Summary => ({ title: name });
 export const oneProduct = ({ productId }: { productId: string }) => [productId];
-export const productsOfLines = ({ lines }: { lines: { productId: string }[] }) =>
-  lines.map(({ productId }) => productId);
+export const productsOfLines = ({ lines }: { lines: { productId: string | null }[] }) =>
+  lines.map(({ productId }) => productId).filter((productId) => productId !== null);

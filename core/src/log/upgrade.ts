@@ -30,6 +30,11 @@ const definitionsOf1 = [
 
 function dataFrom1(kind: unknown, data: Loose): Loose {
   switch (kind) {
+    case 'refund': {
+      const { method, ...refund } = data;
+      const amount = Number(data.total) + Number(data.rounding);
+      return { ...refund, payments: amount ? [{ method, amount }] : [], paidBefore: null, writtenOff: false };
+    }
     case 'expense':
       return { rate: null, ...data };
     case 'orderSent':

@@ -23,10 +23,11 @@ export const noTakings = {
 export type Takings = typeof noTakings;
 export const takingsFigures = Object.keys(noTakings) as (keyof Takings)[];
 
+/** Without the payments that others took: see `takingsOfColleagues`. */
 export function takingsOfSale(sale: Sale, voided: boolean): Takings {
   const takings = { ...noTakings, lineCount: sale.lines.length };
   if (voided) return { ...takings, voidCount: 1 };
-  for (const { method, amount } of sale.payments) takings[method] += amount;
+  for (const { method, amount, takenBy } of sale.payments) if (!takenBy) takings[method] += amount;
   return Object.assign(takings, {
     saleCount: 1,
     sold: sale.total + sale.rounding,
@@ -37,14 +38,20 @@ export function takingsOfSale(sale: Sale, voided: boolean): Takings {
   });
 }
 
-export const takingsOfRefund = ({ total, rounding, taxTotal, lines, method }: Refund): Takings => ({
+/** A payment counts under whoever took it, though someone else finished the sale. */
+export const takingsOfColleagues = ({ payments }: Sale) =>
+  payments.flatMap(({ method, amount, takenBy }) =>
+    takenBy ? [{ cashierId: takenBy, ...noTakings, [method]: amount }] : [],
+  );
+
+export const takingsOfRefund = ({ total, rounding, taxTotal, lines, payments }: Refund): Takings => ({
   ...noTakings,
   refundCount: 1,
   refunded: total + rounding,
   tax: 0 - taxTotal,
   cost: 0 - sumBy(lines, ({ cost }) => cost),
   rounding: 0 - rounding,
-  [method]: 0 - total - rounding,
+  ...Object.fromEntries(payments.map(({ method, amount }) => [method, -amount])),
 });
 
 export const addTakings = (all: readonly Takings[]) =>

@@ -7,7 +7,7 @@ import type { Discount, SaleLine } from './schemas';
 import type { Tender } from './settlement';
 
 /** A product as it is being offered: the sale is made at this price and rate. */
-export type CartItem = Pick<SaleLine, 'productId' | 'name' | 'sku' | 'unit' | 'unitPrice' | 'rate'>;
+export type CartItem = Pick<SaleLine, 'name' | 'sku' | 'unit' | 'unitPrice' | 'rate'> & { productId: string };
 export type CartLine = CartItem & Pick<SaleLine, 'qty' | 'discount'>;
 
 export interface Approval {

@@ -3,13 +3,14 @@ import { costOfQuantity, QUANTITY_DIGITS } from '../money/arithmetic';
 import { decimalText } from '../money/decimal';
 import { Refusal } from '../refusal';
 import { priceCart } from './pricing';
-import { priceRefund, saleHistory } from './refunds';
+import { priceRefund, saleHistory, settleRefund } from './refunds';
 import { settleInFull } from './settlement';
 
 export const checkSale: Check<'sale'> = ({ data: sale }, { currencyDigits }) => {
-  const lines = sale.lines.map(({ qty, unitPrice, rate, discount, unitCost }) => ({
+  const lines = sale.lines.map(({ qty, unitPrice, labelPrice, rate, discount, unitCost }) => ({
     qty,
     unitPrice,
+    labelPrice,
     rate,
     discount,
     cost: costOfQuantity(unitCost, qty, currencyDigits),
@@ -29,7 +30,11 @@ export const checkRefund: Check<'refund'> = ({ data: refund }, { earlier }) => {
   if (new Set(refund.lines.map(({ line }) => line)).size < refund.lines.length) {
     throw new Refusal('invalid', 'A line is listed twice.');
   }
-  requireFigures(refund, priceRefund(history.sale.data, refund.lines, refund.method, refund.cashStep));
+  if (new Set(refund.payments.map(({ method }) => method)).size < refund.payments.length) {
+    throw new Refusal('invalid', 'A method is listed twice.');
+  }
+  requireFigures(refund, priceRefund(history.sale.data, refund.lines));
+  requireFigures(refund, settleRefund(history.sale.data, refund, refund.payments));
   for (const { line, qty, before, name } of refund.lines) {
     const left = (history.sale.data.lines[line]?.qty ?? 0) - Math.max(history.refundedQty[line] ?? 0, before);
     if (qty > left) {

@@ -1,26 +1,6 @@
 import { foldText, searchWords } from '../catalog/search';
 import { asciiNumerals } from '../money/numerals';
 
-const MEASURES = [
-  'kg',
-  'kilo',
-  'g',
-  'gram',
-  'lb',
-  'lbs',
-  'oz',
-  'l',
-  'litre',
-  'liter',
-  'ml',
-  'm',
-  'metre',
-  'meter',
-];
-
-/** Goods that are weighed or measured, so that one unit is seldom what the customer takes. */
-export const isMeasured = (unit: string) => MEASURES.includes(foldText(unit));
-
 /** `3*milk` and `0.45*CHE-1` carry a quantity. */
 export function splitEntry(entry: string): { qtyText: string | null; code: string } {
   const star = entry.search(/[*＊]/);

@@ -2,7 +2,7 @@ import { percentOf, spread, sum, sumBy, timesQuantity } from '../money/arithmeti
 import { taxLine, withoutTax } from '../tax/line-tax';
 import type { Discount, SaleLine } from './schemas';
 
-export type LineToPrice = Pick<SaleLine, 'qty' | 'unitPrice' | 'rate' | 'discount'>;
+export type LineToPrice = Pick<SaleLine, 'qty' | 'unitPrice' | 'labelPrice' | 'rate' | 'discount'>;
 type LineFigures = Pick<SaleLine, 'gross' | 'lineDiscount' | 'cartDiscount' | 'taxes' | 'total'>;
 
 export interface Priced<Line extends LineToPrice = LineToPrice> {
@@ -27,7 +27,7 @@ export function priceCart<Line extends LineToPrice>(cart: {
 }): Priced<Line> {
   const exempt = cart.exemption !== null;
   const discounted = cart.lines.map((line) => {
-    const shelf = timesQuantity(line.unitPrice, line.qty);
+    const shelf = line.labelPrice ?? timesQuantity(line.unitPrice, line.qty);
     const gross = exempt ? withoutTax(taxLine(shelf, line.rate)) : shelf;
     return { line, gross, lineDiscount: discountOn(gross, line.discount) };
   });

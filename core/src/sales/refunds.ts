@@ -1,8 +1,16 @@
 import { ofKind, type Change, type ChangeOf } from '../log/changes';
-import { nextShare, sum, sumBy } from '../money/arithmetic';
+import { nextShare, roundToStep, sum, sumBy } from '../money/arithmetic';
 import { Refusal } from '../refusal';
-import type { PaymentMethod, RefundLine, Sale, SaleStatus } from './schemas';
-import { dueBy } from './settlement';
+import {
+  paymentMethods,
+  type PaymentMethod,
+  type Payout,
+  type Refund,
+  type RefundLine,
+  type Sale,
+  type SaleStatus,
+} from './schemas';
+import { amountPaid, cashStepFor } from './settlement';
 
 /** A sale with everything that has happened to it since. */
 export interface SaleHistory {
@@ -35,12 +43,7 @@ export function saleHistory(changes: readonly Change[]): SaleHistory | null {
 export const refundableQty = ({ sale, refundedQty }: SaleHistory) =>
   sale.data.lines.map(({ qty }, line) => Math.max(qty - (refundedQty[line] ?? 0), 0));
 
-export function priceRefund(
-  sale: Sale,
-  returned: readonly Pick<RefundLine, 'line' | 'qty' | 'before'>[],
-  method: PaymentMethod,
-  cashStep: number,
-) {
+export function priceRefund(sale: Sale, returned: readonly Pick<RefundLine, 'line' | 'qty' | 'before'>[]) {
   const lines = returned.map(({ line, qty, before }): RefundLine => {
     const sold = sale.lines[line];
     if (!sold) throw new Refusal('invalid', 'The sale has no such line.');
@@ -51,11 +54,44 @@ export function priceRefund(
   });
   const total = sumBy(lines, (line) => line.total);
   const taxTotal = sumBy(lines, (line) => sum(line.taxes));
-  return {
-    lines,
-    total,
-    taxTotal,
-    rounding: dueBy(method, total, cashStep) - total,
-    exemption: sale.exemption,
+  return { lines, total, taxTotal, exemption: sale.exemption };
+}
+
+/** Pays by each of `ways` up to its amount and the rest in cash, and never more than is left of what the sale took. */
+export function settleRefund(
+  sale: Sale,
+  { total, cashStep, paidBefore }: Pick<Refund, 'total' | 'cashStep' | 'paidBefore'>,
+  ways: readonly Payout[],
+) {
+  const most = paidBefore === null ? Infinity : Math.max(sale.total + sale.rounding - paidBefore, 0);
+  const owed = Math.min(total, most);
+  const payments: Payout[] = [];
+  for (const { method, amount } of ways) {
+    if (method !== 'cash') payments.push({ method, amount: Math.min(amount, owed - amountPaid(payments)) });
+  }
+  const otherwise = amountPaid(payments);
+  const cash = roundToStep(owed - otherwise, cashStep);
+  payments.push({ method: 'cash', amount: otherwise + cash > most ? cash - cashStep : cash });
+  return { payments: payments.filter(({ amount }) => amount > 0), rounding: amountPaid(payments) - total };
+}
+
+/** All the figures of a sale's next refund. With no `method`, the money goes back the ways that it came. */
+export function nextRefund(
+  { sale: { data: sale }, refunds, refundedQty }: SaleHistory,
+  lines: readonly Pick<RefundLine, 'line' | 'qty'>[],
+  method: PaymentMethod | null,
+  storeStep: number,
+) {
+  const goods = priceRefund(
+    sale,
+    lines.map(({ line, qty }) => ({ line, qty, before: refundedQty[line] ?? 0 })),
+  );
+  const paidOut = refunds.flatMap(({ data }) => data.payments);
+  const stillHeld = (way: PaymentMethod) => {
+    const by = (payments: readonly Payout[]) => amountPaid(payments.filter((paid) => paid.method === way));
+    return { method: way, amount: Math.max(by(sale.payments) - by(paidOut), 0) };
   };
+  const ways = method ? [{ method, amount: goods.total }] : paymentMethods.map(stillHeld);
+  const refund = { ...goods, cashStep: cashStepFor(sale.total, storeStep), paidBefore: amountPaid(paidOut) };
+  return { ...refund, ...settleRefund(sale, refund, ways) };
 }

@@ -17,11 +17,14 @@ export const discountPercent = z
 export const discount = z.union([z.object({ percent: discountPercent }), z.object({ amount: field.amount })]);
 export type Discount = z.infer<typeof discount>;
 
-const payment = z.object({
-  method: z.enum(paymentMethods),
-  amount: field.amount,
+const payout = z.object({ method: z.enum(paymentMethods), amount: field.amount });
+export type Payout = z.infer<typeof payout>;
+
+const payment = payout.extend({
   /** Cash only. The change is `tendered − amount`. */
   tendered: field.amount.nullable(),
+  /** Who took it, if not the cashier who finished the sale. */
+  takenBy: field.id.optional(),
 });
 export type Payment = z.infer<typeof payment>;
 
@@ -51,7 +54,8 @@ const receiptFields = {
 };
 
 const lineFields = {
-  productId: field.id,
+  /** Null for goods that were sold under a barcode that no product had. */
+  productId: field.id.nullable(),
   name: field.name,
   qty: field.positiveQuantity,
   rate: appliedRate.nullable(),
@@ -63,9 +67,14 @@ const lineFields = {
 
 const saleLine = z.object({
   ...lineFields,
+  /** With no product: the barcode that was scanned. */
   sku: field.shortText,
+  /** With no product: the category that gave the line its rate. */
+  categoryId: field.id.optional(),
   unit: field.shortText,
   unitPrice: field.amount,
+  /** What a scale's label printed. It is charged in place of quantity times price. */
+  labelPrice: field.amount.optional(),
   unitCost: field.unitCost,
   discount: discount.nullable(),
   gross: field.amount,
@@ -100,7 +109,12 @@ export const refund = z.object({
   saleId: field.id,
   saleNumber: field.documentNumber,
   lines: field.documentLines(refundLine),
-  method: z.enum(paymentMethods),
+  /** How the money went back, cash last. */
+  payments: z.array(payout).max(paymentMethods.length),
+  /** What this tablet knew the sale's refunds to have paid out. Null if it was made with no limit on that. */
+  paidBefore: field.amount.nullable(),
+  /** The goods were damaged, and left stock again as they came back. */
+  writtenOff: z.boolean(),
   reason: field.note,
 });
 export type Refund = z.infer<typeof refund>;

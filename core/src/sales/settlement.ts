@@ -1,12 +1,9 @@
 import { roundToStep, sumBy } from '../money/arithmetic';
 import { Refusal } from '../refusal';
-import type { Payment, PaymentMethod } from './schemas';
+import type { Payment, PaymentMethod, Payout } from './schemas';
 
 /** What the customer hands over. For cash it may be more than is due. */
-export interface Tender {
-  method: PaymentMethod;
-  amount: number;
-}
+export type Tender = Omit<Payment, 'tendered'>;
 
 export interface Settlement {
   payments: Payment[];
@@ -18,13 +15,19 @@ export interface Settlement {
 export const dueBy = (method: PaymentMethod, remaining: number, cashStep: number) =>
   method === 'cash' ? roundToStep(remaining, cashStep) : remaining;
 
+/** The store's step, unless that would give the whole sale away. */
+export const cashStepFor = (total: number, storeStep: number) =>
+  roundToStep(total, storeStep) > 0 ? storeStep : 0;
+
+export const amountPaid = (payments: readonly Payout[]) => sumBy(payments, ({ amount }) => amount);
+
 export const changeGiven = (payments: readonly Payment[]) =>
   sumBy(payments, ({ amount, tendered }) => (tendered ?? amount) - amount);
 
 /** Applies tenders in order. Cash that settles what is left is rounded to the step, and alone gives change. */
 export function settle(total: number, tenders: readonly Tender[], cashStep: number): Settlement {
   const settlement: Settlement = { payments: [], rounding: 0, remaining: total };
-  for (const { method, amount } of tenders) {
+  for (const { method, amount, takenBy } of tenders) {
     const { remaining } = settlement;
     const due = dueBy(method, remaining, cashStep);
     if (remaining === 0) throw new Refusal('alreadyPaid', 'Nothing is left to pay.');
@@ -38,6 +41,7 @@ export function settle(total: number, tenders: readonly Tender[], cashStep: numb
       method,
       amount: Math.min(amount, due),
       tendered: method === 'cash' ? amount : null,
+      ...(takenBy && { takenBy }),
     });
     settlement.rounding = amount >= due ? due - remaining : 0;
     settlement.remaining = amount >= due ? 0 : remaining - amount;

@@ -4,7 +4,7 @@ import { businessWideKinds } from '@point-sale/core/log/kinds';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import { priceDelivery, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { priceCart } from '@point-sale/core/sales/pricing';
-import { priceRefund } from '@point-sale/core/sales/refunds';
+import { nextRefund, saleHistory } from '@point-sale/core/sales/refunds';
 
 const day = '2027-03-01';
 const vendorId = 'mill';
@@ -124,10 +124,10 @@ const samples = {
   sale: () => saleOf(),
   refund: ({ target }) => ({
     ...receipt,
-    ...priceRefund(target.data, [{ line: 0, qty: 2000, before: 0 }], 'card', 0),
+    ...nextRefund(saleHistory([target]), [{ line: 0, qty: 2000 }], 'card', 0),
     saleId: target.id,
     saleNumber: target.data.number,
-    method: 'card',
+    writtenOff: false,
     reason: '',
   }),
   saleVoid: ({ target }) => ({ saleId: target.id, day, reason: '' }),

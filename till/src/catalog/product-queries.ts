@@ -112,7 +112,11 @@ export const readProduct = async (operator: Operator, id: string) =>
 readProduct.reads = topics('catalog', 'stock');
 
 /** What a scanner or a typed code names: a barcode first, or else a SKU. */
-export async function findByCode(operator: Operator, code: string): Promise<ProductView | null> {
+export async function findByCode(
+  operator: Operator,
+  code: string,
+  archived = false,
+): Promise<ProductView | null> {
   for (const [column, key] of [
     ['barcodeKey', barcodeKey(code)],
     ['skuKey', skuKey(code)],
@@ -120,7 +124,7 @@ export async function findByCode(operator: Operator, code: string): Promise<Prod
     const matches = await readViews(operator, (query) =>
       query.where('storeId', '=', operator.storeId).where(column, '=', key),
     );
-    const match = matches.find(({ archived }) => !archived);
+    const match = matches.find((product) => product.archived === archived);
     if (match) return match;
   }
   return null;

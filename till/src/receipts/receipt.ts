@@ -5,7 +5,15 @@ import { changeGiven } from '@point-sale/core/sales/settlement';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { summarizeTax, type RateSummary } from '@point-sale/core/tax/summary';
 import { wallClock } from '@point-sale/core/time/days';
-import { discountLabel, methodLabels, partLabel, quantityLabel, rateLabel, type Wording } from './wording';
+import {
+  discountLabel,
+  methodLabels,
+  methodsLabel,
+  partLabel,
+  quantityLabel,
+  rateLabel,
+  type Wording,
+} from './wording';
 
 export interface PairRow {
   kind: 'pair';
@@ -153,7 +161,13 @@ export function refundReceipt(change: ChangeOf<'refund'>, wording: Wording): Rec
     ]),
     rule,
     ...totalRows(refund, wording),
-    pair(t('Paid back by'), t(methodLabels[refund.method])),
+    ...when(refund.payments.length, pair(t('Paid back by'), methodsLabel(refund.payments, t))),
+    ...when(
+      refund.payments.length > 1,
+      ...refund.payments.map(({ method, amount }) =>
+        pair(t(methodLabels[method]), formats.amount(amount), 'detail'),
+      ),
+    ),
     ...centered(refund.reason),
     ...closingRows(refund, rates, wording),
   ];

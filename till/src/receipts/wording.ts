@@ -21,6 +21,9 @@ export const methodLabels: Record<PaymentMethod, string> = {
   other: 'Other',
 };
 
+export const methodsLabel = (payments: readonly { method: PaymentMethod }[], t: Translate) =>
+  [...new Set(payments.map(({ method }) => t(methodLabels[method])))].join(', ');
+
 /** Translation keys. */
 export const saleStatusLabels: Record<SaleStatus, string> = {
   completed: 'Completed',

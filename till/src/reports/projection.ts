@@ -1,6 +1,6 @@
 import type { Change, ChangeOf } from '@point-sale/core/log/changes';
 import { monthOf } from '@point-sale/core/reports/periods';
-import { takingsOfRefund, takingsOfSale } from '@point-sale/core/reports/takings';
+import { takingsOfColleagues, takingsOfRefund, takingsOfSale } from '@point-sale/core/reports/takings';
 import { taxClassKey } from '@point-sale/core/reports/tax-class';
 import { saleHistory } from '@point-sale/core/sales/refunds';
 import { withoutTax } from '@point-sale/core/tax/line-tax';
@@ -28,6 +28,7 @@ function lineRows(storeId: string, { kind, data }: ChangeOf<'sale' | 'refund'>):
       tax3,
       tax4,
     });
+    if (productId === null) continue;
     const [sold, refunded, qty] = kind === 'sale' ? [total, 0, line.qty] : [0, total, -line.qty];
     for (const period of [day, monthOf(day)])
       productSales.push({ storeId, period, productId, sold, refunded, qty });
@@ -45,6 +46,15 @@ function saleRows(changes: readonly Change[]): Rows[] {
       dayTakings: [{ storeId, day: sale.data.day, cashierId, ...takingsOfSale(sale.data, voided !== null) }],
     },
     voided ? {} : lineRows(storeId, sale),
+    voided
+      ? {}
+      : {
+          dayTakings: takingsOfColleagues(sale.data).map((taken) => ({
+            storeId,
+            day: sale.data.day,
+            ...taken,
+          })),
+        },
     ...refunds.map((refund) => ({
       ...lineRows(storeId, refund),
       dayTakings: [{ storeId, day: refund.data.day, cashierId, ...takingsOfRefund(refund.data) }],

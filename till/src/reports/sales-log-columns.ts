@@ -3,7 +3,7 @@ import { sum } from '@point-sale/core/money/arithmetic';
 import type { RefundLine, SaleLine, SaleStatus } from '@point-sale/core/sales/schemas';
 import { ratePct, withoutTax } from '@point-sale/core/tax/line-tax';
 import type { ColumnOf, Translate } from '../exports/document';
-import { methodLabels, saleStatusLabels } from '../receipts/wording';
+import { methodsLabel, saleStatusLabels } from '../receipts/wording';
 
 /** What all the rows of one sale or refund share. */
 export interface Logged<Kind extends 'sale' | 'refund'> {
@@ -49,8 +49,7 @@ export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
     {
       label: t('Paid by'),
       kind: 'text',
-      cell: ({ change }) =>
-        [...new Set(change.data.payments.map(({ method }) => t(methodLabels[method])))].join(', '),
+      cell: ({ change }) => methodsLabel(change.data.payments, t),
     },
   ];
   return [
@@ -86,7 +85,11 @@ export function adjustmentColumns(t: Translate): ColumnOf<Adjustment>[] {
     { label: t('Tax'), kind: 'money', cell: returned(({ taxes }) => sum(taxes)) },
     { label: t('Total'), kind: 'money', cell: (row) => (row.line ? 0 - row.line.total : rounding(row)) },
     { label: t('Cost'), kind: 'money', sheetOnly: true, cell: returned(({ cost }) => cost) },
-    { label: t('Method'), kind: 'text', cell: (row) => t(methodLabels[refund(row)?.method ?? 'cash']) },
+    {
+      label: t('Method'),
+      kind: 'text',
+      cell: (row) => methodsLabel(refund(row)?.payments ?? [{ method: 'cash' }], t),
+    },
     { label: t('Reason'), kind: 'text', sheetOnly: true, cell: (row) => refund(row)?.reason ?? null },
   ];
 }

@@ -1,10 +1,21 @@
+import type { ChangeOf } from '@point-sale/core/log/changes';
 import { saleHistory } from '@point-sale/core/sales/refunds';
-import type { Projection } from '../log/projection';
+import type { Projection, Rows } from '../log/projection';
 import { movementRows } from '../stock/projection';
 import { salesTables } from './tables';
 
-const moves = (lines: { productId: string; qty: number }[], sign: 1 | -1) =>
-  lines.map(({ productId, qty }) => ({ productId, delta: sign * qty }));
+const moves = (lines: { productId: string | null; qty: number }[], sign: 1 | -1) =>
+  lines.flatMap(({ productId, qty }) => (productId ? { productId, delta: sign * qty } : []));
+
+/** Two tablets can stamp their refunds alike, so each refund numbers its movements from a `firstLine` of its own. */
+function refundRows(refund: ChangeOf<'refund'>, firstLine: number): Rows[] {
+  const { saleId, lines, writtenOff } = refund.data;
+  const rows = [movementRows(refund, saleId, 'refund', moves(lines, 1))];
+  if (writtenOff) rows.push(movementRows(refund, saleId, 'damage', moves(lines, -1)));
+  for (const movement of rows.flatMap(({ stockMovements = [] }) => stockMovements))
+    movement.line += firstLine;
+  return rows;
+}
 
 export const salesProjection: Projection = {
   version: 1,
@@ -33,12 +44,7 @@ export const salesProjection: Projection = {
         ],
       },
       movementRows(sale, id, 'sale', moves(data.lines, -1)),
-      ...refunds.map((refund, index) => {
-        const rows = movementRows(refund, id, 'refund', moves(refund.data.lines, 1));
-        // Two tablets can stamp their refunds alike, so each refund gets line numbers of its own.
-        for (const movement of rows.stockMovements ?? []) movement.line += index * data.lines.length;
-        return rows;
-      }),
+      ...refunds.flatMap((refund, index) => refundRows(refund, index * data.lines.length)),
       ...(voided ? [movementRows(voided, id, 'void', moves(data.lines, 1))] : []),
     ];
   },

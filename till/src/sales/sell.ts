@@ -2,7 +2,7 @@ import { costOfQuantity } from '@point-sale/core/money/arithmetic';
 import { Refusal } from '@point-sale/core/refusal';
 import { missingApproval, type Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
-import { settleInFull, type Tender } from '@point-sale/core/sales/settlement';
+import { cashStepFor, settleInFull, type Tender } from '@point-sale/core/sales/settlement';
 import { requireOwnProducts } from '../catalog/own-products';
 import { hasChange } from '../log/changes';
 import type { Operator } from '../operations/operator';
@@ -20,8 +20,11 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
     if (!writer.can('approve') && missingApproval(cart, settings.maxCashierDiscountPct)) {
       throw new Refusal('needsApproval', 'A manager must approve this sale.');
     }
-    const cashStep = shownCashStep ?? settings.cashStep;
     const priced = priceCart(cart);
+    const cashStep = cashStepFor(priced.total, shownCashStep ?? settings.cashStep);
+    const taken = tenders.map(({ takenBy, ...tender }) =>
+      takenBy === operator.userId ? tender : { ...tender, takenBy },
+    );
     const productIds = cart.lines.map(({ productId }) => productId);
     await requireOwnProducts(writer, productIds);
     const unitCosts = await readUnitCosts(db, productIds);
@@ -31,7 +34,7 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
     });
     const sale = {
       ...priced,
-      ...settleInFull(priced.total, tenders, cashStep),
+      ...settleInFull(priced.total, taken, cashStep),
       lines,
       cashStep,
       number: await writer.nextNumber(),

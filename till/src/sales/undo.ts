@@ -2,7 +2,7 @@ import { targetMissing } from '@point-sale/core/log/check-kit';
 import { productsOfLines } from '@point-sale/core/log/kind';
 import { saleSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
-import { priceRefund, saleHistory } from '@point-sale/core/sales/refunds';
+import { nextRefund, saleHistory } from '@point-sale/core/sales/refunds';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
 import { hasChange, readSubject } from '../log/changes';
 import type { Operator } from '../operations/operator';
@@ -15,27 +15,29 @@ export interface RefundInput {
   id: string;
   saleId: string;
   lines: { line: number; qty: number }[];
-  method: PaymentMethod;
+  /** Without one, the money goes back the ways that it came. */
+  method?: PaymentMethod | null;
+  writtenOff?: boolean;
   reason: string;
 }
 
-export const refundSale = (operator: Operator, { id, saleId, lines, method, reason }: RefundInput) =>
+export const refundSale = (
+  operator: Operator,
+  { id, saleId, lines, method = null, writtenOff = false, reason }: RefundInput,
+) =>
   write(operator, async (writer) => {
     if (await hasChange(writer.db, id)) return id;
     const history = saleHistory(await readSubject(writer.db, saleSubject(saleId)));
     if (!history) throw targetMissing();
     if (lines.length === 0) throw new Refusal('invalid', 'Enter a quantity for at least one item.');
-    const { cashStep } = writer.settings;
-    const returned = lines.map(({ line, qty }) => ({ line, qty, before: history.refundedQty[line] ?? 0 }));
     const refund = {
-      ...priceRefund(history.sale.data, returned, method, cashStep),
+      ...nextRefund(history, lines, method, writer.settings.cashStep),
       number: await writer.nextNumber('RF-'),
       day: writer.day,
       letterhead: letterheadOf(writer),
       saleId,
       saleNumber: history.sale.data.number,
-      cashStep,
-      method,
+      writtenOff,
       reason,
     };
     return writer.record('refund', refund, {

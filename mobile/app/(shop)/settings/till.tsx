@@ -1,16 +1,19 @@
 import { storeSettings } from '@point-sale/core/business/schemas';
 import { saveStoreSettings } from '@point-sale/till/business/stores';
-import { useTranslation } from 'react-i18next';
-import { NumberField, TextField } from '@/components/form/Fields';
+import { useWatch } from 'react-hook-form';
+import { ChipsField, NumberField, TextField, ToggleField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
+import { roundingExample } from '@/components/settings/rounding-example';
 import { goBack } from '@/components/shared/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber } from '@/hooks/useZodForm';
-import { notify } from '@/stores/feedback';
+import { useWording } from '@/hooks/useWording';
+import { parsedOrNull, typedNumber } from '@/hooks/useZodForm';
+import { confirm, notify } from '@/stores/feedback';
 
 export default function TillSettings() {
-  const { t } = useTranslation();
+  const wording = useWording();
+  const { t } = wording;
   const { operator, store, settings, formats } = useShop();
   const rules = storeSettings.shape;
   const schema = storeSettings.omit({ id: true }).extend({
@@ -23,11 +26,21 @@ export default function TillSettings() {
     maxCashierDiscountPct: formats.editable('percent', settings.maxCashierDiscountPct),
     cashStep: settings.cashStep ? formats.editable('money', settings.cashStep) : '',
   };
+  const confirmStep = (step: number) =>
+    confirm({
+      title: t('Round cash to {{step}}?', { step: formats.money(step) }),
+      message: roundingExample(step, wording),
+      confirmLabel: t('Round to {{step}}', { step: formats.money(step) }),
+    });
   const form = useRecordForm(schema, { record: { ...settings, ...typed } }, async (changed) => {
+    const { cashStep = 0 } = changed;
+    // "10" is easily typed for ten cents.
+    if (cashStep >= 10 ** formats.digits && !(await confirmStep(cashStep))) return;
     await saveStoreSettings(operator, changed);
     notify(t('Settings saved.'));
     goBack('/settings');
   });
+  const step = parsedOrNull(formats, 'money', useWatch({ control: form.control, name: 'cashStep' })) ?? 0;
   return (
     <FormScreen
       form={form}
@@ -62,7 +75,29 @@ export default function TillSettings() {
         name="cashStep"
         label={t('Round cash to')}
         trailing={formats.currency}
-        hint={t('The smallest coin that you take. Leave it empty for no rounding.')}
+        hint={
+          step > 0
+            ? roundingExample(step, wording)
+            : t('The smallest coin that you take. Leave it empty for no rounding.')
+        }
+      />
+      <ChipsField
+        form={form}
+        name="scaleLabels"
+        label={t('Scale labels hold')}
+        hint={t('For barcodes that start with 2. Give each product its label’s barcode for nothing weighed.')}
+        options={[
+          { value: 'off', label: t('No scale') },
+          { value: 'weight', label: t('Weight') },
+          { value: 'price', label: t('Price') },
+          ...(formats.digits > 0 ? [{ value: 'wholePrice', label: t('Price, no decimals') }] : []),
+        ]}
+      />
+      <ToggleField
+        form={form}
+        name="sellsUnknownCodes"
+        label={t('Sell unknown barcodes')}
+        hint={t('The cashier types a price and picks a category. Managers get a list of the codes.')}
       />
     </FormScreen>
   );

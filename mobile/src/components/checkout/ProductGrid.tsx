@@ -1,4 +1,3 @@
-import { isMeasured } from '@point-sale/core/sales/entry';
 import { listProducts, type ProductFilter, type ProductView } from '@point-sale/till/catalog/product-queries';
 import { cartItemOf } from '@point-sale/till/sales/open-cart';
 import { router } from 'expo-router';
@@ -55,7 +54,7 @@ export const ProductGrid = memo(function ProductGrid({ text, categoryId, width, 
   const choose = useCallback(
     (product: ProductView) => {
       onPick();
-      if (isMeasured(product.unit)) setWeighing(product);
+      if (product.fractional) setWeighing(product);
       else inTurn(() => addItem(cartItemOf(product)));
     },
     [onPick],

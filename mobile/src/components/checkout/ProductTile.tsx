@@ -1,4 +1,3 @@
-import { isMeasured } from '@point-sale/core/sales/entry';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -78,7 +77,7 @@ export const ProductTile = memo(function ProductTile({ product, width, onPress }
         </Text>
         <Text variant="figure" size={sizeToFit(price, width - AROUND_TEXT, PRICE_SIZE)}>
           {price}
-          {isMeasured(product.unit) && <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>}
+          {product.fractional && <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>}
         </Text>
       </View>
       <InCart id={`${id}cart`} productId={product.id} />

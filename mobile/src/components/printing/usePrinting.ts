@@ -22,6 +22,7 @@ export function usePrinting() {
     async (receipt: Receipt) => {
       setError(undefined);
       await printReceipt(bluetooth, await readPrinter(operator), receipt);
+      notify(t('Printed.'));
     },
     // The cashier may have gone on to the next sale.
     (thrown) => (mounted.current ? setError(thrown) : notify(t('Printer unavailable'))),

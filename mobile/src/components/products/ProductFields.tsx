@@ -1,6 +1,14 @@
 import { listCategories } from '@point-sale/till/catalog/categories';
 import { useTranslation } from 'react-i18next';
-import { FieldRow, half, NumberField, SelectField, TextField, wideHalf } from '@/components/form/Fields';
+import {
+  FieldRow,
+  half,
+  NumberField,
+  SelectField,
+  TextField,
+  ToggleField,
+  wideHalf,
+} from '@/components/form/Fields';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { ScanButton } from '@/components/scanner/ScanButton';
 import { ProductTaxField } from '@/components/taxes/ProductTaxField';
@@ -99,6 +107,13 @@ export function ProductFields({ form, isNew }: { form: ProductForm; isNew: boole
           className={half}
         />
       </FieldRow>
+      <ToggleField
+        form={form}
+        name="fractional"
+        label={t('Sold by weight or measure')}
+        hint={t('Checkout asks how much. Other products are sold whole.')}
+      />
+      <ToggleField form={form} name="asksPrice" label={t('Ask for the price at each sale')} />
       <PhotoField form={form} name="photo" label={t('Photo')} />
     </>
   );

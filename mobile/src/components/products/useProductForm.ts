@@ -24,7 +24,7 @@ export type ProductForm = ReturnType<typeof useProductForm>;
 type Typed = z.input<ReturnType<typeof formSchema>>;
 
 function asTyped(formats: NumberFormats, product?: ProductView, barcode = ''): Typed {
-  const { categoryId, taxRateId, unit, photo } = product ?? blankProduct;
+  const { categoryId, asksPrice, taxRateId, unit, fractional, photo } = product ?? blankProduct;
   const text = (kind: NumberKind, value?: number | null) => (value ? formats.editable(kind, value) : '');
   return {
     name: product?.name ?? '',
@@ -36,7 +36,9 @@ function asTyped(formats: NumberFormats, product?: ProductView, barcode = ''): T
     openingStock: '',
     categoryId,
     taxRateId,
+    asksPrice,
     unit,
+    fractional,
     photo,
   };
 }

@@ -1,6 +1,6 @@
 import * as field from '@point-sale/core/fields';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import { priceRefund, refundableQty, type SaleHistory } from '@point-sale/core/sales/refunds';
+import { nextRefund, refundableQty, type SaleHistory } from '@point-sale/core/sales/refunds';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
 import type { Translate } from '@point-sale/till/exports/document';
 import { refundSale } from '@point-sale/till/sales/undo';
@@ -54,13 +54,9 @@ export function RefundForm({ history }: { history: SaleHistory }) {
     },
   );
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
-  const returned = chosenLines(typed?.quantities ?? []).map((line) => ({
-    ...line,
-    before: history.refundedQty[line.line] ?? 0,
-  }));
-  const { total, taxTotal, rounding } = priceRefund(
-    sale,
-    returned,
+  const { total, taxTotal, rounding } = nextRefund(
+    history,
+    chosenLines(typed?.quantities ?? []),
     typed?.method ?? 'cash',
     settings.cashStep,
   );

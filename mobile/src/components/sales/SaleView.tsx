@@ -1,5 +1,5 @@
 import { changeGiven } from '@point-sale/core/sales/settlement';
-import { discountLabel, quantityLabel } from '@point-sale/till/receipts/wording';
+import { discountLabel, methodsLabel, quantityLabel } from '@point-sale/till/receipts/wording';
 import { readSaleDetail, type SaleDetail } from '@point-sale/till/sales/history';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -129,7 +129,7 @@ function Payments({ sale, refunds }: SaleDetail) {
               .filter(Boolean)
               .join(' · ')}
             figure={formats.money(0 - refund.total - refund.rounding)}
-            caption={t(methodLabels[refund.method])}
+            caption={methodsLabel(refund.payments, t)}
             onPress={() =>
               router.push({ pathname: '/sales/[id]/receipt', params: { id: sale.id, refundId: id } })
             }
