@@ -35,11 +35,11 @@ export const percent = z
   .min(0, NOT_NEGATIVE)
   .max(HUNDRED_PERCENT, 'Enter at most 100%.');
 
+export const atMostOneDocument = <T extends z.ZodType>(lines: z.ZodArray<T>) =>
+  lines.max(LIMITS.linesPerDocument, `Use at most ${LIMITS.linesPerDocument} lines.`);
+
 export const documentLines = <T extends z.ZodType>(line: T) =>
-  z
-    .array(line)
-    .min(1, 'Add at least one line.')
-    .max(LIMITS.linesPerDocument, `Use at most ${LIMITS.linesPerDocument} lines.`);
+  atMostOneDocument(z.array(line).min(1, 'Add at least one line.'));
 
 export function parseOrRefuse<T extends z.ZodType>(schema: T, value: unknown): z.output<T> {
   const result = schema.safeParse(value);

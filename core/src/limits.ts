@@ -11,6 +11,8 @@ export const LIMITS = {
   changesPerPush: 1000,
   changesPerPull: 2000,
   bodyBytes: 8 * 2 ** 20,
+  /** Objects and lists. Each takes far more memory than the two characters that can spell it. */
+  containersPerPush: 150_000,
   photoBytes: 2 * 2 ** 20,
   /** The body of any call other than a push or a photo. */
   smallBodyBytes: 16 * 2 ** 10,

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { leapOverLetters } from './accounts/letters';
 import type { Config } from './config';
 import { openDatabase } from './database/open';
 import { addRoutes, createApp } from './http/app';
@@ -6,7 +7,7 @@ import { readIdentity } from './lan/identity';
 import { serveOwnHttps, type OwnHttps } from './lan/own-https';
 import { networkUrls, setupRoutes } from './lan/setup-routes';
 import { scheduleDailyBackups } from './operating/daily-backups';
-import { explainListening } from './setup-error';
+import { explainFailure, explainListening } from './setup-error';
 
 export interface RunningServer {
   url: string;
@@ -41,6 +42,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
   const engine = await openDatabase(config);
   let own: Awaited<ReturnType<typeof serveOwnHttps>> = {};
   try {
+    await explainFailure('Cannot write to the database', () => leapOverLetters(engine.db));
     const identity = await readIdentity(engine.db);
     await addRoutes(app, engine, config);
     await app.register(setupRoutes, { identity, ownHttps: () => own.https });

@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import { alertsProjection } from './alerts/projection';
 import { catalogProjection } from './catalog/projection';
 import { connect } from './database/connect';
+import { countRepairs, databaseName } from './database/files';
 import { localValue } from './database/local-values';
 import { migrate } from './database/migrate';
 import { expensesProjection } from './expenses/projection';
@@ -36,10 +37,15 @@ const signedInAs = localValue<string>('tabletId');
 /** Hears how far, from 0 to 1, the data of an older version has been brought up to date. */
 type OnUpgrade = (share: number) => void;
 
-export async function openTill(device: Device, session: Session, onUpgrade?: OnUpgrade): Promise<Till> {
+async function openFile(
+  device: Device,
+  session: Session,
+  repairs: number,
+  onUpgrade?: OnUpgrade,
+): Promise<Till> {
   const till: Till = {
     ...createNews(),
-    db: await connect(await device.openDatabase(`business-${session.businessId}.db`)),
+    db: await connect(await device.openDatabase(databaseName(session.businessId, repairs)), device.onDamage),
     projections,
     attention: 'nobody',
     device,
@@ -59,11 +65,15 @@ export async function openTill(device: Device, session: Session, onUpgrade?: OnU
   }
 }
 
+export const openTill = async (device: Device, session: Session, onUpgrade?: OnUpgrade) =>
+  openFile(device, session, await countRepairs(device, session.businessId), onUpgrade);
+
 /** Opens the till for a session that the server has just granted, and remembers it. */
 export async function adoptSession(device: Device, session: Session, onUpgrade?: OnUpgrade): Promise<Till> {
+  // First, so that a database which turns out to be damaged can be repaired.
+  await saveSession(device, session);
   const till = await openTill(device, session, onUpgrade);
   await signedInAs.write(till.db, session.tabletId);
-  await saveSession(device, session);
   return till;
 }
 

@@ -20,6 +20,11 @@ export interface StreamRequest {
 /** All that the till needs from the device it runs on. */
 export interface Device {
   openDatabase: (name: string) => Promise<SqlConnection>;
+  deleteDatabase: (name: string) => Promise<void>;
+  /** Hears that SQLite has found a database damaged, in whichever query. */
+  onDamage?: () => void;
+  /** How many more bytes the app may store. */
+  freeBytes: () => Promise<number>;
   secrets: Secrets;
   now: () => number;
   randomBytes: (count: number) => Uint8Array;

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -7,7 +8,8 @@ import type { Device, SqlConnection, StreamRequest } from '@point-sale/till/port
 import Sqlite from 'better-sqlite3';
 
 function openSqlite(file: string, instant: boolean): SqlConnection {
-  const database = new Sqlite(file);
+  // A tablet's SQLite is not in defensive mode, which would keep a repair from reading a file that was cut short.
+  const database = new Sqlite(file).unsafeMode();
   const statements = new Map<string, Sqlite.Statement>();
   return {
     async query(sql, parameters) {
@@ -54,6 +56,8 @@ export function nodeDevice({ dir, now = Date.now, instant = false }: Options = {
   const secrets = new Map<string, string>();
   return {
     openDatabase: async (name) => openSqlite(dir ? join(dir, name) : ':memory:', instant),
+    deleteDatabase: async (name) => void (dir && (await rm(join(dir, name)))),
+    freeBytes: async () => Infinity,
     secrets: {
       get: async (key) => secrets.get(key) ?? null,
       set: async (key, value) => void secrets.set(key, value),

@@ -18,6 +18,15 @@ export function formatDocumentNumber(parts: {
   return `${parts.prefix}${parts.storeCode}-${parts.day.replaceAll('-', '')}-${parts.letters}${sequence}`;
 }
 
+/** Null for a number that no tablet gave, such as a vendor's. `head` is the prefix with the store's code. */
+export function parseDocumentNumber(number: string) {
+  const [, head, year, month, date, letters, sequence] =
+    /^(.+)-(\d{4})(\d\d)(\d\d)-([A-Z]+)(\d{4,9})$/.exec(number) ?? [];
+  return head && letters
+    ? { head, day: `${year}-${month}-${date}`, letters, sequence: Number(sequence) }
+    : null;
+}
+
 export const suggestStoreCode = (storeName: string) =>
   foldText(storeName)
     .replace(/[^a-z0-9]/g, '')

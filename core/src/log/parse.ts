@@ -23,6 +23,9 @@ export const envelope = z.object({
   data: z.custom<object>((data) => typeof data === 'object' && data !== null, 'That is not valid.'),
 });
 
+/** Checked first, because a list's own schema lists the faults of every line before it counts them. */
+const countedLines = z.object({ lines: field.atMostOneDocument(z.array(z.unknown())).optional() });
+
 const editSchemas = new Map<DefinitionKind, z.ZodType<object>>();
 
 /** Each field by its own rule. The rules that span fields are checked on the record that the edit gives. */
@@ -55,5 +58,6 @@ export function parseChange(value: unknown): LoggedChange {
   const change = field.parseOrRefuse(envelope, value) as LoggedChange;
   if (isDefinition(change)) return Object.assign(change, { data: parseDefinition(change) });
   if (change.edit) throw new Refusal('invalid', 'That record cannot be edited.');
+  field.parseOrRefuse(countedLines, change.data);
   return Object.assign(change, { data: field.parseOrRefuse(rulesOf(change.kind).schema, change.data) });
 }

@@ -7,7 +7,13 @@ export const PROTOCOL_VERSION = 2;
 export const PROTOCOL_HEADER = 'x-point-sale-protocol';
 export const HEARTBEAT_INTERVAL = 20_000;
 
-export const errorAnswer = z.object({ message: z.string() });
+/** Faults that are the server's own. A tablet keeps selling through each, and says which it is. */
+export const serverFault = z.enum(['serverFull', 'unknownTablet', 'logChanged']);
+export type ServerFault = z.infer<typeof serverFault>;
+
+export const errorAnswer = z.object({ message: z.string(), fault: serverFault.optional() });
+
+const cursor = z.string().max(300).default('');
 
 /** The first protocol's servers do not say which they speak. */
 export const healthAnswer = z.object({ status: z.literal('ok'), protocol: z.int().optional() });
@@ -19,6 +25,8 @@ export const pushRequest = z.object({
     .max(LIMITS.changesPerPush, `Send at most ${LIMITS.changesPerPush} changes at once.`),
   /** The tablet is offering what it holds to a restored server, under its account's authority. */
   restoring: z.boolean().default(false),
+  /** The last cursor that the tablet was given. If the log has lost anything since, the push gets a 409. */
+  seen: cursor,
 });
 
 const rejection = z.object({ id: z.string(), status: z.int(), reason: z.string(), code: z.string() });
@@ -49,7 +57,9 @@ export const tabletsAnswer = z.object({
 export type TabletsAnswer = z.infer<typeof tabletsAnswer>;
 
 export const pullRequest = z.object({
-  since: z.string().max(300).default(''),
+  since: cursor,
+  /** A later cursor than `since`, such as a push's. If the log has lost anything since, the pull starts over. */
+  seen: cursor,
   limit: z.coerce.number().int().min(1).max(LIMITS.changesPerPull).default(500),
   /** How many failed changes the tablet holds, for the owner's list of tablets. */
   failed: z.coerce.number().int().min(0).max(1e9).default(0),
@@ -70,6 +80,8 @@ export const pullAnswer = z.object({
   restart: z.enum(['storesChanged', 'restored']).nullable(),
   /** The stores that the account receives; null for all. */
   storeIds: z.array(z.string()).nullable(),
+  /** How many failed changes the other tablets of those stores hold. */
+  failedElsewhere: z.int(),
   serverTime: z.int(),
 });
 export type PullAnswer = z.infer<typeof pullAnswer>;

@@ -1,6 +1,8 @@
 import type { Device, StreamRequest } from '@point-sale/till/ports';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-crypto';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import EventSource from 'react-native-sse';
+import { freeBytes } from './host-storage';
 import { secrets } from './secrets';
 import { openDatabase } from './sqlite';
 
@@ -22,6 +24,8 @@ function openStream({ url, headers, onEvent, onError }: StreamRequest) {
 
 export const device: Device = {
   openDatabase,
+  deleteDatabase: (name) => deleteDatabaseAsync(name),
+  freeBytes,
   openStream,
   secrets,
   now: () => Date.now(),

@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import { create } from 'zustand';
 
 export interface HostStorage {
@@ -15,3 +16,5 @@ export const useHostStorage = create<HostStorage>(() => ({
   needsServerToStart: false,
   install: null,
 }));
+
+export const freeBytes = async () => Paths.availableDiskSpace;

@@ -15,6 +15,11 @@ export const useHostStorage = create<HostStorage>(() => ({
   install: whereToInstall(),
 }));
 
+export async function freeBytes(): Promise<number> {
+  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+  return quota - usage;
+}
+
 async function askToKeepData() {
   // Firefox asks the user, who may never answer.
   useHostStorage.setState({ mayErase: !(await navigator.storage.persisted()) });

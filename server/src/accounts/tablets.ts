@@ -15,7 +15,7 @@ import { newRefreshToken } from './refresh-tokens';
 export async function enrolTablet(trx: Database, businessId: string, accountId: string) {
   const { tabletCount, currency, pinKey } = await trx
     .updateTable('businesses')
-    .set((row) => ({ tabletCount: row('tabletCount', '+', 1) }))
+    .set((row) => ({ tabletCount: row('tabletCount', '+', row.ref('letterStep')), letterStep: 1 }))
     .where('id', '=', businessId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,5 +1,6 @@
 import { Migrator, type ColumnDataType, type Migration } from 'kysely';
 import { SetupError } from '../setup-error';
+import { addLogMarks } from './log-marks';
 import type { Database } from './tables';
 
 const createTables = (bytesType: ColumnDataType): Migration => ({
@@ -98,6 +99,7 @@ export async function migrate(db: Database, bytesType: ColumnDataType): Promise<
     '001-tables': createTables(bytesType),
     '002-record-versions': addRecordVersions,
     '003-change-links': addChangeLinks,
+    '004-log-marks': addLogMarks,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

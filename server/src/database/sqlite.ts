@@ -48,6 +48,8 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
   return {
     close: () => void database.close(),
     prepare(text) {
+      // On a full disk SQLite has rolled back already, and saying so would hide the real error.
+      if (text === 'rollback' && !database.inTransaction) return database.prepare('select 1');
       const statement = kept.get(text) ?? database.prepare(text);
       kept.delete(text);
       if (text.length <= LONGEST_KEPT) kept.set(text, statement);

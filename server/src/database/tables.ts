@@ -1,9 +1,9 @@
 import type { Role } from '@point-sale/core/access/schemas';
 import type { ChangeKind } from '@point-sale/core/log/changes';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 export interface Tables {
-  serverSettings: { key: 'signingKey' | 'rules' | 'identity'; value: string };
+  serverSettings: { key: 'signingKey' | 'rules' | 'identity' | 'refillCode' | 'lastBackupAt'; value: string };
   businesses: {
     id: string;
     currency: string;
@@ -12,6 +12,8 @@ export interface Tables {
     logEpoch: string;
     lastSeq: number;
     tabletCount: number;
+    /** What the next sign-in adds to `tabletCount`. */
+    letterStep: Generated<number>;
   };
   accounts: { businessId: string; userId: string; email: string; passwordHash: string };
   /** The latest version of each user, kept beside the log for access checks. */
@@ -26,6 +28,7 @@ export interface Tables {
     /** Null after a restore, when the server cannot know the tablet's latest token. */
     refreshHash: string | null;
     previousRefreshHash: string | null;
+    refreshCount: Generated<number>;
     signedOut: 0 | 1;
     lastSyncAt: number | null;
     failed: number;
@@ -33,6 +36,8 @@ export interface Tables {
   changes: {
     businessId: string;
     seq: number;
+    /** Random for each push, so that a log which was rolled back and grew again differs. Version 0.1 left it 0. */
+    mark: Generated<number>;
     id: string;
     kind: ChangeKind;
     subject: string;

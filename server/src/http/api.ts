@@ -6,18 +6,21 @@ import { accountRoutes } from '../accounts/routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
 import { photoRoutes } from '../photos/routes';
 import { syncRoutes } from '../sync/routes';
+import { serverFaults } from './errors';
 import type { Services } from './services';
 
 const health = {
-  summary: 'Check that the server and its database answer',
+  summary: 'Check that the server and its database answer, and that its disk has room',
   security: [],
   response: { 200: healthAnswer },
 };
 
 export const apiRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  app.addHook('onError', async (_request, _reply, error) => services.disk.noteFailure(error));
   app.get('/health', { schema: health }, async () => {
     await sql`select 1`.execute(services.engine.db);
+    if (await services.disk.isFull()) throw serverFaults.serverFull();
     return { status: 'ok' as const, protocol: PROTOCOL_VERSION };
   });
   await app.register(signInRoutes, services);

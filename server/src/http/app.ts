@@ -10,6 +10,7 @@ import { readSigningKey } from '../accounts/authenticate';
 import { createPasswordGuard } from '../accounts/passwords';
 import type { Config } from '../config';
 import type { Engine } from '../database/engine';
+import { watchDisk } from '../operating/disk';
 import { explainFailure } from '../setup-error';
 import { apiRoutes } from './api';
 import { answerError, describeInvalid } from './errors';
@@ -50,6 +51,11 @@ export async function addRoutes(app: FastifyInstance, engine: Engine, config: Co
     globalDecompression: false,
   });
   await app.register(jwt, { secret: await readSigningKey(engine.db) });
-  await app.register(apiRoutes, { engine, config, checkPassword: createPasswordGuard(config.now) });
+  await app.register(apiRoutes, {
+    engine,
+    config,
+    disk: watchDisk(config),
+    checkPassword: createPasswordGuard(config.now),
+  });
   await serveWebApp(app, config);
 }

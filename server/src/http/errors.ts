@@ -1,4 +1,6 @@
+import type { ServerFault } from '@point-sale/core/sync/api';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
+import { isDiskFull } from '../operating/disk';
 
 export class HttpError extends Error {
   constructor(
@@ -11,6 +13,22 @@ export class HttpError extends Error {
 }
 
 export const signedOut = () => new HttpError(401, 'This tablet is signed out. Sign in again.');
+
+class NamedFault extends HttpError {
+  constructor(
+    readonly fault: ServerFault,
+    statusCode: number,
+    message: string,
+  ) {
+    super(statusCode, message);
+  }
+}
+
+export const serverFaults: Record<ServerFault, () => NamedFault> = {
+  serverFull: () => new NamedFault('serverFull', 507, "The server's disk is full. Free some space on it."),
+  unknownTablet: () => new NamedFault('unknownTablet', 401, 'This server has no record of this tablet.'),
+  logChanged: () => new NamedFault('logChanged', 409, 'The server has lost some of its records. Pull first.'),
+};
 
 export const aboutField = (field: string | undefined, message: string) =>
   field ? `${field}: ${message}` : message;
@@ -32,6 +50,11 @@ function messageOf(error: FastifyError, { routeOptions }: FastifyRequest): strin
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  if (isDiskFull(error)) request.log.error({ err: error }, 'the disk is full, so nothing can be saved');
+  const named = isDiskFull(error) ? serverFaults.serverFull() : error;
+  if (named instanceof NamedFault)
+    return reply.code(named.statusCode).send({ message: named.message, fault: named.fault });
+
   const status = error.statusCode ?? 500;
   if (status >= 500) {
     request.log.error({ err: error }, 'call failed');

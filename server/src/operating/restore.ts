@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -27,15 +26,10 @@ function requireWholeBackup(file: string) {
   }
 }
 
-/** Tablets have moved on since the backup: they hold later cursors, later tokens and later letters. */
+/** Tablets have moved on since the backup: they hold later cursors and later tokens. */
 const startNewEpoch = (backup: Engine) =>
   backup.transaction(async (trx) => {
-    // A random leap, so that restoring one backup twice does not hand out the same letters twice.
-    const leap = randomInt(20_000, 400_000);
-    await trx
-      .updateTable('businesses')
-      .set((row) => ({ logEpoch: newLogEpoch(), tabletCount: row('tabletCount', '+', leap) }))
-      .execute();
+    await trx.updateTable('businesses').set({ logEpoch: newLogEpoch() }).execute();
     await trx.updateTable('tablets').set({ refreshHash: null, previousRefreshHash: null }).execute();
   });
 

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { inBatches } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
 import { subjectOf, subjectsJoinedBy } from '@point-sale/core/log/kinds';
@@ -25,11 +26,12 @@ export const lockLog = (trx: Database, businessId: string, adding = 0) =>
     .executeTakeFirstOrThrow();
 
 /** A ledger entry is followed by its digest, the row that managers of other stores get in its place. */
-function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sender) {
+function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sender, mark: number) {
   const row = (id: string, subject: string, content: LoggedChange) => {
     const body = toStoredText(content);
     return {
       businessId,
+      mark,
       id,
       kind: content.kind,
       subject,
@@ -51,7 +53,8 @@ function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sende
 
 /** Numbers come from the counter row, which leaves no gaps for a pull to skip. Returns the last. */
 export async function appendToLog(trx: Database, sender: Sender, changes: LoggedChange[]) {
-  const rows = changes.flatMap((change) => rowsOf(change, sender));
+  const mark = randomInt(1, 2 ** 31);
+  const rows = changes.flatMap((change) => rowsOf(change, sender, mark));
   const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
   const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
   for (const batch of inBatches(numbered, ROWS_PER_INSERT))

@@ -1,21 +1,16 @@
+import { shareAStore } from '@point-sale/core/access/permissions';
 import { LIMITS } from '@point-sale/core/limits';
 import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
-import { mayHaveAccount, type Caller } from '../accounts/caller';
+import { mayHaveAccount, signedInTablets, type Caller } from '../accounts/caller';
 import { receivedStoreIds, toMember } from '../accounts/members';
 import { inScope } from '../database/engine';
 import type { Database } from '../database/tables';
 import { signedOut } from '../http/errors';
 import type { Services } from '../http/services';
-import { readCursor, storesDigest, writeCursor, type Cursor } from './cursor';
+import { compareWithLog, readCursor, readSeen, storesDigest, writeCursor, type Cursor } from './cursor';
 
 /** How much of the log one page looks through, however little of it is for this tablet. */
 const LONGEST_SCAN = 20_000;
-
-function whyRestart(given: Cursor | null, start: Cursor): PullAnswer['restart'] {
-  if (!given) return null;
-  if (given.epoch !== start.epoch || given.seq > start.startedAt) return 'restored';
-  return given.stores === start.stores ? null : 'storesChanged';
-}
 
 const visibleTo = (trx: Database, { businessId }: Caller) =>
   trx.selectFrom('visibleChanges').where('businessId', '=', businessId);
@@ -63,11 +58,22 @@ async function readOwnIds(trx: Database, caller: Caller, after: number, upTo: nu
   return rows.map(({ id }) => id);
 }
 
-/** Returns the answer as JSON text: the stored changes are spliced in without being parsed. */
+async function countFailedElsewhere(trx: Database, { businessId, tabletId, account }: Caller) {
+  const others = await signedInTablets(trx)
+    .where('tablets.businessId', '=', businessId)
+    .where('tablets.id', '!=', tabletId)
+    .where('failed', '>', 0)
+    .execute();
+  return others
+    .filter((row) => mayHaveAccount(toMember(row)) && shareAStore(account, toMember(row)))
+    .reduce((count, { failed }) => count + failed, 0);
+}
+
+/** The answer is JSON text: the stored changes are spliced in without being parsed. */
 export function pullChanges(
   { engine, config }: Services,
   caller: Caller,
-  { since, limit, own }: PullRequest,
+  { since, seen, limit, own }: PullRequest,
 ) {
   async function answer(trx: Database) {
     // The account is read again, so that the cursor describes the very rules that filtered the page.
@@ -80,9 +86,13 @@ export function pullChanges(
       .executeTakeFirstOrThrow();
     const account = toMember(member);
     if (!mayHaveAccount(account)) throw signedOut();
-    const start: Cursor = { epoch: logEpoch, stores: storesDigest(account), startedAt: lastSeq, seq: 0 };
     const given = readCursor(since);
-    const restart = whyRestart(given, start);
+    const cursors = readSeen(seen).concat(given ?? []);
+    const { logEnd, hasLost } = await compareWithLog(trx, caller.businessId, { logEpoch, lastSeq }, cursors);
+    await engine.enter(trx, caller);
+
+    const start: Cursor = { ...logEnd, stores: storesDigest(account), startedAt: lastSeq, seq: 0 };
+    const restart = hasLost ? 'restored' : given && given.stores !== start.stores ? 'storesChanged' : null;
     const from = given && !restart ? given : start;
     const storeIds = receivedStoreIds(account);
 
@@ -95,14 +105,16 @@ export function pullChanges(
     );
     const pins = storeIds ? await readSkippedPins(trx, caller, rows, from.seq) : [];
     const page: Omit<PullAnswer, 'changes'> = {
-      cursor: writeCursor({ ...from, seq }),
+      cursor: writeCursor({ ...from, ...logEnd, seq }),
       remaining: lastSeq - seq,
       ownIds: own ? [] : await readOwnIds(trx, caller, Math.max(from.seq, from.startedAt), seq),
       restart,
       storeIds,
+      failedElsewhere: await countFailedElsewhere(trx, caller),
       serverTime: config.now(),
     };
-    return `{"changes":[${[...pins, ...rows].map(({ body }) => body).join()}],${JSON.stringify(page).slice(1)}`;
+    const changes = [...pins, ...rows].map(({ body }) => body).join();
+    return { hasLost, text: `{"changes":[${changes}],${JSON.stringify(page).slice(1)}` };
   }
-  return inScope(engine, caller, answer, { snapshot: true });
+  return inScope(engine, { businessId: caller.businessId, accountId: null }, answer, { snapshot: true });
 }

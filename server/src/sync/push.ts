@@ -8,9 +8,9 @@ import type { Caller } from '../accounts/caller';
 import { saveMember } from '../accounts/members';
 import { inScope, type Engine } from '../database/engine';
 import type { Database } from '../database/tables';
-import { aboutField } from '../http/errors';
+import { aboutField, serverFaults } from '../http/errors';
 import { prepareAdmission, type Admitted } from './admission';
-import { storesDigest, writeCursor } from './cursor';
+import { compareWithLog, readSeen, storesDigest, writeCursor } from './cursor';
 import { appendToLog, lockLog, type Sender } from './log';
 import { saveRecordVersions } from './subjects';
 
@@ -47,7 +47,7 @@ async function writeAdmitted(trx: Database, sender: Sender, admitted: Admitted[]
 export async function pushChanges(
   engine: Engine,
   caller: Caller,
-  offer: { changes: { id: string }[]; restoring: boolean },
+  offer: { changes: { id: string }[]; restoring: boolean; seen: string },
   log: FastifyBaseLogger,
 ): Promise<PushAnswer> {
   const { businessId, tabletId, accountId } = caller;
@@ -69,6 +69,8 @@ export async function pushChanges(
   // The checks read the whole business, since an id or a subject may be taken in another store.
   const cursor = await inScope(engine, { businessId, accountId: null }, async (trx) => {
     const { currency, logEpoch, lastSeq } = await lockLog(trx, businessId);
+    const before = await compareWithLog(trx, businessId, { logEpoch, lastSeq }, readSeen(offer.seen));
+    if (before.hasLost) throw serverFaults.logChanged();
     const admit = await prepareAdmission(trx, { ...sender, accountId, currency }, changes);
     const admitted = sift(changes, (change) => {
       const fresh = admit(change);
@@ -82,7 +84,10 @@ export async function pushChanges(
       await engine.publish(trx, { businessId, topic: 'access', byTabletId: tabletId });
     }
     if (seq > lastSeq) await engine.publish(trx, { businessId, topic: 'changes', byTabletId: tabletId });
-    return writeCursor({ epoch: logEpoch, stores: storesDigest(caller.account), startedAt: seq, seq });
+
+    await engine.enter(trx, { businessId, accountId: null });
+    const { logEnd } = await compareWithLog(trx, businessId, { logEpoch, lastSeq: seq }, []);
+    return writeCursor({ ...logEnd, stores: storesDigest(caller.account), startedAt: seq, seq });
   });
 
   if (rejected.length > 0) {

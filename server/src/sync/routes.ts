@@ -10,6 +10,8 @@ import {
 } from '@point-sale/core/sync/api';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { protocolOf } from '../accounts/authenticate';
+import type { Caller } from '../accounts/caller';
+import { leapOverLetters } from '../accounts/letters';
 import { noteSync } from '../accounts/tablets';
 import { HttpError } from '../http/errors';
 import { queueCalls } from '../http/queue';
@@ -17,6 +19,7 @@ import type { Services } from '../http/services';
 import { streamEvents } from './events';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+import { refuseDenseBodies } from './push-body';
 
 const CALLS_AT_ONCE = 4;
 
@@ -31,7 +34,15 @@ const schemas = {
 };
 
 export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
-  const { engine, config } = services;
+  const { engine, config, disk } = services;
+  refuseDenseBodies(app);
+
+  /** The other tablets show how many failed changes this one holds, so they hear when that changes. */
+  async function notePull(caller: Caller, failed: number) {
+    await noteSync(engine.db, caller, failed, config.now());
+    const news = { businessId: caller.businessId, topic: 'changes', byTabletId: caller.tabletId } as const;
+    if (failed !== caller.failed) await engine.publish(engine.db, news);
+  }
 
   app.post(
     '/sync/push',
@@ -43,6 +54,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
     },
     async ({ caller, body, log }, reply) => {
       const answer = await pushChanges(engine, caller, body, log);
+      if (answer.accepted.length > 0) disk.noteWrite();
       const refusedAll = answer.accepted.length === 0 && answer.rejected.length > 0;
       return reply.code(refusedAll ? 403 : 200).send(answer);
     },
@@ -55,16 +67,22 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
       const { caller, query, log } = request;
 
       // A full disk must not keep tablets from reading.
-      await noteSync(engine.db, caller, query.failed, config.now()).catch((err: unknown) =>
-        log.error({ err }, 'the time of a sync could not be saved'),
-      );
+      const carryOn = (err: unknown) => log.error({ err }, 'a sync could not be noted');
+      await notePull(caller, query.failed).catch(carryOn);
       // An older tablet's pushes are taken, but it would drop the kinds and fields that it does not know.
       if (protocolOf(request) < PROTOCOL_VERSION)
         throw new HttpError(426, 'Update the app on this tablet to sync again.');
 
-      const page = await pullChanges(services, caller, query);
+      const { hasLost, text } = await pullChanges(services, caller, query);
+      if (hasLost) {
+        log.warn(
+          { req: request },
+          'a tablet may hold records that this database has lost, and will send them',
+        );
+        await leapOverLetters(engine.db, caller.businessId).catch(carryOn);
+      }
       // Fastify sends text as it is, so the page reaches the tablet as the answer that it spells.
-      return reply.type('application/json').send(page as unknown as PullAnswer);
+      return reply.type('application/json').send(text as unknown as PullAnswer);
     },
   );
 

@@ -8,6 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 import type { SqlConnection } from '../ports';
+import { DatabaseDamaged, nameFault } from './faults';
 import type { Database, Tables } from './tables';
 
 /** One connection behind one queue, so that nothing can run inside another caller's transaction. */
@@ -57,7 +58,7 @@ const databaseOn = (driver: Driver) =>
     },
   });
 
-export async function connect(sqlite: SqlConnection): Promise<Database> {
+async function configure(sqlite: SqlConnection): Promise<void> {
   // Each page is one call to the file system, which is slow in a browser, and a sale alone is about 2 KB.
   await sqlite.query('pragma page_size = 16384', []);
   await sqlite.query('pragma journal_mode = WAL', []);
@@ -68,5 +69,21 @@ export async function connect(sqlite: SqlConnection): Promise<Database> {
   await sqlite.query('pragma cache_size = -64000', []);
   // Otherwise each bulk statement copies the pages that it changes to a file, in case it alone must be undone.
   await sqlite.query('pragma temp_store = MEMORY', []);
+}
+
+export async function connect(opened: SqlConnection, onDamage?: () => void): Promise<Database> {
+  const sqlite: SqlConnection = {
+    close: () => opened.close(),
+    query: (sql, parameters) =>
+      opened.query(sql, parameters).catch((error: unknown) => {
+        const fault = nameFault(error);
+        if (fault instanceof DatabaseDamaged) onDamage?.();
+        throw fault;
+      }),
+  };
+  await configure(sqlite).catch(async (error: unknown) => {
+    await sqlite.close();
+    throw error;
+  });
   return databaseOn(queuedDriver(sqlite));
 }

@@ -1,3 +1,4 @@
+import { Refusal } from '@point-sale/core/refusal';
 import { sql } from 'kysely';
 import { logAndCatalog } from './migrations/001-log-and-catalog';
 import { sales } from './migrations/002-sales';
@@ -15,7 +16,8 @@ export const FORMAT_VERSION = migrations.length;
 export async function migrate(db: Database): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
-  if (version > FORMAT_VERSION) throw new Error('This data was saved by a newer version. Update the app.');
+  if (version > FORMAT_VERSION)
+    throw new Refusal('newerFormat', 'This data was saved by a newer version. Update the app.');
   if (version === FORMAT_VERSION) return;
 
   await db.transaction().execute(async (trx) => {

@@ -1,12 +1,11 @@
-import { formatDocumentNumber } from '@point-sale/core/business/numbering';
 import { LAST_INSTANT, parseOrRefuse } from '@point-sale/core/fields';
 import type { ChangeKind, DataOf, DefinitionKind, LoggedChange } from '@point-sale/core/log/changes';
 import { changedFields, editBetween } from '@point-sale/core/log/edits';
 import { kinds, rulesOf } from '@point-sale/core/log/kinds';
 import { parseChange } from '@point-sale/core/log/parse';
-import { localValue } from '../database/local-values';
 import type { Database } from '../database/tables';
 import { inSlices } from '../log/slices';
+import { rememberNumbers, takeNumber } from '../sync/numbers';
 import { commitChanges } from './commit';
 import { readWorkplace, type Operator, type Workplace } from './operator';
 
@@ -41,7 +40,7 @@ type Work<T> = (writer: Writer) => T | Promise<T>;
 
 async function writeWithin<T>(db: Database, operator: Operator, work: Work<T>) {
   const { till, userId, storeId } = operator;
-  const { tabletId, letters } = till.session;
+  const { tabletId } = till.session;
   const changes: LoggedChange[] = [];
   const workplace = await readWorkplace(operator, db);
   function add(content: { kind: ChangeKind; data: object; edit?: object }, options: RecordOptions = {}) {
@@ -73,13 +72,8 @@ async function writeWithin<T>(db: Database, operator: Operator, work: Work<T>) {
       if (data) add({ kind, data, edit: { creationId: null } }, options);
       return edited;
     },
-    async nextNumber(prefix = '') {
-      const { store, day } = workplace;
-      const counter = localValue<number>(`sequence:${prefix}${store.code}:${day}:${letters}`);
-      const sequence = ((await counter.read(db)) ?? 0) + 1;
-      await counter.write(db, sequence);
-      return formatDocumentNumber({ prefix, storeCode: store.code, day, letters, sequence });
-    },
+    nextNumber: (prefix = '') =>
+      takeNumber(db, till, { prefix, storeCode: workplace.store.code, day: workplace.day }),
   };
   const outcome = await work(writer);
   await commitChanges(db, till, workplace.users, changes);
@@ -93,6 +87,7 @@ async function writeWithin<T>(db: Database, operator: Operator, work: Work<T>) {
 export async function write<T>(operator: Operator, work: Work<T>): Promise<T> {
   const { till } = operator;
   const { outcome, changes } = await till.db.transaction().execute((db) => writeWithin(db, operator, work));
+  rememberNumbers(till, changes);
   if (changes.length > 0) till.announce('local');
   return outcome;
 }

@@ -1,12 +1,13 @@
 import { byId } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
-import { fromStored } from '@point-sale/core/log/stored';
+import { fromStored, toStoredText } from '@point-sale/core/log/stored';
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { applyChanges, markRestored } from '../log/changes';
 import { inSlices } from '../log/slices';
-import { writePullProgress, type PullProgress } from './pull-progress';
+import { noteNumbersUsed } from './numbers';
+import { writeLastCursor, writePullProgress, type PullProgress } from './pull-progress';
 import { confirmClock } from './clock';
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import type { Round } from './round';
@@ -35,13 +36,13 @@ async function withoutHeld(trx: Database, changes: LoggedChange[]): Promise<Logg
   await markRestored(trx, ids);
   const rows = await trx
     .selectFrom('changes')
-    .select(['id', 'kind'])
+    .select(['id', 'body'])
     .where('id', 'in', anyOf(ids))
     .where((row) => row.and({ state: 'synced', counts: 1 }))
     .execute();
-  // A ledger digest has the id of the change that it replaces.
+  // An id is not enough: a ledger digest has that of the change that it replaces, and a repair may have saved a garbled copy.
   const held = byId(rows);
-  return changes.filter(({ id, kind }) => held.get(id)?.kind !== kind);
+  return changes.filter((change) => held.get(change.id)?.body !== toStoredText(change));
 }
 
 export async function applyPage(round: Round, before: PullProgress, { page, clockError }: Fetched) {
@@ -55,6 +56,8 @@ export async function applyPage(round: Round, before: PullProgress, { page, cloc
   // The cursor moves with the page's last slice. After a power cut the earlier ones are applied again, which does no harm.
   async function applySlice(trx: Database, changes: LoggedChange[], isLast: boolean) {
     await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till);
+    await noteNumbersUsed(trx, till, changes);
+    await writeLastCursor(trx, page.cursor);
     if (!isLast) return;
     await writePullProgress(trx, progress);
     if (page.remaining === 0) await confirmClock(trx, clockError, now);

@@ -28,8 +28,11 @@ function createClient(till: Till): ServerClient {
       },
     );
     const session = { ...till.session, ...renewed };
-    await saveSession(till.device, session);
-    till.session = session;
+    // On a full disk the stored refresh token stays in use. It is good until its successor is used.
+    till.session = await saveSession(till.device, session).then(
+      () => session,
+      () => ({ ...till.session, accessToken: renewed.accessToken }),
+    );
   }
 
   http.interceptors.request.use((request) => {

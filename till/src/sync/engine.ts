@@ -2,32 +2,20 @@ import type { PullAnswer } from '@point-sale/core/sync/api';
 import { createStore } from 'zustand/vanilla';
 import type { Till } from '../till';
 import { backoffDelay } from './backoff';
-import { requireCurrentServer, ServerOutdated } from './protocol';
-import { readPullProgress, type PullProgress } from './pull-progress';
-import { checkClock, type ClockWarning } from './clock';
-import { Outage, ServerRefusal } from './http';
+import { requireCurrentServer } from './protocol';
+import { readPullProgress } from './pull-progress';
+import { checkClock } from './clock';
+import { passOver } from './http';
 import { watchServer } from './live-updates';
 import { countUnsynced } from './outbox';
 import { pullChanges } from './pull';
 import { pushPending } from './push';
-import { finishRecovery } from './recovery';
+import { countUnrestored, finishRecovery } from './recovery';
 import { startRound, type RoundOptions } from './round';
+import { connectionAfter, statusAt, statusAtStart, type SyncStatus } from './status';
 
-export interface SyncStatus {
-  connection: 'connecting' | 'online' | 'offline' | 'error' | 'appOutdated' | 'serverOutdated' | 'signedOut';
-  /** Why the connection is `error`, such as a full disk. */
-  error: unknown;
-  pending: number;
-  failed: number;
-  /** Changes still to come in the current pull. */
-  remaining: number;
-  /** How much of the current pull is done, from 0 to 1. It carries on after a restart. */
-  progress: number;
-  lastSyncAt: number | null;
-  /** How far this tablet's clock is ahead of the server's. */
-  clockError: number;
-  clockWarning: ClockWarning | null;
-}
+/** Weeks of a busy shop's sales, so that there is time to act. */
+const LOW_ON_SPACE = 100 * 2 ** 20;
 
 export type SyncEngine = ReturnType<typeof startSync>;
 
@@ -36,9 +24,13 @@ async function runRound(till: Till, options: RoundOptions): Promise<void> {
   try {
     await requireCurrentServer(round);
     // While recovering, what the server lost goes first: the outbox may build on it.
-    if (!(await readPullProgress(round.db)).recovering) await pushPending(round);
+    const { recovering } = await readPullProgress(round.db);
+    // A log that has changed makes the pull start over. A server with no room for the push can still be read.
+    const pushing = recovering ? null : pushPending(round).catch(passOver('logChanged'));
+    await pushing?.catch(passOver('serverFull'));
     for (let progress; (progress = await pullChanges(round)).recovering;)
-      await finishRecovery(round, progress);
+      await finishRecovery(round, progress).catch(passOver('logChanged'));
+    await pushing;
   } finally {
     round.announce();
   }
@@ -47,32 +39,9 @@ async function runRound(till: Till, options: RoundOptions): Promise<void> {
 /** Pushes and pulls once. Not for a till whose engine is running: that has `syncNow`. */
 export const syncOnce = (till: Till, onPage?: (page: PullAnswer) => void) => runRound(till, { onPage });
 
-function connectionAfter(error: unknown): SyncStatus['connection'] {
-  if (error instanceof Outage) return 'offline';
-  if (error instanceof ServerOutdated) return 'serverOutdated';
-  const status = error instanceof ServerRefusal ? error.status : null;
-  return status === 401 ? 'signedOut' : status === 426 ? 'appOutdated' : 'error';
-}
-
-const statusAt = ({ remaining, total, syncedAt }: PullProgress) => ({
-  remaining,
-  progress: remaining > 0 ? 1 - remaining / total : Number(syncedAt !== null),
-  lastSyncAt: syncedAt,
-});
-
 /** Keeps the till in step with the server, in the background, until stopped. */
 export function startSync(till: Till) {
-  const status = createStore<SyncStatus>(() => ({
-    connection: 'connecting',
-    error: null,
-    pending: 0,
-    failed: 0,
-    remaining: 0,
-    progress: 0,
-    lastSyncAt: null,
-    clockError: 0,
-    clockWarning: null,
-  }));
+  const status = createStore<SyncStatus>(() => statusAtStart);
   const { db } = till;
   const stopping = new AbortController();
   let running: Promise<void> | null = null;
@@ -82,13 +51,19 @@ export function startSync(till: Till) {
 
   async function readStatus() {
     const clockWarning = await checkClock(db, status.getState().clockError, till.device.now());
-    status.setState({ clockWarning, ...statusAt(await readPullProgress(db)), ...(await countUnsynced(db)) });
+    const progress = await readPullProgress(db);
+    const unrestored = progress.recovering ? 0 : await countUnrestored(db);
+    status.setState({ clockWarning, unrestored, ...statusAt(progress), ...(await countUnsynced(db)) });
   }
   const refreshStatus = () =>
     readStatus().catch((error: unknown) => status.setState({ connection: 'error', error }));
 
   async function attempt() {
     const wasFailing = failures > 0;
+    till.device.freeBytes().then(
+      (free) => status.setState({ lowOnSpace: free < LOW_ON_SPACE }),
+      () => {},
+    );
     try {
       await runRound(till, {
         signal: stopping.signal,
@@ -96,8 +71,8 @@ export function startSync(till: Till) {
           failures = 0;
           status.setState({ connection: 'online' });
         },
-        onPage: (_, progress, clockError) =>
-          status.setState({ connection: 'online', clockError, ...statusAt(progress) }),
+        onPage: ({ failedElsewhere }, progress, clockError) =>
+          status.setState({ connection: 'online', failedElsewhere, clockError, ...statusAt(progress) }),
       });
       failures = 0;
       live.serverAnswered(wasFailing);

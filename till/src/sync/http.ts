@@ -1,16 +1,28 @@
 import { Refusal } from '@point-sale/core/refusal';
-import { errorAnswer, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
+import { errorAnswer, PROTOCOL_HEADER, PROTOCOL_VERSION, type ServerFault } from '@point-sale/core/sync/api';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
 const TIMEOUT = 30_000;
 
-/** The server could not be reached, or what answered was not the server. Try again later. */
+const outages: Record<ServerFault | 'outage', string> = {
+  outage: 'Cannot reach the server. Check the connection and try again.',
+  serverFull: "The server's disk is full. Free some space on it and try again.",
+  unknownTablet: 'The server has lost its record of this tablet. Open Settings, then Sync.',
+  logChanged: 'The server has lost some of its records. Sync, then try again.',
+};
+
+/** The server could not be reached, what answered was not the server, or it has a fault of its own. Try again later. */
 export class Outage extends Refusal {
-  constructor() {
-    super('outage', 'Cannot reach the server. Check the connection and try again.');
+  constructor(readonly fault?: ServerFault) {
+    super(fault ?? 'outage', outages[fault ?? 'outage']);
   }
 }
+
+/** For `catch`: lets one fault of the server pass. */
+export const passOver = (fault: ServerFault) => (error: unknown) => {
+  if (!(error instanceof Outage && error.fault === fault)) throw error;
+};
 
 /** The server answered 4xx, with its own message. */
 export class ServerRefusal extends Refusal {
@@ -39,9 +51,9 @@ export async function callServer<T extends z.ZodType>(
   const { status, data } = await http.request<unknown>(request).catch((error: unknown) => {
     throw axios.isAxiosError(error) ? new Outage() : error;
   });
-  if (status >= 500) throw new Outage();
+  const refusal = status >= 400 ? errorAnswer.safeParse(data).data : undefined;
+  if (status >= 500 || refusal?.fault) throw new Outage(refusal?.fault);
   const expected = answer.safeParse(data);
   if (expected.success) return expected.data;
-  const refusal = errorAnswer.safeParse(data);
-  throw status >= 400 && refusal.success ? new ServerRefusal(status, refusal.data.message) : new Outage();
+  throw refusal ? new ServerRefusal(status, refusal.message) : new Outage();
 }

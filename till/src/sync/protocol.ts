@@ -1,5 +1,6 @@
 import { Refusal } from '@point-sale/core/refusal';
 import { healthAnswer, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
+import { passOver } from './http';
 import type { Round } from './round';
 
 export class ServerOutdated extends Refusal {
@@ -10,6 +11,7 @@ export class ServerOutdated extends Refusal {
 
 /** An older server would take this tablet's changes and drop what it does not know, so it is sent nothing. */
 export async function requireCurrentServer(round: Round): Promise<void> {
-  const { protocol = 1 } = await round.call({ url: '/health' }, healthAnswer);
-  if (protocol < PROTOCOL_VERSION) throw new ServerOutdated();
+  // A server that can say that its disk is full refuses a newer tablet by itself, and can still be read.
+  const health = await round.call({ url: '/health' }, healthAnswer).catch(passOver('serverFull'));
+  if (health && (health.protocol ?? 1) < PROTOCOL_VERSION) throw new ServerOutdated();
 }

@@ -29,5 +29,21 @@ const start: PullProgress = {
 export const readPullProgress = async (db: Database) => (await stored.read(db)) ?? start;
 export const writePullProgress = stored.write;
 
+/**
+ * The last cursor that the server gave, in a push's answer or a pull's. It is saved with every change that becomes
+ * synced, and sent with the next call, so that the server can tell whether it still has them all.
+ */
+const lastCursor = localValue<string>('lastCursor');
+
+export const readLastCursor = async (db: Database) =>
+  (await lastCursor.read(db)) ?? (await readPullProgress(db)).cursor;
+export const writeLastCursor = lastCursor.write;
+
+/** Makes the next sync pull everything again, and offer whatever the server lacks. */
+export async function startSyncOver(db: Database, syncedAt: number | null): Promise<void> {
+  await writePullProgress(db, { ...start, syncedAt, recovering: true });
+  await writeLastCursor(db, 'unknown');
+}
+
 /** Until then the tablet holds only the oldest part of the shop's records, and should not open for selling. */
 export const hasFinishedFirstSync = async (till: Till) => (await readPullProgress(till.db)).syncedAt !== null;

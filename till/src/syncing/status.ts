@@ -1,8 +1,10 @@
 // What the app may use of the sync machinery.
 
+export { nameFault } from '../database/faults';
 export { topics, type Topic } from '../log/news';
 export { setAttention } from '../log/slices';
 export type { ClockWarning } from '../sync/clock';
-export { startSync, type SyncEngine, type SyncStatus } from '../sync/engine';
+export { startSync, type SyncEngine } from '../sync/engine';
 export { countUnsynced } from '../sync/outbox';
 export { hasFinishedFirstSync } from '../sync/pull-progress';
+export type { SyncStatus } from '../sync/status';

@@ -78,7 +78,14 @@ export function fakeServer() {
     const page = { changes, cursor: String(cursor), remaining: server.records.length - cursor };
     return {
       status: 200,
-      data: { ...page, ownIds: [], restart: null, storeIds: null, serverTime: Date.now() },
+      data: {
+        ...page,
+        ownIds: [],
+        failedElsewhere: 0,
+        restart: null,
+        storeIds: null,
+        serverTime: Date.now(),
+      },
     };
   }
 
