@@ -126,7 +126,7 @@ test.each([
 ])('%s prints the whole receipt and is let go', async (_, traits) => {
   Object.assign(device, traits);
   expect(await print(60)).toBe('printed');
-  expect(readPaper(device.bytes)).toEqual({ lines: paper, cuts: 1, codePages: [0] });
+  expect(readPaper(device.bytes)).toEqual({ lines: paper, cuts: 1, qrCodes: [], codePages: [0] });
   expect(device.connected).toBe(false);
   expect(device.renamed).toBeUndefined();
 });

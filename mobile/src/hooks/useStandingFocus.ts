@@ -1,18 +1,22 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { OwnLayer } from '@/components/ui/Overlay';
 import { onFocusAstray } from '@/platform/keyboard';
 import { useFeedback } from '@/stores/feedback';
 import { useSession } from '@/stores/session';
 
 /**
- * Props that keep a screen's main field ready for a scanner or a keyboard while nothing covers it.
+ * Props that keep a screen's or an overlay's main field ready for a scanner or a keyboard while nothing covers it.
  * The on-screen keyboard stays down until the field is touched.
  */
 export function useStandingFocus() {
   const ref = useRef<TextInput>(null);
   const [touched, setTouched] = useState(false);
-  const covered = useFeedback(({ layers, question }) => layers.length > 0 || question !== null);
+  const ownLayer = use(OwnLayer);
+  const covered = useFeedback(
+    ({ layers, question }) => layers.some((layer) => layer > ownLayer) || question !== null,
+  );
   const locked = useSession((session) => session.locked);
   const inFront = useIsFocused() && !covered && !locked;
 

@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 import { errorText } from '@/lib/errors';
+import { i18n } from '@/lib/i18n';
+
+export const DOUBLE_TAP_TIME = 350;
 
 export interface Notice {
   text: string;
@@ -26,6 +29,8 @@ interface Feedback {
   layers: number[];
   /** Of the screen in front. A notice stays above it, since it holds the main button and such figures as the change. */
   footerHeight: number;
+  /** Taps reach nothing, because a list has just moved under the finger. */
+  shielded: boolean;
 }
 
 export const useFeedback = create<Feedback>(() => ({
@@ -33,6 +38,7 @@ export const useFeedback = create<Feedback>(() => ({
   question: null,
   layers: [],
   footerHeight: 0,
+  shielded: false,
 }));
 
 /** A snackbar, for when nothing needs deciding. */
@@ -40,6 +46,18 @@ export const notify = (text: string, action?: Notice['action']) =>
   useFeedback.setState({ notice: { text, action } });
 
 export const notifyError = (error: unknown) => notify(errorText(error));
+
+/** For every list's bin. The second half of a double tap does not reach the row that moves up, and Undo is offered. */
+export function removeWithUndo(
+  notice: string,
+  { remove, undo }: { remove: () => void; undo: () => void },
+): void {
+  if (useFeedback.getState().shielded) return;
+  remove();
+  useFeedback.setState({ shielded: true });
+  setTimeout(() => useFeedback.setState({ shielded: false }), DOUBLE_TAP_TIME);
+  notify(notice, { label: i18n.t('Undo'), onPress: undo });
+}
 
 export const confirm = (question: Question) =>
   new Promise<boolean>((resolve) => {

@@ -16,6 +16,10 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true],
   isLoaded: () => true,
 }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play: jest.fn() })),
+}));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),

@@ -51,6 +51,7 @@ export function encodeReceipt({ rows }: Receipt, paper: PaperWidth): Uint8Array 
   for (const row of rows) {
     if (row.kind === 'rule') encoder.line('-'.repeat(columns));
     else if (row.kind === 'pair') addPair(encoder, row, columns);
+    else if (row.kind === 'code') encoder.newline().align('center').qrcode(row.text).align('left');
     else {
       const isTitle = row.kind === 'title';
       encoder

@@ -24,7 +24,8 @@ export interface PairRow {
   style?: 'total' | 'detail';
 }
 
-export type ReceiptRow = { kind: 'title' | 'centered'; text: string } | { kind: 'rule' } | PairRow;
+/** A `code` is drawn as a QR code, which Sales History finds the receipt by. */
+export type ReceiptRow = { kind: 'title' | 'centered' | 'code'; text: string } | { kind: 'rule' } | PairRow;
 
 /** What the preview, the PDF and the printer all draw. It is made from stored figures alone. */
 export interface Receipt {
@@ -34,6 +35,7 @@ export interface Receipt {
 
 const rule: ReceiptRow = { kind: 'rule' };
 const title = (text: string): ReceiptRow => ({ kind: 'title', text });
+const code = (text: string): ReceiptRow => ({ kind: 'code', text });
 const pair = (label: string, value = '', style?: PairRow['style']): PairRow => ({
   kind: 'pair',
   label,
@@ -141,6 +143,7 @@ export function saleReceipt(change: ChangeOf<'sale'>, wording: Wording, { voided
     ),
     ...when(given, pair(t('Change'), formats.amount(given))),
     ...closingRows(sale, rates, wording),
+    code(sale.number),
   ];
   return { number: sale.number, rows };
 }
@@ -170,6 +173,7 @@ export function refundReceipt(change: ChangeOf<'refund'>, wording: Wording): Rec
     ),
     ...centered(refund.reason),
     ...closingRows(refund, rates, wording),
+    code(refund.number),
   ];
   return { number: refund.number, rows };
 }

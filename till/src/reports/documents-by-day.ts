@@ -1,4 +1,5 @@
 import type { ChangeOf } from '@point-sale/core/log/changes';
+import { fromStoredRow } from '@point-sale/core/log/stored';
 import type { SaleStatus } from '@point-sale/core/sales/schemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/tables';
@@ -27,7 +28,10 @@ export async function* documentsOn<Kind extends keyof typeof tables>(
       select body, ${status} as status from ${sql.table(tables[kind])} as listed cross join changes using (id)
       where listed.storeId = ${storeId} and day = ${day} and (at, listed.id) > (${after.at}, ${after.id}) and ${only}
       order by at, listed.id limit ${PAGE}`.execute(db);
-    const page = rows.map(({ body, status }) => ({ change: JSON.parse(body) as ChangeOf<Kind>, status }));
+    const page = rows.map(({ body, status }) => ({
+      change: fromStoredRow({ body }) as ChangeOf<Kind>,
+      status,
+    }));
     const last = page.at(-1);
     if (!last) return;
     yield page;

@@ -2,7 +2,7 @@ import * as field from '@point-sale/core/fields';
 import { changeLine, type Cart, type CartLine } from '@point-sale/core/sales/cart';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { NumberField, TextField } from '@/components/form/Fields';
+import { NumberField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { Button } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
@@ -10,7 +10,7 @@ import { typedNumber, useZodForm } from '@/hooks/useZodForm';
 import { DiscountFields, discountText, typedDiscount } from './DiscountFields';
 import type { CartEdit } from './useApproval';
 
-interface EditorProps {
+export interface EditorProps {
   onEdit: (edit: CartEdit) => void;
   onClose: () => void;
 }
@@ -55,26 +55,6 @@ export function DiscountSheet({ cart, onEdit, onClose }: EditorProps & { cart: C
       <DiscountFields form={form} autoFocus />
       {cart.discount && (
         <Button variant="outline" label={t('Remove discount')} onPress={() => change({ discount: null })} />
-      )}
-    </FormSheet>
-  );
-}
-
-export function ExemptionSheet({ cart, onEdit, onClose }: EditorProps & { cart: Cart }) {
-  const { t } = useTranslation();
-  const change = (values: Pick<Cart, 'exemption'>) => onEdit((current) => ({ ...current, ...values }));
-  const form = useZodForm(z.object({ exemption: field.reason }), { exemption: cart.exemption ?? '' }, change);
-  return (
-    <FormSheet form={form} title={t('Tax-exempt sale')} submitLabel={t('Apply')} onClose={onClose}>
-      <TextField
-        form={form}
-        name="exemption"
-        label={t('Reason or certificate number')}
-        hint={t('No tax is charged, and prices that include tax drop by it.')}
-        autoFocus
-      />
-      {cart.exemption !== null && (
-        <Button variant="outline" label={t('Charge tax again')} onPress={() => change({ exemption: null })} />
       )}
     </FormSheet>
   );

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-
-const DOUBLE_TAP_TIME = 350;
+import { DOUBLE_TAP_TIME } from '@/stores/feedback';
 
 /** Charge, Confirm and New sale sit in one place. The second half of a double tap must not reach the next one. */
 export function TapGuard({ children }: { children: ReactNode }) {

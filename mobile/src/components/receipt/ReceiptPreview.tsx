@@ -5,6 +5,8 @@ import { Text } from '@/components/ui/Text';
 
 function PreviewRow({ row }: { row: ReceiptRow }) {
   if (row.kind === 'rule') return <View className="my-3 mr-3 border-t border-rule" />;
+  // It is for paper. Drawing it here would only hold up the next sale.
+  if (row.kind === 'code') return null;
   if (row.kind !== 'pair') {
     return (
       <Text variant={row.kind === 'title' ? 'heading' : 'small'} className="pr-3 text-center">

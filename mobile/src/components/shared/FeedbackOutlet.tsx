@@ -63,12 +63,13 @@ function QuestionDialog({ title, message, confirmLabel, cancelLabel, danger, ans
 
 /** Draws the current notice and question, if `layer` is the top one. The app's root has no `layer`. */
 export function FeedbackOutlet({ layer = 0 }: { layer?: number }) {
-  const { notice, question, layers } = useFeedback();
+  const { notice, question, layers, shielded } = useFeedback();
   if (layers.some((other) => other > layer)) return null;
   return (
     <>
       {notice && <NoticeBar notice={notice} overSheet={layer > 0} />}
       {question && <QuestionDialog {...question} />}
+      {shielded && <View className="absolute inset-0" collapsable={false} />}
     </>
   );
 }

@@ -14,6 +14,9 @@ export interface OverlayProps {
 /** True in the screens that the PIN Lock hides. Their overlays step aside with them. */
 export const BehindLock = createContext(false);
 
+/** The number of the overlay around a component, or 0 on a screen. */
+export const OwnLayer = createContext(0);
+
 let opened = 0;
 const nextLayer = () => ++opened;
 
@@ -32,7 +35,7 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
   return (
     <Layer {...{ title, hidden, onClose }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }} {...watchTouches}>
-        {children}
+        <OwnLayer value={layer}>{children}</OwnLayer>
         <FeedbackOutlet layer={layer} />
       </KeyboardAvoidingView>
     </Layer>
