@@ -2,8 +2,8 @@ import { currencyDigits } from '@point-sale/core/money/currency';
 import { v7 as uuid } from 'uuid';
 import { alertsProjection } from './alerts/projection';
 import { catalogProjection } from './catalog/projection';
-import { connect } from './database/connect';
-import { countRepairs, databaseName } from './database/files';
+import { connect, connectAsItIs } from './database/connect';
+import { countRepairs, databaseName, deleteDamagedFile, saveRepairCount } from './database/files';
 import { localValue } from './database/local-values';
 import { migrate } from './database/migrate';
 import { expensesProjection } from './expenses/projection';
@@ -17,6 +17,7 @@ import { reportsProjection } from './reports/projection';
 import { salesProjection } from './sales/projection';
 import { stockProjection } from './stock/projection';
 import { readSession, removeSession, saveSession } from './sync/saved-session';
+import { salvage } from './syncing/salvage';
 import type { Session, Till } from './till';
 
 /** Their `afterWrite`s run in this order: alerts follow stock. */
@@ -87,4 +88,25 @@ export async function resumeSession(device: Device, onUpgrade?: OnUpgrade): Prom
   await till.db.destroy();
   await removeSession(device);
   return null;
+}
+
+/** Moves the session, whose till must be closed, from its damaged database to a new one. The damaged file is kept. */
+export async function repairTill(device: Device, onProgress?: (share: number) => void): Promise<void> {
+  const session = await readSession(device);
+  if (!session) return;
+  const { businessId, tabletId } = session;
+  const repairs = await countRepairs(device, businessId);
+  // A browser has room for only a few files, so an earlier repair's has to go.
+  await deleteDamagedFile(device, businessId);
+
+  const damaged = connectAsItIs(await device.openDatabase(databaseName(businessId, repairs)));
+  let till: Till | undefined;
+  try {
+    till = await openFile(device, session, repairs + 1);
+    await salvage(damaged, till, onProgress);
+    await signedInAs.write(till.db, tabletId);
+    await saveRepairCount(device, businessId, repairs + 1);
+  } finally {
+    await Promise.allSettled([damaged.destroy(), till?.db.destroy()]);
+  }
 }

@@ -325,7 +325,10 @@ test('a rebuild repairs damaged totals', async () => {
 
 test('the largest documents sync, and a larger one is never saved', async () => {
   const name = '茶'.repeat(80);
-  const parts = Array(LIMITS.partsPerRate).fill({ name, pct: 10_000 });
+  const parts = Array.from({ length: LIMITS.partsPerRate }, (_, part) => ({
+    name: name.slice(1) + part,
+    pct: 10_000,
+  }));
   await createRate(owner, { name, kind: 'standard', inclusive: false, parts, isDefault: true });
   await saveProduct(owner, { id: productId, name, sku: name });
   for (let count = 0; count < 6; count++)

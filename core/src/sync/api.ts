@@ -39,6 +39,14 @@ export const pushAnswer = z.object({
 });
 export type PushAnswer = z.infer<typeof pushAnswer>;
 
+export const backupAnswer = z.object({
+  /** Milliseconds since the last backup that was finished; null if none was. */
+  age: z.number().nullable(),
+  /** The server's disk has no room for another. */
+  lacksRoom: z.boolean(),
+});
+export type BackupAnswer = z.infer<typeof backupAnswer>;
+
 export const photoAddress = z.object({ sha256: field.photoHash });
 
 export const tabletsAnswer = z.object({

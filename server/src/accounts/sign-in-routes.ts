@@ -6,9 +6,11 @@ import {
   signInAnswer,
   tokens,
 } from '@point-sale/core/access/api';
+import { refillRequest } from '@point-sale/core/sync/refill';
 import { MINUTE } from '@point-sale/core/time/days';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Services } from '../http/services';
+import { refillBusiness } from '../sync/refill';
 import { signAccessToken } from './authenticate';
 import { logIn } from './login';
 import { tooManyAttempts } from './passwords';
@@ -25,6 +27,12 @@ const schemas = {
     response: { 200: signInAnswer },
   },
   login: { summary: 'Sign a tablet in', security: [], body: loginRequest, response: { 200: signInAnswer } },
+  refill: {
+    summary: 'Bring a business back to a server that has lost it, with the code from `point-sale refill`',
+    security: [],
+    body: refillRequest,
+    response: { 200: signInAnswer },
+  },
   refresh: { summary: 'Get new tokens', security: [], body: refreshRequest, response: { 200: tokens } },
 };
 
@@ -49,6 +57,9 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (app, service
   );
   app.post('/auth/login', { schema: schemas.login, onRequest }, async ({ body, ip }) =>
     withAccessToken(await logIn(services, body, ip)),
+  );
+  app.post('/auth/refill', { schema: schemas.refill, onRequest }, async ({ body }) =>
+    withAccessToken(await refillBusiness(services, body)),
   );
   app.post('/auth/refresh', { schema: schemas.refresh }, async ({ body }) =>
     withAccessToken(await rotateRefreshToken(engine.db, body.refreshToken)),

@@ -4,6 +4,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { requireTablet } from '../accounts/authenticate';
 import { accountRoutes } from '../accounts/routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
+import { backupRoutes } from '../operating/routes';
 import { photoRoutes } from '../photos/routes';
 import { syncRoutes } from '../sync/routes';
 import { serverFaults } from './errors';
@@ -26,6 +27,7 @@ export const apiRoutes: FastifyPluginAsyncZod<Services> = async (app, services) 
   await app.register(signInRoutes, services);
   await app.register(async (signedIn) => {
     requireTablet(signedIn, services);
-    for (const routes of [accountRoutes, syncRoutes, photoRoutes]) await signedIn.register(routes, services);
+    for (const routes of [accountRoutes, syncRoutes, photoRoutes, backupRoutes])
+      await signedIn.register(routes, services);
   });
 };

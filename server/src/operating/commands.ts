@@ -7,6 +7,7 @@ import { backUp } from './backup';
 import { backupDir } from './daily-backups';
 import { fileStamp } from './files';
 import { greeting } from './greeting';
+import { prepareRefill, refillSteps } from './refill';
 import { resetPassword } from './reset-password';
 import { restore } from './restore';
 
@@ -16,6 +17,7 @@ Commands:
   serve [--lan]          Run the server and the web app (the default); --lan lets tablets on the network in
   backup [FILE]          Copy all data, photos included, to one file; safe while the server runs
   restore FILE           Replace all data with a backup; stop the server first
+  refill [NAME]          With no backup: take the lost server's name, and print a code to refill it from a tablet
   reset-password EMAIL   Give an account a new password, and print it
 
 Settings, from the environment:
@@ -63,6 +65,10 @@ const commands = new Map<string, Command>(
         const next = `Restored ${file}. Start the server, and the tablets will send what is newer.`;
         return replaced ? `${next}\nThe data that it replaced is in ${replaced}` : next;
       },
+    },
+    refill: {
+      argumentCounts: [0, 1],
+      run: async (config, name?: string) => refillSteps(await prepareRefill(config, name), Boolean(name)),
     },
     'reset-password': {
       argumentCounts: [1],

@@ -6,26 +6,49 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Config } from '../config';
 import type { Engine } from '../database/engine';
 import { backUp } from './backup';
+import { bytesShortOfBackup, sizeOf } from './backup-room';
 import { DRAFT } from './files';
 
 const DAILY = /^daily-\d{4}-\d\d-\d\d\.db$/;
 
 export const backupDir = (dataDir: string) => join(dataDir, 'backups');
 
-/** Makes today's backup if there is none yet, and then returns its path. Older ones go only after that. */
+const namesIn = async (dir: string) => (existsSync(dir) ? await readdir(dir) : []).sort();
+
+/** The oldest daily backups that must go to make room for one more, never the newest. Null if that is not enough. */
+async function backupsInTheWay(dataDir: string): Promise<string[] | null> {
+  const dir = backupDir(dataDir);
+  const older = (await namesIn(dir)).filter((name) => DAILY.test(name)).slice(0, -1);
+  const files: string[] = [];
+  let short = await bytesShortOfBackup(dataDir);
+  for (const name of older) {
+    if (short <= 0) break;
+    files.push(join(dir, name));
+    short -= sizeOf(join(dir, name));
+  }
+  return short > 0 ? null : files;
+}
+
+export const lacksRoomForBackup = async ({ databaseUrl, dataDir }: Config) =>
+  !databaseUrl && (await backupsInTheWay(dataDir)) === null;
+
+/** Makes today's backup if there is none yet, and then returns its path. Given room, older ones go only after that. */
 export async function backUpDaily(config: Config): Promise<string | null> {
   const dir = backupDir(config.dataDir);
   const today = `daily-${utcDay(config.now())}.db`;
-  if (existsSync(join(dir, today))) return null;
+  const names = await namesIn(dir);
+  if (names.includes(today)) return null;
+
+  const abandoned = names.filter((name) => name.startsWith('daily-') && name.includes(DRAFT));
+  for (const name of abandoned) await rm(join(dir, name));
+  for (const file of (await backupsInTheWay(config.dataDir)) ?? []) await rm(file);
   await backUp(config, join(dir, today));
 
-  const others = (await readdir(dir))
-    .filter((name) => name !== today)
-    .sort()
-    .reverse();
-  const expired = others.filter((name) => DAILY.test(name)).slice(config.backupsKept - 1);
-  const abandoned = others.filter((name) => name.startsWith('daily-') && name.includes(DRAFT));
-  for (const name of [...expired, ...abandoned]) await rm(join(dir, name));
+  const expired = names
+    .filter((name) => DAILY.test(name))
+    .reverse()
+    .slice(config.backupsKept - 1);
+  for (const name of expired) await rm(join(dir, name), { force: true });
   return join(dir, today);
 }
 

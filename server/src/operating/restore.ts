@@ -72,7 +72,7 @@ async function replaceSqlite({ dataDir }: Storage, draft: string, keptAs: string
 }
 
 async function replacePostgres(storage: Storage, draft: string, keptAs: string) {
-  await backUp(storage, keptAs);
+  await backUp({ ...storage, now: Date.now }, keptAs);
   await withEngine(openSqlite(draft), (source) =>
     withEngine(openDatabase(storage), (target) =>
       target.transaction(async (to) => {

@@ -58,6 +58,9 @@ const databaseOn = (driver: Driver) =>
     },
   });
 
+/** For a damaged file, on which any statement may fail. */
+export const connectAsItIs = (sqlite: SqlConnection): Database => databaseOn(queuedDriver(sqlite));
+
 async function configure(sqlite: SqlConnection): Promise<void> {
   // Each page is one call to the file system, which is slow in a browser, and a sale alone is about 2 KB.
   await sqlite.query('pragma page_size = 16384', []);
@@ -85,5 +88,5 @@ export async function connect(opened: SqlConnection, onDamage?: () => void): Pro
     await sqlite.close();
     throw error;
   });
-  return databaseOn(queuedDriver(sqlite));
+  return connectAsItIs(sqlite);
 }

@@ -1,7 +1,7 @@
 import { backoffDelay } from '../sync/backoff';
 import type { SyncEngine } from '../sync/engine';
 import type { Till } from '../till';
-import { removeUnusedPhotos, type PhotoFiles } from './photos';
+import { countUnsentPhotos, removeUnusedPhotos, type PhotoFiles } from './photos';
 import { transferPhotos, type TransferOptions } from './transfer';
 
 /** Moves photos after each sync of the records, in calls of their own, until stopped. */
@@ -20,13 +20,23 @@ export function startPhotoTransfer(
   let retries = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
+  const showUnsent = () =>
+    countUnsentPhotos(till.db).then(
+      (unsentPhotos) => sync.status.setState({ unsentPhotos }),
+      (photoError: unknown) => sync.status.setState({ photoError }),
+    );
+
   async function attempt() {
     queued = false;
     const missedBefore = missing.size;
-    const failed = await transferPhotos(till, files, { signal, onArrival, missing }).then(
-      () => false,
-      () => true,
+    const photoError = await transferPhotos(till, files, { signal, onArrival, missing }).then(
+      () => null,
+      (error: unknown) => error,
     );
+    if (signal.aborted) return;
+    sync.status.setState({ photoError });
+    const failed = photoError !== null;
+    if (failed || sync.status.getState().unsentPhotos > 0) await showUnsent();
     if (!failed && missing.size === 0) retries = 0;
     // A record often arrives just ahead of its photo, so a newly missed one does not sit out an old wait.
     if (missedBefore > 0 && missing.size > missedBefore) retries = 0;
@@ -45,12 +55,19 @@ export function startPhotoTransfer(
     enqueue();
   }
 
-  const unsubscribe = sync.status.subscribe((status, before) => {
-    if (status.lastSyncAt !== before.lastSyncAt) enqueue();
-  });
+  const subscriptions = [
+    sync.status.subscribe((status, before) => {
+      if (status.recovering && !before.recovering) void showUnsent();
+      if (status.lastSyncAt !== before.lastSyncAt) enqueue();
+    }),
+    till.subscribe(
+      ({ source, changed }) => source === 'local' && changed.includes('catalog') && void showUnsent(),
+    ),
+  ];
+  void showUnsent();
   return () => {
     stopping.abort();
     clearTimeout(retry);
-    unsubscribe();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

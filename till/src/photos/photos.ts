@@ -1,6 +1,6 @@
 import { LIMITS } from '@point-sale/core/limits';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 import type { Till } from '../till';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -20,6 +20,20 @@ export async function keepPhoto(till: Till, files: PhotoFiles, jpeg: Bytes): Pro
   await files.write(hash, jpeg);
   await till.db.replaceInto('heldPhotos').values({ hash, state: 'unsent' }).execute();
   return hash;
+}
+
+/** Those that a saved record shows. */
+export const photosIn = (db: Database, state: Tables['heldPhotos']['state']) =>
+  db
+    .selectFrom('heldPhotos')
+    .innerJoin('photoUses', 'photoUses.hash', 'heldPhotos.hash')
+    .where('state', '=', state);
+
+export async function countUnsentPhotos(db: Database): Promise<number> {
+  const { count } = await photosIn(db, 'unsent')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 /** A server that was restored from a backup may have lost any of them. */

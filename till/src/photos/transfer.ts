@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Tables } from '../database/tables';
 import { serverOf } from '../sync/client';
 import type { Till } from '../till';
-import type { Bytes, PhotoFiles } from './photos';
+import { photosIn, type Bytes, type PhotoFiles } from './photos';
 
 type PhotoState = Tables['heldPhotos']['state'];
 
@@ -38,11 +38,8 @@ export async function transferPhotos(
   const mark = (hash: string, state: PhotoState) =>
     db.updateTable('heldPhotos').set({ state }).where('hash', '=', hash).execute();
   const inState = (state: PhotoState) =>
-    db
-      .selectFrom('heldPhotos')
-      .innerJoin('photoUses', 'photoUses.hash', 'heldPhotos.hash')
+    photosIn(db, state)
       .select('heldPhotos.hash')
-      .where('state', '=', state)
       // A failure ends the attempt, so a photo that always fails must not always go first.
       .orderBy(sql`random()`)
       .execute();

@@ -26,7 +26,7 @@ export const hasUnrestored = async (db: Database) =>
 export async function countUnrestored(db: Database): Promise<number> {
   const { count } = await unrestoredChanges(db)
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('counts', '=', 1)
+    .where((row) => row.and({ counts: 1, superseded: 0 }))
     .executeTakeFirstOrThrow();
   return count;
 }
