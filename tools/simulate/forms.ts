@@ -74,6 +74,8 @@ export const forms: Record<FormName, Form<Shown>> = {
       receiptFooter: anyText,
       maxCashierDiscountPct: upTo(20, 10_000),
       cashStep: ({ random }) => random.pick([0, 5, 100]) ?? 0,
+      sellsUnknownCodes: (_, { sellsUnknownCodes }) => !sellsUnknownCodes,
+      scaleLabels: ({ random }) => random.pick(['weight', 'price'] as const) ?? 'off',
     },
     save: ({ operator }, edit) => saveStoreSettings(operator, edit),
   }),
@@ -106,6 +108,8 @@ export const forms: Record<FormName, Form<Shown>> = {
     fields: {
       name: anyText,
       salePrice: upTo(2000),
+      asksPrice: (_, { asksPrice }) => !asksPrice,
+      fractional: (_, { fractional }) => !fractional,
       reorderLevel: upTo(30, ONE_UNIT),
       taxRateId: anyRateId,
       categoryId: async ({ operator, random }) => random.pick(await listCategories(operator))?.id ?? null,

@@ -6,15 +6,16 @@ export interface Goods {
 /** Money across the counter, as the receipt showed it. */
 interface Paid {
   storeId: string;
-  method: string;
-  amount: number;
+  /** Who finished the sale. */
+  cashierId: string;
+  payments: { method: string; amount: number; takenBy?: string }[];
 }
 
 /** Something that a user did, in the terms in which they typed it or saw it on the screen. */
 export type Act =
   | { did: 'create' | 'edit'; form: string; recordId: string; fields: Record<string, unknown> }
   | { did: 'sell'; goods: Goods[]; paid: Paid }
-  | { did: 'refund'; goods: Goods[]; paid: Paid }
+  | { did: 'refund'; goods: Goods[]; writtenOff: boolean; paid: Paid }
   | { did: 'void'; saleId: string }
   | ({ did: 'count' } & Goods)
   | ({ did: 'adjust' } & Goods)

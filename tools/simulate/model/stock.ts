@@ -26,7 +26,7 @@ function movementsOf(act: SavedAct, acts: readonly SavedAct[]): Movement[] {
       return [...move(act.goods, -1), ...(voided ? move(act.goods, 1, voided.timeFor) : [])];
     }
     case 'refund':
-      return move(act.goods, 1);
+      return act.writtenOff ? [] : move(act.goods, 1);
     case 'receive': {
       const { backDated } = act;
       return move(act.goods, 1, backDated ? () => endOfDay(backDated) : act.timeFor);
