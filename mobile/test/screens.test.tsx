@@ -11,6 +11,8 @@ import { applyNativeStyles, PHONE, resizeTo, TABLET } from './support/native-sty
 /** It lists what the server knows, and this tablet is offline. */
 const NEEDS_SERVER = '/settings/tablets';
 
+const shopRoutes = routesIn('app');
+
 beforeEach(applyNativeStyles);
 
 const loaded = () =>
@@ -43,12 +45,16 @@ async function faultsOf(routes, addressOf = (route) => route) {
   return faults;
 }
 
-test('every screen shows its data, and gives each control and list a size', async () => {
-  const addressOf = await furnish({ owner: await seedTablet() });
-  await openApp('/checkout');
-  await press(/^Green tea/);
-  expect(await faultsOf(routesIn('app'), addressOf)).toEqual([]);
-});
+test(
+  'every screen shows its data, and gives each control and list a size',
+  async () => {
+    const addressOf = await furnish({ owner: await seedTablet() });
+    await openApp('/checkout');
+    await press(/^Green tea/);
+    expect(await faultsOf(shopRoutes, addressOf)).toEqual([]);
+  },
+  shopRoutes.length * patiently.timeout,
+);
 
 test('so does every screen of a tablet that is signed out', async () => {
   launchApp();

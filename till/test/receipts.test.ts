@@ -194,8 +194,12 @@ test('no character reaches the printer as a command', () => {
 
 test('a printed amount keeps its sign, digits and decimal mark in every language', () => {
   const letters = [...'abcdefghijklmnopqrstuvwxyz'];
-  const tags = letters.flatMap((a) => letters.flatMap((b) => ['', ...letters].map((c) => a + b + c)));
-  const locales = Intl.NumberFormat.supportedLocalesOf([...tags, 'ar-EG', 'de-CH', 'ur-IN', 'ff-Adlm']);
+  const languages = letters
+    .flatMap((first) => letters.map((second) => first + second))
+    .flatMap((start) =>
+      Intl.NumberFormat.supportedLocalesOf([start, ...letters.map((third) => start + third)]),
+    );
+  const locales = [...languages, 'ar-EG', 'de-CH', 'ur-IN', 'ff-Adlm'];
   const amounts = new Set(locales.map((locale) => (-1234567.89).toLocaleString(locale)));
   expect(amounts.size).toBeGreaterThan(20);
   for (const value of amounts) {

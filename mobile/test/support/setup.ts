@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React records a stack for each element that it makes, and Jest would have each 100 calls deep.
+Error.stackTraceLimit = 10;
+
 // Everything of the app's own is real, down to SQLite. Only what needs a device is replaced.
 jest.mock('@/platform/device', () => {
   const { nodeDevice } = jest.requireActual('../../../tools/harness/node-device');
