@@ -1,4 +1,5 @@
 import { mergeEdits } from '@point-sale/core/log/merge';
+import { purchaseHistory } from '@point-sale/core/purchasing/history';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { beforeAll, expect, test } from 'vitest';
 import { newBusiness } from './support/client';
@@ -59,6 +60,36 @@ test('an edit that such a record has overtaken is refused, and not lost in silen
   await owner.save(product);
   await pushOld(owner, make('product', { ...product.data, name: 'Rye flour' }));
   expect(codesOf(await owner.push([offline]))).toEqual(['conflict']);
+});
+
+test.each(['first', 'second'])(
+  'two older tablets do not undo each other when the later record arrives %s',
+  async (turn) => {
+    const { owner, make } = await newBusiness(url);
+    const product = make('product');
+    await owner.save(product);
+    const repriced = make('product', { ...product.data, salePrice: 1200 }, { tabletId: 'front' });
+    const renamed = make('product', { ...product.data, name: 'Rye flour' }, { tabletId: 'back' });
+    const [first, second] = turn === 'first' ? [renamed, repriced] : [repriced, renamed];
+    expect(codesOf(await pushOld(owner, first))).toEqual([]);
+    expect(codesOf(await pushOld(owner, second))).toEqual(['conflict']);
+    expect(await recordOf(owner, product)).toMatchObject(first.data);
+  },
+);
+
+test('an order that an older tablet sent reads as sent, and an edit that it never received is flagged', async () => {
+  const { owner, make } = await newBusiness(url);
+  const order = make('order');
+  const line = make('orderLine', { packCost: 10_000 }, { target: order });
+  const push = async (change) => expect(codesOf(await pushOld(owner, change))).toEqual([]);
+  await push(order);
+  await push(line);
+  await owner.save(make.edit(line, { ...line.data, packCost: 90_000 }));
+  await push(make('orderSent', {}, { target: order }));
+  expect(purchaseHistory(mergeEdits((await owner.pull()).changes))).toMatchObject({
+    lines: [{ packCost: 10_000 }],
+    flaggedEdits: [{ edited: { packCost: 90_000 } }],
+  });
 });
 
 test('an older tablet pushes but cannot pull, and a newer one does neither', async () => {

@@ -33,17 +33,28 @@ export function checkChange(change: LoggedChange, context: CheckContext): Change
   return whole;
 }
 
-/** Whether a record that was saved whole would take the place of what an earlier edit set. */
-const undoes = (whole: LoggedChange, edit: LoggedChange) =>
+/** Whether a record that was saved whole would take the place of what an earlier change set. */
+const replaces = (whole: LoggedChange, other: LoggedChange) =>
   whole.overwrites === true &&
-  edit.edit !== undefined &&
-  compareChanges(whole, edit) > 0 &&
-  fieldsSetBy(edit).some(
-    (name) => name in whole.data && !dequal(whole.data[name as never], edit.data[name as never]),
+  isDefinition(other) &&
+  compareChanges(whole, other) > 0 &&
+  fieldsSetBy(other).some(
+    (name) => name in whole.data && !dequal(whole.data[name as never], other.data[name as never]),
   );
 
-/** For the server: of an edit and a whole record that would undo it in silence, the second to arrive is refused. */
-export function requireNothingUndone(change: LoggedChange, earlier: readonly Change[]): void {
+/**
+ * For the server: of a change and a whole record that would undo it in silence, the second to arrive is refused.
+ * Tablets that save whole records can no longer pull, so of others' work they know only `takenBeforeUpdate`.
+ */
+export function requireNothingUndone(
+  change: LoggedChange,
+  earlier: readonly Change[],
+  takenBeforeUpdate: ReadonlySet<string>,
+): void {
+  const undoes = (whole: LoggedChange, other: LoggedChange) =>
+    replaces(whole, other) &&
+    (other.edit ??
+      (other.overwrites && other.tabletId !== whole.tabletId && !takenBeforeUpdate.has(other.id)));
   const versions = versionsOf(findRecord(earlier, change));
   if (versions.some((version) => undoes(change, version)))
     throw conflict('Another tablet has edited this since. Update the app here, then make your change again.');

@@ -12,3 +12,6 @@ export const toStoredText = (change: LoggedChange) => JSON.stringify(toStored(ch
 export const fromStored = (stored: object) => upgradeChange(stored) as unknown as LoggedChange;
 
 export const fromStoredRow = ({ body }: { body: string }) => fromStored(JSON.parse(body) as object);
+
+/** False for a row that version 0.1 wrote. */
+export const namesItsFormat = ({ body }: { body: string }) => 'v' in (JSON.parse(body) as object);

@@ -14,15 +14,17 @@ const lineFrom = (line: OrderLine, versions: readonly LoggedChange[]) =>
 
 /** A sent order's lines are what the vendor was told, with the amendments since. Late edits are set apart. */
 export function linesAsSent(lines: readonly ChangeOf<'orderLine'>[], sent: ChangeOf<'orderSent'> | null) {
-  const known = sent?.data.lineChangeIds && new Set(sent.data.lineChangeIds);
-  if (!known) return { lines: lines.map(({ data }) => data), lateEdits: [] };
+  if (!sent) return { lines: lines.map(({ data }) => data), lateEdits: [] };
+  const listed = sent.data.lineChangeIds && new Set(sent.data.lineChangeIds);
+  // An app that lists nothing in its Send also saves its lines whole, and cannot have received any other kind.
+  const senderKnew = ({ id, overwrites }: LoggedChange) => (listed ? listed.has(id) : overwrites === true);
 
   const read = lines.map((line) => {
     const versions = ofKind(line.versions ?? [], 'orderLine');
-    const late = versions.filter(({ id, data }) => !known.has(id) && !data.amended);
+    const late = versions.filter((version) => !senderKnew(version) && !version.data.amended);
     if (late.length === 0) return { line: line.data, lateEdits: [] };
 
-    const whenSent = versions.filter(({ id }) => known.has(id));
+    const whenSent = versions.filter(senderKnew);
     const amendments = versions.filter(({ data }) => data.amended);
     const asSent = whenSent.length > 0 ? lineFrom(line.data, whenSent) : null;
 

@@ -13,7 +13,7 @@ import { loadMembers } from '../accounts/members';
 import type { Database } from '../database/tables';
 import { guardForeignProducts } from './foreign-products';
 import { readChangesBy, type Sender } from './log';
-import { readSubjectsOf } from './subjects';
+import { readSubjectsOf, readTakenBeforeUpdate } from './subjects';
 
 export interface Admitted {
   change: LoggedChange;
@@ -59,6 +59,7 @@ export async function prepareAdmission(
     ...groupBy(mergeEdits(wider), subjectOf),
     ...(await readSubjectsOf(trx, businessId, fresh)),
   ]);
+  const takenBeforeUpdate = await readTakenBeforeUpdate(trx, businessId, fresh);
   const requireOwnProducts = await guardForeignProducts(trx, businessId, members.get(accountId), changes);
 
   return (change: LoggedChange): Admitted | null => {
@@ -77,7 +78,7 @@ export async function prepareAdmission(
     });
     // A restore replays, in any order, changes that passed these when they were made.
     if (!vouchedBy) {
-      requireNothingUndone(change, earlier);
+      requireNothingUndone(change, earlier, takenBeforeUpdate);
       businessCheckOf(change)?.check(whole, [...subjects.values()].flat());
     }
 

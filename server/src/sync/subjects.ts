@@ -3,6 +3,7 @@ import { groupUnder, type Subjects } from '@point-sale/core/log/by-subject';
 import type { Change, LoggedChange } from '@point-sale/core/log/changes';
 import { isDefinition, rulesOf, subjectOf, subjectsOf } from '@point-sale/core/log/kinds';
 import { mergeEdits, versionsOf } from '@point-sale/core/log/merge';
+import { namesItsFormat } from '@point-sale/core/log/stored';
 import type { Database } from '../database/tables';
 import { readChangesBy, readJoiningIds } from './log';
 
@@ -37,6 +38,19 @@ export async function readSubjectsOf(
     )),
   ];
   return groupUnder(wanted, mergeEdits([...byId(logged).values()]));
+}
+
+/** Of the records that these changes save whole, the versions that their tablets could still pull. */
+export async function readTakenBeforeUpdate(trx: Database, businessId: string, changes: LoggedChange[]) {
+  const subjects = changes.filter(({ overwrites }) => overwrites).map(subjectOf);
+  if (subjects.length === 0) return new Set<string>();
+  const rows = await trx
+    .selectFrom('visibleChanges')
+    .select(['id', 'body'])
+    .where('businessId', '=', businessId)
+    .where('subject', 'in', subjects)
+    .execute();
+  return new Set(rows.filter((row) => !namesItsFormat(row)).map(({ id }) => id));
 }
 
 /** Notes which changes are still in effect for each of these records, if it has been edited. */
