@@ -76,7 +76,7 @@ describe('an order', () => {
     const { owner, order, receive } = await newBuyer();
     const late = await order({ expectedOn: '2027-02-28' });
     const copy = await duplicateOrder(owner, late);
-    await receive(late, 1000, { invoiceNumber: 'INV-77' });
+    await receive(late, 1000, { invoice: { number: 'INV-77' } });
     const found = async (filter) => (await listOrders(owner, filter)).map(({ id }) => id).sort();
     expect(await found({ status: 'late' })).toEqual([late]);
     expect(await found({ status: 'draft' })).toEqual([copy]);
@@ -133,13 +133,13 @@ describe('a delivery', () => {
 
   test('does what its preview showed, which warns of a repeated invoice', async () => {
     const { owner, vendorId, productId, line, order, receive, balance } = await newBuyer();
-    await receive(await order(), 6000, { invoiceNumber: 'inv-1' });
+    await receive(await order(), 6000, { invoice: { number: 'inv-1' } });
     const lines = [{ ...line, packs: 4000, packCost: 30000 }];
-    const input = { id: 'direct', vendorId, lines, freight: 120, freightTax: 20, invoiceNumber: 'INV-1' };
+    const input = { id: 'direct', vendorId, lines, freight: 100, invoice: { number: 'INV 1', total: 1320 } };
     expect(await previewDelivery(owner, input)).toMatchObject({
       products: [{ stock: { before: 6000, after: 10000 }, cost: { before: 25000, after: 28000 } }],
       balance: { before: 1500, after: 2820 },
-      repeated: { number: 'DL-MAIN-20270301-A0001' },
+      repeated: { day: '2027-03-01' },
     });
     await receiveDelivery(owner, input);
     expect(await readProduct(owner, productId)).toMatchObject({ stockQty: 10000, unitCost: 28000 });
@@ -152,7 +152,7 @@ describe('a delivery', () => {
       id: 'direct',
       vendorId,
       lines: [line],
-      invoiceTotal: 2600,
+      invoice: { number: '', total: 2600 },
       paidBy: 'cash',
     });
     expect(await balance()).toBe(0);

@@ -108,7 +108,7 @@ test('three tablets that buy offline and sync in any order end with the same boo
       'reversal delivery',
       'reversal vendorReturn',
       'reversal payment',
-      'standing invoiceDifference',
+      'standing invoice',
     ]),
   );
 });

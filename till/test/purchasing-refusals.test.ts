@@ -1,3 +1,4 @@
+import { toStored } from '@point-sale/core/log/stored';
 import { purchaseSubject } from '@point-sale/core/log/subjects';
 import { pushAnswer } from '@point-sale/core/sync/api';
 import { expect, test } from 'vitest';
@@ -48,7 +49,7 @@ test('the server refuses what the till would have, with the reason', async () =>
     {
       url: '/sync/push',
       method: 'POST',
-      data: { changes: [altered(payment, {}), ...attempts.map(([change]) => change)] },
+      data: { changes: [altered(payment, {}), ...attempts.map(([change]) => change)].map(toStored) },
     },
     pushAnswer,
   );

@@ -6,7 +6,6 @@ import { saveProduct } from '../src/catalog/products';
 import { saveExpense } from '../src/expenses/expenses';
 import { toXlsx } from '../src/exports/xlsx';
 import { receiveDelivery } from '../src/purchasing/receiving';
-import { reverseDocument } from '../src/purchasing/undo';
 import { saveVendor } from '../src/purchasing/vendors';
 import { readGaps, refreshTablets } from '../src/reports/late-tablets';
 import { readTaxReport } from '../src/reports/tax-report';
@@ -57,8 +56,7 @@ async function montreal() {
     id: 'delivery',
     vendorId: await saveVendor(owner, { name: 'Pottery' }),
     lines: [{ productId: mug, packs: 2000, packSize: 1000, packCost: 200000, rateId }],
-    freight: 1050,
-    freightTax: 50,
+    freight: 1000,
   });
   const applied = (await listRates(owner)).find(({ id }) => id === rateId);
   const day = '2027-03-01';
@@ -91,15 +89,14 @@ describe('the tax report', () => {
     expect(rows('Payable by tax')).toEqual([
       ['GST', 10, 3, 7],
       ['QST', 19.95, 5.99, 13.96],
-      ['Stated with no rate', 0, 0.5, -0.5],
-      ['Total', 29.95, 9.49, 20.46],
+      ['Total', 29.95, 8.99, 20.96],
     ]);
     expect(sheets.Summary.map(({ Amount }) => Amount)).toEqual([
-      200, 134.1, 334.1, 29.95, 0, 364.05, 70, 9.49, 20.46,
+      200, 134.1, 334.1, 29.95, 0, 364.05, 70, 8.99, 20.96,
     ]);
   });
 
-  test('keeps a past month as it was after a new percentage, a refund and a reversal', async () => {
+  test('keeps a past month as it was after a new percentage and a refund', async () => {
     const { owner, clock, rateId, mug, saleId } = await montreal();
     const filed = await readTaxReport(owner, march);
     clock.now += 31 * DAY_LENGTH;
@@ -112,7 +109,6 @@ describe('the tax report', () => {
       method: 'card',
       reason: '',
     });
-    await reverseDocument(owner, { targetId: 'delivery', reason: 'Entered twice' });
 
     expect(await readTaxReport(owner, march)).toEqual(filed);
     const { periods } = await readTaxReport(owner, {
@@ -122,7 +118,7 @@ describe('the tax report', () => {
     expect(periods[1]).toMatchObject({
       range: { from: '2027-04-01', to: '2027-04-15' },
       sales: [{ tax: { net: 1500 } }, { tax: { sales: 0, net: -2995 } }],
-      paid: -649,
+      paid: 0,
     });
   });
 

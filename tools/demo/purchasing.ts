@@ -13,7 +13,14 @@ import { listVendors, saveVendor } from '@point-sale/till/purchasing/vendors';
 import type { Random } from '../simulate/random';
 
 const supplier = (id: string, name: string, termsDays: number, packOf: number, category?: RegExp) => ({
-  vendor: { id, name, termsDays, contactName: 'Trade context', email: `orders@${id}.example.com` },
+  vendor: {
+    id,
+    name,
+    termsDays,
+    tax: 'included' as const,
+    contactName: 'Trade desk',
+    email: `orders@${id}.example.com`,
+  },
   packSize: packOf * ONE_UNIT,
   category,
 });
@@ -60,7 +67,7 @@ async function receive(manager: Operator, orderId: string, random: Random, share
     packCost: random.chance(0.1) ? Math.round(packCost / 97) * 100 : packCost,
   }));
   const invoice = {
-    invoiceNumber: `INV-${10_000 + random.below(90_000)}`,
+    invoice: { number: `INV-${10_000 + random.below(90_000)}` },
     freight: vendorId === wholesaler.vendor.id ? 600 : 0,
   };
   const deliveryId = await receiveDelivery(manager, { id: manager.till.newId(), orderId, lines, ...invoice });

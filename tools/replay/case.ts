@@ -1,3 +1,4 @@
+import { vendorTaxes } from '@point-sale/core/purchasing/schemas';
 import { z } from 'zod';
 
 /** A decimal in major units, as it would be typed. */
@@ -43,14 +44,38 @@ const step = z.discriminatedUnion('do', [
   }),
   stepOf('receive', {
     order: label,
-    lines: z.array(counted.extend({ unitCost: typed.nullish() })),
+    lines: z.array(
+      counted.extend({ free: typed.nullish(), unitCost: typed.nullish(), rate: label.nullish() }),
+    ),
     freight: typed.nullish(),
     day: z.string().nullish(),
   }),
+  stepOf('invoice', {
+    deliveries: z.array(label),
+    lines: z
+      .array(
+        z.object({
+          delivery: label,
+          line: z.number(),
+          unitCost: typed.nullish(),
+          rate: label.nullish(),
+          discount,
+        }),
+      )
+      .nullish(),
+    discount,
+    freight: typed.nullish(),
+    freightRate: label.nullish(),
+    taxes: z.record(z.string(), typed).nullish(),
+    total: typed.nullish(),
+    day: z.string().nullish(),
+    due: z.string().nullish(),
+  }),
+  stepOf('withdraw', { invoice: label }),
   stepOf('return', { delivery: label, lines: z.array(counted), replace: z.boolean().default(false) }),
   stepOf('reverse', { delivery: label.optional(), payment: label.optional() }),
   stepOf('cancel', { order: label }),
-  stepOf('pay', { amount: typed }),
+  stepOf('pay', { amount: typed, for: z.array(label).nullish() }),
   stepOf('sync', {}),
 ]);
 export type Step = z.infer<typeof step>;
@@ -65,6 +90,7 @@ export const story = z.object({
       z.object({
         ratePct: typed.default('0'),
         parts: z.array(typed).optional(),
+        taxes: z.array(z.string()).optional(),
         inclusive: z.boolean().default(false),
       }),
     )
@@ -90,6 +116,7 @@ export const story = z.object({
     )
     .default({}),
   termsDays: z.coerce.number().default(0),
+  vendorTax: z.enum(vendorTaxes).default('none'),
   steps: z.array(step),
 });
 export type Story = z.infer<typeof story>;

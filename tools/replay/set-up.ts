@@ -36,9 +36,9 @@ export interface Stage {
 
 async function createRates(owner: Operator, { rates, defaults }: Story, formats: NumberFormats) {
   const labels = new Labels();
-  for (const [name, { ratePct, parts = [ratePct], inclusive }] of Object.entries(rates)) {
+  for (const [name, { ratePct, parts = [ratePct], taxes, inclusive }] of Object.entries(rates)) {
     const named = parts.map((pct, index) => ({
-      name: `Part ${index + 1}`,
+      name: taxes?.[index] ?? `Part ${index + 1}`,
       pct: formats.parse('percent', pct),
     }));
     labels.set(
@@ -84,12 +84,12 @@ async function createProducts(
 
 /** A new business on the server, with the owner signed in on two tablets that both hold the story's set-up. */
 export async function setUp(url: string, story: Story, now: () => number): Promise<Stage> {
-  const { currency, timeZone, termsDays } = story;
+  const { currency, timeZone, termsDays, vendorTax } = story;
   const { owner, addTablet } = await openShop(url, { currency, timeZone }, nodeDevice({ now }));
   const formats = numberFormats(currency, 'en-US');
   const rate = await createRates(owner, story, formats);
   const product = await createProducts(owner, story, formats, rate);
-  const vendorId = await saveVendor(owner, { name: 'Vendor', termsDays });
+  const vendorId = await saveVendor(owner, { name: 'Vendor', termsDays, tax: vendorTax });
   await syncAll(owner);
   const made = new Map(Object.entries({ rate, product }));
   function labels(kind: string) {

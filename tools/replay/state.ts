@@ -1,14 +1,18 @@
 import { readProduct } from '@point-sale/till/catalog/product-queries';
 import type { Operator } from '@point-sale/till/operations/operator';
+import { listBills } from '@point-sale/till/purchasing/bills';
+import { viewInvoice } from '@point-sale/till/purchasing/invoice-queries';
 import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
+import { readStatement } from '@point-sale/till/purchasing/statement';
 import { readVendor } from '@point-sale/till/purchasing/vendors';
 import { readTaxReport } from '@point-sale/till/reports/tax-report';
 import { readSale } from '@point-sale/till/sales/history';
-import type { Labels, Stage } from './set-up';
+import { listTaxes } from '@point-sale/till/tax/taxes';
+import type { Stage } from './set-up';
 
 const ALL_DAYS = { from: '0000-01-01', to: '9999-12-31' };
 
-async function readEach<T>(labels: Labels, read: (id: string) => Promise<T | null>) {
+async function readEach<T>(labels: Iterable<[string, string]>, read: (id: string) => Promise<T | null>) {
   const entries = await Promise.all([...labels].map(async ([label, id]) => [label, await read(id)] as const));
   return Object.fromEntries(entries.filter((entry): entry is [string, Awaited<T>] => entry[1] !== null));
 }
@@ -27,8 +31,21 @@ export async function readState({ formats: { plain }, labels, vendorId }: Stage,
   );
   const orders = await readEach(labels('order'), (id) => viewPurchase(operator, id));
   const products = await readEach(labels('product'), (id) => readProduct(operator, id));
+  const invoices = await readEach(labels('invoice'), async (id) => {
+    const invoice = (await viewInvoice(operator, id))?.invoice;
+    return invoice?.reversal === null ? invoice.data : null;
+  });
+  const [{ bills }, { lines }] = [await listBills(operator), await readStatement(operator, vendorId)];
+  const open = await readEach([...labels('receive'), ...labels('invoice')], async (id) => {
+    const isDebt = lines.some((line) => line.id === id && line.state === 'standing');
+    return isDebt ? money(bills.find((bill) => bill.id === id)?.open ?? 0) : null;
+  });
   const vendor = await readVendor(operator, vendorId);
-  const { collected, paid } = await readTaxReport(operator, { storeId: null, range: ALL_DAYS, by: 'month' });
+  const { collected, paid, balances } = await readTaxReport(operator, {
+    storeId: null,
+    range: ALL_DAYS,
+    by: 'month',
+  });
 
   return {
     sales: mapValues(sales, ({ status, sale: { data } }) => ({
@@ -45,13 +62,24 @@ export async function readState({ formats: { plain }, labels, vendorId }: Stage,
       total: money(total),
       received: lines.map(({ receivedUnits }) => plain('quantity', receivedUnits)),
     })),
+    invoices: mapValues(invoices, ({ total, taxTotal }) => ({
+      total: money(total),
+      taxTotal: money(taxTotal),
+    })),
     products: mapValues(products, ({ stockQty, unitCost, salePrice, reorderLevel }) => ({
       stock: plain('quantity', stockQty),
       cost: plain('cost', unitCost ?? 0),
       price: money(salePrice),
       reorderLevel: plain('quantity', reorderLevel),
     })),
-    vendor: vendor && { balance: money(vendor.balance), ageing: vendor.ageing.map(money) },
-    taxReport: { collected: money(collected), paid: money(paid) },
+    vendor: vendor && { balance: money(vendor.balance), ageing: vendor.ageing.map(money), open },
+    taxReport: {
+      collected: money(collected),
+      paid: money(paid),
+      paidByTax: Object.fromEntries([
+        ...(await listTaxes(operator)).map(({ name }) => [name, money(0)]),
+        ...balances.map((tax) => [tax.name, money(tax.paid)]),
+      ]) as object,
+    },
   };
 }

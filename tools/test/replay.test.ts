@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { replayCases } from '../replay/replay';
+import invoices from './cases/invoices.json';
 import merging from './cases/merging.json';
 import purchasing from './cases/purchasing.json';
 import taxes from './cases/taxes.json';
@@ -10,7 +11,7 @@ const withoutTrailingZeros = (value: unknown) =>
     typeof part === 'string' && /^-?\d+\.\d+$/.test(part) ? part.replace(/\.?0*$/, '') : part,
   );
 
-describe.each(Object.entries({ taxes, purchasing, merging }))('worked cases: %s', (_, cases) => {
+describe.each(Object.entries({ taxes, purchasing, invoices, merging }))('worked cases: %s', (_, cases) => {
   let results: unknown[];
   beforeAll(async () => void (results = await replayCases(cases)));
 

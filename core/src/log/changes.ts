@@ -45,9 +45,12 @@ interface Facts {
   orderSent: purchasing.OrderSent;
   orderCancelled: purchasing.OrderCancelled;
   delivery: purchasing.Delivery;
+  invoice: purchasing.Invoice;
   vendorReturn: purchasing.VendorReturn;
   vendorEntry: purchasing.VendorEntry;
   reversal: purchasing.Reversal;
+  taxAssignment: purchasing.TaxAssignment;
+  keptApart: purchasing.KeptApart;
   ledgerDigest: purchasing.LedgerDigest;
 
   withdrawal: Withdrawal;

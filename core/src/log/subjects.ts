@@ -4,3 +4,9 @@ import type { ChangeKind } from './changes';
 export const ownSubject = (kind: ChangeKind, id: string) => `${kind}:${id}`;
 export const saleSubject = (saleId: string) => ownSubject('sale', saleId);
 export const purchaseSubject = (purchaseId: string) => `purchase:${purchaseId}`;
+export const keptApartSubject = (ids: readonly string[]) =>
+  ownSubject('keptApart', [...ids].sort().join(' '));
+
+/** Null for a subject that is not a purchase. */
+export const purchaseIdIn = (subject: string) =>
+  subject.startsWith(purchaseSubject('')) ? subject.slice(purchaseSubject('').length) : null;

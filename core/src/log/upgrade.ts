@@ -28,6 +28,8 @@ const definitionsOf1 = [
   'expense',
 ];
 
+const namingNothing = { otherPurchaseIds: [], settles: null, returns: [] };
+
 function dataFrom1(kind: unknown, data: Loose): Loose {
   switch (kind) {
     case 'refund': {
@@ -39,8 +41,19 @@ function dataFrom1(kind: unknown, data: Loose): Loose {
       return { rate: null, ...data };
     case 'orderSent':
       return { orderId: data.orderId, vendorId: data.vendorId, day: data.day, lineChangeIds: null };
-    case 'delivery':
-      return { ...data, lines: withEach(data.lines, { since: null, happenedAt: null }) };
+    case 'delivery': {
+      const { invoiceNumber: number, invoiceTotal: total, freightTax, ...delivery } = data;
+      const lines = withEach(data.lines, { since: null, happenedAt: null, free: 0 });
+      return { ...delivery, lines, invoiceNote: { number, total, freightTax } };
+    }
+    case 'vendorEntry': {
+      const { tax, ...entry } = data;
+      return { ...entry, ...namingNothing, rate: null, taxes: tax === 0 ? [] : [tax], clears: [] };
+    }
+    case 'reversal':
+      return { ...data, otherPurchaseIds: [] };
+    case 'ledgerDigest':
+      return { ...data, ...namingNothing, dueDay: null, holds: [], restates: [] };
     default:
       return data;
   }

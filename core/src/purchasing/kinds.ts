@@ -1,11 +1,14 @@
 import { namedSummary, oneProduct, productsOfLines, type KindTable } from '../log/kind';
-import { ownSubject, purchaseSubject } from '../log/subjects';
+import { keptApartSubject, ownSubject, purchaseSubject } from '../log/subjects';
 import * as checks from './checks';
+import { checkInvoice } from './invoice-checks';
 import * as postings from './postings';
 import * as schemas from './schemas';
 
 const ofItsOrder = ({ orderId }: { orderId: string }) => purchaseSubject(orderId);
 const ofItsPurchase = ({ purchaseId }: { purchaseId: string }) => purchaseSubject(purchaseId);
+const itsOtherPurchases = ({ otherPurchaseIds }: { otherPurchaseIds: string[] }) =>
+  otherPurchaseIds.map(purchaseSubject);
 const documentSummary = ({ number, total }: { number: string; total: number }) => ({
   title: number,
   amount: total,
@@ -19,6 +22,7 @@ export const purchasingKinds = {
     scope: 'business',
     subject: 'itself',
     together: [],
+    unset: () => ({ tax: null, taxNumber: '', mergedIntoId: null }),
     permission: 'purchase',
     check: null,
     products: null,
@@ -90,6 +94,20 @@ export const purchasingKinds = {
     ledger: postings.postDelivery,
     summary: documentSummary,
   },
+  invoice: {
+    type: 'fact',
+    label: 'Vendor’s invoice',
+    schema: schemas.invoice,
+    scope: 'store',
+    subject: ofItsPurchase,
+    joins: itsOtherPurchases,
+    target: ({ lines }) => lines.at(-1)?.deliveryId ?? null,
+    permission: 'purchase',
+    check: checkInvoice,
+    products: null,
+    ledger: postings.postInvoice,
+    summary: documentSummary,
+  },
   vendorReturn: {
     type: 'fact',
     label: 'Return to vendor',
@@ -109,9 +127,10 @@ export const purchasingKinds = {
     schema: schemas.vendorEntry,
     scope: 'store',
     subject: ofItsPurchase,
-    target: null,
+    joins: itsOtherPurchases,
+    target: ({ returns }) => returns.at(-1)?.id ?? null,
     permission: 'purchase',
-    check: null,
+    check: checks.checkEntry,
     products: null,
     ledger: postings.postEntry,
     summary: ({ vendorId, amount }) => ({ about: ownSubject('vendor', vendorId), amount }),
@@ -122,6 +141,7 @@ export const purchasingKinds = {
     schema: schemas.reversal,
     scope: 'store',
     subject: ofItsPurchase,
+    joins: itsOtherPurchases,
     target: ({ targetId }) => targetId,
     permission: 'purchase',
     check: checks.checkReversal,
@@ -129,12 +149,39 @@ export const purchasingKinds = {
     ledger: postings.postReversal,
     summary: ({ vendorId }) => ({ about: ownSubject('vendor', vendorId) }),
   },
+  taxAssignment: {
+    type: 'fact',
+    label: 'Rate for a stated tax',
+    schema: schemas.taxAssignment,
+    scope: 'store',
+    subject: ofItsPurchase,
+    target: ({ targetId }) => targetId,
+    permission: 'purchase',
+    check: checks.checkTaxAssignment,
+    products: null,
+    ledger: null,
+    summary: ({ rate }) => ({ title: rate.name }),
+  },
+  keptApart: {
+    type: 'fact',
+    label: 'Not a duplicate',
+    schema: schemas.keptApart,
+    scope: 'business',
+    subject: ({ ids }) => keptApartSubject(ids),
+    target: null,
+    permission: 'purchase',
+    check: null,
+    products: null,
+    ledger: null,
+    summary: () => ({}),
+  },
   ledgerDigest: {
     type: 'fact',
     label: 'Vendor ledger entry',
     schema: schemas.ledgerDigest,
     scope: 'store',
     subject: ofItsPurchase,
+    joins: itsOtherPurchases,
     target: null,
     permission: 'purchase',
     // Only the server makes these.

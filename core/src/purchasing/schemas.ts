@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
-import { paymentMethods } from '../sales/schemas';
+import { discount, paymentMethods } from '../sales/schemas';
 import { appliedRate, partTaxes } from '../tax/schemas';
+
+/** Whether a vendor's costs have tax added to them, include it, or carry none. */
+export const vendorTaxes = ['added', 'included', 'none'] as const;
+export type VendorTax = (typeof vendorTaxes)[number];
 
 export const vendor = z.object({
   id: field.id,
@@ -12,6 +16,11 @@ export const vendor = z.object({
   email: field.shortText.regex(/^([^\s@]+@[^\s@]+)?$/, 'Enter an e-mail address.'),
   notes: field.note,
   termsDays: z.int().min(0, 'Enter zero or more.').max(365, 'Enter at most 365 days.'),
+  /** Null follows its last delivery. */
+  tax: z.enum(vendorTaxes).nullable(),
+  taxNumber: field.shortText,
+  /** The vendor that this one was a duplicate of, and whose account it now shares. */
+  mergedIntoId: field.id.nullable(),
   archived: z.boolean(),
 });
 export type Vendor = z.infer<typeof vendor>;
@@ -70,15 +79,23 @@ export type OrderCancelled = z.infer<typeof orderCancelled>;
 const ledgerFields = {
   vendorId: field.id,
   day: field.day,
-  /** The order, or else the first document of the chain: a delivery with no order, or a ledger entry. */
+  /** The order, or else the first document of the chain: a delivery with no order, an invoice or a ledger entry. */
   purchaseId: field.id,
 };
 
+const upToALineEach = <Item extends z.ZodType>(item: Item) => z.array(item).max(LIMITS.linesPerDocument);
+const ids = upToALineEach(field.id);
+
+/** For a document that also bears on other purchases than its own. */
+const joiningFields = { ...ledgerFields, otherPurchaseIds: ids };
+
 const movedGoods = { units: field.positiveQuantity, taxes: partTaxes, total: field.amount };
-const TAX_TOO_HIGH = 'The tax cannot be more than the amount.';
+export const TAX_TOO_HIGH = 'The tax cannot be more than the amount.';
 
 const deliveryLine = packedProduct.extend({
   ...movedGoods,
+  /** Units that came besides, at no charge. They do not count towards the order. */
+  free: field.quantity,
   /** Null for a product that was not ordered. */
   orderLineId: field.id.nullable(),
   /** The units beyond what was outstanding, which the receiver confirmed. */
@@ -92,28 +109,69 @@ const deliveryLine = packedProduct.extend({
 });
 export type DeliveryLine = z.infer<typeof deliveryLine>;
 
-export const invoice = z
+export const delivery = z
   .object({
-    invoiceNumber: field.shortText,
-    invoiceTotal: field.amount.nullable(),
+    ...ledgerFields,
+    number: field.documentNumber,
+    lines: field.documentLines(deliveryLine),
     freight: field.amount,
-    /** The tax that `freight` includes. */
-    freightTax: field.amount,
+    /** The lines and the freight, whatever the invoice says. */
+    total: field.amount,
+    /** What was copied from the vendor's invoice where none was entered. `freight` includes `freightTax`. */
+    invoiceNote: z
+      .object({ number: field.shortText, total: field.amount.nullable(), freightTax: field.amount })
+      .nullable(),
   })
-  .refine(({ freight, freightTax }) => freightTax <= freight, {
-    path: ['freightTax'],
-    message: TAX_TOO_HIGH,
-  });
-export type Invoice = z.infer<typeof invoice>;
+  .refine(({ freight, invoiceNote }) => (invoiceNote?.freightTax ?? 0) <= freight, TAX_TOO_HIGH);
+export type Delivery = z.infer<typeof delivery>;
 
-export const delivery = invoice.safeExtend({
-  ...ledgerFields,
-  number: field.documentNumber,
-  lines: field.documentLines(deliveryLine),
-  /** The lines and the freight, whatever the invoice says. */
+const invoiceLine = deliveryLine
+  .pick({ productId: true, name: true, units: true, free: true, packSize: true, packCost: true, rate: true })
+  .extend({
+    deliveryId: field.id,
+    /** Index into the delivery's lines. */
+    line: z.int().min(0),
+    discount: discount.nullable(),
+  });
+
+const freight = z.object({ amount: field.amount, rate: appliedRate.nullable() });
+
+/** What the vendor's paper says. Every other figure of an invoice follows from it. */
+export const invoiceTerms = z.object({
+  lines: field.documentLines(invoiceLine),
+  discount: discount.nullable(),
+  freight,
+  /** A tax as printed, with the names that its parts have in this invoice's rates. */
+  printedTaxes: upToALineEach(z.object({ names: upToALineEach(field.name), amount: field.amount })),
+  /** Null if the total was not typed. */
+  printedTotal: field.amount.nullable(),
+});
+export type InvoiceTerms = z.infer<typeof invoiceTerms>;
+
+const taxed = { taxes: partTaxes, total: field.amount };
+
+export const invoice = invoiceTerms.extend({
+  ...joiningFields,
+  number: field.shortText.min(1, 'Enter the invoice’s number.'),
+  dueDay: field.day,
+  photo: field.photoHash.nullable(),
+  /** The invoice that this one corrects, and so withdraws. */
+  replacesId: field.id.nullable(),
+  lines: field.documentLines(
+    invoiceLine.extend({
+      gross: field.amount,
+      lineDiscount: field.amount,
+      cartDiscount: field.amount,
+      ...taxed,
+    }),
+  ),
+  freight: freight.extend(taxed),
+  taxTotal: field.amount,
+  /** What the printed total has beyond the lines and freight. It is owed, and is neither tax nor cost. */
+  remainder: field.signedAmount,
   total: field.amount,
 });
-export type Delivery = z.infer<typeof delivery>;
+export type Invoice = z.infer<typeof invoice>;
 
 export const returnedUnits = z.object({
   /** Index into the delivery's lines. */
@@ -140,55 +198,77 @@ export const vendorEntryTypes = ['opening', 'charge', 'creditNote', 'payment', '
 export type VendorEntryType = (typeof vendorEntryTypes)[number];
 
 export const movesMoney = (type: VendorEntryType) => type === 'payment' || type === 'vendorRefund';
-export const statesTax = (type: VendorEntryType) => type === 'charge' || type === 'creditNote';
+export const statesTax = (type: VendorEntryType): type is 'charge' | 'creditNote' =>
+  type === 'charge' || type === 'creditNote';
 
-export const vendorEntryDetails = z
+/** The returns that a credit note is for, each with what it credited when the note was entered. */
+const creditedReturns = upToALineEach(z.object({ id: field.id, purchaseId: field.id, total: field.amount }));
+
+/** The debts that a credit names, an invoice by its deliveries. Null is the delivery just before it in its purchase. */
+const settles = ids.nullable();
+
+export const vendorEntry = z
   .object({
+    ...joiningFields,
     type: z.enum(vendorEntryTypes),
-    day: field.day,
     /** Above zero, except that an opening balance in the shop's favour is negative. */
     amount: field.signedAmount,
-    /** The tax that `amount` includes. */
-    tax: field.amount,
+    rate: appliedRate.nullable(),
+    /** The tax that `taxableAmount` includes, for each part of the rate. With no rate, one sum or nothing. */
+    taxes: z.array(field.signedAmount).max(LIMITS.partsPerRate),
     method: z.enum(paymentMethods).nullable(),
     reference: field.shortText,
     note: field.note,
+    settles,
+    returns: creditedReturns,
+    /** What a credit note takes off invoices' remainders, each invoice named by its first delivery. */
+    clears: upToALineEach(z.object({ deliveryId: field.id, amount: field.positiveAmount })),
   })
   .refine(({ type, amount }) => amount > 0 || (type === 'opening' && amount < 0), {
     path: ['amount'],
     message: 'Enter more than zero.',
   })
-  .refine(({ type, amount, tax }) => tax <= (statesTax(type) ? amount : 0), {
-    path: ['tax'],
-    message: TAX_TOO_HIGH,
-  })
   .refine(({ type, method }) => movesMoney(type) === (method !== null), {
     path: ['method'],
     message: 'Choose a method.',
-  });
-
-export const vendorEntry = vendorEntryDetails.safeExtend({
-  vendorId: ledgerFields.vendorId,
-  purchaseId: ledgerFields.purchaseId,
-});
+  })
+  .refine(
+    ({ type, returns, clears }) => type === 'creditNote' || returns.length + clears.length === 0,
+    'Only a credit note can be for returns or a shortage.',
+  );
 export type VendorEntry = z.infer<typeof vendorEntry>;
 
+/** Of an invoice, this is its withdrawal. */
 export const reversal = z.object({
-  ...ledgerFields,
+  ...joiningFields,
   targetId: field.id,
-  /** Reverses only the charge or credit that a delivery's invoice total made. */
+  /** Reverses only the charge or credit that the total in a delivery's `invoiceNote` made. */
   differenceOnly: z.boolean(),
   reason: field.reason,
 });
-
 export type Reversal = z.infer<typeof reversal>;
 
-/** Another store's ledger entry, as the server shows it to a manager: days and amounts only. */
+/** Gives a rate to tax that a delivery's freight or a ledger entry stated as one sum. */
+export const taxAssignment = z.object({ purchaseId: field.id, targetId: field.id, rate: appliedRate });
+export type TaxAssignment = z.infer<typeof taxAssignment>;
+
+/** Two documents or two vendors that look alike, and that a manager has said are both real. */
+export const keptApart = z.object({ ids: z.array(field.id).length(2) });
+export type KeptApart = z.infer<typeof keptApart>;
+
+/** Another store's ledger entry, as the server shows it to a manager: days, amounts and ids only. */
 export const ledgerDigest = z.object({
-  ...ledgerFields,
-  /** What the document adds to the balance, then its invoice's difference. A reversal has none. */
+  ...joiningFields,
+  /** What the document adds to the balance, then its invoice note's difference. A reversal has none. */
   amounts: z.array(field.signedAmount).max(2),
   reversesId: field.id.nullable(),
   differenceOnly: z.boolean(),
+  /** An invoice's due day, and the deliveries that it stands for. */
+  dueDay: field.day.nullable(),
+  holds: ids,
+  settles,
+  returns: creditedReturns,
+  /** By how much the change moved what returns add to the balance, which their lines would otherwise have to tell. */
+  restates: z.array(z.object({ id: field.id, by: field.signedAmount })),
 });
 export type LedgerDigest = z.infer<typeof ledgerDigest>;

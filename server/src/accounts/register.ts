@@ -75,7 +75,11 @@ export async function registerBusiness({ engine, config }: Services, request: Re
     await saveAccount(trx, { businessId, userId: owner.id, email: request.email, passwordHash });
     await saveMember(trx, businessId, owner);
     const changes = foundingChanges(request, businessId, owner, config.now());
-    await appendToLog(trx, { businessId, tabletId: SERVER, vouchedBy: null }, changes);
+    await appendToLog(
+      trx,
+      { businessId, tabletId: SERVER, vouchedBy: null },
+      changes.map((change) => ({ change })),
+    );
     return (await enrolTablet(trx, businessId, owner.id)).session;
   });
 }

@@ -12,11 +12,10 @@ import { currencyDigits } from '@point-sale/core/money/currency';
 import { loadMembers } from '../accounts/members';
 import type { Database } from '../database/tables';
 import { guardForeignProducts } from './foreign-products';
-import { readChangesBy, type Sender } from './log';
+import { readChangesBy, type Appended, type Sender } from './log';
 import { readSubjectsOf, readTakenBeforeUpdate } from './subjects';
 
-export interface Admitted {
-  change: LoggedChange;
+export interface Admitted extends Appended {
   /** For a definition, the record as it now stands. */
   record: Change | undefined;
 }
@@ -87,6 +86,6 @@ export async function prepareAdmission(
     const record = isDefinition(change) ? findRecord(merged, change) : undefined;
     known.set(change.id, change);
     if (record?.kind === 'user') members.set(record.data.id, record.data);
-    return { change, record };
+    return { change, earlier, record };
   };
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { inBatches } from '@point-sale/core/collections';
-import type { LoggedChange } from '@point-sale/core/log/changes';
+import type { Change, LoggedChange } from '@point-sale/core/log/changes';
 import { subjectOf, subjectsJoinedBy } from '@point-sale/core/log/kinds';
 import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
@@ -16,6 +16,12 @@ export interface Sender {
   vouchedBy: string | null;
 }
 
+export interface Appended {
+  change: LoggedChange;
+  /** What it was checked against. */
+  earlier?: readonly Change[];
+}
+
 /** Holds the business's counter row until the commit, so that pushes are numbered in the order they commit. */
 export const lockLog = (trx: Database, businessId: string, adding = 0) =>
   trx
@@ -26,7 +32,11 @@ export const lockLog = (trx: Database, businessId: string, adding = 0) =>
     .executeTakeFirstOrThrow();
 
 /** A ledger entry is followed by its digest, the row that managers of other stores get in its place. */
-function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sender, mark: number) {
+function rowsOf(
+  { change, earlier = [] }: Appended,
+  { businessId, tabletId, vouchedBy }: Sender,
+  mark: number,
+) {
   const row = (id: string, subject: string, content: LoggedChange) => {
     const body = toStoredText(content);
     return {
@@ -44,7 +54,7 @@ function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sende
     };
   };
   const itself = row(change.id, subjectOf(change), change);
-  const digest = toLedgerDigest(change);
+  const digest = toLedgerDigest(change, earlier);
   if (!digest) return [itself];
   // No change can have this id or subject, so a push never meets the digest.
   const name = `digest/${change.id}`;
@@ -52,7 +62,7 @@ function rowsOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sende
 }
 
 /** Numbers come from the counter row, which leaves no gaps for a pull to skip. Returns the last. */
-export async function appendToLog(trx: Database, sender: Sender, changes: LoggedChange[]) {
+export async function appendToLog(trx: Database, sender: Sender, changes: Appended[]) {
   const mark = randomInt(1, 2 ** 31);
   const rows = changes.flatMap((change) => rowsOf(change, sender, mark));
   const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
@@ -60,7 +70,7 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Logged
   for (const batch of inBatches(numbered, ROWS_PER_INSERT))
     await trx.insertInto('changes').values(batch).execute();
 
-  const links = changes.flatMap((change) =>
+  const links = changes.flatMap(({ change }) =>
     subjectsJoinedBy(change).map((subject) => ({
       businessId: sender.businessId,
       subject,

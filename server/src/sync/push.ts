@@ -1,4 +1,3 @@
-import type { LoggedChange } from '@point-sale/core/log/changes';
 import { parseChange } from '@point-sale/core/log/parse';
 import { fromStored } from '@point-sale/core/log/stored';
 import { Refusal } from '@point-sale/core/refusal';
@@ -26,11 +25,11 @@ function rejectionOf(id: string, error: unknown, log: FastifyBaseLogger): Reject
 
 /** Writes up to each edit of a user in turn, so that the database's rules see the staff as the checks did. */
 async function writeAdmitted(trx: Database, sender: Sender, admitted: Admitted[]) {
-  let run: LoggedChange[] = [];
+  let run: Admitted[] = [];
   let lastSeq: number | undefined;
-  for (const [index, { change, record }] of admitted.entries()) {
-    const member = record?.kind === 'user' && record.data;
-    run.push(change);
+  for (const [index, one] of admitted.entries()) {
+    const member = one.record?.kind === 'user' && one.record.data;
+    run.push(one);
     if (!member && index < admitted.length - 1) continue;
     lastSeq = await appendToLog(trx, sender, run);
     if (member) await saveMember(trx, sender.businessId, member);

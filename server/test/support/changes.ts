@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { defaultStoreSettings } from '@point-sale/core/business/schemas';
 import { businessWideKinds } from '@point-sale/core/log/kinds';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
+import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invoice-pricing';
 import { priceDelivery, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { nextRefund, saleHistory } from '@point-sale/core/sales/refunds';
@@ -169,16 +170,30 @@ const samples = {
       day,
       purchaseId: id,
       number: 'GR-1',
-      invoiceNumber: 'INV-1',
-      invoiceTotal: null,
       freight: 0,
-      freightTax: 0,
+      invoiceNote: null,
     },
     ...priceDelivery(
-      [{ ...packed, units: 6000, orderLineId: null, excess: 0, base: 0, since: null, happenedAt: null }],
+      [
+        {
+          ...packed,
+          units: 6000,
+          free: 0,
+          orderLineId: null,
+          excess: 0,
+          base: 0,
+          since: null,
+          happenedAt: null,
+        },
+      ],
       0,
       2,
     ),
+  }),
+  invoice: ({ id, target }) => ({
+    ...{ vendorId, day, dueDay: day, purchaseId: id, otherPurchaseIds: [target.id] },
+    ...{ number: 'INV-1', photo: null, replacesId: null },
+    ...priceInvoice(termsAsDelivered([target]), 2),
   }),
   vendorReturn: ({ target }) => ({
     ...{
@@ -196,10 +211,10 @@ const samples = {
     vendorId,
     day,
     purchaseId: id,
-    type: 'payment',
+    type: 'creditNote',
     amount: 500,
-    tax: 0,
-    method: 'cash',
+    ...{ otherPurchaseIds: [], rate: null, taxes: [50], settles: [], returns: [], clears: [] },
+    method: null,
     reference: '',
     note: '',
   }),
@@ -207,11 +222,14 @@ const samples = {
     vendorId,
     day,
     purchaseId: target.id,
+    otherPurchaseIds: [],
     targetId: target.id,
     differenceOnly: false,
     reason: 'Typed twice',
   }),
-  ledgerDigest: ({ target }) => toLedgerDigest(target).data,
+  taxAssignment: ({ target }) => ({ purchaseId: target.id, targetId: target.id, rate }),
+  keptApart: () => ({ ids: [randomUUID(), randomUUID()] }),
+  ledgerDigest: ({ target }) => toLedgerDigest(target, []).data,
   withdrawal: () => ({ changeId: 'refused', summary: 'A sale', reason: 'Rung up twice' }),
 };
 
@@ -222,6 +240,8 @@ const needs = {
   orderLine: 'order',
   orderSent: 'order',
   orderCancelled: 'orderSent',
+  invoice: 'delivery',
+  taxAssignment: 'vendorEntry',
   vendorReturn: 'delivery',
   reversal: 'vendorEntry',
   ledgerDigest: 'vendorEntry',

@@ -7,9 +7,8 @@ export const photosProjection: Projection = {
   version: 1,
   tables: photoTables,
   rowsOf(changes) {
-    const latest = changes.at(-1);
-    const hash = (latest?.kind === 'product' || latest?.kind === 'expense') && latest.data.photo;
-    return hash ? [{ photoUses: [{ hash, uses: 1 }] }] : [];
+    const hashes = changes.flatMap(({ data }) => ('photo' in data && data.photo) || []);
+    return hashes.map((hash) => ({ photoUses: [{ hash, uses: 1 }] }));
   },
   afterRestore: offerPhotosAgain,
   afterWrite: (db, { added: { photoUses = [] } }) =>

@@ -3,6 +3,7 @@ import { localValue } from '../database/local-values';
 import { hasChange } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
+import type { InvoiceDetails } from './invoices';
 import { viewPurchase } from './order-queries';
 
 /** One line's fields, as they were typed. */
@@ -36,7 +37,8 @@ export interface DeliveryDraft {
   invoiceNumber: string;
   invoiceTotal: string;
   freight: string;
-  freightTax: string;
+  /** What else the invoice says, and the `count` that its lines were matched against. */
+  invoiceDetails: (Partial<InvoiceDetails> & { count: string }) | null;
   paidBy: PaymentMethod | null;
   includedInCount: boolean;
 }
@@ -55,7 +57,7 @@ export const emptyDeliveryDraft = (id: string, lineIds: readonly string[]): Deli
   invoiceNumber: '',
   invoiceTotal: '',
   freight: '',
-  freightTax: '',
+  invoiceDetails: null,
   paidBy: null,
   includedInCount: false,
 });

@@ -1,6 +1,5 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
 import { foldText } from '@point-sale/core/catalog/search';
-import { byId } from '@point-sale/core/collections';
 import { sum, sumBy } from '@point-sale/core/money/arithmetic';
 import { isOpen } from '@point-sale/core/purchasing/history';
 import { priceOrderLine } from '@point-sale/core/purchasing/pricing';
@@ -9,9 +8,8 @@ import type { Day } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
 import { topics } from '../log/news';
-import { readRecord } from '../log/records';
 import { requirePermission, type Operator } from '../operations/operator';
-import { purchaseIdOf, readPurchase, readVendors } from './purchases';
+import { purchaseIdOf, readPurchase, readVendorBook } from './purchases';
 
 export interface OrderFilter {
   status?: OrderStatus | 'late' | 'flagged' | null;
@@ -40,12 +38,12 @@ export async function listOrders(
 ) {
   const { day } = await requirePermission(operator, 'purchase');
   const { db } = operator.till;
-  const vendors = await readVendors(db);
+  const { vendors, vendorOf, idsOf } = await readVendorBook(db);
   let query = db.selectFrom('purchases').where('storeId', '=', operator.storeId);
   if (status) query = query.where(statusCondition(status, day));
-  if (vendorId) query = query.where('vendorId', '=', vendorId);
+  if (vendorId) query = query.where('vendorId', 'in', idsOf(vendorId));
   for (const word of foldText(text).split(/\s+/).filter(Boolean)) {
-    const named = vendors.filter(({ name }) => foldText(name).includes(word)).map(({ id }) => id);
+    const named = vendors.filter(({ name }) => foldText(name).includes(word)).flatMap(({ id }) => idsOf(id));
     query = query.where(sql<boolean>`(vendorId in ${anyOf(named)} or instr(searchText, ${word}))`);
   }
   const rows = await query
@@ -65,10 +63,9 @@ export async function listOrders(
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();
-  const vendorOf = byId(vendors);
   return rows.map((row) => ({
     ...row,
-    vendorName: vendorOf.get(row.vendorId ?? '')?.name ?? null,
+    vendorName: vendorOf(row.vendorId)?.name ?? null,
     hasOrder: row.hasOrder === 1,
     closedShort: row.closedShort === 1,
     flagged: row.flagged === 1,
@@ -94,7 +91,7 @@ export async function viewPurchase(operator: Operator, id: string) {
     ...purchase,
     id: purchaseId,
     storeId,
-    vendor: purchase.vendorId ? await readRecord(db, 'vendor', purchase.vendorId) : null,
+    vendor: (await readVendorBook(db)).vendorOf(purchase.vendorId) ?? null,
     lines,
     taxTotal: sumBy(lines, ({ taxes }) => sum(taxes)),
     total: sumBy(lines, ({ total }) => total),

@@ -10,6 +10,7 @@ import { Refusal } from '@point-sale/core/refusal';
 import { readLogged } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write, type Writer } from '../operations/write';
+import { readVendorTax } from './vendor-tax';
 import { readLineSources, readPurchase, requireActiveVendor, requireOrder } from './purchases';
 
 /** A new line, or the fields to change of the one with `id`. */
@@ -17,7 +18,10 @@ export interface OrderLineInput extends Partial<
   Pick<OrderLine, 'productId' | 'packs' | 'packSize' | 'packCost'>
 > {
   id?: string;
+  /** Left out, a new line starts with the rate that its vendor's tax gives it. */
   rateId?: string | null;
+  /** Whether the cost includes the rate's tax, if not as the rate itself says. */
+  inclusive?: boolean;
 }
 
 /** Whatever is left out stays as it is, so that an edit does not undo what another tablet did meanwhile. */
@@ -38,21 +42,26 @@ function editLine({ edit }: Writer, { sent }: Purchase, line: LineProgress, fiel
 async function recordLines(writer: Writer, orderId: string, purchase: Purchase, input: OrderInput) {
   const { lines = [], removedLineIds = [] } = input;
   const held = byId(purchase.lines);
-  const { productOf, rateOf } = await readLineSources(
+  const vendorTax = await readVendorTax(writer, input.vendorId ?? purchase.vendorId);
+  const { productOf, rateOf, startingRate } = await readLineSources(
     writer,
     lines.flatMap(({ productId }) => productId ?? []),
   );
   const listed = new Set(purchase.lines.filter(({ removed }) => !removed).map(({ id }) => id));
   let position = purchase.lines.at(-1)?.position ?? -1;
 
-  for (const { id = writer.newId(), productId, rateId, packs, packSize, packCost } of lines) {
+  for (const { id = writer.newId(), productId, rateId, inclusive, packs, packSize, packCost } of lines) {
     const stored = held.get(id);
-    const keepsRate = rateId === undefined || rateId === stored?.rate?.id;
+    const keepsRate =
+      rateId === undefined ||
+      (rateId === stored?.rate?.id && (inclusive ?? stored.rate.inclusive) === stored.rate.inclusive);
+    const rate =
+      stored || !productId ? (stored?.rate ?? null) : startingRate(productId, vendorTax, writer.day);
     const terms = {
       packs,
       packSize,
       packCost,
-      rate: keepsRate ? (stored?.rate ?? null) : rateOf(rateId, writer.day),
+      rate: keepsRate ? rate : rateOf(rateId, writer.day, inclusive),
       removed: false,
     };
     if (stored) {
@@ -147,7 +156,8 @@ export const duplicateOrder = (operator: Operator, orderId: string) =>
         packs,
         packSize,
         packCost,
-        rateId: rate?.id,
+        rateId: rate?.id ?? null,
+        inclusive: rate?.inclusive,
       }));
     return recordOrder(writer, { vendorId, note: order.data.note, lines: copies });
   });

@@ -1,21 +1,29 @@
 import { foldText } from '@point-sale/core/catalog/search';
 import { stampForProduct } from '@point-sale/core/log/changes';
+import { purchaseIdIn } from '@point-sale/core/log/subjects';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import {
-  isFlagged,
+  awaitsInvoice,
+  invoiceNumberOf,
   isNotReversed,
-  isOpen,
-  purchaseHistory,
   type DeliveryHistory,
-  type Purchase,
-  type Reversible,
-} from '@point-sale/core/purchasing/history';
-import { ledgerEntries } from '@point-sale/core/purchasing/ledger';
-import { deliveredLine, deliveryCostEvents, priceOrderLine } from '@point-sale/core/purchasing/pricing';
+  type ReturnHistory,
+} from '@point-sale/core/purchasing/documents';
+import { isFlagged, isOpen, purchaseHistory, type Purchase } from '@point-sale/core/purchasing/history';
+import {
+  allUnits,
+  deliveredLine,
+  deliveryCostEvents,
+  priceOrderLine,
+} from '@point-sale/core/purchasing/pricing';
+import { vendorTaxOn } from '@point-sale/core/purchasing/vendor-book';
 import type { Projection, Rows } from '../log/projection';
 import { costRows, movementRows } from '../stock/projection';
+import { accountRows, accountTables } from './account-tables';
+import { likenessRows, likenessTables, refreshLikePairs } from './likeness';
+import { refreshOpenBills } from './open-bills';
 import { purchasingTables } from './tables';
-import { purchaseTaxRows } from './tax-paid';
+import { purchaseTaxRows, purchaseTaxTables } from './tax-rows';
 
 function listRows(purchase: Purchase, currencyDigits: number): Rows {
   const { order, lines, deliveries, status } = purchase;
@@ -29,7 +37,7 @@ function listRows(purchase: Purchase, currencyDigits: number): Rows {
   const words = [
     head.data.number,
     order?.data.note ?? '',
-    ...deliveries.flatMap(({ data }) => [data.number, data.invoiceNumber]),
+    ...deliveries.flatMap((delivery) => [delivery.data.number, invoiceNumberOf(delivery)]),
     ...[...lines, ...deliveries.flatMap(({ data }) => data.lines)].map(({ name }) => name),
   ];
   const awaited =
@@ -47,7 +55,7 @@ function listRows(purchase: Purchase, currencyDigits: number): Rows {
         closedShort: Number(purchase.closedShort),
         flagged: Number(isFlagged(purchase)),
         expectedOn: order?.data.expectedOn ?? null,
-        total: direct?.data.total ?? sumBy(lines, (line) => priceOrderLine(line, currencyDigits).total),
+        total: direct?.total ?? sumBy(lines, (line) => priceOrderLine(line, currencyDigits).total),
         orderedUnits,
         receivedUnits: orderedUnits - sumBy(lines, (line) => line.outstandingUnits),
         searchText: foldText([...new Set(words)].join(' ')),
@@ -63,15 +71,24 @@ function listRows(purchase: Purchase, currencyDigits: number): Rows {
   };
 }
 
+function shipmentRows(delivery: DeliveryHistory, made?: ReturnHistory): Rows {
+  const { id, kind, storeId, stamp, data } = made ?? delivery;
+  const { vendorId, purchaseId, number, day } = data;
+  const figures = {
+    total: made?.credit.total ?? delivery.total,
+    tax: vendorTaxOn(delivery.lines),
+    awaitsPaper: Number(made ? !made.creditNote : awaitsInvoice(delivery)),
+  };
+  return {
+    shipments: [{ id, kind, storeId: storeId ?? '', vendorId, purchaseId, number, day, stamp, ...figures }],
+  };
+}
+
 function deliveryRows(delivery: DeliveryHistory): Rows[] {
-  const { id: deliveryId, at, data } = delivery;
+  const { id: deliveryId, at, data, lines } = delivery;
   const { purchaseId, vendorId, day } = data;
-  const moves = data.lines.map(({ productId, units, happenedAt }) => ({
-    productId,
-    delta: units,
-    happenedAt,
-  }));
-  const deliveredLines = data.lines.map(({ productId, units, packSize, packCost, rate }, line) => {
+  const moves = lines.map((line) => ({ ...line, delta: allUnits(line) }));
+  const deliveredLines = lines.map(({ productId, units, packSize, packCost, rate }, line) => {
     return {
       productId,
       at,
@@ -90,10 +107,11 @@ function deliveryRows(delivery: DeliveryHistory): Rows[] {
     movementRows(delivery, deliveryId, 'receive', moves),
     costRows(delivery, deliveryCostEvents(delivery)),
     { deliveredLines },
+    shipmentRows(delivery),
   ];
 }
 
-function returnRows(delivery: DeliveryHistory, made: Reversible<'vendorReturn'>): Rows[] {
+function returnRows(delivery: DeliveryHistory, made: ReturnHistory): Rows[] {
   const lines = made.data.lines.map(({ line, units }) => ({
     productId: deliveredLine(delivery.data, line).productId,
     units,
@@ -108,23 +126,26 @@ function returnRows(delivery: DeliveryHistory, made: Reversible<'vendorReturn'>)
       units: -units,
     } as const,
   }));
-  return [movementRows(made, made.id, 'vendorReturn', moves), costRows(made, events)];
+  return [
+    movementRows(made, made.id, 'vendorReturn', moves),
+    costRows(made, events),
+    shipmentRows(delivery, made),
+  ];
 }
 
 export const purchasingProjection: Projection = {
-  version: 1,
-  tables: purchasingTables,
-  rowsOf(changes, { currencyDigits }) {
-    if (!changes.some(({ kind, data }) => kind === 'order' || 'purchaseId' in data)) return [];
+  version: 2,
+  tables: { ...purchasingTables, ...accountTables, ...purchaseTaxTables, ...likenessTables },
+  rowsOf(changes, { currencyDigits }, subject) {
+    if (changes[0]?.kind === 'keptApart') return [{ keptApart: [{ subject }] }];
+    const purchaseId = purchaseIdIn(subject);
+    if (purchaseId === null) return [];
     const purchase = purchaseHistory(changes);
-    const vendorLedger = ledgerEntries(changes);
     return [
       listRows(purchase, currencyDigits),
-      {
-        vendorLedger,
-        vendorBalances: vendorLedger.map(({ vendorId, amount }) => ({ vendorId, balance: amount })),
-      },
-      { purchaseTax: purchaseTaxRows(purchase) },
+      accountRows(changes, purchaseId),
+      purchaseTaxRows(purchase, purchaseId),
+      likenessRows(purchase, purchaseId),
       // For stock and cost, a reversed delivery or return never happened.
       ...purchase.deliveries
         .filter(isNotReversed)
@@ -133,5 +154,9 @@ export const purchasingProjection: Projection = {
           ...delivery.returns.filter(isNotReversed).flatMap((made) => returnRows(delivery, made)),
         ]),
     ];
+  },
+  async afterWrite(db, changed) {
+    await refreshOpenBills(db, changed);
+    await refreshLikePairs(db, changed);
   },
 };

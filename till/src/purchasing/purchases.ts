@@ -1,17 +1,19 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
+import { together } from '@point-sale/core/log/by-subject';
 import { targetMissing } from '@point-sale/core/log/check-kit';
-import { purchaseSubject } from '@point-sale/core/log/subjects';
+import { purchaseIdIn, purchaseSubject } from '@point-sale/core/log/subjects';
+import { findDocument } from '@point-sale/core/purchasing/documents';
 import { purchaseHistory, type Purchase } from '@point-sale/core/purchasing/history';
-import type { Vendor } from '@point-sale/core/purchasing/schemas';
+import type { Vendor, VendorTax } from '@point-sale/core/purchasing/schemas';
+import { vendorBookOf } from '@point-sale/core/purchasing/vendor-book';
 import { Refusal } from '@point-sale/core/refusal';
-import { rateOnDay } from '@point-sale/core/tax/lookup';
 import type { Day } from '@point-sale/core/time/days';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { readSubject } from '../log/changes';
-import { readRecord, readRecords } from '../log/records';
+import { readSubject, readSubjects } from '../log/changes';
+import { readRecords } from '../log/records';
 import type { Workplace } from '../operations/operator';
-import { readStoreRates } from '../tax/rate-book';
+import { readLineRates } from './line-rates';
 
 /** A workplace with the database to read through: inside a write, the writer itself. */
 export type QueryContext = Workplace & { db: Database };
@@ -25,23 +27,53 @@ export async function requireOrder(db: Database, orderId: string) {
   return { ...purchase, order };
 }
 
-/** The purchase that a delivery, return or ledger entry belongs to. */
+/** The purchase that a delivery, invoice, return or ledger entry belongs to. */
 export async function purchaseIdOf(db: Database, documentId: string): Promise<string | null> {
   const row = await db
     .selectFrom('changes')
     .select('subject')
     .where('id', '=', documentId)
     .executeTakeFirst();
-  const prefix = purchaseSubject('');
-  return row?.subject.startsWith(prefix) ? row.subject.slice(prefix.length) : null;
+  return purchaseIdIn(row?.subject ?? '');
 }
 
-export const readVendors = async (db: Database) => (await readRecords(db, ['vendor'])).vendor;
+export async function requireDocument(db: Database, documentId: string) {
+  const purchaseId = await purchaseIdOf(db, documentId);
+  const document = purchaseId && findDocument(await readPurchase(db, purchaseId), documentId);
+  if (!document) throw targetMissing();
+  return document;
+}
+
+/** All the changes of the purchases that these documents belong to. */
+export async function readChangesAround(db: Database, documentIds: readonly string[]) {
+  if (documentIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('changes')
+    .select('subject')
+    .where('id', 'in', anyOf(documentIds))
+    .execute();
+  const purchases = await readSubjects(
+    db,
+    rows.map(({ subject }) => subject),
+  );
+  return together(purchases.values());
+}
+
+export const readVendorBook = async (db: Database) =>
+  vendorBookOf((await readRecords(db, ['vendor'])).vendor);
+
+/** Without those that were merged into another. `readVendorBook` finds a document's vendor. */
+export const readVendors = async (db: Database) => (await readVendorBook(db)).vendors;
 
 export async function requireVendor(db: Database, vendorId: string | null): Promise<Vendor> {
-  const vendor = vendorId ? await readRecord(db, 'vendor', vendorId) : null;
+  const vendor = (await readVendorBook(db)).vendorOf(vendorId);
   if (!vendor) throw new Refusal('invalid', 'Choose a vendor.').at('vendorId');
   return vendor;
+}
+
+export async function requireOneAccount(db: Database, vendorIds: readonly string[]): Promise<void> {
+  if (new Set(vendorIds).size > 1 && new Set(vendorIds.map((await readVendorBook(db)).accountOf)).size > 1)
+    throw new Refusal('invalid', 'That document belongs to another vendor.');
 }
 
 export async function requireActiveVendor(db: Database, vendorId: string | null): Promise<Vendor> {
@@ -61,7 +93,7 @@ export const dayNotBefore = (today: Day, target: { data: { day: Day } }) =>
 
 /** Looks up what a new line takes from its product and its rate. */
 export async function readLineSources(context: QueryContext, productIds: readonly string[]) {
-  const { book } = await readStoreRates(context.db, context);
+  const { rateOf, startingRate } = await readLineRates(context);
   const rows = await context.db
     .selectFrom('products')
     .leftJoin('stock', 'stock.productId', 'products.id')
@@ -69,20 +101,16 @@ export async function readLineSources(context: QueryContext, productIds: readonl
     .where('id', 'in', anyOf(productIds))
     .execute();
   const products = new Map(rows.map((row) => [row.id, row]));
+  function productOf(productId: string) {
+    const row = products.get(productId);
+    if (row?.storeId !== context.store.id) throw new Refusal('invalid', 'This store has no such product.');
+    const { name, taxRateId, categoryId } = JSON.parse(row.data) as Product;
+    return { name, taxRateId, categoryId, stockQty: row.qty ?? 0, countedAt: row.countedAt };
+  }
   return {
-    productOf(productId: string) {
-      const row = products.get(productId);
-      if (row?.storeId !== context.store.id) throw new Refusal('invalid', 'This store has no such product.');
-      return {
-        name: (JSON.parse(row.data) as Product).name,
-        stockQty: row.qty ?? 0,
-        countedAt: row.countedAt,
-      };
-    },
-    rateOf(rateId: string | null, day: Day) {
-      const rate = rateId === null ? null : rateOnDay(book, rateId, day);
-      if (rateId !== null && !rate) throw new Refusal('invalid', 'There is no such tax rate.');
-      return rate;
-    },
+    productOf,
+    rateOf,
+    startingRate: (productId: string, tax: VendorTax, day: Day) =>
+      startingRate(productOf(productId), tax, day),
   };
 }

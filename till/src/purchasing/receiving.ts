@@ -1,11 +1,12 @@
 import { byId, groupBy } from '@point-sale/core/collections';
-import { documentLines, parseOrRefuse, day as dayField } from '@point-sale/core/fields';
+import { amount, documentLines, parseOrRefuse, quantity, day as dayField } from '@point-sale/core/fields';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import { stillADraft } from '@point-sale/core/purchasing/checks';
+import { standingFigures } from '@point-sale/core/purchasing/documents';
 import { isOpen, type LineProgress } from '@point-sale/core/purchasing/history';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
-import { billedTotal, deliveryCostEvents, priceDelivery } from '@point-sale/core/purchasing/pricing';
-import { invoice, pack, type Invoice, type Pack } from '@point-sale/core/purchasing/schemas';
+import { allUnits, deliveryCostEvents, priceDelivery } from '@point-sale/core/purchasing/pricing';
+import { pack, type Pack } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
 import { movingAverageCost } from '@point-sale/core/stock/moving-average';
@@ -15,6 +16,8 @@ import { requirePermission, type Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { afterCosts } from '../stock/ordering';
 import { placeGoods } from './arrival';
+import { blankEntry } from './entries';
+import { draftInvoice, type InvoiceDetails } from './invoices';
 import {
   readLineSources,
   requireActiveVendor,
@@ -22,14 +25,17 @@ import {
   requireOrder,
   type QueryContext,
 } from './purchases';
-import { findInvoice, readBalance } from './statement';
+import { readBalance } from './statement';
+import { findInvoice } from './to-check';
+import { readVendorTax } from './vendor-tax';
 import { storedDeliveryDraft } from './delivery-draft';
 
-/** Of an order's line, at the order's cost unless another was billed; or of a product that was not ordered. */
-export type ReceivedLine = Count &
-  ({ orderLineId: string; packCost?: number } | (Pack & { productId: string; rateId?: string | null }));
+/** Of an order's line, at the order's cost and rate unless others are given; or of a product that was not ordered. */
+export type ReceivedLine = Count & { free?: number; rateId?: string | null; inclusive?: boolean } & (
+    { orderLineId: string; packCost?: number } | (Pack & { productId: string })
+  );
 
-export interface DeliveryInput extends Partial<Invoice> {
+export interface DeliveryInput {
   /** Chosen when counting starts, so that a double tap makes one delivery. */
   id: string;
   /** Left out for a delivery with no order, which names its vendor. */
@@ -37,6 +43,9 @@ export interface DeliveryInput extends Partial<Invoice> {
   vendorId?: string | null;
   day?: Day;
   lines: readonly ReceivedLine[];
+  freight?: number;
+  /** Enters the vendor's invoice in the same step. With no number of its own, it takes the delivery's. */
+  invoice?: InvoiceDetails | null;
   /** Pays for the delivery in the same step. */
   paidBy?: PaymentMethod | null;
   /** The receiver has confirmed that more came than was outstanding. */
@@ -57,24 +66,30 @@ async function readSource({ db }: QueryContext, { id, orderId, vendorId = null }
 }
 
 async function draftDelivery(context: QueryContext, input: DeliveryInput, currencyDigits: number) {
-  const { invoiceNumber = '', invoiceTotal = null, freight = 0, freightTax = 0 } = input;
-  const billed = parseOrRefuse(invoice, { invoiceNumber, invoiceTotal, freight, freightTax });
+  const freight = parseOrRefuse(amount, input.freight ?? 0);
   const day = parseOrRefuse(dayField, input.day ?? context.day);
   requireNotFuture(day, context.day);
   const { ordered, ...source } = await readSource(context, input);
-  const { productOf, rateOf } = await readLineSources(context, [
+  const vendorTax = await readVendorTax(context, source.vendorId);
+  const { productOf, rateOf, startingRate } = await readLineSources(context, [
     ...[...ordered.values()].map(({ productId }) => productId),
     ...input.lines.flatMap((line) => ('productId' in line ? line.productId : [])),
   ]);
 
   function termsOf(line: ReceivedLine) {
+    const { rateId, inclusive } = line;
     if (!('orderLineId' in line)) {
-      const rate = rateOf(line.rateId ?? null, day);
+      const rate =
+        rateId === undefined ? startingRate(line.productId, vendorTax, day) : rateOf(rateId, day, inclusive);
       return { ...line, rate, orderLineId: null, outstandingUnits: Infinity };
     }
     const orderLine = ordered.get(line.orderLineId);
     if (!orderLine) throw new Refusal('invalid', 'The order has no such line.');
-    return { ...orderLine, orderLineId: orderLine.id, packCost: line.packCost ?? orderLine.packCost };
+    const rate =
+      rateId === undefined
+        ? rateOf(orderLine.rate?.id ?? null, day, orderLine.rate?.inclusive)
+        : rateOf(rateId, day, inclusive);
+    return { ...orderLine, rate, orderLineId: orderLine.id, packCost: line.packCost ?? orderLine.packCost };
   }
   const counts = parseOrRefuse(documentLines(count), input.lines);
   const counted = input.lines
@@ -85,7 +100,8 @@ async function draftDelivery(context: QueryContext, input: DeliveryInput, curren
       if (units === 0) throw new Refusal('invalid', 'Enter more than zero.');
       const { name } = productOf(productId);
       const excess = Math.max(units - outstandingUnits, 0);
-      return { productId, name, packSize, packCost, rate, units, orderLineId, excess };
+      const free = parseOrRefuse(quantity, input.lines[index]?.free ?? 0);
+      return { productId, name, packSize, packCost, rate, units, free, orderLineId, excess };
     });
 
   const goods = await placeGoods(
@@ -93,7 +109,7 @@ async function draftDelivery(context: QueryContext, input: DeliveryInput, curren
     [...groupBy(counted, ({ productId }) => productId)].map(([productId, group]) => ({
       ...productOf(productId),
       productId,
-      units: sumBy(group, ({ units }) => units),
+      units: sumBy(group, allUnits),
     })),
     { day, includedInCount: input.includedInCount ?? false },
   );
@@ -106,11 +122,18 @@ async function draftDelivery(context: QueryContext, input: DeliveryInput, curren
     ...placements.get(line.productId),
   }));
 
-  return {
-    delivery: { ...source, ...billed, day, ...priceDelivery(lines, freight, currencyDigits) },
-    productOf,
-    goods,
+  const delivery = {
+    ...source,
+    day,
+    freight,
+    invoiceNote: null,
+    ...priceDelivery(lines, freight, currencyDigits),
   };
+  const received = { id: input.id, data: delivery };
+  const invoice = input.invoice
+    ? await draftInvoice(context, [received], { day, ...input.invoice }, currencyDigits)
+    : null;
+  return { delivery, invoice, standing: standingFigures(received, invoice), productOf, goods };
 }
 
 /** Makes a delivery and returns its id. Giving the same id again does nothing. */
@@ -120,7 +143,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
     const { id, paidBy } = input;
     const { db } = writer;
     if (await hasChange(db, id)) return id;
-    const { delivery } = await draftDelivery(writer, input, operator.till.currencyDigits);
+    const { delivery, invoice, standing } = await draftDelivery(writer, input, operator.till.currencyDigits);
     const excessive = delivery.lines.find(({ excess }) => excess > 0);
     if (excessive && !input.acceptExcess) {
       throw new Refusal('excess', 'That is more of {{name}} than is outstanding.', { name: excessive.name });
@@ -131,19 +154,16 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
     );
     const number = await writer.nextNumber('DL-');
     writer.record('delivery', { ...delivery, number }, { id, after });
+    const reference = invoice?.number || number;
+    if (invoice) {
+      const invoiceId = writer.newId();
+      writer.record('invoice', { ...invoice, purchaseId: invoiceId, number: reference }, { id: invoiceId });
+    }
 
     const { vendorId, purchaseId, day } = delivery;
-    const amount = billedTotal(delivery);
-    if (paidBy && amount > 0) {
-      const details = {
-        day,
-        amount,
-        tax: 0,
-        method: paidBy,
-        reference: delivery.invoiceNumber || number,
-        note: '',
-      };
-      writer.record('vendorEntry', { type: 'payment', vendorId, purchaseId, ...details });
+    if (paidBy && standing.total > 0) {
+      const payment = { amount: standing.total, method: paidBy, reference, settles: [id] };
+      writer.record('vendorEntry', { ...blankEntry, type: 'payment', vendorId, purchaseId, day, ...payment });
     }
     await storedDeliveryDraft(operator.storeId, input.orderId ?? null).clear(db);
     return id;
@@ -155,9 +175,13 @@ export type DeliveryPreview = Awaited<ReturnType<typeof previewDelivery>>;
 export async function previewDelivery(operator: Operator, input: DeliveryInput) {
   const { db, currencyDigits } = operator.till;
   const context = { ...(await requirePermission(operator, 'purchase')), db };
-  const { delivery, productOf, goods } = await draftDelivery(context, input, currencyDigits);
+  const { delivery, invoice, standing, productOf, goods } = await draftDelivery(
+    context,
+    input,
+    currencyDigits,
+  );
   const arriving = groupBy(
-    deliveryCostEvents({ id: input.id, at: context.now, data: delivery }),
+    deliveryCostEvents({ id: input.id, at: context.now, lines: standing.lines }),
     ({ productId }) => productId,
   );
   const products = goods.map(({ productId, stock, mayBeCounted, earlier }) => {
@@ -170,13 +194,14 @@ export async function previewDelivery(operator: Operator, input: DeliveryInput) 
   });
 
   const balance = await readBalance(db, delivery.vendorId);
-  const owed = billedTotal(delivery);
+  const owed = standing.total;
   return {
     delivery,
+    invoice,
     products,
     owed,
     balance: { before: balance, after: input.paidBy ? balance : balance + owed },
-    /** An earlier delivery with this invoice number. */
-    repeated: await findInvoice(db, delivery.vendorId, delivery.invoiceNumber),
+    /** An earlier invoice with this number. */
+    repeated: await findInvoice(db, delivery.vendorId, invoice?.number ?? ''),
   };
 }

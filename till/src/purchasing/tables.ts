@@ -1,5 +1,4 @@
-import type { LedgerEntry } from '@point-sale/core/purchasing/ledger';
-import type { OrderStatus } from '@point-sale/core/purchasing/schemas';
+import type { OrderStatus, VendorTax } from '@point-sale/core/purchasing/schemas';
 import type { Projection } from '../log/projection';
 
 declare module '../database/tables' {
@@ -24,7 +23,7 @@ declare module '../database/tables' {
     };
     /** What is still to come on open orders, and what drafts would order. */
     awaitedLines: { productId: string; orderId: string; lineId: string; draft: number; units: number };
-    /** Of unreversed deliveries. */
+    /** Of unreversed deliveries, with the cost and rate as they now stand. */
     deliveredLines: {
       productId: string;
       at: number;
@@ -38,16 +37,20 @@ declare module '../database/tables' {
       packCost: number;
       rateId: string | null;
     };
-    vendorLedger: LedgerEntry;
-    vendorBalances: { vendorId: string; balance: number };
-    /** Daily totals by rate, which is JSON. Figure 0 is the value without tax; then comes each part's tax. */
-    purchaseTax: {
+    /** Unreversed deliveries and returns, with their totals as they now stand. */
+    shipments: {
+      id: string;
+      kind: 'delivery' | 'vendorReturn';
       storeId: string;
+      vendorId: string;
+      purchaseId: string;
+      number: string;
       day: string;
-      rate: string;
-      parts: number;
-      figure: number;
-      amount: number;
+      stamp: number;
+      total: number;
+      tax: VendorTax;
+      /** 1 until its invoice or credit note is entered. */
+      awaitsPaper: number;
     };
   }
 }
@@ -76,6 +79,7 @@ export const purchasingTables: Projection['tables'] = {
       `create index purchasesByDay on purchases (storeId, day, id)`,
       `create index purchasesByStatus on purchases (storeId, status, day, id)`,
       `create index purchasesByVendor on purchases (storeId, vendorId, day, id)`,
+      `create index purchasesFlagged on purchases (id) where flagged = 1`,
     ],
   },
   awaitedLines: {
@@ -112,52 +116,25 @@ export const purchasingTables: Projection['tables'] = {
       ) without rowid`,
     ],
   },
-  vendorLedger: {
+  shipments: {
     topic: 'purchasing',
-    key: ['vendorId', 'day', 'at', 'id', 'part'],
+    key: ['vendorId', 'stamp', 'id'],
     create: [
-      `create table vendorLedger (
+      `create table shipments (
         vendorId text not null,
-        day text not null,
-        at integer not null,
+        stamp integer not null,
         id text not null,
-        part integer not null,
-        purchaseId text not null,
-        storeId text,
-        type text not null,
-        reference text not null,
-        invoiceNumber text not null,
-        amount integer not null,
-        state text not null,
-        primary key (vendorId, day, at, id, part)
-      ) without rowid`,
-    ],
-  },
-  vendorBalances: {
-    topic: 'purchasing',
-    key: ['vendorId'],
-    sums: ['balance'],
-    create: [
-      `create table vendorBalances (
-        vendorId text primary key, balance integer not null, sources integer not null
-      ) without rowid`,
-    ],
-  },
-  purchaseTax: {
-    topic: 'purchasing',
-    key: ['storeId', 'day', 'rate', 'parts', 'figure'],
-    sums: ['amount'],
-    create: [
-      `create table purchaseTax (
+        kind text not null,
         storeId text not null,
+        purchaseId text not null,
+        number text not null,
         day text not null,
-        rate text not null,
-        parts integer not null,
-        figure integer not null,
-        amount integer not null,
-        sources integer not null,
-        primary key (storeId, day, rate, parts, figure)
+        total integer not null,
+        tax text not null,
+        awaitsPaper integer not null,
+        primary key (vendorId, stamp, id)
       ) without rowid`,
+      `create index shipmentsAwaitingPaper on shipments (kind, storeId, day) where awaitsPaper = 1`,
     ],
   },
 };

@@ -1,72 +1,16 @@
 import { groupBy } from '@point-sale/core/collections';
-import type { Purchase, Reversible } from '@point-sale/core/purchasing/history';
-import { signOf } from '@point-sale/core/purchasing/postings';
-import { deliveredLine } from '@point-sale/core/purchasing/pricing';
-import { statesTax } from '@point-sale/core/purchasing/schemas';
-import { withoutTax, type TaxedLine } from '@point-sale/core/tax/line-tax';
+import type { TaxDocument, TaxedPurchase } from '@point-sale/core/purchasing/tax-documents';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { Day, DayRange } from '@point-sale/core/time/days';
 import { anyOf } from '../database/bulk';
-import type { Database, DerivedTables } from '../database/tables';
+import type { Database } from '../database/tables';
+import type { Operator } from '../operations/operator';
+import { write } from '../operations/write';
+import { readLineRates } from './line-rates';
+import { readVendorBook, requireDocument } from './purchases';
 
-type TaxRow = DerivedTables['purchaseTax'];
-
-/** Freight, a charge or a credit note, which states the tax that it includes. */
-const stated = (total: number, tax: number): TaxedLine[] =>
-  total === 0 ? [] : [{ rate: null, taxes: tax === 0 ? [] : [tax], total }];
-
-/** A reversal counts on its own day, so that a past period stays as it was. */
-function posted(
-  document: Reversible<'delivery' | 'vendorReturn' | 'vendorEntry'>,
-  sign: number,
-  lines: TaxedLine[],
-) {
-  const on = (day: Day, times: number) =>
-    lines.flatMap((line) => {
-      const key = {
-        storeId: document.storeId ?? '',
-        day,
-        rate: JSON.stringify(line.rate),
-        parts: line.taxes.length,
-      };
-      return [withoutTax(line), ...line.taxes].map((amount, figure): TaxRow => ({
-        ...key,
-        figure,
-        amount: times * amount,
-      }));
-    });
-  return [
-    ...on(document.data.day, sign),
-    ...(document.reversal ? on(document.reversal.data.day, -sign) : []),
-  ];
-}
-
-export const purchaseTaxRows = ({ deliveries, entries }: Purchase): TaxRow[] => [
-  ...deliveries.flatMap((delivery) => {
-    const { lines, freight, freightTax } = delivery.data;
-    const returned = delivery.returns.flatMap((made) => {
-      const taxed = made.data.lines.map((line) => ({
-        ...line,
-        rate: deliveredLine(delivery.data, line.line).rate,
-      }));
-      return posted(made, -1, taxed);
-    });
-    return [...posted(delivery, 1, [...lines, ...stated(freight, freightTax)]), ...returned];
-  }),
-  ...entries
-    .filter(({ data }) => statesTax(data.type))
-    .flatMap((entry) => posted(entry, signOf(entry.data), stated(entry.data.amount, entry.data.tax))),
-];
-
-/** One day's purchases at one rate. Returns, credit notes and reversals count as negative. */
-export interface PurchaseTax {
-  day: Day;
-  /** Null for untaxed purchases, which have no `taxes`, and for a stated tax, which has one. */
-  rate: AppliedRate | null;
-  /** Without tax. */
-  base: number;
-  taxes: number[];
-}
+/** One day's purchases at one rate. */
+export type PurchaseTax = TaxedPurchase & { day: Day };
 
 /** The caller checks that the user may see these stores. */
 export async function readPurchaseTax(
@@ -96,3 +40,34 @@ export async function readPurchaseTax(
         : [],
   );
 }
+
+/** The documents that `readPurchaseTax` adds up, by day. The caller checks that the user may see these stores. */
+export async function readPurchaseRegister(db: Database, storeIds: readonly string[], range: DayRange) {
+  const { vendorOf } = await readVendorBook(db);
+  const rows = await db
+    .selectFrom('purchaseRegister')
+    .selectAll()
+    .where('storeId', 'in', anyOf(storeIds))
+    .where((row) => row.between('day', range.from, range.to))
+    .orderBy('day')
+    .orderBy('id')
+    .execute();
+  return [...groupBy(rows, ({ id }) => id).values()].map((parts) => {
+    const document = {
+      ...parts[0],
+      rates: parts.flatMap(({ rates }) => JSON.parse(rates) as TaxedPurchase[]),
+    } as TaxDocument;
+    const vendor = vendorOf(document.vendorId);
+    return { ...document, vendorName: vendor?.name ?? '', vendorTaxNumber: vendor?.taxNumber ?? '' };
+  });
+}
+
+/** Gives a rate, at its document's own day, to tax that a delivery's freight or a ledger entry stated as one sum. */
+export const assignTax = (operator: Operator, { targetId, rateId }: { targetId: string; rateId: string }) =>
+  write(operator, async (writer) => {
+    writer.require('purchase');
+    const { storeId, data } = await requireDocument(writer.db, targetId);
+    const rate = (await readLineRates(writer)).rateOf(rateId, data.day, true) as AppliedRate;
+    const assignment = { purchaseId: data.purchaseId, targetId, rate };
+    return writer.record('taxAssignment', assignment, { storeId: storeId ?? undefined });
+  });

@@ -1,16 +1,15 @@
 import { documentLines, parseOrRefuse } from '@point-sale/core/fields';
 import { targetMissing } from '@point-sale/core/log/check-kit';
-import { findDocument, type DeliveryHistory } from '@point-sale/core/purchasing/history';
+import type { DeliveryHistory, PurchaseDocument } from '@point-sale/core/purchasing/documents';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
 import { deliveredLine, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { returnedUnits } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Database } from '../database/tables';
 import { hasChange } from '../log/changes';
 import type { Operator } from '../operations/operator';
-import { write } from '../operations/write';
+import { write, type Writer } from '../operations/write';
 import { afterCosts } from '../stock/ordering';
-import { dayNotBefore, purchaseIdOf, readPurchase } from './purchases';
+import { dayNotBefore, requireDocument } from './purchases';
 
 export interface ReturnInput {
   /** Chosen when the form opens, so that a double tap makes one return. */
@@ -23,22 +22,17 @@ export interface ReturnInput {
   reason?: string;
 }
 
-async function requireDocument(db: Database, documentId: string) {
-  const purchaseId = await purchaseIdOf(db, documentId);
-  const document = purchaseId && findDocument(await readPurchase(db, purchaseId), documentId);
-  if (!document) throw targetMissing();
-  return document;
-}
-
-/** What the vendor would credit for these lines. */
-export function draftReturn({ data, returnedUnits: earlier }: DeliveryHistory, lines: ReturnInput['lines']) {
+function unitsReturned({ data, returnedUnits: earlier }: DeliveryHistory, lines: ReturnInput['lines']) {
   const counts = parseOrRefuse(documentLines(count), lines);
-  const returned = lines.map(({ line }, index) => {
+  return lines.map(({ line }, index) => {
     const units = unitsIn(counts[index] ?? {}, deliveredLine(data, line).packSize);
     return parseOrRefuse(returnedUnits, { line, units, before: earlier[line] ?? 0 });
   });
-  return priceReturn(data, returned);
 }
+
+/** What the vendor would credit for these lines, as the delivery's figures now stand. */
+export const creditFor = (delivery: DeliveryHistory, lines: ReturnInput['lines']) =>
+  priceReturn(delivery, unitsReturned(delivery, lines)).total;
 
 export const returnToVendor = (operator: Operator, input: ReturnInput) =>
   write(operator, async (writer) => {
@@ -48,7 +42,8 @@ export const returnToVendor = (operator: Operator, input: ReturnInput) =>
     const delivery = await requireDocument(writer.db, deliveryId);
     if (delivery.kind !== 'delivery') throw targetMissing();
     if (input.lines.length === 0) throw new Refusal('invalid', 'Enter how many units go back.');
-    const priced = draftReturn(delivery, input.lines);
+    // It stores its share of the delivery as received, which holds whatever becomes of the invoice.
+    const priced = priceReturn(delivery.data, unitsReturned(delivery, input.lines));
     const after = await afterCosts(
       writer.db,
       priced.lines.map(({ line }) => deliveredLine(delivery.data, line).productId),
@@ -59,29 +54,44 @@ export const returnToVendor = (operator: Operator, input: ReturnInput) =>
     return writer.record('vendorReturn', data, { id, after });
   });
 
-/** Reverses a delivery, a return or a ledger entry, whole and once, in the store that made it. */
+interface ReversalInput {
+  targetId: string;
+  reason: string;
+  differenceOnly?: boolean;
+  /** For a delivery: withdraws its invoice, and reverses its Paid now payment, in the same step. */
+  withInvoice?: boolean;
+  withPayment?: boolean;
+}
+
+function recordReversal(writer: Writer, target: PurchaseDocument, reason: string, differenceOnly = false) {
+  const { vendorId, purchaseId } = target.data;
+  const otherPurchaseIds = 'otherPurchaseIds' in target.data ? target.data.otherPurchaseIds : [];
+  const day = dayNotBefore(writer.day, target);
+  const reversal = {
+    vendorId,
+    purchaseId,
+    otherPurchaseIds,
+    day,
+    targetId: target.id,
+    differenceOnly,
+    reason,
+  };
+  return writer.record('reversal', reversal, { storeId: target.storeId ?? undefined });
+}
+
+/** Reverses a delivery, a return or a ledger entry, or withdraws an invoice: whole, once, and in the store that made it. */
 export const reverseDocument = (
   operator: Operator,
-  {
-    targetId,
-    reason,
-    differenceOnly = false,
-  }: { targetId: string; reason: string; differenceOnly?: boolean },
+  { targetId, reason, differenceOnly, ...also }: ReversalInput,
 ) =>
-  write(operator, async ({ db, record, day, require }) => {
-    require('purchase');
-    const target = await requireDocument(db, targetId);
-    if (target.reversal || (differenceOnly && target.kind === 'delivery' && target.differenceReversal)) {
+  write(operator, async (writer) => {
+    writer.require('purchase');
+    const target = await requireDocument(writer.db, targetId);
+    const delivery = target.kind === 'delivery' ? target : null;
+    if (target.reversal || (differenceOnly && delivery?.differenceReversal)) {
       throw new Refusal('alreadyReversed', 'This has already been reversed.');
     }
-    const { vendorId, purchaseId } = target.data;
-    const reversal = {
-      vendorId,
-      purchaseId,
-      day: dayNotBefore(day, target),
-      targetId,
-      differenceOnly,
-      reason,
-    };
-    return record('reversal', reversal, { storeId: target.storeId ?? undefined });
+    if (also.withInvoice && delivery?.invoice) recordReversal(writer, delivery.invoice, reason);
+    if (also.withPayment && delivery?.paidNow) recordReversal(writer, delivery.paidNow, reason);
+    return recordReversal(writer, target, reason, differenceOnly);
   });

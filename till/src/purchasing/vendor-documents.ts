@@ -14,7 +14,7 @@ import { readStatement, type StatementLine } from './statement';
 import { listVendors, type VendorAccount } from './vendors';
 import { ageingNames, entryName, termsName } from './wording';
 
-async function detailsOf(operator: Operator, t: Translate, subject: ExportDocument['details']) {
+export async function detailsOf(operator: Operator, t: Translate, subject: ExportDocument['details']) {
   const { business, store, now } = await readWorkplace(operator);
   const details: ExportDocument['details'] = [
     [t('Business'), business.name],
@@ -24,6 +24,9 @@ async function detailsOf(operator: Operator, t: Translate, subject: ExportDocume
   ];
   return details;
 }
+
+/** A reversal stands in its document's column, so that the pair adds up to nothing there. */
+const isBilled = ({ amount, state }: StatementLine) => (state === 'reversal' ? amount <= 0 : amount >= 0);
 
 /** To hold against the vendor's own statement. */
 export async function statementDocument(
@@ -42,8 +45,8 @@ export async function statementDocument(
       { label: t('Entry'), kind: 'text', cell: (line) => entryName(line, t) },
       { label: t('Reference'), kind: 'text', cell: ({ reference }) => reference },
       { label: t('Invoice'), kind: 'text', cell: ({ invoiceNumber }) => invoiceNumber },
-      { label: t('Billed'), kind: 'money', cell: ({ amount }) => (amount >= 0 ? amount : null) },
-      { label: t('Paid or credited'), kind: 'money', cell: ({ amount }) => (amount < 0 ? -amount : null) },
+      { label: t('Billed'), kind: 'money', cell: (line) => (isBilled(line) ? line.amount : null) },
+      { label: t('Paid or credited'), kind: 'money', cell: (line) => (isBilled(line) ? null : -line.amount) },
       { label: t('Balance'), kind: 'money', cell: ({ balance }) => balance },
     ],
     lines,

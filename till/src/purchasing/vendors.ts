@@ -2,18 +2,19 @@ import { foldText } from '@point-sale/core/catalog/search';
 import { groupBy } from '@point-sale/core/collections';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { sumBy } from '@point-sale/core/money/arithmetic';
-import { ageBalance, ageingHorizon, overdueOf, type Ageing } from '@point-sale/core/purchasing/ageing';
+import { ageBills, overdueOf, type Ageing } from '@point-sale/core/purchasing/ageing';
 import { vendor as vendorSchema, type Vendor } from '@point-sale/core/purchasing/schemas';
+import type { VendorBook } from '@point-sale/core/purchasing/vendor-book';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Day } from '@point-sale/core/time/days';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { topics } from '../log/news';
-import { readRecord } from '../log/records';
 import { requirePermission, type Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { recordEntry } from './entries';
-import { readVendors } from './purchases';
+import { readVendorBook, readVendors, requireVendor } from './purchases';
+import { readVendorTax, taxOfNewVendor } from './vendor-tax';
 
 export interface VendorInput extends Partial<Vendor> {
   /** For a new vendor: what the shop already owes, or is owed if negative, and since when. */
@@ -33,6 +34,8 @@ export const blankVendor = {
   email: '',
   notes: '',
   termsDays: 0,
+  taxNumber: '',
+  mergedIntoId: null,
   archived: false,
 };
 
@@ -40,10 +43,11 @@ export const blankVendor = {
 export const saveVendor = (operator: Operator, { opening, ...edit }: VendorInput) =>
   write(operator, async (writer) => {
     writer.require('purchase');
-    const id = edit.id ?? writer.newId();
-    const vendors = await readVendors(writer.db);
-    const stored = vendors.find((vendor) => vendor.id === id);
-    const vendor = parseOrRefuse(vendorSchema, { ...(stored ?? blankVendor), ...edit, id });
+    const { vendors, vendorOf } = await readVendorBook(writer.db);
+    const stored = vendorOf(edit.id ?? null);
+    const id = stored?.id ?? edit.id ?? writer.newId();
+    const start = stored ?? { ...blankVendor, tax: taxOfNewVendor(writer.business) };
+    const vendor = parseOrRefuse(vendorSchema, { ...start, ...edit, id });
     const namesake = (other: Vendor) => !other.archived && foldText(other.name) === foldText(vendor.name);
     if (!vendor.archived && !(stored && namesake(stored)) && vendors.some(namesake)) {
       throw new Refusal('nameTaken', 'There is already a vendor with that name.').at('name');
@@ -56,25 +60,34 @@ export const saveVendor = (operator: Operator, { opening, ...edit }: VendorInput
     return id;
   });
 
+/** Makes a vendor that was added twice one. The one that stays takes any detail that only the other has. */
+export const mergeVendors = (operator: Operator, { id, intoId }: { id: string; intoId: string }) =>
+  write(operator, async ({ db, edit, require }) => {
+    require('purchase');
+    const [duplicate, kept] = [await requireVendor(db, id), await requireVendor(db, intoId)];
+    if (duplicate.id === kept.id) return;
+    const details = ['contactName', 'phone', 'email', 'notes', 'taxNumber', 'termsDays'] as const;
+    const filled = Object.fromEntries(details.map((detail) => [detail, kept[detail] || duplicate[detail]]));
+    edit('vendor', kept, { ...filled, archived: kept.archived && duplicate.archived });
+    edit('vendor', duplicate, { mergedIntoId: kept.id });
+  });
+
 const byName = (a: Vendor, b: Vendor) => a.name.localeCompare(b.name);
 
-async function withAccounts(db: Database, vendors: readonly Vendor[], today: Day): Promise<VendorAccount[]> {
-  const ids = anyOf(vendors.map(({ id }) => id));
+async function withAccounts(
+  db: Database,
+  { accountOf, idsOf }: VendorBook,
+  vendors: readonly Vendor[],
+  today: Day,
+) {
+  const ids = anyOf(vendors.flatMap(({ id }) => idsOf(id)));
   const balances = await db.selectFrom('vendorBalances').selectAll().where('vendorId', 'in', ids).execute();
-  const debts = await db
-    .selectFrom('vendorLedger')
-    .select(({ fn }) => ['vendorId', 'day', fn.sum<number>('amount').as('amount')])
-    .where('state', '=', 'standing')
-    .where('amount', '>', 0)
-    .where('day', '>=', ageingHorizon(today, Math.max(0, ...vendors.map(({ termsDays }) => termsDays))))
-    .where('vendorId', 'in', ids)
-    .groupBy(['vendorId', 'day'])
-    .execute();
-  const balanceOf = new Map(balances.map(({ vendorId, balance }) => [vendorId, balance]));
-  const debtsOf = groupBy(debts, ({ vendorId }) => vendorId);
-  return vendors.map((vendor) => {
-    const balance = balanceOf.get(vendor.id) ?? 0;
-    const ageing = ageBalance(balance, debtsOf.get(vendor.id) ?? [], vendor.termsDays, today);
+  const bills = await db.selectFrom('openBills').selectAll().where('vendorId', 'in', ids).execute();
+  const balancesOf = groupBy(balances, ({ vendorId }) => accountOf(vendorId));
+  const billsOf = groupBy(bills, ({ vendorId }) => vendorId);
+  return vendors.map((vendor): VendorAccount => {
+    const balance = sumBy(balancesOf.get(vendor.id) ?? [], (row) => row.balance);
+    const ageing = ageBills(billsOf.get(vendor.id) ?? [], today);
     return { ...vendor, balance, ageing, overdue: overdueOf(ageing) };
   });
 }
@@ -90,7 +103,8 @@ listVendorChoices.reads = topics();
 export async function listVendors(operator: Operator) {
   const { day } = await requirePermission(operator, 'purchase');
   const { db } = operator.till;
-  const vendors = await withAccounts(db, (await readVendors(db)).sort(byName), day);
+  const book = await readVendorBook(db);
+  const vendors = await withAccounts(db, book, book.vendors.sort(byName), day);
   return {
     vendors,
     owed: sumBy(vendors, ({ balance }) => Math.max(balance, 0)),
@@ -99,9 +113,12 @@ export async function listVendors(operator: Operator) {
 }
 listVendors.reads = topics('purchasing');
 
+/** With the `tax` that its lines start with. For a merged vendor, it is the one that it was merged into. */
 export async function readVendor(operator: Operator, vendorId: string): Promise<VendorAccount | null> {
-  const { day } = await requirePermission(operator, 'purchase');
-  const vendor = await readRecord(operator.till.db, 'vendor', vendorId);
-  return (await withAccounts(operator.till.db, vendor ? [vendor] : [], day))[0] ?? null;
+  const context = { ...(await requirePermission(operator, 'purchase')), db: operator.till.db };
+  const book = await readVendorBook(context.db);
+  const vendor = book.vendorOf(vendorId);
+  const [account] = await withAccounts(context.db, book, vendor ? [vendor] : [], context.day);
+  return account ? { ...account, tax: account.tax ?? (await readVendorTax(context, vendorId)) } : null;
 }
 readVendor.reads = topics('purchasing');

@@ -8,6 +8,7 @@ export const ledgerTypeName = (type: LedgerType, t: Translate) =>
   ({
     opening: t('Opening balance'),
     delivery: t('Delivery'),
+    invoice: t('Invoice'),
     invoiceDifference: t('Invoice difference'),
     vendorReturn: t('Return'),
     charge: t('Charge'),

@@ -24,14 +24,39 @@ export type Act =
       did: 'receive';
       vendorId: string;
       goods: Goods[];
+      day: string;
+      lineTotals: number[];
       total: number;
-      invoiceTotal: number | null;
       /** Set when the delivery was dated on an earlier day. */
       backDated: { day: string; timeZone: string } | null;
     }
-  | { did: 'return'; vendorId: string; goods: Goods[]; total: number }
-  | { did: 'enter'; vendorId: string; type: string; amount: number }
-  | { did: 'reverse'; targetId: string; differenceOnly: boolean };
+  | {
+      did: 'invoice';
+      vendorId: string;
+      dueDay: string;
+      /** By delivery. */
+      lineTotals: Record<string, number[]>;
+      total: number;
+      replacesId: string | null;
+    }
+  | {
+      did: 'return';
+      vendorId: string;
+      goods: Goods[];
+      deliveryId: string;
+      line: number;
+      returnedBefore: number;
+    }
+  | {
+      did: 'enter';
+      vendorId: string;
+      day: string;
+      type: string;
+      amount: number;
+      names: string[];
+      returnIds: string[];
+    }
+  | { did: 'reverse'; targetId: string };
 
 /** With the id of the change that carried it. */
 export type NotedAct = Act & {
@@ -46,8 +71,11 @@ export type SavedAct = NotedAct & {
   timeFor: (productId: string) => number;
 };
 
-export const isReversed = (acts: readonly SavedAct[], id: string, { differenceOnly = false } = {}) =>
-  acts.some((act) => act.did === 'reverse' && act.targetId === id && act.differenceOnly === differenceOnly);
+export const isReversed = (acts: readonly SavedAct[], id: string) =>
+  acts.some(
+    (act) =>
+      (act.did === 'reverse' && act.targetId === id) || (act.did === 'invoice' && act.replacesId === id),
+  );
 
 /** Two tablets may both void a sale, and only the first counts. */
 export const voidOf = (acts: readonly SavedAct[], saleId: string) =>

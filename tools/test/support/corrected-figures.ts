@@ -3,6 +3,15 @@
  * A correction edits the recorded figures in place, and CHANGELOG.md tells users about it.
  */
 export const corrections = {
+  'a return or a Paid now payment settles its own delivery, so an older debt stays late'(figures, moment) {
+    const named = moment === 'backup' ? 540 : 1223;
+    const key = 'vendor Hill Wholesale/ageing';
+    const buckets = figures[key].split(' | ').map(Number);
+    buckets[2] -= named;
+    buckets[3] += named;
+    figures[key] = buckets.join(' | ');
+  },
+
   'a tax that rates spelled in several ways is one tax'(figures) {
     for (const key of ['GST included', 'Books', 'Printed books'].map((rate) => `rate ${rate}/parts`))
       if (key in figures) figures[key] = ['GST | 50000'];

@@ -1,11 +1,13 @@
+import { sum } from '@point-sale/core/money/arithmetic';
 import {
+  invoiceNumberOf,
   isNotReversed,
   unitsHeld,
   type DeliveryHistory,
   type Reversible,
-} from '@point-sale/core/purchasing/history';
+} from '@point-sale/core/purchasing/documents';
 import { signOf } from '@point-sale/core/purchasing/postings';
-import { billedTotal, deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
+import { deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
 import { ledgerTypeName } from '@point-sale/till/purchasing/wording';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -37,11 +39,11 @@ export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory
       icon="download"
       title={t('Delivery')}
       change={delivery}
-      amount={differenceReversal ? data.total : billedTotal(data)}
+      amount={delivery.total}
       facts={[
         data.number,
         formatDay(data.day),
-        data.invoiceNumber && t('Invoice {{number}}', { number: data.invoiceNumber }),
+        invoiceNumberOf(delivery) && t('Invoice {{number}}', { number: invoiceNumberOf(delivery) }),
       ]}
       actions={
         <>
@@ -121,7 +123,7 @@ export function ReturnEvent({
 export function EntryEvent({ entry }: { entry: Reversible<'vendorEntry'> }) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
-  const { type, day, amount, tax, method, reference, note } = entry.data;
+  const { type, day, amount, taxes, method, reference, note } = entry.data;
   return (
     <TimelineEvent
       icon={method ? 'credit-card' : 'file-text'}
@@ -131,7 +133,7 @@ export function EntryEvent({ entry }: { entry: Reversible<'vendorEntry'> }) {
       facts={[formatDay(day), method && t(methodLabels[method]), reference, note]}
       actions={<ReverseButton label={t('Reverse entry')} targetId={entry.id} />}
     >
-      {tax > 0 && <AmountLine label={t('Tax included')} value={money(tax)} />}
+      {sum(taxes) > 0 && <AmountLine label={t('Tax included')} value={money(sum(taxes))} />}
     </TimelineEvent>
   );
 }

@@ -1,11 +1,11 @@
 import { foldText } from '@point-sale/core/catalog/search';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import { unitsHeld, type DeliveryHistory } from '@point-sale/core/purchasing/history';
+import { unitsHeld, type DeliveryHistory } from '@point-sale/core/purchasing/documents';
 import { unitsIn } from '@point-sale/core/purchasing/packs';
 import { deliveredLine } from '@point-sale/core/purchasing/pricing';
 import { vendorReturn } from '@point-sale/core/purchasing/schemas';
-import { draftReturn, returnToVendor } from '@point-sale/till/purchasing/undo';
+import { creditFor, returnToVendor } from '@point-sale/till/purchasing/undo';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,7 @@ function Summary({ form, schema, delivery }: SummaryProps) {
       <FigureLine
         total
         label={t('Credit')}
-        value={money(possible.length > 0 ? draftReturn(delivery, possible).total : 0)}
+        value={money(possible.length > 0 ? creditFor(delivery, possible) : 0)}
       />
       <Submit form={form} submitLabel={t('Return to vendor')} />
     </>

@@ -1,4 +1,3 @@
-import { invoiceDifference } from '@point-sale/core/purchasing/pricing';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
 import type { Operator } from '@point-sale/till/operations/operator';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
@@ -42,10 +41,7 @@ previewOf.reads = topics('catalog', 'stock', 'purchasing');
 function InvoiceFields({ form }: { form: DeliveryForm }) {
   const { t } = useTranslation();
   const { day: today } = useShop();
-  const [day, freight, freightTax] = useWatch({
-    control: form.control,
-    name: ['day', 'freight', 'freightTax'],
-  });
+  const day = useWatch({ control: form.control, name: 'day' });
   const methods = paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) }));
   return (
     <>
@@ -68,9 +64,6 @@ function InvoiceFields({ form }: { form: DeliveryForm }) {
           className={half.className}
         />
         <NumberField form={form} name="freight" label={t('Freight')} {...half} />
-        {!!(freight || freightTax) && (
-          <NumberField form={form} name="freightTax" label={t('Tax in freight')} {...half} />
-        )}
       </FieldRow>
       <ChipsField
         form={form}
@@ -120,10 +113,10 @@ function CountQuestion({ form, products }: { form: DeliveryForm } & Pick<Deliver
   );
 }
 
-function Warnings({ delivery, repeated }: DeliveryPreview) {
+function Warnings({ delivery, invoice, repeated }: DeliveryPreview) {
   const { t } = useTranslation();
   const { money, quantity } = useShop().formats;
-  const difference = invoiceDifference(delivery);
+  const difference = invoice?.remainder ?? 0;
   const amount = money(Math.abs(difference));
   const extras = delivery.lines
     .filter(({ excess }) => excess > 0)
@@ -131,8 +124,7 @@ function Warnings({ delivery, repeated }: DeliveryPreview) {
   return [
     extras.length > 0 && t('More than is outstanding: {{lines}}.', { lines: extras.join(', ') }),
     repeated &&
-      t('This invoice number is already on {{number}} of {{day}}.', {
-        number: repeated.number,
+      t('This invoice number was already entered, dated {{day}}.', {
         day: formatDay(repeated.day),
       }),
     difference > 0 &&
@@ -159,8 +151,7 @@ export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProp
   // A half-typed amount must not hide the warnings that the button answers to.
   const values =
     reader.schema.safeParse(typed).data ??
-    reader.schema.safeParse({ ...typed, invoiceNumber: '', invoiceTotal: '', freight: '', freightTax: '' })
-      .data;
+    reader.schema.safeParse({ ...typed, invoiceNumber: '', invoiceTotal: '', freight: '' }).data;
   const { data: preview, error } = useTillQuery(previewOf, values ? deliveryOf(values, purchase) : null);
   const excessive = preview?.delivery.lines.some(({ excess }) => excess > 0);
 

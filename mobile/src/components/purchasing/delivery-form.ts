@@ -9,6 +9,7 @@ import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { DeliveryInput, ReceivedLine } from '@point-sale/till/purchasing/receiving';
 import type { ExtraLine, DeliveryDraft, DraftLine } from '@point-sale/till/purchasing/delivery-draft';
 import { z } from 'zod';
+import { invoiceWithGoods } from '@/components/invoices/with-goods';
 import { typedNumber, type ZodForm } from '@/hooks/useZodForm';
 
 /** Packs and loose units, as typed. Blank is none. */
@@ -56,7 +57,7 @@ export function draftReader(formats: NumberFormats) {
     invoiceNumber: field.shortText,
     invoiceTotal: typedNumber(formats, 'money', field.amount, null),
     freight: typedNumber(formats, 'money', field.amount, 0),
-    freightTax: typedNumber(formats, 'money', field.amount, 0),
+    invoiceDetails: z.custom<DeliveryDraft['invoiceDetails']>(),
     paidBy: z.enum(paymentMethods).nullable(),
     includedInCount: z.boolean(),
   });
@@ -121,5 +122,6 @@ export function deliveryOf(
       withCount(extra, { productId, packSize, rateId }),
     ),
   ];
-  return { ...details, orderId: order?.id, day: day ?? undefined, lines: received };
+  const invoice = invoiceWithGoods(details, received);
+  return { ...details, invoice, orderId: order?.id, day: day ?? undefined, lines: received };
 }

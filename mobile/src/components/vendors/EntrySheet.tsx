@@ -3,7 +3,7 @@ import type { NumberFormats } from '@point-sale/core/money/formats';
 import {
   movesMoney,
   statesTax,
-  vendorEntryDetails,
+  vendorEntry,
   type VendorEntryType,
 } from '@point-sale/core/purchasing/schemas';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
@@ -26,12 +26,12 @@ import { notify } from '@/stores/feedback';
 
 const schemaOf = (formats: NumberFormats, type: VendorEntryType) =>
   z
-    .object({
-      ...vendorEntryDetails.shape,
+    .object(vendorEntry.shape)
+    .pick({ type: true, day: true, method: true, reference: true, note: true })
+    .extend({
       amount: typedNumber(formats, 'money', type === 'opening' ? field.signedAmount : field.positiveAmount),
-      tax: typedNumber(formats, 'money', field.amount, 0),
-    })
-    .pipe(vendorEntryDetails);
+      tax: typedNumber(formats, 'money', field.amount, null),
+    });
 
 interface EntrySheetProps {
   vendor: VendorAccount;

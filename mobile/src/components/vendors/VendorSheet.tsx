@@ -11,7 +11,7 @@ import { useShop } from '@/hooks/useShop';
 import { typedNumber } from '@/hooks/useZodForm';
 
 const schemaOf = (formats: NumberFormats) =>
-  vendorSchema.omit({ id: true, archived: true }).extend({
+  vendorSchema.omit({ id: true, archived: true, mergedIntoId: true, tax: true }).extend({
     termsDays: typedNumber(formats, 'whole', vendorSchema.shape.termsDays, 0),
     amount: typedNumber(formats, 'money', field.signedAmount, 0),
     day: field.day,

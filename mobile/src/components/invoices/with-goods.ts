@@ -1,0 +1,17 @@
+import type { DeliveryDraft } from '@point-sale/till/purchasing/delivery-draft';
+import type { InvoiceDetails } from '@point-sale/till/purchasing/invoices';
+import type { ReceivedLine } from '@point-sale/till/purchasing/receiving';
+
+interface Typed extends Pick<DeliveryDraft, 'invoiceNumber' | 'invoiceDetails'> {
+  invoiceTotal: number | null;
+}
+
+export const countKey = (lines: readonly ReceivedLine[]) =>
+  lines.map((line) => ('orderLineId' in line ? line.orderLineId : line.productId)).join();
+
+/** The invoice that was typed in Review, if any. Changes to its lines lapse once other lines have been counted. */
+export function invoiceWithGoods(typed: Typed, lines: readonly ReceivedLine[]): InvoiceDetails | null {
+  const { invoiceNumber: number, invoiceTotal: total, invoiceDetails: details } = typed;
+  if (number === '' && total === null) return null;
+  return { ...details, ...(details?.count !== countKey(lines) && { lines: [], taxes: {} }), number, total };
+}
