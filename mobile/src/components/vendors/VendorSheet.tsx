@@ -1,17 +1,19 @@
+import { reclaimsTax } from '@point-sale/core/business/schemas';
 import * as field from '@point-sale/core/fields';
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import { vendor as vendorSchema, type Vendor } from '@point-sale/core/purchasing/schemas';
+import { taxOfNewVendor } from '@point-sale/till/purchasing/vendor-tax';
 import { blankVendor, saveVendor } from '@point-sale/till/purchasing/vendors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
+import { ChipsField, DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber } from '@/hooks/useZodForm';
 
 const schemaOf = (formats: NumberFormats) =>
-  vendorSchema.omit({ id: true, archived: true, mergedIntoId: true, tax: true }).extend({
+  vendorSchema.omit({ id: true, archived: true, mergedIntoId: true }).extend({
     termsDays: typedNumber(formats, 'whole', vendorSchema.shape.termsDays, 0),
     amount: typedNumber(formats, 'money', field.signedAmount, 0),
     day: field.day,
@@ -26,9 +28,9 @@ interface VendorSheetProps {
 
 export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
   const { t } = useTranslation();
-  const { operator, formats, day: today } = useShop();
+  const { operator, business, formats, day: today } = useShop();
   const [id] = useState(() => vendor?.id ?? operator.till.newId());
-  const { termsDays, ...texts } = vendor ?? { ...blankVendor, name: '' };
+  const { termsDays, ...texts } = vendor ?? { ...blankVendor, name: '', tax: taxOfNewVendor(business) };
   const form = useRecordForm(
     schemaOf(formats),
     { record: { ...texts, termsDays: String(termsDays), amount: '', day: today }, isNew: !vendor },
@@ -62,6 +64,21 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
           className={half}
         />
       </FieldRow>
+      {reclaimsTax(business) && (
+        <FieldRow>
+          <ChipsField
+            form={form}
+            name="tax"
+            label={t('Tax on their costs')}
+            options={[
+              { value: 'added', label: t('Added') },
+              { value: 'included', label: t('Included') },
+              { value: 'none', label: t('None') },
+            ]}
+          />
+          <TextField form={form} name="taxNumber" label={t('Tax number')} className={half} />
+        </FieldRow>
+      )}
       {!vendor && (
         <FieldRow>
           <NumberField
