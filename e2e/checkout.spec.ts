@@ -51,6 +51,7 @@ test('acceptance 5', async ({ page, shop }) => {
 
   await discountLine(page, 'Green tea', '20');
   await expect(text(page, 'A discount of 20% is over the cashier’s limit of 10%.')).toBeVisible();
+  await expect(text(page, '$20.00 off 1 × Green tea.')).toBeVisible();
   await enterPin(page, cashier.pin, 'Manager PIN');
   await expect(text(page, 'Wrong PIN. Tries left: 4.')).toBeVisible();
   await button(page, 'Close').click();
@@ -93,7 +94,7 @@ test('a whole sale is rung up from the keyboard, and a scan starts the next', as
   await page.keyboard.press('Enter');
 
   await expect(field(page, 'Cash tendered')).toBeFocused();
-  await page.keyboard.type('96385074\n');
+  await page.keyboard.type('96385074');
   await expect(text(page, 'That looks like a barcode, not an amount.')).toBeVisible();
   await page.keyboard.press('ControlOrMeta+A');
   await page.keyboard.type('110\n');
@@ -182,7 +183,7 @@ test('an amount in the hundreds of millions stays on one line of a phone', async
 
 test('the cart and a part payment survive a lock and a restart', async ({ page, shop }) => {
   await saveStoreSettings(shop.owner, { cashStep: 5 });
-  await addOats(shop, { unit: 'kg' });
+  await addOats(shop, { unit: 'kg', fractional: true });
   await openTill(page, shop, { path });
   await button(page, 'Rolled oats, $2.49').click();
   await field(page, 'Quantity').fill('1,25');
@@ -259,7 +260,7 @@ test('on a phone the cart opens from a floating bar', async ({ page, shop }) => 
   await addTea(shop);
   await openTill(page, shop, { path });
   await button(page, 'Green tea, $100.00').click();
-  await scan(page, '96385074');
+  await scan(page, 'plum jam');
   await expect(text(page, /^Not found/)).toBeVisible();
   await button(page, 'View cart, 1 item, $100.00').click();
   await expect(text(page, /^Not found/)).toBeHidden({ timeout: 2000 });
@@ -280,7 +281,7 @@ test('on a phone a notice stays clear of the change', async ({ page, shop }) => 
   await addTea(shop);
   await openTill(page, shop, { path });
   await scan(page, 'TEA');
-  await scan(page, '96385074');
+  await scan(page, 'plum jam');
   const notice = text(page, /^Not found/);
   await expect(notice).toBeVisible();
   await searchBox(page).clear();

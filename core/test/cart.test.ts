@@ -1,15 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import {
-  addToCart,
-  approveCart,
-  changeLine,
-  emptyCart,
-  missingApproval,
-  repriceCart,
-} from '../src/sales/cart';
+import { parseDecimal } from '../src/money/decimal';
+import { approveCart, missingApproval } from '../src/sales/approval';
+import { addToCart, changeLine, emptyCart, removeLine, repriceCart, restoreLine } from '../src/sales/cart';
 import { looksScanned, quickCash } from '../src/sales/cash';
 import { splitEntry } from '../src/sales/entry';
-import { settle, settleInFull } from '../src/sales/settlement';
+import { leftToPay, settle, settleInFull } from '../src/sales/settlement';
 
 const LIMIT = 100000;
 const percent = (whole) => ({ percent: whole * 10000 });
@@ -22,7 +17,7 @@ const item = (productId, unitPrice = 1000) => ({
   rate: null,
 });
 const cartWith = (lineDiscount, discount = null) => ({
-  ...changeLine(addToCart(emptyCart('cart'), item('tea'), 2000), 'tea', { discount: lineDiscount }),
+  ...changeLine(addToCart(emptyCart('cart', 0), item('tea'), 2000), 'tea', { discount: lineDiscount }),
   discount,
 });
 
@@ -49,11 +44,48 @@ describe('the cashier’s 10% limit', () => {
     const wholeCart = approveCart(cartWith(null, percent(20)), 'manager');
     expect(missingApproval(addToCart(wholeCart, item('oats')), LIMIT)).toBe('discount');
   });
+
+  test('is lifted for one free bottle, and not for nine more', () => {
+    const one = changeLine(cartWith(percent(100)), 'tea', { qty: 1000 });
+    const ten = changeLine(approveCart(one, 'manager'), 'tea', { qty: 10000 });
+    expect(missingApproval(ten, LIMIT)).toBe('discount');
+    expect(missingApproval(changeLine(approveCart(ten, 'manager'), 'tea', { qty: 9000 }), LIMIT)).toBeNull();
+  });
 });
 
 test('an emptied cart hands nothing to the next customer', () => {
   const cart = approveCart({ ...cartWith(null, percent(50)), exemption: 'Charity' }, 'manager');
-  expect(changeLine(cart, 'tea', { qty: 0 })).toEqual(emptyCart('cart'));
+  expect(removeLine(cart, 'tea')).toEqual(emptyCart('cart', 0));
+  const partPaid = { ...cart, tenders: [{ method: 'card', amount: 1000 }] };
+  expect(() => removeLine(partPaid, 'tea')).toThrow('Hand back what has been paid first.');
+});
+
+test('Undo puts a line back in its place, and keeps what was added since', () => {
+  const before = addToCart(cartWith(percent(5)), item('oats'));
+  const since = addToCart(removeLine(before, 'tea'), item('jam'));
+  expect(restoreLine(since, before, 'tea').lines).toEqual([...before.lines, since.lines[1]]);
+  expect(restoreLine({ ...since, id: 'next' }, before, 'tea').lines).toEqual(since.lines);
+  const alone = cartWith(null, percent(5));
+  expect(restoreLine(removeLine(alone, 'tea'), alone, 'tea')).toEqual(alone);
+});
+
+test('only a product that is set to fractions takes 0.5, whatever its unit is called', () => {
+  const cart = cartWith(null);
+  expect(() => addToCart(cart, { ...item('rice'), unit: 'kg' }, 500)).toThrow('rice is sold in whole units.');
+  expect(() => changeLine(cart, 'tea', { qty: 500 })).toThrow('tea is sold in whole units.');
+  expect(addToCart(cart, { ...item('ham'), unit: 'кг', fractional: true }, 500).lines[1].qty).toBe(500);
+});
+
+test('a typed price has its own line, which follows the product’s rate and archiving but not its price', () => {
+  const typed = (price) => ({ ...item('cake', price), ownPrice: true });
+  const cart = [300, 450, 300].reduce(
+    (filled, price) => addToCart(filled, typed(price)),
+    emptyCart('cart', 0),
+  );
+  expect(repriceCart(cart, [{ ...item('cake', 999), archived: true }]).cart.lines).toMatchObject([
+    { unitPrice: 300, qty: 2000, archived: true },
+    { unitPrice: 450, qty: 1000, archived: true },
+  ]);
 });
 
 test('repricing keeps quantities and discounts, and tells which lines changed', () => {
@@ -86,6 +118,15 @@ describe('cash rounding to 0.05', () => {
   ])('refuses %j for 10.03', (tenders, code) => {
     expect(() => settle(1003, tenders, 5)).toThrow(expect.objectContaining({ code }));
   });
+
+  test.each([
+    [1266, [cash(1265)], 0],
+    [1264, [cash(1265)], 0],
+    [1266, [card(1265)], 1],
+    [1264, [card(1265)], null],
+  ])('leaves of %d, after %j, %j to pay', (total, taken, left) => {
+    expect(leftToPay(total, taken, 5)).toBe(left);
+  });
 });
 
 test.each([
@@ -97,10 +138,15 @@ test.each([
   expect(quickCash(due, digits)).toEqual(offered);
 });
 
-test('a barcode is told from a large amount of cash', () => {
-  expect(looksScanned('96385074', 9638507400, 1250)).toBe(true);
-  expect(looksScanned('۹۶۳۸۵۰۷۴', 9638507400, 1250)).toBe(true);
-  expect(looksScanned('12000000', 1200000000, 1150000000)).toBe(false);
+test.each([
+  ['96385074', 1250, 2, true],
+  ['۹۶۳۸۵۰۷۴', 1250, 2, true],
+  ['4011', 3104, 2, true],
+  ['12000000', 1150000000, 2, false],
+  ['5000', 110, 0, false],
+  ['1003', 53, 0, false],
+])('%s tendered on %d with %d decimals looks like a barcode: %s', (typed, due, digits, looks) => {
+  expect(looksScanned(typed, parseDecimal(typed, digits, '.'), due, digits)).toBe(looks);
 });
 
 test.each([

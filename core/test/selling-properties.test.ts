@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sum, sumBy, timesQuantity } from '../src/money/arithmetic';
 import { priceCart } from '../src/sales/pricing';
-import { priceRefund } from '../src/sales/refunds';
-import { changeGiven, dueBy, settleInFull } from '../src/sales/settlement';
+import { nextRefund, priceRefund, settleRefund } from '../src/sales/refunds';
+import { amountPaid, changeGiven, dueBy, settleInFull } from '../src/sales/settlement';
 import { summarizeTax } from '../src/tax/summary';
 
 const part = fc.record({ name: fc.constant('Part'), pct: fc.integer({ min: 0, max: 300000 }) });
@@ -92,6 +92,26 @@ describe.each([
         expect(sold.taxes.map((_, index) => sumBy(own, ({ taxes }) => taxes[index]))).toEqual(sold.taxes);
       });
       expect(returned.filter(({ total }) => total < 0)).toEqual([]);
+    }));
+
+  test('never refund more than they took, in all or to the card', () =>
+    holds(carts, fc.constantFrom(0, 5, 100), fc.nat(), (cart, step, share) => {
+      const priced = priceCart(cart);
+      fc.pre(priced.total > step);
+      const card = share % priced.total;
+      const tenders = [
+        ...(card > 0 ? [{ method: 'card', amount: card }] : []),
+        { method: 'cash', amount: dueBy('cash', priced.total - card, step) },
+      ];
+      const data = { ...priced, ...settleInFull(priced.total, tenders, step) };
+      const history = { sale: { data }, refunds: [], refundedQty: [] };
+      for (const [line, { qty }] of data.lines.entries())
+        history.refunds.push({ data: nextRefund(history, [{ line, qty }], null, step) });
+      const paidOut = history.refunds.flatMap((refund) => refund.data.payments);
+      expect(amountPaid(paidOut)).toBeLessThanOrEqual(amountPaid(data.payments));
+      expect(amountPaid(paidOut.filter(({ method }) => method === 'card'))).toBe(card);
+      for (const refund of history.refunds)
+        expect(refund.data).toMatchObject(settleRefund(data, refund.data, refund.data.payments));
     }));
 
   test('are paid exactly, with cash rounded by at most half a step', () =>

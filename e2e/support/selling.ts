@@ -31,6 +31,13 @@ export async function pay(page, { method = 'Cash', tendered = '' } = {}) {
   await expect(text(page, 'Sale complete')).toBeVisible();
 }
 
+/** On Payment, takes a part of what is due. */
+export async function takeByCard(page, amount) {
+  await page.getByRole('radio', { name: 'Card' }).click();
+  await field(page, 'Amount').fill(amount);
+  await button(page, /^Take /).click();
+}
+
 /** From Checkout, through a sale of these barcodes or SKUs, back to Checkout. */
 export async function sellAtCheckout(page, codes, payment = {}) {
   for (const code of codes) await scan(page, code);

@@ -40,3 +40,18 @@ test('no stamp is so late that the owner cannot deactivate its maker', async () 
   await owner.save(make('user', { ...manager.user, active: false }, { at: LATEST_CLOCK + 1 }));
   expect((await manager.send('GET', '/sync/pull')).status).toBe(401);
 });
+
+test('a refund is refused unless its payments come to its total', async () => {
+  const { owner, make } = await newBusiness(url);
+  const target = make('sale');
+  await owner.save(target);
+  const paying = (...payments) =>
+    make('refund', { payments: payments.map(([method, amount]) => ({ method, amount })) }, { target });
+  const wrong = [
+    paying(['card', 550], ['cash', 1]),
+    paying(['card', 549]),
+    paying(['card', 275], ['card', 275]),
+  ];
+  expect(codesOf(await owner.push(wrong))).toEqual(['arithmetic', 'arithmetic', 'invalid']);
+  await owner.save(paying(['card', 50], ['cash', 500]));
+});

@@ -1,4 +1,5 @@
-import { approveCart } from '@point-sale/core/sales/cart';
+import { approveCart } from '@point-sale/core/sales/approval';
+import { changeLine } from '@point-sale/core/sales/cart';
 import { expect, test } from 'vitest';
 import { fillCart } from '../../tools/harness/selling';
 import { syncAll } from '../../tools/harness/shop';
@@ -35,4 +36,17 @@ test('wrong PINs at the managerâ€™s prompt lock that manager out, and a cashierâ
   for (let tries = 0; tries < 5; tries += 1)
     await expect(verifyApprover(cashier, owner.userId, '0000')).rejects.toThrow();
   await expect(verifyPin(owner.till, owner.userId, '2468')).rejects.toMatchObject({ code: 'lockedOut' });
+});
+
+test('a sale names no approver for a discount that a manager raised, or took off, after the approval', async () => {
+  const { owner, manager, productId } = await staffedShop();
+  for (const [discount, amount] of [
+    [{ percent: 500000 }, 500],
+    [null, 1000],
+  ]) {
+    const cart = await fillCart(manager, [{ productId, discount: { percent: 200000 } }]);
+    const changed = changeLine(approveCart(cart, owner.userId), productId, { discount });
+    await sell(manager, changed, [{ method: 'card', amount }]);
+    expect((await readSaleDetail(owner, cart.id)).sale.approverId).toBeNull();
+  }
 });

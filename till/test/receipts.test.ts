@@ -171,7 +171,8 @@ describe('a receipt', () => {
     await saveBusiness(owner, { name });
     const productId = await saveProduct(owner, { name, sku: 'X', salePrice: 10 ** 12 });
     const receipt = await receiptOf(owner, await ringUp(owner, [{ productId }]));
-    const { lines, cuts } = readPaper(encodeReceipt(receipt, width));
+    const { lines, cuts, qrCodes } = readPaper(encodeReceipt(receipt, width));
+    expect(qrCodes).toEqual([receipt.number]);
     expect(cuts).toBe(1);
     expect(lines.filter((line) => line.length > columns)).toEqual([]);
     expect(lines.join('').match(/W/g)).toHaveLength(120);

@@ -10,7 +10,9 @@ import { saveExpense } from '../src/expenses/expenses';
 import { listVendors, saveVendor } from '../src/purchasing/vendors';
 import { readDashboard } from '../src/reports/dashboard';
 import { sell } from '../src/sales/sell';
+import { unknownItem } from '../src/sales/offers';
 import { refundSale, voidSale } from '../src/sales/undo';
+import { listUnknownCodes } from '../src/sales/unknown-codes';
 import { adjustStock } from '../src/stock/adjust';
 import { createRate } from '../src/tax/rates';
 import { realServer } from './support/server';
@@ -34,6 +36,18 @@ describe.each([
     (who, { saleId }) =>
       refundSale(who, { id: 'r', saleId, lines: [{ line: 0, qty: 1000 }], method: 'cash', reason: '' }),
   ],
+  [
+    'refund and write off',
+    managers,
+    (who, { saleId }) =>
+      refundSale(who, { id: 'r', saleId, lines: [{ line: 0, qty: 1000 }], writtenOff: true, reason: '' }),
+  ],
+  [
+    'price an unknown barcode',
+    everyone,
+    (who) => unknownItem(who, { code: '96385074', unitPrice: 1, categoryId: null, name: 'Item' }),
+  ],
+  ['read the unknown barcodes', managers, (who) => listUnknownCodes(who)],
   ['edit a product', managers, (who, { productId }) => saveProduct(who, { id: productId, salePrice: 1 })],
   ['add a category', managers, (who) => saveCategory(who, { name: 'Drinks' })],
   [

@@ -1,12 +1,13 @@
 import { byId } from '@point-sale/core/collections';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
-import { emptyCart, type Cart } from '@point-sale/core/sales/cart';
+import type { Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
 import { cashStepFor, dueBy } from '@point-sale/core/sales/settlement';
 import { readProducts } from '@point-sale/till/catalog/product-queries';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
-import { cartItemOf } from '@point-sale/till/sales/open-cart';
+import { cartItemOf } from '@point-sale/till/sales/offers';
+import { newCart } from '@point-sale/till/sales/open-cart';
 import { sell } from '@point-sale/till/sales/sell';
 
 export interface WantedLine {
@@ -20,6 +21,7 @@ export async function fillCart(
   wanted: WantedLine[],
   extras: Partial<Cart> = {},
 ): Promise<Cart> {
+  const cart = newCart(operator);
   const products = byId(
     await readProducts(
       operator,
@@ -29,9 +31,9 @@ export async function fillCart(
   const lines = wanted.map(({ productId, qty = ONE_UNIT, discount = null }) => {
     const product = products.get(productId);
     if (!product) throw new Error(`No product ${productId} in this store.`);
-    return { ...cartItemOf(product), qty, discount };
+    return { ...cartItemOf(product), key: productId, qty, discount };
   });
-  return { ...emptyCart(operator.till.newId()), lines, ...extras };
+  return { ...cart, lines, ...extras };
 }
 
 /** Sells the lines for the exact amount, and returns the sale's id. */

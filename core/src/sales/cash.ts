@@ -9,6 +9,10 @@ export function quickCash(due: number, currencyDigits: number): number[] {
   return [...new Set([due, ...sums.sort((a, b) => a - b)])].slice(0, OFFERED);
 }
 
-/** A keyboard-wedge scanner types into whichever field has the focus, and presses Enter. */
-export const looksScanned = (typed: string, amount: number, due: number) =>
-  /^\p{Nd}{8,}$/u.test(typed.trim()) && amount > 10 * due;
+/** Digits that come to far more than is due, and are neither a round sum nor give round change, as 4011 does. */
+export function looksScanned(typed: string, amount: number, due: number, currencyDigits: number): boolean {
+  const digits = /^\p{Nd}+$/u.test(typed.trim()) ? typed.trim().length : 0;
+  const ten = 10 ** (currencyDigits + 1);
+  const isOdd = amount % ten !== 0 && (amount - due) % (5 * ten) !== 0;
+  return amount > 10 * due && (digits >= 8 || (digits >= 4 && isOdd));
+}

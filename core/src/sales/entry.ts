@@ -15,3 +15,6 @@ export function isPartOfName(entry: string, name: string): boolean {
   const words = searchWords(entry);
   return words.some((word) => /\D/.test(word)) && words.every((word) => foldText(name).includes(word));
 }
+
+/** A name that was searched for is no barcode. */
+export const mayBeBarcode = (entry: string) => /\d/.test(entry) && !/\s/.test(entry);

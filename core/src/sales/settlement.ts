@@ -49,6 +49,15 @@ export function settle(total: number, tenders: readonly Tender[], cashStep: numb
   return settlement;
 }
 
+/** What the payments taken so far leave to pay. Null if the cart has changed so that they no longer fit its total. */
+export function leftToPay(total: number, taken: readonly Tender[], cashStep: number): number | null {
+  try {
+    return settle(total, taken, cashStep).remaining;
+  } catch {
+    return null;
+  }
+}
+
 export function settleInFull(total: number, tenders: readonly Tender[], cashStep: number) {
   const { payments, rounding, remaining } = settle(total, tenders, cashStep);
   if (remaining > 0) throw new Refusal('underpaid', 'The payments do not cover the total.');

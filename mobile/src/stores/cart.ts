@@ -1,50 +1,71 @@
-import { addToCart, emptyCart, repriceCart, type Cart, type CartItem } from '@point-sale/core/sales/cart';
+import {
+  addToCart,
+  emptyCart,
+  repriceCart,
+  type Cart,
+  type CartItem,
+  type Offer,
+} from '@point-sale/core/sales/cart';
+import type { Carts } from '@point-sale/core/sales/holding';
 import type { Operator } from '@point-sale/till/operations/operator';
-import { saveCart } from '@point-sale/till/sales/open-cart';
+import { newCart, saveCart, saveCarts } from '@point-sale/till/sales/open-cart';
 import { create } from 'zustand';
 import { i18n } from '@/lib/i18n';
 import { notify } from './feedback';
 
-interface CartState {
-  /** Whose cart this is. Null until one has been read from the database. */
+interface CartState extends Carts {
+  /** Whose carts these are. Null until they have been read from the database. */
   operator: Operator | null;
-  cart: Cart;
-  /** The line that was added to last. */
-  latestId: string | null;
+  /** Of the line that was added to last. */
+  latestKey: string | null;
   /** The earlier unit price of each line that was repriced, until the cashier has seen it. */
   repriced: Record<string, number>;
 }
 
-const untouched = { latestId: null, repriced: {} };
+const untouched = { latestKey: null, repriced: {} };
 
-export const useCart = create<CartState>(() => ({ operator: null, cart: emptyCart(''), ...untouched }));
+export const useCart = create<CartState>(() => ({
+  operator: null,
+  cart: emptyCart('', 0),
+  held: [],
+  ...untouched,
+}));
 
-export const openCart = (operator: Operator, cart: Cart) =>
-  useCart.setState({ operator, cart, ...untouched });
+export const openCarts = (operator: Operator, carts: Carts) =>
+  useCart.setState({ operator, ...carts, ...untouched });
 
 let saving = Promise.resolve();
 
-/** The screen never waits for the disk. Of several quick changes, only the last is written. */
+/** The screen never waits for the disk. Of several quick changes to one cart, only the last is written. */
 function change(state: Pick<CartState, 'cart'> & Partial<CartState>): void {
   const { operator } = useCart.getState();
   if (!operator) return;
-  useCart.setState(state.cart.lines.length > 0 ? state : { ...state, ...untouched });
-  const isOutdated = () => useCart.getState().operator === operator && useCart.getState().cart !== state.cart;
+  const { cart, held } = state;
+  useCart.setState(cart.lines.length > 0 && !held ? state : { ...state, ...untouched });
+  const isOutdated = () => useCart.getState().operator === operator && useCart.getState().cart !== cart;
   saving = saving
-    .then(() => (isOutdated() ? undefined : saveCart(operator, state.cart)))
+    .then(async () => {
+      if (held) await saveCarts(operator, { cart, held });
+      else if (!isOutdated()) await saveCart(operator, cart);
+    })
     .catch(() => notify(i18n.t('The cart could not be stored. It stays here until the app closes.')));
 }
 
 export const editCart = (edit: (cart: Cart) => Cart) => change({ cart: edit(useCart.getState().cart) });
 
-export const addItem = (item: CartItem, qty?: number) =>
-  change({ cart: addToCart(useCart.getState().cart, item, qty), latestId: item.productId });
+export const editCarts = (edit: (carts: Carts) => Carts) => change(edit(useCart.getState()));
 
-export function applyOffers(offers: readonly CartItem[]): void {
+export function addItem(item: CartItem, qty?: number): void {
+  const before = useCart.getState().cart;
+  const cart = addToCart(before, item, qty);
+  change({ cart, latestKey: cart.lines.find((line, index) => line !== before.lines[index])?.key });
+}
+
+export function applyOffers(offers: readonly Offer[]): void {
   const state = useCart.getState();
   const { cart, before } = repriceCart(state.cart, offers);
-  if (before.length === 0) return;
-  const earlier = Object.fromEntries(before.map(({ productId, unitPrice }) => [productId, unitPrice]));
+  if (cart === state.cart) return;
+  const earlier = Object.fromEntries(before.map(({ key, unitPrice }) => [key, unitPrice]));
   change({ cart, repriced: { ...earlier, ...state.repriced } });
 }
 
@@ -53,5 +74,5 @@ export const dismissRepricing = () => useCart.setState({ repriced: {} });
 /** After a sale, which took the stored cart with it. */
 export function startNextCart(soldId: string): void {
   const { operator, cart } = useCart.getState();
-  if (operator && cart.id === soldId) openCart(operator, emptyCart(operator.till.newId()));
+  if (operator && cart.id === soldId) useCart.setState({ cart: newCart(operator), ...untouched });
 }

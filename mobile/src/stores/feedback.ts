@@ -47,6 +47,11 @@ export const notify = (text: string, action?: Notice['action']) =>
 
 export const notifyError = (error: unknown) => notify(errorText(error));
 
+export function shieldTaps(): void {
+  useFeedback.setState({ shielded: true });
+  setTimeout(() => useFeedback.setState({ shielded: false }), DOUBLE_TAP_TIME);
+}
+
 /** For every list's bin. The second half of a double tap does not reach the row that moves up, and Undo is offered. */
 export function removeWithUndo(
   notice: string,
@@ -54,8 +59,7 @@ export function removeWithUndo(
 ): void {
   if (useFeedback.getState().shielded) return;
   remove();
-  useFeedback.setState({ shielded: true });
-  setTimeout(() => useFeedback.setState({ shielded: false }), DOUBLE_TAP_TIME);
+  shieldTaps();
   notify(notice, { label: i18n.t('Undo'), onPress: undo });
 }
 

@@ -1,8 +1,10 @@
 import { noTakings, performanceOf, takingsFigures, type Performance } from '@point-sale/core/reports/takings';
+import { amountPaid } from '@point-sale/core/sales/settlement';
 import type { DayRange } from '@point-sale/core/time/days';
 import type { Database } from '../database/tables';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
+import { readRefusedRefunds } from '../sales/refused-refunds';
 import { requireRange, sumOf, within, type Covered } from './scope';
 
 export const selectTakings = (db: Database, covered: Covered) =>
@@ -11,7 +13,10 @@ export const selectTakings = (db: Database, covered: Covered) =>
 export const sumTakings = async (db: Database, covered: Covered) =>
   (await selectTakings(db, covered).executeTakeFirst()) ?? noTakings;
 
-export type DrawerTotals = Omit<Performance, 'cost' | 'grossProfit' | 'margin'>;
+export type DrawerTotals = Omit<Performance, 'cost' | 'grossProfit' | 'margin'> & {
+  /** Paid out by refunds that the server refused. It is taken off each method, and is in no other figure. */
+  refused: number;
+};
 
 /** What the operator's store took, for counting the drawer. A cashier gets only their own, and no costs. */
 export async function readDrawerTotals(
@@ -23,8 +28,11 @@ export async function readDrawerTotals(
   const only = can('viewAllSales') ? cashierId : operator.userId;
   const all = selectTakings(operator.till.db, { storeIds: [operator.storeId], range });
   const takings = await (only ? all.where('cashierId', '=', only) : all).executeTakeFirstOrThrow();
+  const refusedRefunds = await readRefusedRefunds(operator, { range, cashierId: only });
+  const paidOut = refusedRefunds.flatMap(({ data }) => data.payments);
+  for (const { method, amount } of paidOut) takings[method] -= amount;
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
   const { cost, grossProfit, margin, ...totals } = performanceOf(takings);
-  return totals;
+  return { ...totals, refused: amountPaid(paidOut) };
 }
-readDrawerTotals.reads = topics('sales');
+readDrawerTotals.reads = topics('sales', 'changes');

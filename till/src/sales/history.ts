@@ -1,48 +1,117 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
+import { byId, compareText } from '@point-sale/core/collections';
+import { productsOfLines } from '@point-sale/core/log/kind';
 import { saleSubject } from '@point-sale/core/log/subjects';
+import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { saleHistory, type SaleHistory } from '@point-sale/core/sales/refunds';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
 import type { DayRange } from '@point-sale/core/time/days';
+import { sql, type RawBuilder } from 'kysely';
+import { readProducts } from '../catalog/product-queries';
+import { anyOf } from '../database/bulk';
+import type { DerivedTables, SyncState } from '../database/tables';
 import { readSubject } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
+import { daysWithMovements } from '../stock/levels';
+import { listedRefund } from './projection';
+import { readRefusedRefunds } from './refused-refunds';
+import { byNumberOrAmount, productsNamed, type ReceiptSearch } from './search';
 
 export interface SaleFilter {
   range?: DayRange;
   cashierId?: string | null;
   method?: PaymentMethod | null;
+  search?: ReceiptSearch;
   limit?: number;
 }
 
-export type SaleSummary = Awaited<ReturnType<typeof listSales>>[number];
-
-/** Newest first. A cashier gets only their own. */
-export async function listSales(
-  operator: Operator,
-  { range, method, limit = 50, ...filter }: SaleFilter = {},
-) {
+/** A cashier gets only their own. */
+async function narrow(operator: Operator, { limit = 50, ...filter }: SaleFilter) {
   const { can } = await requirePermission(operator, 'sell');
   const cashierId = can('viewAllSales') ? filter.cashierId : operator.userId;
-  let query = operator.till.db
-    .selectFrom('sales')
-    .selectAll()
-    .select((row) =>
-      row
-        .selectFrom('changes')
-        .select('state')
-        .whereRef('changes.id', '=', 'sales.id')
-        .$asScalar()
-        .$notNull()
-        .as('syncState'),
-    )
-    .where('storeId', '=', operator.storeId);
-  if (range) query = query.where('day', '>=', range.from).where('day', '<=', range.to);
-  if (cashierId) query = query.where('cashierId', '=', cashierId);
-  if (method) query = query.where('methods', 'like', `%${method}%`);
-  const rows = await query.orderBy('day', 'desc').orderBy('at', 'desc').limit(limit).execute();
-  return rows.map((row) => ({ ...row, methods: row.methods.split(',').filter(Boolean) as PaymentMethod[] }));
+  return {
+    ...filter,
+    limit,
+    cashierId,
+    productIds: filter.search ? await productsNamed(operator, filter.search) : [],
+  };
 }
+
+const newestFirst = (a: { day: string; at: number }, b: typeof a) => compareText(b.day, a.day) || b.at - a.at;
+
+const withMethods = <Row extends { methods: string }>({ methods, ...row }: Row) => ({
+  ...row,
+  methods: methods.split(',').filter(Boolean) as PaymentMethod[],
+});
+
+/** A store's day is within one of the day in UTC. */
+const daysAroundMovement = sql.join(
+  [-1, 0, 1].map((days) => sql`date((stamp - ahead) / 1000, 'unixepoch', ${`${days} days`})`),
+);
+
+async function listRows<Table extends 'sales' | 'refunds'>(
+  { till, storeId }: Operator,
+  table: Table,
+  { range, cashierId, method, search, productIds, limit }: Awaited<ReturnType<typeof narrow>>,
+) {
+  const listed = sql`${sql.table(table)} as listed`;
+  const conditions = sql.join(
+    [
+      sql`storeId = ${storeId}`,
+      ...(range ? [sql`day between ${range.from} and ${range.to}`] : []),
+      ...(cashierId ? [sql`cashierId = ${cashierId}`] : []),
+      ...(method ? [sql`instr(methods, ${method})`] : []),
+    ],
+    sql` and `,
+  );
+  const matching = search ? byNumberOrAmount(search) : sql`true`;
+  const queries: RawBuilder<unknown>[] = [];
+  if (matching) {
+    queries.push(
+      sql`select * from ${listed} where ${conditions} and (${matching}) order by day desc, at desc`,
+    );
+  }
+  if (productIds.length > 0) {
+    // Stock movements already lead from a product to its receipts, so that no sale stores another index.
+    queries.push(sql`
+      select distinct listed.* from stockMovements cross join ${listed}
+      where epochDay in ${daysWithMovements(0)} and productId in ${anyOf(productIds)}
+        and reason = ${table === 'sales' ? 'sale' : 'refund'} and ${conditions} and day in (${daysAroundMovement})
+        and at = stamp - ahead and ${sql.ref(table === 'sales' ? 'id' : 'saleId')} = refId
+      order by epochDay desc, stamp desc`);
+  }
+  const found: (DerivedTables[Table] & { syncState: SyncState })[] = [];
+  for (const query of queries) {
+    // A sale is synced only once its refunds and its void are. The states sort from failed to synced.
+    const { rows } = await sql<(typeof found)[number]>`
+      select *, (select min(state) from changes where id = page.id or targetId = page.id) as syncState
+      from (${query} limit ${limit}) as page`.execute(till.db);
+    found.push(...rows);
+  }
+  return [...byId(found).values()].sort(newestFirst).slice(0, limit);
+}
+
+/** Newest first. */
+export const listSales = async (operator: Operator, filter: SaleFilter = {}) =>
+  (await listRows(operator, 'sales', await narrow(operator, filter))).map(withMethods);
 listSales.reads = topics('sales', 'changes');
+
+export type SaleSummary = Awaited<ReturnType<typeof listSales>>[number];
+
+/** Sales and refunds, newest first. Unless it is a search, refunds that the server refused are among them. */
+export async function listReceipts(operator: Operator, filter: SaleFilter = {}) {
+  const narrowed = await narrow(operator, filter);
+  const refused = (filter.search ? [] : await readRefusedRefunds(operator, narrowed))
+    .map((refund) => ({ ...listedRefund(refund, refund.cashierId), syncState: 'failed' as SyncState }))
+    .filter(({ methods }) => methods.includes(filter.method ?? ''));
+  const sales = await listRows(operator, 'sales', narrowed);
+  const refunds = [...(await listRows(operator, 'refunds', narrowed)), ...refused];
+  return [...refunds.map(withMethods), ...sales.map(withMethods)].sort(newestFirst).slice(0, narrowed.limit);
+}
+listReceipts.reads = topics('sales', 'changes', 'catalog');
+
+export type ReceiptSummary = Awaited<ReturnType<typeof listReceipts>>[number];
 
 export async function readSale(operator: Operator, saleId: string): Promise<SaleHistory | null> {
   const { can } = await requirePermission(operator, 'sell');
@@ -58,11 +127,34 @@ export type SaleDetail = NonNullable<Awaited<ReturnType<typeof readSaleDetail>>>
 export async function readSaleDetail(operator: Operator, saleId: string) {
   const history = await readSale(operator, saleId);
   if (!history) return null;
-  const { state } = await operator.till.db
+  const rows = await operator.till.db
     .selectFrom('changes')
-    .select('state')
-    .where('id', '=', saleId)
-    .executeTakeFirstOrThrow();
-  return { ...history, syncState: state };
+    .select(['id', 'state'])
+    .where((row) => row.or({ id: saleId, targetId: saleId }))
+    .orderBy('state')
+    .execute();
+  const refused = await readRefusedRefunds({ ...operator, storeId: history.sale.storeId ?? '' });
+  return {
+    ...history,
+    refusedRefunds: refused.filter(({ data }) => data.saleId === saleId),
+    /** Of the sale and of each refund, by id. */
+    syncStates: Object.fromEntries(rows.map(({ id, state }) => [id, state])),
+    /** Of whichever of them is furthest behind. */
+    syncState: rows[0]?.state ?? 'synced',
+  };
 }
 readSaleDetail.reads = topics('sales', 'changes');
+
+/** A sale, and for each of its lines whether a fraction of a unit can come back. */
+export async function readSaleToRefund(operator: Operator, saleId: string) {
+  const history = await readSale(operator, saleId);
+  if (!history) return null;
+  const products = byId(await readProducts(operator, productsOfLines(history.sale.data)));
+  const fractional = history.sale.data.lines.map(
+    ({ productId, qty }, line) =>
+      !!products.get(productId ?? '')?.fractional ||
+      (qty - (history.refundedQty[line] ?? 0)) % ONE_UNIT !== 0,
+  );
+  return { history, fractional };
+}
+readSaleToRefund.reads = topics('sales', 'catalog');

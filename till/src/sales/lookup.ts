@@ -1,6 +1,7 @@
 import { isPartOfName } from '@point-sale/core/sales/entry';
+import { readScaleLabel, type ScaleLabel } from '@point-sale/core/sales/scale-labels';
 import { findByCode, listProducts, type ProductView } from '../catalog/product-queries';
-import type { Operator } from '../operations/operator';
+import { readWorkplace, type Operator } from '../operations/operator';
 
 /** What Enter in the search box means: the product with that code, or else up to two with that in their name. */
 export async function findForSale(operator: Operator, entry: string): Promise<ProductView[]> {
@@ -8,4 +9,22 @@ export async function findForSale(operator: Operator, entry: string): Promise<Pr
   if (coded) return [coded];
   const found = await listProducts(operator, { text: entry, limit: 2 });
   return found.some(({ name }) => isPartOfName(entry, name)) ? found : [];
+}
+
+export interface Identified {
+  /** One of them may be archived, if no product on sale has the code. */
+  products: ProductView[];
+  label: ScaleLabel | null;
+}
+
+/** What a scan or a typed entry stands for. A product's own code comes first, even if it reads as a scale's label. */
+export async function identify(operator: Operator, entry: string): Promise<Identified> {
+  const products = await findForSale(operator, entry);
+  if (products.length > 0) return { products, label: null };
+  const { settings } = await readWorkplace(operator);
+  const label = readScaleLabel(entry, settings.scaleLabels, operator.till.currencyDigits);
+  const product =
+    (label && (await findByCode(operator, label.barcode))) ??
+    (await findByCode(operator, label?.barcode ?? entry, true));
+  return { products: product ? [product] : [], label: label?.value ? label : null };
 }

@@ -8,7 +8,7 @@ const moves = (lines: { productId: string | null; qty: number }[], sign: 1 | -1)
   lines.flatMap(({ productId, qty }) => (productId ? { productId, delta: sign * qty } : []));
 
 /** Two tablets can stamp their refunds alike, so each refund numbers its movements from a `firstLine` of its own. */
-function refundRows(refund: ChangeOf<'refund'>, firstLine: number): Rows[] {
+function refundMovements(refund: ChangeOf<'refund'>, firstLine: number): Rows[] {
   const { saleId, lines, writtenOff } = refund.data;
   const rows = [movementRows(refund, saleId, 'refund', moves(lines, 1))];
   if (writtenOff) rows.push(movementRows(refund, saleId, 'damage', moves(lines, -1)));
@@ -17,6 +17,28 @@ function refundRows(refund: ChangeOf<'refund'>, firstLine: number): Rows[] {
   return rows;
 }
 
+const listedRow = ({ id, storeId, at, data }: ChangeOf<'sale' | 'refund'>, cashierId: string) => ({
+  storeId: storeId ?? '',
+  day: data.day,
+  at,
+  id,
+  number: data.number,
+  cashierId,
+  methods: [...new Set(data.payments.map(({ method }) => method))].join(),
+  total: data.total + data.rounding,
+});
+
+export const listedRefund = (refund: ChangeOf<'refund'>, cashierId: string) => ({
+  ...listedRow(refund, cashierId),
+  saleId: refund.data.saleId,
+  managerId: refund.actorId,
+});
+
+const unknownCodeRows = ({ id: saleId, storeId, at, data: { day, lines } }: ChangeOf<'sale'>) =>
+  lines.flatMap(({ productId, sku: code, categoryId = null, unitPrice, qty }, line) =>
+    productId ? [] : { storeId: storeId ?? '', day, at, saleId, line, code, categoryId, unitPrice, qty },
+  );
+
 export const salesProjection: Projection = {
   version: 1,
   tables: salesTables,
@@ -24,27 +46,15 @@ export const salesProjection: Projection = {
     const history = saleHistory(changes);
     if (!history) return [];
     const { sale, refunds, voided, status } = history;
-    const { id, storeId, at, actorId, data } = sale;
-    const methods = [...new Set(data.payments.map(({ method }) => method))].join();
-    const total = data.total + data.rounding;
+    const { id, actorId, data } = sale;
     return [
       {
-        sales: [
-          {
-            storeId: storeId ?? '',
-            day: data.day,
-            at,
-            id,
-            number: data.number,
-            cashierId: actorId,
-            status,
-            methods,
-            total,
-          },
-        ],
+        sales: [{ ...listedRow(sale, actorId), status }],
+        refunds: refunds.map((refund) => listedRefund(refund, actorId)),
+        unknownCodes: voided ? [] : unknownCodeRows(sale),
       },
       movementRows(sale, id, 'sale', moves(data.lines, -1)),
-      ...refunds.flatMap((refund, index) => refundRows(refund, index * data.lines.length)),
+      ...refunds.flatMap((refund, index) => refundMovements(refund, index * data.lines.length)),
       ...(voided ? [movementRows(voided, id, 'void', moves(data.lines, 1))] : []),
     ];
   },

@@ -1,6 +1,8 @@
+import { productsOfLines } from '@point-sale/core/log/kind';
 import { costOfQuantity } from '@point-sale/core/money/arithmetic';
 import { Refusal } from '@point-sale/core/refusal';
-import { missingApproval, type Cart } from '@point-sale/core/sales/cart';
+import { approverOf, missingApproval } from '@point-sale/core/sales/approval';
+import type { Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { cashStepFor, settleInFull, type Tender } from '@point-sale/core/sales/settlement';
 import { requireOwnProducts } from '../catalog/own-products';
@@ -10,6 +12,7 @@ import { write } from '../operations/write';
 import { readUnitCosts } from '../stock/costs';
 import { afterCounts } from '../stock/ordering';
 import { letterheadOf } from './letterhead';
+import { requireTodaysRates } from './offers';
 import { storedCart } from './open-cart';
 
 /** Saves the cart exactly as it was shown, and returns the sale's id. Selling one cart again does nothing. */
@@ -20,16 +23,17 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
     if (!writer.can('approve') && missingApproval(cart, settings.maxCashierDiscountPct)) {
       throw new Refusal('needsApproval', 'A manager must approve this sale.');
     }
+    await requireTodaysRates(writer, cart);
     const priced = priceCart(cart);
     const cashStep = cashStepFor(priced.total, shownCashStep ?? settings.cashStep);
     const taken = tenders.map(({ takenBy, ...tender }) =>
       takenBy === operator.userId ? tender : { ...tender, takenBy },
     );
-    const productIds = cart.lines.map(({ productId }) => productId);
+    const productIds = productsOfLines(cart);
     await requireOwnProducts(writer, productIds);
     const unitCosts = await readUnitCosts(db, productIds);
     const lines = priced.lines.map((line) => {
-      const unitCost = unitCosts.get(line.productId) ?? 0;
+      const unitCost = unitCosts.get(line.productId ?? '') ?? 0;
       return { ...line, unitCost, cost: costOfQuantity(unitCost, line.qty, operator.till.currencyDigits) };
     });
     const sale = {
@@ -45,5 +49,6 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
     };
     await storedCart(operator.storeId).clear(db);
     const after = await afterCounts(db, productIds);
-    return writer.record('sale', sale, { id: cart.id, after, approverId: cart.approval?.approverId });
+    const approverId = approverOf(cart, settings.maxCashierDiscountPct);
+    return writer.record('sale', sale, { id: cart.id, after, approverId });
   });

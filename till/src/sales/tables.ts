@@ -17,6 +17,20 @@ declare module '../database/tables' {
       /** With cash rounding. */
       total: number;
     };
+    /** The same for refunds. `cashierId` is the sale's, and `total` what was paid out. */
+    refunds: Omit<DerivedTables['sales'], 'status'> & { saleId: string; managerId: string };
+    /** Each sale line that had no product. */
+    unknownCodes: {
+      storeId: string;
+      day: string;
+      at: number;
+      saleId: string;
+      line: number;
+      code: string;
+      categoryId: string | null;
+      unitPrice: number;
+      qty: number;
+    };
   }
 }
 
@@ -36,6 +50,43 @@ export const salesTables: Projection['tables'] = {
         methods text not null,
         total integer not null,
         primary key (storeId, day, at, id)
+      ) without rowid`,
+    ],
+  },
+  refunds: {
+    topic: 'sales',
+    key: ['storeId', 'day', 'at', 'id'],
+    create: [
+      `create table refunds (
+        storeId text not null,
+        day text not null,
+        at integer not null,
+        id text not null,
+        number text not null,
+        saleId text not null,
+        cashierId text not null,
+        managerId text not null,
+        methods text not null,
+        total integer not null,
+        primary key (storeId, day, at, id)
+      ) without rowid`,
+    ],
+  },
+  unknownCodes: {
+    topic: 'sales',
+    key: ['storeId', 'day', 'at', 'saleId', 'line'],
+    create: [
+      `create table unknownCodes (
+        storeId text not null,
+        day text not null,
+        at integer not null,
+        saleId text not null,
+        line integer not null,
+        code text not null,
+        categoryId text,
+        unitPrice integer not null,
+        qty integer not null,
+        primary key (storeId, day, at, saleId, line)
       ) without rowid`,
     ],
   },

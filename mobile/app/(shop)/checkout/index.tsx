@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { CartBar } from '@/components/checkout/CartBar';
 import { CartPane } from '@/components/checkout/CartPane';
 import { ProductPane } from '@/components/checkout/ProductPane';
+import { Questions } from '@/components/checkout/Questions';
 import { Repricing } from '@/components/checkout/Repricing';
 import { useApproval } from '@/components/checkout/useApproval';
 import { WithCart } from '@/components/checkout/WithCart';
@@ -25,6 +26,7 @@ export default function CheckoutScreen() {
         )}
       </View>
       <Repricing />
+      <Questions />
       {prompt}
     </WithCart>
   );

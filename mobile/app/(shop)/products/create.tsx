@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ProductEditor } from '@/components/products/ProductEditor';
+import type { KnownFields } from '@/components/products/useProductForm';
 
 export default function NewProduct() {
-  const { barcode } = useLocalSearchParams<{ barcode?: string }>();
-  return <ProductEditor barcode={barcode} />;
+  return <ProductEditor known={useLocalSearchParams<KnownFields>()} />;
 }

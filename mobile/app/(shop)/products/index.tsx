@@ -5,6 +5,7 @@ import { UnfinishedImport } from '@/components/catalog-file/UnfinishedImport';
 import { DuplicateCodes } from '@/components/products/DuplicateCodes';
 import { ProductBrowser } from '@/components/products/ProductBrowser';
 import { ProductLookup } from '@/components/products/ProductLookup';
+import { UnknownCodes } from '@/components/products/UnknownCodes';
 import { Screen } from '@/components/shared/Screen';
 import { Button } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
@@ -28,6 +29,7 @@ export default function Products() {
       <ProductBrowser onOpen={manages ? (id) => router.push(`/products/${id}`) : setLookedUp}>
         {manages && <UnfinishedImport />}
         {manages && <DuplicateCodes />}
+        {manages && <UnknownCodes />}
       </ProductBrowser>
       {!!lookedUp && <ProductLookup id={lookedUp} onClose={() => setLookedUp(null)} />}
     </Screen>

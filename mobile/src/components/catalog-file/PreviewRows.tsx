@@ -59,6 +59,7 @@ function Changes({ planned, before, overwrites }: ProductRowProps & { before: Pr
   const { t } = useTranslation();
   const { money, cost, quantity } = useShop().formats;
   const { row, product, rate, changes } = planned;
+  const yesOrNo = (isSet: boolean) => (isSet ? t('Yes') : t('No'));
   const values: Record<Field, () => (string | null | undefined)[]> = {
     name: () => [before.name, product.name],
     sku: () => [before.sku, product.sku],
@@ -70,6 +71,8 @@ function Changes({ planned, before, overwrites }: ProductRowProps & { before: Pr
     unit: () => [before.unit, product.unit],
     stock: () => [quantity(before.stockQty), quantity(row.stock ?? 0)],
     reorderLevel: () => [quantity(before.reorderLevel), quantity(product.reorderLevel)],
+    fractional: () => [before.fractional, product.fractional].map(yesOrNo),
+    asksPrice: () => [before.asksPrice, product.asksPrice].map(yesOrNo),
   };
   return (
     <View className="w-full">

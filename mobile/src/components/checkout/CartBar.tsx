@@ -1,4 +1,6 @@
+import { isInUse } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
+import { amountPaid } from '@point-sale/core/sales/settlement';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +14,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useShop } from '@/hooks/useShop';
 import { useCart } from '@/stores/cart';
 import { CartPane } from './CartPane';
-import { RepricingNotice } from './Repricing';
+import { EntryField } from './EntryField';
+import { CartNotices } from './Repricing';
+import { useScanning } from './useScanning';
 
 function FilledBar() {
   const { t } = useTranslation();
@@ -21,21 +25,31 @@ function FilledBar() {
   const cart = useCart((state) => state.cart);
   const [open, setOpen] = useState(false);
   const inFront = useIsFocused();
+  const scan = useScanning();
   const close = () => setOpen(false);
   const items = t('{{count}} items', { count: cart.lines.length, defaultValue_one: '1 item' });
   const total = formats.money(priceCart(cart).total);
+  const paid =
+    cart.tenders.length > 0 && t('{{amount}} paid', { amount: formats.money(amountPaid(cart.tenders)) });
   return (
     <View className="absolute inset-x-4 bottom-4">
-      {!open && <RepricingNotice />}
+      {!open && <CartNotices />}
       <Touchable
-        label={t('View cart, {{items}}, {{total}}', { items, total })}
+        label={[t('View cart, {{items}}, {{total}}', { items, total }), paid].filter(Boolean).join(', ')}
         onPress={() => setOpen(true)}
         className="min-h-16 flex-row items-center gap-3 rounded-md bg-primary px-5"
       >
         <Icon name="shopping-cart" tone="inverse" />
-        <Text variant="label" tone="inverse" className="flex-1">
-          {items}
-        </Text>
+        <View className="flex-1">
+          <Text variant="label" tone="inverse">
+            {items}
+          </Text>
+          {paid && (
+            <Text variant="strong" tone="inverse">
+              {paid}
+            </Text>
+          )}
+        </View>
         <Text variant="figure" tone="inverse">
           {total}
         </Text>
@@ -49,7 +63,9 @@ function FilledBar() {
             className="flex-1 bg-background web:outline-none"
             style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
           >
-            <CartPane action={<IconButton icon="x" label={t('Close')} onPress={close} />} />
+            <CartPane action={<IconButton icon="x" label={t('Close')} onPress={close} />}>
+              <EntryField label={t('Scan to add')} className="px-4 py-2" onEntry={(entry) => scan(entry)} />
+            </CartPane>
           </View>
         </Overlay>
       )}
@@ -58,4 +74,4 @@ function FilledBar() {
 }
 
 /** The cart on a phone: a floating bar that opens it. */
-export const CartBar = () => (useCart(({ cart }) => cart.lines.length > 0) ? <FilledBar /> : null);
+export const CartBar = () => (useCart(({ cart }) => isInUse(cart)) ? <FilledBar /> : null);

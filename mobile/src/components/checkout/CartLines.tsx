@@ -1,6 +1,6 @@
 import type { CartLine } from '@point-sale/core/sales/cart';
 import type { Priced } from '@point-sale/core/sales/pricing';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -12,10 +12,12 @@ const LEAD = 128;
 interface CartLinesProps {
   lines: CartLine[];
   priced: Priced;
-  onEdit: (productId: string) => void;
+  onEdit: (key: string) => void;
+  /** Scrolls with the lines, below them. */
+  footer?: ReactNode;
 }
 
-export function CartLines({ lines, priced, onEdit }: CartLinesProps) {
+export function CartLines({ lines, priced, onEdit, footer }: CartLinesProps) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const list = useRef<View>(null);
@@ -43,7 +45,7 @@ export function CartLines({ lines, priced, onEdit }: CartLinesProps) {
         <View ref={list} role="list" aria-label={t('Cart')} collapsable={false}>
           {lines.map((line, index) => (
             <CartRow
-              key={line.productId}
+              key={line.key}
               line={line}
               gross={priced.lines[index]?.gross ?? 0}
               lineDiscount={priced.lines[index]?.lineDiscount ?? 0}
@@ -53,6 +55,7 @@ export function CartLines({ lines, priced, onEdit }: CartLinesProps) {
           ))}
         </View>
       )}
+      {footer}
     </ScrollView>
   );
 }

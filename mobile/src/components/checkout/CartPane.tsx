@@ -1,6 +1,6 @@
-import { sumBy } from '@point-sale/core/money/arithmetic';
-import { emptyCart } from '@point-sale/core/sales/cart';
+import { isInUse } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
+import { amountPaid } from '@point-sale/core/sales/settlement';
 import { discountLabel } from '@point-sale/till/receipts/wording';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,28 +8,31 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { FigureLine } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useWording } from '@/hooks/useWording';
-import { editCart, useCart } from '@/stores/cart';
-import { confirm } from '@/stores/feedback';
+import { useCart } from '@/stores/cart';
 import { CartLines } from './CartLines';
 import { DiscountSheet, LineSheet } from './CartSheets';
 import { ExemptionSheet } from './ExemptionSheet';
-import { RepricingNotice } from './Repricing';
+import { HoldButton } from './HeldCarts';
+import { askToClear } from './removing';
+import { CartNotices } from './Repricing';
 import { Totals } from './Totals';
 import { useApproval, type CartEdit } from './useApproval';
 
-/** `action` goes at the end of the pane's header. */
-export function CartPane({ action }: { action?: ReactNode }) {
+/** `action` goes at the end of the pane's header, and `children` under it. */
+export function CartPane({ action, children }: { action?: ReactNode; children?: ReactNode }) {
   const wording = useWording();
   const { t, formats } = wording;
+  const { isShort, isFlat } = useLayout();
   const cart = useCart((state) => state.cart);
   const { propose, charge, prompt } = useApproval();
-  /** A product's id, or the part of the whole cart that is being edited. */
+  /** A line's key, or the part of the whole cart that is being edited. */
   const [editing, setEditing] = useState<string | null>(null);
   const priced = priceCart(cart);
-  const paid = sumBy(cart.tenders, ({ amount }) => amount);
+  const paid = amountPaid(cart.tenders);
   const isEmpty = cart.lines.length === 0;
-  const line = cart.lines.find(({ productId }) => productId === editing);
+  const line = cart.lines.find(({ key }) => key === editing);
   const editor = {
     onClose: () => setEditing(null),
     onEdit(edit: CartEdit) {
@@ -38,45 +41,51 @@ export function CartPane({ action }: { action?: ReactNode }) {
     },
   };
 
-  async function clear() {
-    const message =
-      paid > 0
-        ? t('Part of this sale has been paid. Give that back first.')
-        : t('Every line and discount is removed.');
-    const question = { title: t('Clear the cart?'), message, confirmLabel: t('Clear'), danger: true };
-    if (await confirm(question)) editCart(({ id }) => emptyCart(id));
-  }
+  const details = !isEmpty && (
+    <View className={`gap-3 ${isShort ? 'p-4' : ''}`}>
+      <View className="flex-row flex-wrap gap-2">
+        <Chip
+          icon="tag"
+          label={discountLabel(t('Discount'), cart.discount, wording)}
+          selected={cart.discount !== null}
+          onPress={() => setEditing('discount')}
+        />
+        <Chip
+          label={t('Tax exempt')}
+          selected={cart.exemption !== null}
+          onPress={() => setEditing('exemption')}
+        />
+      </View>
+      <View>
+        <Totals priced={priced} exemption={cart.exemption} />
+      </View>
+    </View>
+  );
 
   return (
     <View className="flex-1">
-      <View className="h-16 flex-row items-center gap-2 border-b border-rule px-4">
+      <View className={`flex-row items-center gap-2 border-b border-rule px-4 ${isFlat ? 'h-14' : 'h-16'}`}>
         <Text variant="heading" className="flex-1">
           {t('Cart')}
         </Text>
-        <IconButton icon="trash-2" label={t('Clear cart')} disabled={isEmpty && paid === 0} onPress={clear} />
+        {!isEmpty && <HoldButton />}
+        <IconButton
+          icon="trash-2"
+          label={t('Clear cart')}
+          disabled={!isInUse(cart)}
+          onPress={() => askToClear(formats)}
+        />
         {action}
       </View>
-      <RepricingNotice />
-      <CartLines lines={cart.lines} priced={priced} onEdit={setEditing} />
-      <View className="gap-3 border-t border-foreground p-4">
-        {!isEmpty && (
-          <View className="flex-row flex-wrap gap-2">
-            <Chip
-              icon="tag"
-              label={discountLabel(t('Discount'), cart.discount, wording)}
-              selected={cart.discount !== null}
-              onPress={() => setEditing('discount')}
-            />
-            <Chip
-              label={t('Tax exempt')}
-              selected={cart.exemption !== null}
-              onPress={() => setEditing('exemption')}
-            />
-          </View>
-        )}
+      {children}
+      <CartNotices />
+      <CartLines lines={cart.lines} priced={priced} onEdit={setEditing} footer={isShort && details} />
+      <View className={`border-t border-foreground px-4 ${isShort ? 'gap-2 py-2' : 'gap-3 py-4'}`}>
         <View>
-          {!isEmpty && <Totals priced={priced} exemption={cart.exemption} />}
-          <FigureLine total label={t('Total')} value={formats.money(priced.total)} />
+          {!isShort && details}
+          {(!isFlat || paid > 0) && (
+            <FigureLine total={!isFlat} label={t('Total')} value={formats.money(priced.total)} />
+          )}
           {paid > 0 && <FigureLine label={t('Paid so far')} value={formats.money(paid)} tone="success" />}
         </View>
         <Button

@@ -10,30 +10,32 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useWording } from '@/hooks/useWording';
 import { editCart, useCart } from '@/stores/cart';
 import { inTurn } from './in-turn';
+import { binLine } from './removing';
 
 interface CartRowProps {
   line: CartLine;
   gross: number;
   lineDiscount: number;
-  onEdit: (productId: string) => void;
+  onEdit: (key: string) => void;
   /** Asks for the row to be scrolled into view. */
   onLatest: (row: View) => void;
 }
 
-const step = (productId: string, by: number) =>
-  inTurn(() =>
-    editCart((cart) => {
-      const qty = cart.lines.find((line) => line.productId === productId)?.qty ?? 0;
-      return changeLine(cart, productId, { qty: qty + by });
-    }),
-  );
-
 export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit, onLatest }: CartRowProps) {
   const wording = useWording();
   const { t, formats } = wording;
-  const { productId, name, qty } = line;
-  const isLatest = useCart(({ latestId }) => latestId === productId);
-  const earlierPrice = useCart(({ repriced }) => repriced[productId]);
+  const { key, name, qty } = line;
+  // What is weighed has no "one more": it is weighed again.
+  const isCounted = !line.fractional;
+  const stepsDown = isCounted && qty > ONE_UNIT;
+  const step = (by: number) =>
+    inTurn(() => {
+      const current = useCart.getState().cart.lines.find((other) => other.key === key);
+      if (current && current.qty + by > 0)
+        editCart((cart) => changeLine(cart, key, { qty: current.qty + by }));
+    });
+  const isLatest = useCart(({ latestKey }) => latestKey === key);
+  const earlierPrice = useCart(({ repriced }) => repriced[key]);
   const row = useRef<View>(null);
   useEffect(() => {
     if (isLatest && row.current) onLatest(row.current);
@@ -48,27 +50,34 @@ export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit
       <View className="flex-row items-center rounded-lg border border-rule bg-background">
         <IconButton
           variant="ghost"
-          icon={qty > ONE_UNIT ? 'minus' : 'trash-2'}
-          label={qty > ONE_UNIT ? t('One less {{name}}', { name }) : t('Remove {{name}}', { name })}
-          onPress={() => step(productId, -ONE_UNIT)}
+          icon={stepsDown ? 'minus' : 'trash-2'}
+          label={stepsDown ? t('One less {{name}}', { name }) : t('Remove {{name}}', { name })}
+          onPress={() => (stepsDown ? step(-ONE_UNIT) : binLine(line, formats))}
         />
         <Touchable
           label={t('{{qty}} of {{name}}, type a quantity', { qty: formats.quantity(qty), name })}
-          onPress={() => onEdit(productId)}
-          className="h-12 min-w-12 items-center justify-center"
+          onPress={() => onEdit(key)}
+          className={`h-12 items-center justify-center ${isCounted ? 'min-w-12' : 'w-24'}`}
         >
           <Text variant="figure">{formats.quantity(qty)}</Text>
+          {!isCounted && (
+            <Text variant="small" tone="subtle" numberOfLines={1} className="-mt-1">
+              {line.unit}
+            </Text>
+          )}
         </Touchable>
-        <IconButton
-          variant="ghost"
-          icon="plus"
-          label={t('One more {{name}}', { name })}
-          onPress={() => step(productId, ONE_UNIT)}
-        />
+        {isCounted && (
+          <IconButton
+            variant="ghost"
+            icon="plus"
+            label={t('One more {{name}}', { name })}
+            onPress={() => step(ONE_UNIT)}
+          />
+        )}
       </View>
       <Touchable
         label={t('Edit {{name}}', { name })}
-        onPress={() => onEdit(productId)}
+        onPress={() => onEdit(key)}
         className="min-h-16 flex-1 justify-center py-2"
       >
         <Text variant="strong" numberOfLines={2} className="leading-5">
@@ -76,7 +85,7 @@ export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="small" tone="subtle">
-            {`× ${formats.money(line.unitPrice)}`}
+            {`× ${formats.money(line.unitPrice)}${isCounted ? '' : ` / ${line.unit}`}`}
           </Text>
           <Text variant="figure" className="ml-auto">
             {formats.money(gross)}
@@ -90,6 +99,11 @@ export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit
             <Text variant="small" tone="success">
               {formats.money(-lineDiscount)}
             </Text>
+          </View>
+        )}
+        {line.archived && (
+          <View className="flex-row">
+            <Badge tone="warning" label={t('Archived')} />
           </View>
         )}
         {earlierPrice !== undefined && (

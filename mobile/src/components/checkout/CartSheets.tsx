@@ -1,13 +1,16 @@
 import * as field from '@point-sale/core/fields';
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import { changeLine, type Cart, type CartLine } from '@point-sale/core/sales/cart';
+import { priceCart } from '@point-sale/core/sales/pricing';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { NumberField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { Button } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
-import { DiscountFields, discountText, typedDiscount } from './DiscountFields';
+import { DiscountFields, discountText, requireWithin, typedDiscount } from './DiscountFields';
+import { binLine } from './removing';
+import { TillNumberField } from './TillNumberField';
 import type { CartEdit } from './useApproval';
 
 export interface EditorProps {
@@ -18,7 +21,15 @@ export interface EditorProps {
 export function LineSheet({ line, onEdit, onClose }: EditorProps & { line: CartLine }) {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const change = (values: Partial<CartLine>) => onEdit((cart) => changeLine(cart, line.productId, values));
+  function change(values: Pick<CartLine, 'qty' | 'discount'>) {
+    const { subtotal } = priceCart({ lines: [{ ...line, ...values }], discount: null, exemption: null });
+    requireWithin(values.discount, subtotal, formats);
+    onEdit((cart) => changeLine(cart, line.key, values));
+  }
+  function remove() {
+    onClose();
+    binLine(line, formats);
+  }
   const form = useZodForm(
     z.object({
       qty: typedNumber(formats, 'quantity', field.positiveQuantity),
@@ -29,14 +40,9 @@ export function LineSheet({ line, onEdit, onClose }: EditorProps & { line: CartL
   );
   return (
     <FormSheet form={form} title={line.name} submitLabel={t('Apply')} onClose={onClose}>
-      <NumberField form={form} name="qty" label={t('Quantity')} trailing={line.unit} autoFocus />
+      <TillNumberField form={form} name="qty" label={t('Quantity')} trailing={line.unit} autoFocus />
       <DiscountFields form={form} />
-      <Button
-        variant="danger"
-        icon="trash-2"
-        label={t('Remove from cart')}
-        onPress={() => change({ qty: 0 })}
-      />
+      <Button variant="danger" icon="trash-2" label={t('Remove from cart')} onPress={remove} />
     </FormSheet>
   );
 }
@@ -44,7 +50,14 @@ export function LineSheet({ line, onEdit, onClose }: EditorProps & { line: CartL
 export function DiscountSheet({ cart, onEdit, onClose }: EditorProps & { cart: Cart }) {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const change = (values: Pick<Cart, 'discount'>) => onEdit((current) => ({ ...current, ...values }));
+  function change({ discount }: Pick<Cart, 'discount'>) {
+    requireWithin(
+      discount,
+      sumBy(priceCart(cart).lines, (line) => line.gross - line.lineDiscount),
+      formats,
+    );
+    onEdit((current) => ({ ...current, discount }));
+  }
   const form = useZodForm(
     z.object({ discount: typedDiscount(formats) }),
     { discount: discountText(cart.discount, formats) },

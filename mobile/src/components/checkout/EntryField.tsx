@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useKeystrokes } from '@/components/scanner/useKeystrokes';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useStandingFocus } from '@/hooks/useStandingFocus';
 import { clearsAtOnce } from '@/platform/keyboard';
@@ -19,12 +20,13 @@ interface EntryFieldProps {
   onText?: (text: string) => void;
   /** `putBack` returns the entry to the field, unless something else has been typed since. */
   onEntry: (entry: string, putBack: () => void) => void;
-  onEmptyEnter: () => void;
+  onEmptyEnter?: () => void;
 }
 
-/** Takes typing and keyboard-wedge scans. Enter hands the text over and empties the field at once. */
+/** Takes typing and keyboard-wedge scans. Enter, or a scanner's Tab, hands the text over and empties the field at once. */
 export function EntryField({ ref, onText, onEntry, onEmptyEnter, ...input }: EntryFieldProps) {
   const focus = useStandingFocus();
+  const keys = useKeystrokes();
   const [value, setValue] = useState('');
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const typed = useRef('');
@@ -37,6 +39,7 @@ export function EntryField({ ref, onText, onEntry, onEmptyEnter, ...input }: Ent
     setValue(text);
     setSelection(undefined);
     typed.current = text.slice(handedOver.current.length);
+    keys.note(typed.current);
     onText?.(typed.current);
   }
   function type(text: string) {
@@ -50,7 +53,11 @@ export function EntryField({ ref, onText, onEntry, onEmptyEnter, ...input }: Ent
     handedOver.current = clearsAtOnce ? '' : handedOver.current + typed.current;
     show('');
     if (entry) onEntry(entry, () => typed.current === '' && type(entry));
-    else if (!isEcho) onEmptyEnter();
+    else if (!isEcho) onEmptyEnter?.();
+  }
+  function submitAndStay() {
+    submit();
+    focus.ref.current?.focus();
   }
   useImperativeHandle(ref, () => ({
     clear: () => type(''),
@@ -62,6 +69,7 @@ export function EntryField({ ref, onText, onEntry, onEmptyEnter, ...input }: Ent
       {...input}
       {...focus}
       {...{ value, selection }}
+      {...keys.onScannersTab(submitAndStay)}
       onTouchEnd={() => setSelection(undefined)}
       onChangeText={type}
       onSubmitEditing={submit}

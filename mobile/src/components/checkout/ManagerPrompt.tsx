@@ -1,6 +1,7 @@
 import { approversIn, verifyApprover } from '@point-sale/till/sales/approve';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PinPad } from '@/components/shared/PinPad';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
@@ -9,7 +10,7 @@ import { useShop } from '@/hooks/useShop';
 
 interface ManagerPromptProps {
   /** What the manager is asked to allow. */
-  request: string;
+  request: string[];
   onApproved: (approverId: string) => void;
   onClose: () => void;
 }
@@ -23,7 +24,11 @@ export function ManagerPrompt({ request, onApproved, onClose }: ManagerPromptPro
   const [approverId, setApproverId] = useState(options[0]?.value ?? '');
   return (
     <Sheet title={t('Manager approval')} onClose={onClose}>
-      <Text>{request}</Text>
+      <View>
+        {request.map((sentence) => (
+          <Text key={sentence}>{sentence}</Text>
+        ))}
+      </View>
       <ChipGroup scroll label={t('Manager')} options={options} value={approverId} onChange={setApproverId} />
       <PinPad
         key={approverId}

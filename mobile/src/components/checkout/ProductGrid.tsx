@@ -1,7 +1,6 @@
 import { listProducts, type ProductFilter, type ProductView } from '@point-sale/till/catalog/product-queries';
-import { cartItemOf } from '@point-sale/till/sales/open-cart';
 import { router } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
@@ -9,10 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery } from '@/hooks/useTillQuery';
-import { addItem } from '@/stores/cart';
+import { addProduct } from './asking';
 import { inTurn } from './in-turn';
 import { ProductTile, TILE_MARGIN } from './ProductTile';
-import { WeighSheet } from './WeighSheet';
 
 const NARROWEST_TILE = 180;
 const ROOM_FOR_CART_BAR = 104;
@@ -47,35 +45,30 @@ interface ProductGridProps {
 }
 
 export const ProductGrid = memo(function ProductGrid({ text, categoryId, width, onPick }: ProductGridProps) {
-  const { gutter, isTablet } = useLayout();
+  const { gutter, isTablet, isFlat } = useLayout();
   // A search looks in every category.
   const products = usePagedQuery<ProductFilter, ProductView>(listProducts, text ? { text } : { categoryId });
-  const [weighing, setWeighing] = useState<ProductView | null>(null);
   const choose = useCallback(
     (product: ProductView) => {
       onPick();
-      if (product.fractional) setWeighing(product);
-      else inTurn(() => addItem(cartItemOf(product)));
+      inTurn(() => addProduct(product));
     },
     [onPick],
   );
   const columns = Math.max(2, Math.min(4, Math.floor(width / NARROWEST_TILE)));
   const inset = gutter - TILE_MARGIN;
   return (
-    <>
-      <List
-        query={products}
-        numColumns={columns}
-        contentContainerStyle={{
-          paddingHorizontal: inset,
-          paddingBottom: isTablet ? gutter : ROOM_FOR_CART_BAR,
-        }}
-        renderRow={(product) => (
-          <ProductTile product={product} width={(width - 2 * inset) / columns} onPress={choose} />
-        )}
-        empty={<NoProducts filtered={!!(text || categoryId)} />}
-      />
-      {weighing && <WeighSheet product={weighing} onClose={() => setWeighing(null)} />}
-    </>
+    <List
+      query={products}
+      numColumns={columns}
+      contentContainerStyle={{
+        paddingHorizontal: inset,
+        paddingBottom: isTablet ? gutter : ROOM_FOR_CART_BAR,
+      }}
+      renderRow={(product) => (
+        <ProductTile product={product} width={(width - 2 * inset) / columns} flat={isFlat} onPress={choose} />
+      )}
+      empty={<NoProducts filtered={!!(text || categoryId)} />}
+    />
   );
 });

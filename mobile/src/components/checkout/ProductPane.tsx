@@ -3,17 +3,20 @@ import { listCategories } from '@point-sale/till/catalog/categories';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLiveCategory } from '@/components/categories/useLiveCategory';
 import { switchTo } from '@/components/navigation/TabBar';
 import { ScanButton } from '@/components/scanner/ScanButton';
 import { IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { notify } from '@/stores/feedback';
 import { EntryField, type EntryHandle } from './EntryField';
+import { HeldCarts, HeldMoney } from './HeldCarts';
 import { inTurn } from './in-turn';
 import { ProductGrid } from './ProductGrid';
-import { useAddedProduct, useScanning } from './useScanning';
+import { useAddedProduct } from './useAddedProduct';
+import { useScanning } from './useScanning';
 
 /** A scanner types a whole code in less time than this per key, and the grid should not chase its digits. */
 const DIGIT_PAUSE = 60;
@@ -31,9 +34,11 @@ function Categories({ value, onChange }: { value: string | null; onChange: (id: 
 
 export function ProductPane({ width, onCharge }: { width: number; onCharge: () => void }) {
   const { t } = useTranslation();
+  const { isFlat } = useLayout();
   const scan = useScanning();
   const [text, setText] = useState('');
-  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const categoryId = useLiveCategory(chosenId);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   const entryField = useRef<EntryHandle>(null);
   const selectEntry = useCallback(() => entryField.current?.select(), []);
@@ -41,7 +46,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
 
   function browse(id: string | null) {
     entryField.current?.clear();
-    setCategoryId(id);
+    setChosenId(id);
   }
   function search(entry: string) {
     const { code } = splitEntry(entry);
@@ -52,14 +57,18 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
 
   return (
     <View className="flex-1">
-      <View className="h-16 flex-row items-center gap-2 border-b border-rule px-4 md:px-6">
+      <View
+        className={`flex-row items-center gap-2 border-b border-rule px-4 md:px-6 ${isFlat ? 'h-14' : 'h-16'}`}
+      >
         <Text variant="heading" numberOfLines={1} className="flex-1">
           {t('Checkout')}
         </Text>
+        <HeldCarts />
         <IconButton icon="file-text" label={t('Sales')} onPress={() => switchTo('/sales')} />
         <IconButton icon="menu" label={t('Menu')} onPress={() => switchTo('/menu')} />
       </View>
-      <View className="gap-3 px-4 pb-1.5 pt-4 md:px-6">
+      <HeldMoney />
+      <View className={`px-4 pb-1.5 md:px-6 ${isFlat ? 'gap-2 pt-2' : 'gap-3 pt-4'}`}>
         <View className="flex-row items-center gap-2">
           <EntryField
             ref={entryField}
@@ -69,11 +78,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
             onEntry={(entry, putBack) => scan(entry, { onSeveral: putBack })}
             onEmptyEnter={() => inTurn(onCharge)}
           />
-          <ScanButton
-            onCode={(code, close) =>
-              scan(code, { onAdded: (name) => notify(t('Added {{name}}', { name })), onLeave: close })
-            }
-          />
+          <ScanButton onCode={(code, close) => scan(code, { announce: true, onLeave: close })} />
         </View>
         <Categories value={text ? null : categoryId} onChange={browse} />
       </View>

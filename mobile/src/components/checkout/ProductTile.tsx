@@ -1,3 +1,4 @@
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { sizeToFit } from '@/components/ui/fit';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useShop } from '@/hooks/useShop';
+import { i18n } from '@/lib/i18n';
 import { useCart } from '@/stores/cart';
 
 export const TILE_MARGIN = 6;
@@ -19,7 +21,9 @@ const PRICE_SIZE = 18;
 function InCart({ productId, id }: { productId: string; id: string }) {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const qty = useCart(({ cart }) => cart.lines.find((line) => line.productId === productId)?.qty);
+  const qty = useCart(({ cart }) =>
+    sumBy(cart.lines, (line) => (line.productId === productId ? line.qty : 0)),
+  );
   if (!qty) return null;
   return (
     <View
@@ -48,12 +52,21 @@ interface ProductTileProps {
   product: ProductView;
   /** Of its column. */
   width: number;
+  /** Without its picture, where a whole tile would not fit under the search box. */
+  flat: boolean;
   onPress: (product: ProductView) => void;
 }
 
-export const ProductTile = memo(function ProductTile({ product, width, onPress }: ProductTileProps) {
-  const price = useShop().formats.money(product.salePrice);
+export const ProductTile = memo(function ProductTile({ product, width, flat, onPress }: ProductTileProps) {
+  const { formats } = useShop();
+  const price =
+    product.asksPrice && product.salePrice === 0 ? i18n.t('Ask price') : formats.money(product.salePrice);
   const id = useId();
+  const picture = product.photo ? (
+    <Photo hash={product.photo} className="h-24 w-full" />
+  ) : (
+    <Monogram name={product.name} />
+  );
   return (
     <Touchable
       label={`${product.name}, ${price}`}
@@ -62,11 +75,7 @@ export const ProductTile = memo(function ProductTile({ product, width, onPress }
       className="m-1.5 grow border border-rule"
     >
       <View>
-        {product.photo ? (
-          <Photo hash={product.photo} className="h-24 w-full" />
-        ) : (
-          <Monogram name={product.name} />
-        )}
+        {flat ? <View className="h-9 bg-muted" /> : picture}
         <View id={`${id}stock`} className="absolute bottom-1.5 left-1.5">
           <StockBadge product={product} />
         </View>

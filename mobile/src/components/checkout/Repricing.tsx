@@ -1,4 +1,5 @@
-import { readOffers } from '@point-sale/till/sales/open-cart';
+import { productsOfLines } from '@point-sale/core/log/kind';
+import { categoriesOfLines, readOffers } from '@point-sale/till/sales/offers';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,26 +11,37 @@ import { applyOffers, dismissRepricing, useCart } from '@/stores/cart';
 
 /** Keeps the cart at today's prices and rates while Checkout is in front, so never under the Payment screen. */
 export function Repricing() {
-  const productIds = useCart(useShallow(({ cart }) => cart.lines.map(({ productId }) => productId)));
-  const { data, isPlaceholderData, isStale } = useTillQuery(readOffers, productIds);
+  const cartId = useCart(({ cart }) => cart.id);
+  const productIds = useCart(useShallow(({ cart }) => productsOfLines(cart)));
+  const categoryIds = useCart(useShallow(({ cart }) => categoriesOfLines(cart)));
+  const { data, isPlaceholderData, isStale } = useTillQuery(readOffers, productIds, categoryIds);
   const offers = useIsFocused() && !isPlaceholderData && !isStale ? data : undefined;
-  useEffect(() => offers && applyOffers(offers), [offers]);
+  // A recalled cart can hold the same products at older prices.
+  useEffect(() => offers && applyOffers(offers), [offers, cartId]);
   return null;
 }
 
-export function RepricingNotice() {
+/** What happened to the cart's products since they were added. */
+export function CartNotices() {
   const { t } = useTranslation();
-  const count = useCart(
-    ({ cart, repriced }) => cart.lines.filter(({ productId }) => productId in repriced).length,
-  );
-  if (count === 0) return null;
-  const text = t('The price or tax of {{count}} items changed.', {
-    count,
-    defaultValue_one: 'The price or tax of 1 item changed.',
-  });
+  const count = useCart(({ cart, repriced }) => cart.lines.filter(({ key }) => key in repriced).length);
+  const archived = useCart(({ cart }) => cart.lines.find((line) => line.archived)?.name);
+  if (count > 0) {
+    const text = t('The price or tax of {{count}} items changed.', {
+      count,
+      defaultValue_one: 'The price or tax of 1 item changed.',
+    });
+    return (
+      <Banner tone="warning" text={text}>
+        <IconButton icon="check" variant="outline" label={t('Dismiss')} onPress={dismissRepricing} />
+      </Banner>
+    );
+  }
+  if (archived === undefined) return null;
   return (
-    <Banner tone="warning" text={text}>
-      <IconButton icon="check" variant="outline" label={t('Dismiss')} onPress={dismissRepricing} />
-    </Banner>
+    <Banner
+      tone="warning"
+      text={t('{{name}} has been archived. Check that it may be sold.', { name: archived })}
+    />
   );
 }

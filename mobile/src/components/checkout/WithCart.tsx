@@ -1,8 +1,8 @@
-import { loadCart } from '@point-sale/till/sales/open-cart';
+import { loadCarts } from '@point-sale/till/sales/open-cart';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Failure } from '@/components/shared/Loaded';
 import { useShop } from '@/hooks/useShop';
-import { openCart, useCart } from '@/stores/cart';
+import { openCarts, useCart } from '@/stores/cart';
 
 /** Shows its children once the store's open cart has been read. */
 export function WithCart({ children }: { children: ReactNode }) {
@@ -14,7 +14,7 @@ export function WithCart({ children }: { children: ReactNode }) {
     // The cart in memory is never older than the stored one, and may be newer on a full disk.
     const isHeld = held.operator?.till === operator.till && held.operator.storeId === operator.storeId;
     if (isHeld) useCart.setState({ operator });
-    else await loadCart(operator).then((cart) => openCart(operator, cart), setError);
+    else await loadCarts(operator).then((carts) => openCarts(operator, carts), setError);
   }, [operator]);
   useEffect(() => void load(), [load]);
 

@@ -1,70 +1,88 @@
-import { parseOrRefuse, positiveQuantity } from '@point-sale/core/fields';
-import { splitEntry } from '@point-sale/core/sales/entry';
-import { findForSale } from '@point-sale/till/sales/lookup';
-import { cartItemOf } from '@point-sale/till/sales/open-cart';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { parseOrRefuse, positiveQuantity, shortText } from '@point-sale/core/fields';
+import { Refusal } from '@point-sale/core/refusal';
+import { mayBeBarcode, splitEntry } from '@point-sale/core/sales/entry';
+import { labelledPack } from '@point-sale/core/sales/scale-labels';
+import type { ProductView } from '@point-sale/till/catalog/product-queries';
+import { saveProduct } from '@point-sale/till/catalog/products';
+import { identify } from '@point-sale/till/sales/lookup';
+import { cartItemOf } from '@point-sale/till/sales/offers';
 import { useTranslation } from 'react-i18next';
+import { beep } from '@/components/scanner/beep';
 import { useShop } from '@/hooks/useShop';
 import { addItem, useCart } from '@/stores/cart';
-import { notify } from '@/stores/feedback';
+import { notify, notifyError } from '@/stores/feedback';
+import { addProduct, ask, type UnknownCodeQuestion } from './asking';
 import { inTurn } from './in-turn';
+import { leaveToAddProduct } from './useAddedProduct';
 
-/** What the manager left for the Product Editor to add, and to which cart. */
-let awaited: { code: string; qty?: number; cartId: string } | null = null;
-
-/** Puts that product in the cart on the way back, so that it need not be scanned again. */
-export function useAddedProduct(): void {
-  const { operator } = useShop();
-  useFocusEffect(
-    useCallback(() => {
-      if (awaited?.cartId !== useCart.getState().cart.id) return;
-      const { code, qty } = awaited;
-      awaited = null;
-      inTurn(async () => {
-        const [product, another] = await findForSale(operator, code);
-        if (product && !another) addItem(cartItemOf(product), qty);
-      });
-    }, [operator]),
-  );
-}
-
-/** A name that was searched for is no barcode. */
-const mayBeBarcode = (code: string) => /^\S*\d\S*$/.test(code);
-
-interface Outcomes {
-  onAdded?: (name: string) => void;
+interface ScanOptions extends Pick<UnknownCodeQuestion, 'onLeave'> {
+  /** Say what was added, because the cart is out of view. */
+  announce?: boolean;
   /** The entry is part of several products' names. */
   onSeveral?: () => void;
-  /** The manager is leaving for the Product Editor. */
-  onLeave?: () => void;
 }
 
 /** Returns the function that puts a scanned or typed entry in the cart. */
 export function useScanning() {
   const { t } = useTranslation();
-  const { operator, formats, can } = useShop();
+  const { operator, formats, settings, can } = useShop();
 
-  function notFound(code: string, qty?: number, onLeave?: () => void) {
+  function notFound(question: UnknownCodeQuestion) {
+    const { code } = question;
+    if (settings.sellsUnknownCodes && mayBeBarcode(code) && shortText.safeParse(code).success)
+      return ask(question);
     if (!can('manageCatalog')) return notify(t('Not found: {{code}}', { code }));
     notify(t('Not found — add product?'), {
       label: t('Add product'),
-      onPress() {
-        onLeave?.();
-        awaited = { code, qty, cartId: useCart.getState().cart.id };
-        router.push({ pathname: '/products/create', params: mayBeBarcode(code) ? { barcode: code } : {} });
-      },
+      onPress: () => leaveToAddProduct(question),
     });
   }
 
-  return (entry: string, { onAdded, onSeveral, onLeave }: Outcomes = {}) =>
-    inTurn(async () => {
-      const { qtyText, code } = splitEntry(entry);
-      const qty = qtyText ? parseOrRefuse(positiveQuantity, formats.parse('quantity', qtyText)) : undefined;
-      const [product, another] = code ? await findForSale(operator, code) : [];
-      if (another && onSeveral) return onSeveral();
-      if (!product || another) return notFound(code, qty, onLeave);
-      addItem(cartItemOf(product), qty);
-      onAdded?.(product.name);
+  function offerToRestore({ id, name }: ProductView, scanAgain: () => void) {
+    if (!can('manageCatalog')) return notify(t('{{name}} is archived. A manager can restore it.', { name }));
+    notify(t('{{name}} is archived.', { name }), {
+      label: t('Restore'),
+      onPress: () => void saveProduct(operator, { id, archived: false }).then(scanAgain, notifyError),
     });
+  }
+
+  async function take(entry: string, options: ScanOptions): Promise<'hit' | 'miss' | null> {
+    const { announce, onSeveral, onLeave } = options;
+    const { qtyText, code } = splitEntry(entry);
+    const qty = qtyText ? parseOrRefuse(positiveQuantity, formats.parse('quantity', qtyText)) : undefined;
+    const {
+      products: [product, another],
+      label,
+    } = await identify(operator, code);
+    if (another && onSeveral) {
+      onSeveral();
+      return null;
+    }
+    if (!product || another) {
+      const price = label?.holds === 'price' ? label.value : undefined;
+      notFound({ code: label?.barcode ?? code, qty, price, onLeave });
+      return 'miss';
+    }
+    if (product.archived) {
+      offerToRestore(product, () => scan(entry, options));
+      return 'miss';
+    }
+    if (label && qty) throw new Refusal('labelled', 'The label sets the quantity. Scan each pack.');
+    const { cart } = useCart.getState();
+    if (label) addItem(...labelledPack(cartItemOf(product), label));
+    else addProduct(product, qty);
+    if (announce && cart !== useCart.getState().cart) notify(t('Added {{name}}', { name: product.name }));
+    return 'hit';
+  }
+
+  function scan(entry: string, options: ScanOptions = {}) {
+    inTurn(async () => {
+      const outcome = await take(entry, options).catch((error: unknown) => {
+        notifyError(error);
+        return 'miss' as const;
+      });
+      if (outcome) beep(outcome);
+    });
+  }
+  return scan;
 }

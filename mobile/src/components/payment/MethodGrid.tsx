@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { methodIcons, methodLabels } from '@/constants/payment-labels';
+import { useLayout } from '@/hooks/useLayout';
 
 export function MethodGrid({
   value,
@@ -14,6 +15,8 @@ export function MethodGrid({
   onChange: (method: PaymentMethod) => void;
 }) {
   const { t } = useTranslation();
+  const { isShort, isFlat } = useLayout();
+  const size = isShort ? 'min-h-12 flex-1 p-1' : 'min-h-16 grow basis-2/5 gap-1 p-2 md:min-h-20 md:gap-2';
   return (
     <View role="group" aria-label={t('Payment method')} className="flex-row flex-wrap gap-2">
       {paymentMethods.map((method) => {
@@ -25,10 +28,10 @@ export function MethodGrid({
             aria-checked={method === value}
             label={t(methodLabels[method])}
             onPress={() => onChange(method)}
-            className={`min-h-16 grow basis-2/5 items-center justify-center gap-1 border p-2 md:min-h-20 md:gap-2 ${method === value ? 'border-primary bg-primary' : 'border-outline'}`}
+            className={`items-center justify-center border ${size} ${method === value ? 'border-primary bg-primary' : 'border-outline'}`}
           >
-            <Icon name={methodIcons[method]} size={24} tone={tone} />
-            <Text variant="label" tone={tone} className="text-center">
+            {!isFlat && <Icon name={methodIcons[method]} size={24} tone={tone} />}
+            <Text variant={isShort ? 'tag' : 'label'} tone={tone} className="text-center">
               {t(methodLabels[method])}
             </Text>
           </Touchable>

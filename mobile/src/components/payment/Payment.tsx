@@ -1,3 +1,4 @@
+import { Refusal } from '@point-sale/core/refusal';
 import type { Cart } from '@point-sale/core/sales/cart';
 import { sell } from '@point-sale/till/sales/sell';
 import { router } from 'expo-router';
@@ -9,24 +10,32 @@ import { Screen } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { errorText } from '@/lib/errors';
 import { editCart, startNextCart, useCart } from '@/stores/cart';
 import { AmountDue } from './AmountDue';
 import { ChangeStrip } from './ChangeStrip';
+import { PaymentDetails } from './PaymentDetails';
 import { TapGuard } from './TapGuard';
 import { TenderFields } from './TenderFields';
 import { usePayment } from './usePayment';
+import { useTodaysRates } from './useTodaysRates';
 
 export function Payment() {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
+  const { isTablet, isShort } = useLayout();
   // Stays on screen until the receipt replaces it, though the next cart has begun.
   const [selling, setSelling] = useState<Cart | null>(null);
   const cart = useCart((state) => selling ?? state.cart);
   const payment = usePayment(cart);
   const { outcome } = payment;
   const [failure, setFailure] = useState<string>();
+
+  const takeTodaysRates = useTodaysRates(() =>
+    setFailure(t('Tax changed at midnight. Check the new total, then confirm.')),
+  );
 
   const submit = useAction(
     async () => {
@@ -42,6 +51,7 @@ export function Payment() {
     },
     (error) => {
       setSelling(null);
+      if (error instanceof Refusal && error.code === 'newRates') takeTodaysRates();
       setFailure(t('The sale was not saved, and the cart is kept. {{reason}}', { reason: errorText(error) }));
     },
   );
@@ -61,33 +71,45 @@ export function Payment() {
   const footer = (
     <>
       {!!failure && <Banner tone="danger" text={failure} />}
-      {isPart && <ChangeStrip label={t('Still to pay')} value={formats.money(outcome.remaining)} />}
-      {!isPart && payment.method === 'cash' && (
-        <ChangeStrip label={t('Change')} value={formats.money(outcome?.change ?? 0)} />
-      )}
-      <TapGuard key={cart.tenders.length}>
-        <Button
-          large
-          label={
-            isPart
-              ? t('Take {{amount}}', { amount: formats.money(outcome.amount) })
-              : t('Confirm {{amount}}', { amount: formats.money(payment.due) })
-          }
-          disabled={!outcome}
-          onPress={submit.run}
-        />
-      </TapGuard>
+      <View className={isTablet && isShort ? 'flex-row items-center gap-4' : 'gap-3'}>
+        {(isPart || payment.method === 'cash' || !!outcome?.change) && (
+          <View className={isTablet && isShort ? 'flex-1' : ''}>
+            {isPart ? (
+              <ChangeStrip label={t('Still to pay')} value={formats.money(outcome.remaining)} />
+            ) : (
+              <ChangeStrip label={t('Change')} value={formats.money(outcome?.change ?? 0)} />
+            )}
+          </View>
+        )}
+        <View className={isTablet && isShort ? 'flex-1' : ''}>
+          <TapGuard key={cart.tenders.length}>
+            <Button
+              large
+              label={
+                isPart
+                  ? t('Take {{amount}}', { amount: formats.money(outcome.amount) })
+                  : t('Confirm {{amount}}', { amount: formats.money(payment.due) })
+              }
+              disabled={!outcome}
+              onPress={submit.run}
+            />
+          </TapGuard>
+        </View>
+      </View>
     </>
   );
+  const details = <PaymentDetails cart={cart} payment={payment} />;
   return (
     <Screen title={t('Payment')} back="/checkout" width="full" footer={footer}>
-      <View className="gap-6 lg:flex-row lg:gap-12">
-        <View className="lg:flex-1">
-          <AmountDue cart={cart} payment={payment} />
+      <View className="gap-4 md:flex-row md:gap-8 lg:gap-12">
+        <View className="gap-4 md:flex-1">
+          <AmountDue cart={cart} due={payment.due} />
+          {isTablet && details}
         </View>
-        <View className="lg:flex-1">
+        <View className="md:flex-1">
           <TenderFields payment={payment} onSubmit={submit.run} />
         </View>
+        {!isTablet && details}
       </View>
     </Screen>
   );

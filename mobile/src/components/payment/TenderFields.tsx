@@ -1,11 +1,17 @@
 import { quickCash } from '@point-sale/core/sales/cash';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useScanning } from '@/components/checkout/useScanning';
+import { useScanGuard } from '@/components/scanner/useScanGuard';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { useStandingFocus } from '@/hooks/useStandingFocus';
+import { DOUBLE_TAP_TIME } from '@/stores/feedback';
 import { MethodGrid } from './MethodGrid';
 import type { PaymentState } from './usePayment';
 
@@ -13,13 +19,33 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
   const { t } = useTranslation();
   const { formats } = useShop();
   const focus = useStandingFocus();
+  const scan = useScanning();
+  const { isFlat } = useLayout();
+  /** Until then, Enter on a blank amount is the second half of a double press, and must not take the rest. */
+  const deafUntil = useRef(0);
+  useEffect(() => void (deafUntil.current = performance.now() + DOUBLE_TAP_TIME), []);
+  const guard = useScanGuard({
+    value: payment.typed,
+    isSuspect: payment.error !== undefined,
+    onChangeText: payment.type,
+    onSubmit() {
+      if (payment.typed === '' && performance.now() < deafUntil.current) return;
+      deafUntil.current = performance.now() + 2 * DOUBLE_TAP_TIME;
+      onSubmit();
+    },
+    onScan(code) {
+      deafUntil.current = Infinity;
+      router.dismissTo('/checkout');
+      scan(code);
+    },
+  });
   const isCash = payment.method === 'cash';
   const refocus = () => focus.ref.current?.focus();
   const notes = quickCash(payment.due, formats.digits);
   // In rows of three, a fourth would be left alone.
   const noteWidth = notes.length === 4 ? 'min-w-[45%]' : 'min-w-[30%]';
   return (
-    <View className="gap-4">
+    <View className={isFlat ? 'gap-2' : 'gap-4'}>
       <MethodGrid
         value={payment.method}
         onChange={(method) => {
@@ -29,6 +55,7 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
       />
       <Input
         {...focus}
+        {...guard}
         label={isCash ? t('Cash tendered') : t('Amount')}
         hint={t('Enter less to split the payment.')}
         error={payment.error}
@@ -36,10 +63,6 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
         placeholder={formats.editable('money', payment.due)}
         trailing={formats.currency}
         keyboardType="decimal-pad"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onChangeText={payment.type}
-        onSubmitEditing={onSubmit}
       />
       {isCash && (
         <View className="flex-row flex-wrap gap-2">

@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { confirm } from '@/stores/feedback';
 import { ProductFields } from './ProductFields';
-import { useProductForm } from './useProductForm';
+import { useProductForm, type KnownFields } from './useProductForm';
 
 function ArchiveButton({ product: { id, name, archived } }: { product: ProductView }) {
   const { t } = useTranslation();
@@ -37,9 +37,9 @@ function ArchiveButton({ product: { id, name, archived } }: { product: ProductVi
   );
 }
 
-export function ProductEditor({ product, barcode }: { product?: ProductView; barcode?: string }) {
+export function ProductEditor({ product, known }: { product?: ProductView; known?: KnownFields }) {
   const { t } = useTranslation();
-  const form = useProductForm(product, barcode);
+  const form = useProductForm(product, known);
   if (!product) {
     return (
       <FormScreen form={form} back="/products" title={t('New product')}>

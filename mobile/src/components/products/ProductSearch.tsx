@@ -15,9 +15,12 @@ interface ProductSearchProps {
 
 export function ProductSearch({ text, onChangeText, onFound }: ProductSearchProps) {
   const { t } = useTranslation();
-  const { operator } = useShop();
+  const { operator, can } = useShop();
   const lookUp = useAction(async (code: string) => {
-    const product = await findByCode(operator, code);
+    // An archived product opens too, so that it is restored and not made again.
+    const product =
+      (await findByCode(operator, code)) ??
+      (can('manageCatalog') ? await findByCode(operator, code, true) : null);
     onChangeText(product ? '' : code);
     if (product) onFound(product);
   });

@@ -23,18 +23,21 @@ const formSchema = (formats: NumberFormats) =>
 export type ProductForm = ReturnType<typeof useProductForm>;
 type Typed = z.input<ReturnType<typeof formSchema>>;
 
-function asTyped(formats: NumberFormats, product?: ProductView, barcode = ''): Typed {
+/** What a new product's form starts with. */
+export type KnownFields = { barcode?: string; price?: string; categoryId?: string };
+
+function asTyped(formats: NumberFormats, product?: ProductView, known: KnownFields = {}): Typed {
   const { categoryId, asksPrice, taxRateId, unit, fractional, photo } = product ?? blankProduct;
   const text = (kind: NumberKind, value?: number | null) => (value ? formats.editable(kind, value) : '');
   return {
     name: product?.name ?? '',
     sku: product?.sku ?? '',
-    barcode: product?.barcode ?? barcode,
-    salePrice: product ? formats.editable('money', product.salePrice) : '',
+    barcode: product?.barcode ?? known.barcode ?? '',
+    salePrice: product ? formats.editable('money', product.salePrice) : (known.price ?? ''),
     unitCost: text('cost', product?.unitCost),
     reorderLevel: text('quantity', product?.reorderLevel),
     openingStock: '',
-    categoryId,
+    categoryId: known.categoryId ?? categoryId,
     taxRateId,
     asksPrice,
     unit,
@@ -43,10 +46,10 @@ function asTyped(formats: NumberFormats, product?: ProductView, barcode = ''): T
   };
 }
 
-export function useProductForm(product?: ProductView, barcode?: string) {
+export function useProductForm(product?: ProductView, known?: KnownFields) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
-  const record = asTyped(formats, product, barcode);
+  const record = asTyped(formats, product, known);
 
   return useRecordForm(formSchema(formats), { record, isNew: !product }, async (changed, { values }) => {
     await saveProduct(operator, { ...changed, id: product?.id });

@@ -20,6 +20,7 @@ export function DrawerTotals(filter: { range: DayRange; cashierId: string | null
     },
     ...totals.byMethod.map(({ method, amount }) => ({ label: t(methodLabels[method]), amount })),
     { label: t('Refunds'), amount: totals.refunded },
+    ...(totals.refused > 0 ? [{ label: t('Refused refunds'), amount: totals.refused }] : []),
     { label: t('Discounts'), amount: totals.discounts },
   ];
   return (

@@ -1,4 +1,5 @@
 import * as field from '@point-sale/core/fields';
+import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import { nextRefund, refundableQty, type SaleHistory } from '@point-sale/core/sales/refunds';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
@@ -9,7 +10,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ChipsField, NumberField, TextField } from '@/components/form/Fields';
+import { ChipsField, NumberField, TextField, ToggleField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
 import { Button } from '@/components/ui/Button';
 import { FigureLine } from '@/components/ui/Figures';
@@ -20,44 +21,46 @@ import { useShop } from '@/hooks/useShop';
 import { useWording } from '@/hooks/useWording';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
 
-const refundSchema = (left: number[], formats: NumberFormats, t: Translate) =>
+const refundSchema = (left: number[], fractional: boolean[], formats: NumberFormats, t: Translate) =>
   z.object({
     quantities: z
       .array(typedNumber(formats, 'quantity', field.quantity, 0))
       .superRefine((quantities, context) =>
         left.forEach((most, line) => {
-          if ((quantities[line] ?? 0) <= most) return;
-          const message = t('Only {{left}} can be refunded.', { left: formats.quantity(most) });
-          context.addIssue({ code: 'custom', path: [line], message });
+          const qty = quantities[line] ?? 0;
+          const refuse = (message: string) => context.addIssue({ code: 'custom', path: [line], message });
+          if (qty > most) refuse(t('Only {{left}} can be refunded.', { left: formats.quantity(most) }));
+          else if (!fractional[line] && qty % ONE_UNIT !== 0) refuse(t('Enter whole units.'));
         }),
       ),
-    method: z.enum(paymentMethods),
+    method: z.enum(paymentMethods).nullable(),
+    writtenOff: z.boolean(),
     reason: field.note,
   });
 
 const chosenLines = (quantities: number[]) =>
   quantities.map((qty, line) => ({ line, qty })).filter(({ qty }) => qty > 0);
 
-export function RefundForm({ history }: { history: SaleHistory }) {
+export function RefundForm({ history, fractional }: { history: SaleHistory; fractional: boolean[] }) {
   const { t, formats } = useWording();
   const { operator, settings } = useShop();
   const [refundId] = useState(operator.till.newId);
   const { id, data: sale } = history.sale;
   const left = refundableQty(history);
-  const schema = refundSchema(left, formats, t);
+  const schema = refundSchema(left, fractional, formats, t);
   const form = useZodForm(
     schema,
-    { quantities: left.map(() => ''), method: sale.payments[0]?.method ?? 'cash', reason: '' },
+    { quantities: left.map(() => ''), method: null, writtenOff: false, reason: '' },
     async ({ quantities, ...rest }) => {
       await refundSale(operator, { id: refundId, saleId: id, lines: chosenLines(quantities), ...rest });
       router.replace({ pathname: '/sales/[id]/receipt', params: { id, refundId } });
     },
   );
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
-  const { total, taxTotal, rounding } = nextRefund(
+  const { total, taxTotal, rounding, payments } = nextRefund(
     history,
     chosenLines(typed?.quantities ?? []),
-    typed?.method ?? 'cash',
+    typed?.method ?? null,
     settings.cashStep,
   );
   const amount = formats.money(total + rounding);
@@ -110,13 +113,35 @@ export function RefundForm({ history }: { history: SaleHistory }) {
         form={form}
         name="method"
         label={t('Pay back by')}
-        options={paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) }))}
+        hint={t('Paid by {{payments}}.', {
+          payments:
+            sale.payments
+              .map((paid) => `${t(methodLabels[paid.method])} ${formats.money(paid.amount)}`)
+              .join(', ') || formats.money(0),
+        })}
+        options={[
+          { value: null, label: t('As paid') },
+          ...paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) })),
+        ]}
+      />
+      <ToggleField
+        form={form}
+        name="writtenOff"
+        label={t('Damaged: write off')}
+        hint={t('The goods do not go back into stock.')}
       />
       <TextField form={form} name="reason" label={t('Reason (optional)')} />
       <View className="gap-1">
         {taxTotal > 0 && <FigureLine label={t('Of which tax')} value={formats.money(taxTotal)} />}
         {rounding !== 0 && <FigureLine label={t('Cash rounding')} value={formats.money(rounding)} />}
         <FigureLine total label={t('To pay back')} value={amount} />
+        {payments.map((paid) => (
+          <FigureLine
+            key={paid.method}
+            label={t(methodLabels[paid.method])}
+            value={formats.money(paid.amount)}
+          />
+        ))}
       </View>
     </FormScreen>
   );

@@ -9,15 +9,20 @@ const syncBadges = {
   failed: { label: 'Sync failed', tone: 'danger' },
 } as const;
 
+export function SyncBadge({ state }: { state: SaleSummary['syncState'] }) {
+  const { t } = useTranslation();
+  const { label, tone } = syncBadges[state];
+  return <Badge label={t(label)} tone={tone} />;
+}
+
 export function SaleBadges({ status, syncState }: Pick<SaleSummary, 'status' | 'syncState'>) {
   const { t } = useTranslation();
-  const { label, tone } = syncBadges[syncState];
   return (
     <>
       {status !== 'completed' && (
         <Badge label={t(saleStatusLabels[status])} tone={status === 'voided' ? 'danger' : 'warning'} />
       )}
-      <Badge label={t(label)} tone={tone} />
+      <SyncBadge state={syncState} />
     </>
   );
 }

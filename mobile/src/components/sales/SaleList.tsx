@@ -1,54 +1,89 @@
-import { listSales, type SaleFilter } from '@point-sale/till/sales/history';
+import { listReceipts, type ReceiptSummary, type SaleFilter } from '@point-sale/till/sales/history';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
+import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery } from '@/hooks/useTillQuery';
 import { formatShortDay, formatTime } from '@/lib/dates';
-import { SaleBadges } from './SaleBadges';
+import { SaleBadges, SyncBadge } from './SaleBadges';
 
 interface SaleListProps {
   filter: SaleFilter;
   selectedId: string | null;
   onOpen: (saleId: string) => void;
+  header?: ReactElement;
 }
 
-export function SaleList({ filter, selectedId, onOpen }: SaleListProps) {
+export const saleIdOf = (receipt: ReceiptSummary) => ('saleId' in receipt ? receipt.saleId : receipt.id);
+
+function ReceiptRow({
+  receipt,
+  ...row
+}: {
+  receipt: ReceiptSummary;
+  selected: boolean;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
   const { formats, store, users, day } = useShop();
-  const sales = usePagedQuery(listSales, filter);
+  const isRefund = 'saleId' in receipt;
+  const madeBy = isRefund ? receipt.managerId : receipt.cashierId;
+  const { methods, syncState } = receipt;
+  return (
+    <Row
+      {...row}
+      title={receipt.number}
+      subtitle={[
+        receipt.day !== day && formatShortDay(receipt.day),
+        formatTime(receipt.at, store.timeZone),
+        users.find(({ id }) => id === madeBy)?.displayName,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      figure={formats.money(isRefund ? 0 - receipt.total : receipt.total)}
+      caption={methods.length > 1 ? t('Split') : methods.map((method) => t(methodLabels[method])).join()}
+      badges={
+        isRefund ? (
+          <>
+            <Badge tone="warning" label={t('Refund')} />
+            <SyncBadge state={syncState} />
+          </>
+        ) : (
+          <SaleBadges status={receipt.status} syncState={syncState} />
+        )
+      }
+    />
+  );
+}
+
+/** A refund has a row of its own, on its own day, which opens its sale. */
+export function SaleList({ filter, selectedId, onOpen, header }: SaleListProps) {
+  const { t } = useTranslation();
   return (
     <List
-      query={sales}
+      query={usePagedQuery(listReceipts, filter)}
       extraData={selectedId}
+      header={header}
       empty={
         <EmptyState
           icon="file-text"
           title={t('No sales')}
-          message={t('None match. Try a longer date range or another filter.')}
+          message={
+            filter.search
+              ? t('None on any day has that number, total or product.')
+              : t('None match. Try a longer date range or another filter.')
+          }
         />
       }
-      renderRow={(sale) => (
-        <Row
-          title={sale.number}
-          subtitle={[
-            sale.day !== day && formatShortDay(sale.day),
-            formatTime(sale.at, store.timeZone),
-            users.find(({ id }) => id === sale.cashierId)?.displayName,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          figure={formats.money(sale.total)}
-          caption={
-            sale.methods.length > 1
-              ? t('Split')
-              : sale.methods.map((method) => t(methodLabels[method])).join()
-          }
-          badges={<SaleBadges status={sale.status} syncState={sale.syncState} />}
-          selected={sale.id === selectedId}
-          onPress={() => onOpen(sale.id)}
+      renderRow={(receipt) => (
+        <ReceiptRow
+          receipt={receipt}
+          selected={saleIdOf(receipt) === selectedId}
+          onPress={() => onOpen(saleIdOf(receipt))}
         />
       )}
     />

@@ -1,7 +1,5 @@
-import { changeGiven } from '@point-sale/core/sales/settlement';
-import { discountLabel, methodsLabel, quantityLabel } from '@point-sale/till/receipts/wording';
+import { discountLabel, quantityLabel } from '@point-sale/till/receipts/wording';
 import { readSaleDetail, type SaleDetail } from '@point-sale/till/sales/history';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Totals } from '@/components/checkout/Totals';
 import { Loaded } from '@/components/shared/Loaded';
@@ -12,15 +10,15 @@ import { FigureLine } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { useWording } from '@/hooks/useWording';
 import { formatDateTime } from '@/lib/dates';
 import { SaleActions } from './SaleActions';
 import { SaleBadges } from './SaleBadges';
+import { SalePayments } from './SalePayments';
 
-function Heading({ sale, voided, status, syncState }: SaleDetail) {
+function Heading({ sale, voided, status, syncState, syncStates }: SaleDetail) {
   const { t } = useWording();
   const { users } = useShop();
   const { number, letterhead } = sale.data;
@@ -36,7 +34,7 @@ function Heading({ sale, voided, status, syncState }: SaleDetail) {
       <View className="flex-row gap-2">
         <SaleBadges status={status} syncState={syncState} />
       </View>
-      {syncState === 'failed' && (
+      {syncStates[sale.id] === 'failed' && (
         <Banner
           tone="danger"
           text={t('The server refused this sale. It is kept here, and a manager can resolve it in Settings.')}
@@ -95,51 +93,6 @@ function Lines({ sale: { data: sale }, refundedQty }: SaleDetail) {
   );
 }
 
-function Payments({ sale, refunds }: SaleDetail) {
-  const { t, formats } = useWording();
-  const { payments } = sale.data;
-  const change = changeGiven(payments);
-  return (
-    <Section title={t('Payments')}>
-      <View className="-mt-3">
-        {payments.map(({ method, amount, tendered }, index) => (
-          <Row
-            key={index}
-            title={t(methodLabels[method])}
-            subtitle={
-              tendered && tendered > amount
-                ? t('{{tendered}} tendered, {{change}} change', {
-                    tendered: formats.money(tendered),
-                    change: formats.money(change),
-                  })
-                : undefined
-            }
-            figure={formats.money(amount)}
-          />
-        ))}
-        {refunds.map(({ id, at, data: refund }) => (
-          <Row
-            key={id}
-            title={t('Refund {{number}}', { number: refund.number })}
-            subtitle={[
-              formatDateTime(at, refund.letterhead.timeZone),
-              refund.letterhead.servedBy,
-              refund.reason,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            figure={formats.money(0 - refund.total - refund.rounding)}
-            caption={methodsLabel(refund.payments, t)}
-            onPress={() =>
-              router.push({ pathname: '/sales/[id]/receipt', params: { id: sale.id, refundId: id } })
-            }
-          />
-        ))}
-      </View>
-    </Section>
-  );
-}
-
 export function SaleView({ saleId }: { saleId: string }) {
   return (
     <Loaded query={useTillQuery(readSaleDetail, saleId)}>
@@ -148,7 +101,7 @@ export function SaleView({ saleId }: { saleId: string }) {
           <Heading {...detail} />
           <SaleActions history={detail} />
           <Lines {...detail} />
-          <Payments {...detail} />
+          <SalePayments {...detail} />
         </Body>
       )}
     </Loaded>

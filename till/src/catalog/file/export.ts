@@ -31,6 +31,8 @@ export async function exportCatalog(operator: Operator, onProgress?: Progress): 
     unit: guardText(product.unit),
     stock: number('quantity', product.stockQty),
     reorderLevel: number('quantity', product.reorderLevel),
+    fractional: product.fractional ? 'yes' : 'no',
+    asksPrice: product.asksPrice ? 'yes' : 'no',
   });
 
   const listed = await operator.till.db

@@ -12,6 +12,8 @@ export const headings = {
   unit: 'Unit',
   stock: 'Stock',
   reorderLevel: 'Reorder level',
+  fractional: 'Sold by weight',
+  asksPrice: 'Ask for price',
 } as const;
 export type Field = keyof typeof headings;
 export const fields = Object.keys(headings) as Field[];

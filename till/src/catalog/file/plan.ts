@@ -1,5 +1,6 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { foldText } from '@point-sale/core/catalog/search';
+import { isMeasure } from '@point-sale/core/catalog/units';
 import { Refusal } from '@point-sale/core/refusal';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { inTurns, type Progress } from '../../spreadsheet/turns';
@@ -21,6 +22,8 @@ export const productKeys = {
   taxRate: 'taxRateId',
   unit: 'unit',
   reorderLevel: 'reorderLevel',
+  fractional: 'fractional',
+  asksPrice: 'asksPrice',
 } as const;
 
 export interface PlannedRow {
@@ -107,6 +110,8 @@ export async function planRows(
       taxRateId: current.taxRateId,
       unit: row.unit ?? current.unit,
       reorderLevel: row.reorderLevel ?? current.reorderLevel,
+      fractional: row.fractional ?? before?.fractional ?? isMeasure(row.unit ?? ''),
+      asksPrice: row.asksPrice ?? before?.asksPrice ?? row.price === undefined,
       archived: before?.archived ?? row.archived ?? false,
     };
 

@@ -20,6 +20,7 @@ import { readEntries, type Entry } from './entries';
 import { fields, numberFields, type Field, type RowError } from './fields';
 import type { Layout } from './layout';
 import { categoryIn, createNamer } from './names';
+import { NO, YES } from './synonyms';
 import { withoutGaps } from './digits';
 
 /** One valid row of the file. What it leaves blank is undefined. */
@@ -35,6 +36,8 @@ export interface ImportRow {
   unit?: string;
   stock?: number;
   reorderLevel?: number;
+  fractional?: boolean;
+  asksPrice?: boolean;
   archived?: true;
   skuIsMadeUp?: true;
   /** It was kept as text, so it has lost no zeros. */
@@ -55,6 +58,12 @@ const extraCells = new Refusal(
 );
 
 type CellReader = (cell: Cell | undefined, entry: Entry, row: Partial<ImportRow>) => unknown;
+
+function yesOrNo(cell: Cell | undefined): boolean | undefined {
+  const answer = tidyCell(cell);
+  if (YES.test(answer) || NO.test(answer)) return YES.test(answer);
+  if (answer) throw new Refusal('invalid', 'Write yes or no.');
+}
 
 async function cellReaders(
   entries: Entry[],
@@ -119,6 +128,8 @@ async function cellReaders(
     unit: (cell) => optional(unit, readCell(cell)),
     stock: number(rule.signedQuantity, QUANTITY_DIGITS),
     reorderLevel: number(reorderLevel, QUANTITY_DIGITS),
+    fractional: yesOrNo,
+    asksPrice: yesOrNo,
   };
 }
 

@@ -77,6 +77,8 @@ export const fieldSynonyms: Synonyms<Field> = {
     estoque baixo {store}, reorder level, reorder point, reorder at, reorder, low stock, low stock amount,
     low stock level, low stock threshold, low stock alert, stock alert count, minimum stock, min stock, min stock level,
     minimum stock level, existencias bajas, stock minimo, estoque minimo, stock minimum, mindestbestand, stok minimum`),
+  fractional: list(`sold by weight, sell by weight, by weight, weighed, vendido por peso, vendu au poids`),
+  asksPrice: list(`ask for price, prompt for price`),
 };
 
 const numbered = (...patterns: string[]) =>

@@ -1,4 +1,4 @@
-import { readSale } from '@point-sale/till/sales/history';
+import { readSaleToRefund } from '@point-sale/till/sales/history';
 import { useLocalSearchParams } from 'expo-router';
 import { RefundForm } from '@/components/sales/RefundForm';
 import { Loaded } from '@/components/shared/Loaded';
@@ -7,8 +7,8 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 export default function RefundScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Loaded query={useTillQuery(readSale, id)}>
-      {(history) => <RefundForm key={history.sale.id} history={history} />}
+    <Loaded query={useTillQuery(readSaleToRefund, id)}>
+      {(sold) => <RefundForm key={sold.history.sale.id} {...sold} />}
     </Loaded>
   );
 }
