@@ -49,7 +49,7 @@ export interface ImportRow {
 
 const LONGEST_SHOWN = 200;
 /** 20011 as a spreadsheet can write it: 20011.0 or 20,011. */
-const FORMATTED_NUMBER = /^(?:\d+\.00?|\d{1,3}(?:,\d{3})+(?:\.00?)?)$/;
+const FORMATTED_NUMBER = /^(?:\d+\.00?|\d{1,3}(?:[,\u00a0\u202f]\d{3})+(?:\.00?)?)$/;
 const OPEN_PRICE = /^(?:|variable|variável|variabile|variabel|poa|tba|tbc)$/i;
 
 const extraCells = new Refusal(
@@ -108,7 +108,8 @@ async function cellReaders(
       rule.parseOrRefuse(name, literal ? readCell(cell, true) : namer.name(entry, readCell(cell, true))),
     sku(cell, entry, row) {
       const code = readCode(cell, literal);
-      const written = skusAreFormatted && FORMATTED_NUMBER.test(code) ? code.replace(/,|\.0+$/g, '') : code;
+      const written =
+        skusAreFormatted && FORMATTED_NUMBER.test(code) ? code.replace(/[,\s]|\.0+$/g, '') : code;
       if (!written) row.skuIsMadeUp = true;
       if (isGuarded(cell)) row.skuIsExact = true;
       return rule.parseOrRefuse(sku, written ? namer.sku(entry, written) : namer.madeUpSku(entry));
@@ -145,7 +146,7 @@ export async function readRows(table: Table, layout: Layout, currency: string, o
 
   function read(entry: Entry) {
     const { number, cells } = entry.row;
-    const shown = (cell?: Cell) => tidyCell(cell).slice(0, LONGEST_SHOWN);
+    const shown = (cell?: Cell) => tidyCell(cell).replace(/\s+/g, ' ').slice(0, LONGEST_SHOWN);
     const row: Partial<ImportRow> = entry.archived ? { number, archived: true } : { number };
     const fail = (field: Field | null, refusal: Refusal) =>
       errors.push({
