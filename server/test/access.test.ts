@@ -9,7 +9,18 @@ import { idsOf, newBusiness } from './support/client';
 import { atEnd, configOf, newEnvironment, onPostgres, serve } from './support/storage';
 
 // Written out from the product's rules, and not read from the table that is under test.
-const OWNERS_ONLY = ['business', 'store', 'tax', 'taxRate', 'taxPercent'];
+const OWNERS_ONLY = [
+  'business',
+  'store',
+  'tax',
+  'taxRate',
+  'taxPercent',
+  'filedFigures',
+  'filedReference',
+  'filedPage',
+];
+// Only the server makes a digest. Each return builds on the last, so filing.test.ts pushes those.
+const TESTED_ELSEWHERE = ['ledgerDigest', 'taxReturn', 'taxReturnWithdrawal'];
 const IN_NO_STORE = ['vendor'];
 function allowed(role, kind, inOwnStore) {
   if (role === 'owner') return true;
@@ -71,7 +82,7 @@ describe.each(installations)('with %o', (installation) => {
       ),
     );
     test.each(cases)('%s as %s, every kind of change, %s', async (role, part, store) => {
-      const kinds = changeKinds.filter((kind) => kind !== 'ledgerDigest');
+      const kinds = changeKinds.filter((kind) => !TESTED_ELSEWHERE.includes(kind));
       const chains = kinds.map((kind) => shop.make.chain(kind, shop[store]));
       await shop.owner.save(...chains.flatMap((chain) => chain.slice(0, -1)));
       const people = {

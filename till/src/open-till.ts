@@ -7,6 +7,7 @@ import { countRepairs, databaseName, deleteDamagedFile, saveRepairCount } from '
 import { localValue } from './database/local-values';
 import { migrate } from './database/migrate';
 import { expensesProjection } from './expenses/projection';
+import { filingProjection } from './filing/projection';
 import { createNews } from './log/news';
 import { bringUpToDate } from './log/rebuild';
 import { recordsProjection } from './log/records';
@@ -29,6 +30,7 @@ const projections = [
   purchasingProjection,
   expensesProjection,
   reportsProjection,
+  filingProjection,
   alertsProjection,
   photosProjection,
 ];

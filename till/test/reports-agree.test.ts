@@ -13,8 +13,8 @@ import { saveProduct } from '../src/catalog/products';
 import { toXlsx } from '../src/exports/xlsx';
 import { readDashboard } from '../src/reports/dashboard';
 import { salesLogDocument } from '../src/reports/sales-log';
+import { listTaxDocuments } from '../src/reports/tax-documents';
 import { readTaxReport } from '../src/reports/tax-report';
-import { listTaxRowSales } from '../src/reports/tax-row-sales';
 import { readTopProducts } from '../src/reports/top-products';
 import { readSale } from '../src/sales/history';
 import { sell } from '../src/sales/sell';
@@ -163,7 +163,8 @@ async function expectAgreement(operator, currency, histories, range) {
   expect(sumBy(report.periods, ({ collected }) => collected)).toBe(receipts.tax);
   for (const { name, collected } of report.balances) expect(collected).toBe(taxNamed(name));
   for (const { classKey, base, tax } of report.sales) {
-    const behind = await listTaxRowSales(operator, { ...scope, classKey, limit: 1000 });
+    const figure = { sources: ['sale', 'refund'], classKey };
+    const behind = await listTaxDocuments(operator, scope, { figure, limit: 1000 });
     expect([sumBy(behind, (one) => one.base), sumBy(behind, (one) => one.tax)]).toEqual([base.net, tax.net]);
   }
 

@@ -8,9 +8,9 @@ import { toXlsx } from '../src/exports/xlsx';
 import { receiveDelivery } from '../src/purchasing/receiving';
 import { saveVendor } from '../src/purchasing/vendors';
 import { readGaps, refreshTablets } from '../src/reports/late-tablets';
+import { listTaxDocuments } from '../src/reports/tax-documents';
 import { readTaxReport } from '../src/reports/tax-report';
 import { taxReportDocument } from '../src/reports/tax-report-document';
-import { listTaxRowSales } from '../src/reports/tax-row-sales';
 import { refundSale, voidSale } from '../src/sales/undo';
 import { changePercent, createRate, listRates } from '../src/tax/rates';
 import { exportJob, sheetsOf } from './support/exports';
@@ -92,7 +92,7 @@ describe('the tax report', () => {
       ['Total', 29.95, 8.99, 20.96],
     ]);
     expect(sheets.Summary.map(({ Amount }) => Amount)).toEqual([
-      200, 134.1, 334.1, 29.95, 0, 364.05, 70, 8.99, 20.96,
+      200, 134.1, 334.1, 29.95, 0, 364.05, 570, 8.99, 20.96,
     ]);
   });
 
@@ -125,11 +125,12 @@ describe('the tax report', () => {
   test('opens the sales and refunds behind a row, without the voided or the exempt', async () => {
     const { owner, saleId } = await montreal();
     const [{ classKey }] = (await readTaxReport(owner, march)).sales;
-    expect(await listTaxRowSales(owner, { ...march, classKey, limit: 10 })).toMatchObject([
-      { saleId, kind: 'sale', base: 30000, tax: 4493 },
-      { saleId, kind: 'refund', base: -10000, tax: -1498 },
+    const figure = { sources: ['sale', 'refund'], classKey };
+    expect(await listTaxDocuments(owner, march, { figure, limit: 10 })).toMatchObject([
+      { shownIn: saleId, kind: 'sale', base: 30000, tax: 4493 },
+      { shownIn: saleId, kind: 'refund', base: -10000, tax: -1498 },
     ]);
-    expect(await listTaxRowSales(owner, { ...march, classKey, limit: 1 })).toHaveLength(1);
+    expect(await listTaxDocuments(owner, march, { figure, limit: 1 })).toHaveLength(1);
   });
 });
 

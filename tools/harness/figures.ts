@@ -1,3 +1,5 @@
+import { groupBy } from '@point-sale/core/collections';
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import { numberFormats } from '@point-sale/core/money/formats';
 import type { DayRange } from '@point-sale/core/time/days';
 import { listStores } from '@point-sale/till/business/stores';
@@ -130,8 +132,14 @@ const readTaxFigures: Reader = async (operator, note, range) => {
     ...{ collected, paid, payable, taxableBase, purchasesBase },
     months: report.periods.map((month) => row(month.period, month.collected, month.paid)),
     taxes: report.balances.map((tax) => row(tax.name, tax.collected, tax.paid)).sort(),
-    sales: report.sales
-      .map(({ rate, exemption, base, tax }) => row(rate?.name ?? exemption, base.net, tax.net))
+    sales: [...groupBy(report.sales, ({ rate, exemption }) => rate?.name ?? exemption)]
+      .map(([name, rows]) =>
+        row(
+          name,
+          sumBy(rows, ({ base }) => base.net),
+          sumBy(rows, ({ tax }) => tax.net),
+        ),
+      )
       .sort(),
     purchases: report.purchases
       .map(({ source, rate, base, tax }) => row(source, rate?.name, base, tax))

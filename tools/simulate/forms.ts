@@ -14,7 +14,9 @@ import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-quer
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { listVendorChoices, saveVendor } from '@point-sale/till/purchasing/vendors';
 import { assignRate } from '@point-sale/till/tax/assign';
+import { editTax } from '@point-sale/till/tax/edit-taxes';
 import { editRate, listRates } from '@point-sale/till/tax/rates';
+import { listTaxes } from '@point-sale/till/tax/taxes';
 import type { Scene } from './scene';
 import { ALL_DAYS } from './world';
 
@@ -92,6 +94,11 @@ export const forms: Record<FormName, Form<Shown>> = {
     },
     together: ['role', 'storeIds'],
     save: (scene, edit) => saveUser(scene.operator, { ...edit, pin: anyPin(scene) }),
+  }),
+  tax: form({
+    list: listTaxes,
+    fields: { number: anyText },
+    save: ({ operator }, { id, ...edit }) => editTax(operator, id, edit),
   }),
   taxRate: form({
     list: listRates,

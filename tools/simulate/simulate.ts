@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree, readServerLog } from './checks';
+import { checkReturnsAddUp } from './filing';
 import { checkAgainstModel } from './model/compare';
 import { seededRandom } from './random';
 import { makeReplayable } from './replay';
@@ -38,6 +39,7 @@ async function run(world: World, tablets: Tablet[]) {
   await dealWithAllFailures(shop, world);
   await checkNothingLost(shop, { settled: true });
   await checkTabletsAgree(shop);
+  await checkReturnsAddUp(shop);
   await checkAgainstModel(shop, shop.journal.actsIn(await readServerLog(shop)));
 }
 

@@ -2,6 +2,7 @@ import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
 import { listStaff } from '@point-sale/till/access/users';
 import { listStores } from '@point-sale/till/business/stores';
 import { openForm, saveForm } from './editing';
+import { fileOrWithdraw } from './filing';
 import { forms } from './forms';
 import { cashierOperations, managerOperations } from './operations';
 import { dealWithFailures } from './resolve';
@@ -83,6 +84,7 @@ const steps: [weight: number, step: Step][] = [
   // Longer than an access token lives.
   [8, (_, __, { clock, random }) => (clock.now += random.pick([20 * MINUTE, 20 * MINUTE, DAY_LENGTH]) ?? 0)],
   [5, (tablet, _, world) => dealWithFailures(tablet, world, 0.5)],
+  [8, (_, shop, world) => fileOrWithdraw(shop, world)],
 ];
 
 export async function takeStep(shop: Shop, world: World): Promise<void> {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from '../fields';
+import { filingRhythm } from '../filing/rhythm';
 import { HUNDRED_PERCENT } from '../money/arithmetic';
 import { currencyCode } from '../money/currency';
 
@@ -11,6 +12,8 @@ export const business = z.object({
   defaultRateId: field.id.nullable(),
   /** Left out until set-up has asked. Read it through `reclaimsTax`. */
   reclaimsTax: z.boolean().optional(),
+  /** Left out until Tax returns has asked. */
+  filingRhythm: filingRhythm.optional(),
 });
 export type Business = z.infer<typeof business>;
 

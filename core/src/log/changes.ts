@@ -3,6 +3,7 @@ import type { Business, Store, StoreSettings } from '../business/schemas';
 import type { Category, Product } from '../catalog/schemas';
 import { compareText } from '../collections';
 import type { Expense } from '../expenses/schemas';
+import type * as filing from '../filing/schemas';
 import type * as purchasing from '../purchasing/schemas';
 import type { Refund, Sale, SaleVoid } from '../sales/schemas';
 import type { StockAdjustment, StockCount, TypedCost } from '../stock/schemas';
@@ -37,6 +38,12 @@ interface Facts {
   sale: Sale;
   refund: Refund;
   saleVoid: SaleVoid;
+
+  taxReturn: filing.TaxReturn;
+  taxReturnWithdrawal: filing.TaxReturnWithdrawal;
+  filedFigures: filing.FiledFigures;
+  filedReference: filing.FiledReference;
+  filedPage: filing.FiledPage;
 
   stockAdjustment: StockAdjustment;
   stockCount: StockCount;

@@ -26,6 +26,8 @@ interface Rules<Kind extends ChangeKind> {
   label: string;
   schema: z.ZodType<DataOf<Kind>>;
   scope: 'business' | 'store';
+  /** Only tablets that are signed in with an owner's account receive it. */
+  ownersOnly?: true;
   /** Changes with one subject are read together: a sale with its refunds, an order with all that followed it. */
   subject: 'itself' | ((data: DataOf<Kind>) => string);
   permission: Permission;

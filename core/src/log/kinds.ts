@@ -2,6 +2,7 @@ import { accessKinds } from '../access/kinds';
 import { businessKinds } from '../business/kinds';
 import { catalogKinds } from '../catalog/kinds';
 import { expenseKinds } from '../expenses/kinds';
+import { filingKinds } from '../filing/kinds';
 import { purchasingKinds } from '../purchasing/kinds';
 import { salesKinds } from '../sales/kinds';
 import { stockKinds } from '../stock/kinds';
@@ -16,6 +17,7 @@ export const kinds: KindTable = {
   ...businessKinds,
   ...accessKinds,
   ...taxKinds,
+  ...filingKinds,
   ...catalogKinds,
   ...stockKinds,
   ...salesKinds,
@@ -26,6 +28,7 @@ export const kinds: KindTable = {
 
 export const changeKinds = Object.keys(kinds) as ChangeKind[];
 export const businessWideKinds = changeKinds.filter((kind) => kinds[kind].scope === 'business');
+export const ownersOnlyKinds = changeKinds.filter((kind) => kinds[kind].ownersOnly);
 
 /** For code that treats all kinds alike. TypeScript cannot see that a change's data fits its own kind's rules. */
 export const rulesOf = (kind: ChangeKind) =>

@@ -1,4 +1,5 @@
-import type { AppliedRate, RateKind, TaxPart } from '../tax/schemas';
+import type { AppliedRate, RateKind, TaxPart, TaxRate } from '../tax/schemas';
+import { taxOfPart, type TaxList } from '../tax/taxes';
 
 export type ReportedRate = Omit<AppliedRate, 'inclusive'>;
 
@@ -33,4 +34,17 @@ export function taxClassOf(key: string): TaxClass {
   if (!Array.isArray(parsed)) return { rate: null, exemption: parsed };
   const [id, name, kind, parts] = parsed;
   return { rate: { id, name, kind, parts: parts.map(toPart) }, exemption: null };
+}
+
+/** A stored class under today's names, with each part's tax by id, so that a rename or a merge splits no row. */
+export function restateClass(key: string, rates: ReadonlyMap<string, TaxRate>, taxes: TaxList): string {
+  const { rate } = taxClassOf(key);
+  if (!rate) return key;
+  const name = rates.get(rate.id)?.name ?? rate.name;
+  const parts = rate.parts.map((part) => {
+    if (rate.kind !== 'standard') return { name, pct: part.pct };
+    const tax = taxOfPart(taxes, rate, part);
+    return { name: tax.name, pct: part.pct, taxId: tax.id };
+  });
+  return taxClassKey({ ...rate, name, parts }, null);
 }

@@ -3,18 +3,7 @@ import { sum, sumBy } from '../money/arithmetic';
 import { ratePct } from '../tax/line-tax';
 import type { TaxPart } from '../tax/schemas';
 import { taxClassOf, treatmentOf, treatments, type TaxClass, type Treatment } from './tax-class';
-
-export type TaxSource = 'sale' | 'refund' | 'purchase' | 'expense';
-
-/** Stored figures of one class, added up. A refund's are positive; a return to a vendor's are negative. */
-export interface TaxEntry {
-  source: TaxSource;
-  classKey: string;
-  /** Without tax. */
-  base: number;
-  /** One for each part of the rate. With no rate, tax that a document stated as one sum. */
-  taxes: number[];
-}
+import { soldSources, type TaxEntry, type TaxSource } from './tax-entries';
 
 export interface Flow {
   sales: number;
@@ -40,8 +29,9 @@ export interface PaidTaxRow extends ClassRow {
   parts: (TaxPart & { tax: number })[];
 }
 
-/** One tax, such as GST, over every rate that holds it. A null name is tax paid with no rate stated. */
+/** One tax, such as GST, over every rate that holds it. Nulls are for tax paid with no rate stated. */
 export interface TaxBalance {
+  taxId: string | null;
   name: string | null;
   collected: number;
   paid: number;
@@ -81,7 +71,7 @@ const taxOf = ({ taxes }: TaxEntry) => sum(taxes);
 const partOf = (index: number) => (entry: TaxEntry) => entry.taxes[index] ?? 0;
 
 const salesRows = (entries: readonly TaxEntry[]): SalesTaxRow[] =>
-  byClass(entries, ['sale', 'refund']).map(({ row, group, parts }) => ({
+  byClass(entries, soldSources).map(({ row, group, parts }) => ({
     ...row,
     base: flowOf(group, baseOf),
     tax: flowOf(group, taxOf),
@@ -98,20 +88,19 @@ const paidRows = (entries: readonly TaxEntry[], source: PaidTaxRow['source']): P
   }));
 
 function balancesOf(sales: readonly SalesTaxRow[], purchases: readonly PaidTaxRow[]): TaxBalance[] {
-  const amounts: Omit<TaxBalance, 'payable'>[] = [
-    ...sales.flatMap(({ parts }) => parts.map(({ name, tax }) => ({ name, collected: tax.net, paid: 0 }))),
-    ...purchases.flatMap(({ parts }) => parts.map(({ name, tax }) => ({ name, collected: 0, paid: tax }))),
-    ...purchases.flatMap(({ rate, tax }) =>
-      !rate && tax !== 0 ? { name: null, collected: 0, paid: tax } : [],
-    ),
+  const amountOf = (part: TaxPart | null, collected: number, paid: number) => ({ part, collected, paid });
+  const amounts = [
+    ...sales.flatMap(({ parts }) => parts.map((part) => amountOf(part, part.tax.net, 0))),
+    ...purchases.flatMap(({ parts }) => parts.map((part) => amountOf(part, 0, part.tax))),
+    ...purchases.flatMap(({ rate, tax }) => (!rate && tax !== 0 ? amountOf(null, 0, tax) : [])),
   ];
-  return [...groupBy(amounts, ({ name }) => name)].map(([name, group]) => {
+  return [...groupBy(amounts, ({ part }) => part?.taxId ?? null)].map(([taxId, group]) => {
     const [collected, paid] = [sumBy(group, (one) => one.collected), sumBy(group, (one) => one.paid)];
-    return { name, collected, paid, payable: collected - paid };
+    return { taxId, name: group[0]?.part?.name ?? null, collected, paid, payable: collected - paid };
   });
 }
 
-/** The figures of a return. It only adds: no tax is worked out again. */
+/** The figures of a return, from restated entries. It only adds: no tax is worked out again. */
 export function summarizeTaxEntries(entries: readonly TaxEntry[]) {
   const sales = salesRows(entries);
   const purchases = [...paidRows(entries, 'purchase'), ...paidRows(entries, 'expense')];
@@ -133,3 +122,10 @@ export function summarizeTaxEntries(entries: readonly TaxEntry[]) {
     payable: tax.net - paid,
   };
 }
+
+/** Purchases are no part of the return of a business that reclaims nothing, unless some do state tax. */
+export const showsPurchases = ({ purchases }: TaxSummary, reclaimsTax: boolean) =>
+  reclaimsTax || purchases.some(({ tax }) => tax !== 0);
+
+/** What the tax report and a return both show. */
+export type TaxStatement = TaxSummary & { showsPurchases: boolean };

@@ -14,6 +14,10 @@ export interface Priced<Line extends LineToPrice = LineToPrice> {
   total: number;
 }
 
+/** Before discounts, and before an exemption takes off the tax that the price includes. */
+export const atShelfPrice = ({ labelPrice, unitPrice, qty }: LineToPrice) =>
+  labelPrice ?? timesQuantity(unitPrice, qty);
+
 function discountOn(amount: number, discount: Discount | null): number {
   if (!discount) return 0;
   return Math.min('percent' in discount ? percentOf(amount, discount.percent) : discount.amount, amount);
@@ -27,7 +31,7 @@ export function priceCart<Line extends LineToPrice>(cart: {
 }): Priced<Line> {
   const exempt = cart.exemption !== null;
   const discounted = cart.lines.map((line) => {
-    const shelf = line.labelPrice ?? timesQuantity(line.unitPrice, line.qty);
+    const shelf = atShelfPrice(line);
     const gross = exempt ? withoutTax(taxLine(shelf, line.rate)) : shelf;
     return { line, gross, lineDiscount: discountOn(gross, line.discount) };
   });

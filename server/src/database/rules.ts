@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { permissions, type Permission } from '@point-sale/core/access/permissions';
 import { roles } from '@point-sale/core/access/schemas';
-import { businessWideKinds, changeKinds, kinds } from '@point-sale/core/log/kinds';
+import { businessWideKinds, changeKinds, kinds, ownersOnlyKinds } from '@point-sale/core/log/kinds';
 import { sql } from 'kysely';
 import type { Database } from './tables';
 
@@ -76,6 +76,7 @@ function ruleConditions({ business, account, elements, dataField }: SqlDialect) 
         row,
         `case
           when ${accountIs(`a.role = 'owner'`)} then ${row}.kind <> 'ledgerDigest'
+          when ${row}.kind in ${list(ownersOnlyKinds)} then false
           when ${row}.kind = 'ledgerDigest' then ${row}.store_id not in ${accountStores}
           when ${row}.kind = 'userPin' then ${row}.subject in ${colleaguesPins}
           else ${row}.store_id is null or ${row}.store_id in ${accountStores} end`,

@@ -86,6 +86,30 @@ const samples = {
     replacedById: null,
   }),
   tax: ({ id }) => ({ id, name: 'VAT', number: 'GB 123', mergedIntoId: null }),
+  taxReturn: ({ target }) => ({
+    day,
+    from: '2027-01-01',
+    through: '2027-01-31',
+    followsId: null,
+    figuresId: target.id,
+    isOpening: false,
+  }),
+  taxReturnWithdrawal: () => ({ returnId: 'return', day, reason: 'Marked by mistake' }),
+  filedFigures: () => ({
+    ownDays: [{ source: 'sale', classKey: 'null', base: 1000, taxes: [] }],
+    adjustments: [],
+    classes: [['null', 'null']],
+    registrations: [{ name: 'VAT', number: 'GB 123' }],
+    reclaimsTax: true,
+    reference: '',
+  }),
+  filedReference: () => ({ returnId: 'return', reference: 'R-1' }),
+  filedPage: ({ id }) => ({
+    returnId: id,
+    salesDays: [{ storeId: 'main', day, events: 3, added: [['S1-20270301-A0001', 3]], removed: [] }],
+    ownDocuments: [],
+    adjustingDocuments: [],
+  }),
   taxPercent: ({ id }) => ({
     id: `${id}:${day}`,
     rateId: id,
@@ -235,6 +259,7 @@ const samples = {
 
 const needs = {
   userPin: 'user',
+  taxReturn: 'filedFigures',
   refund: 'sale',
   saleVoid: 'sale',
   orderLine: 'order',

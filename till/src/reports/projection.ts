@@ -60,6 +60,7 @@ function saleRows(changes: readonly Change[]): Rows[] {
       dayTakings: [{ storeId, day: refund.data.day, cashierId, ...takingsOfRefund(refund.data) }],
       refundDays: [{ storeId, day: refund.data.day, at: refund.at, id: refund.id }],
     })),
+    sale.data.exemption === null ? {} : { exemptReceipts: [sale, ...refunds].map(({ id }) => ({ id })) },
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { ChangeOf } from '@point-sale/core/log/changes';
 import { sum } from '@point-sale/core/money/arithmetic';
+import { atShelfPrice } from '@point-sale/core/sales/pricing';
 import type { RefundLine, SaleLine, SaleStatus } from '@point-sale/core/sales/schemas';
 import { ratePct, withoutTax } from '@point-sale/core/tax/line-tax';
 import type { ColumnOf, Translate } from '../exports/document';
@@ -60,6 +61,7 @@ export function lineColumns(t: Translate): ColumnOf<LoggedLine>[] {
     { label: t('SKU'), kind: 'text', sheetOnly: true, cell: ({ line }) => line.sku },
     { label: t('Quantity'), kind: 'quantity', cell: ({ line }) => line.qty },
     { label: t('Price'), kind: 'money', cell: ({ line }) => line.unitPrice },
+    counted(t('Tax exempted'), (line) => atShelfPrice(line) - line.gross),
     counted(t('Discount'), (line) => line.lineDiscount + line.cartDiscount),
     counted(t('Without tax'), withoutTax),
     counted(t('Tax'), ({ taxes }) => sum(taxes)),

@@ -27,6 +27,8 @@ declare module '../database/tables' {
       qty: number;
     };
     refundDays: { storeId: string; day: string; at: number; id: string };
+    /** Exempt sales and their refunds, so that listing them does not read every sale. */
+    exemptReceipts: { id: string };
   }
 }
 
@@ -107,5 +109,10 @@ export const reportsTables: Projection['tables'] = {
         primary key (storeId, day, at, id)
       ) without rowid`,
     ],
+  },
+  exemptReceipts: {
+    topic: 'sales',
+    key: ['id'],
+    create: [`create table exemptReceipts (id text primary key) without rowid`],
   },
 };

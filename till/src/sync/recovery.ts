@@ -1,4 +1,5 @@
 import { compareChanges } from '@point-sale/core/log/changes';
+import { ownersOnlyKinds } from '@point-sale/core/log/kinds';
 import { fromStoredRow } from '@point-sale/core/log/stored';
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
@@ -45,7 +46,7 @@ export async function beginRecovery(trx: Database, restart: NonNullable<PullAnsw
     .execute();
 }
 
-/** Unsynced changes stay. So does, out of sight, what may be the only copy since a restore. */
+/** With them goes what only owners receive. Unsynced changes stay. So does, out of sight, what may be the only copy since a restore. */
 export async function dropLostStores(round: Round, storeIds: string[] | null): Promise<void> {
   if (storeIds === null) return;
   for (let position = 0; ;) {
@@ -55,8 +56,12 @@ export async function dropLostStores(round: Round, storeIds: string[] | null): P
       .select(['changes.position', 'id', 'unrestored.position as unrestored'])
       .where('changes.position', '>', position)
       .where('state', '=', 'synced')
-      .where('storeId', 'is not', null)
-      .where('storeId', 'not in', anyOf(storeIds))
+      .where((row) =>
+        row.or([
+          row('storeId', 'is not', null).and('storeId', 'not in', anyOf(storeIds)),
+          row('kind', 'in', ownersOnlyKinds),
+        ]),
+      )
       .orderBy('changes.position')
       .limit(DROPS_PER_READ)
       .execute();

@@ -15,6 +15,9 @@ export const readTaxList = async (db: Database) =>
 export const listTaxes = async ({ till }: Operator) => standingTaxes(await readTaxList(till.db));
 listTaxes.reads = topics();
 
+export const readRegistrations = async (db: Database) =>
+  standingTaxes(await readTaxList(db)).flatMap(({ name, number }) => (number ? { name, number } : []));
+
 export function findTaxNamed(list: TaxList, name: string) {
   const found = [...standingTaxes(list), ...list.all.values()].find(
     (tax) => taxIdOf(tax.name) === taxIdOf(name),

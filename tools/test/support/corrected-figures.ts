@@ -1,3 +1,23 @@
+const cellsOf = (row) => row.split(' | ');
+
+/** Renames rows in one list of each store's tax report, and adds up the last two cells of those that then match. */
+function joinRows(figures, list, newNames) {
+  for (const key of Object.keys(figures).filter((name) => name.endsWith(`/tax report/${list}`))) {
+    const sums = new Map();
+    for (const cells of figures[key].map(cellsOf)) {
+      const name = cells
+        .slice(0, -2)
+        .map((cell) => newNames[cell] ?? cell)
+        .join(' | ');
+      sums.set(
+        name,
+        cells.slice(-2).map((cell, index) => Number(cell) + (sums.get(name)?.[index] ?? 0)),
+      );
+    }
+    figures[key] = [...sums].map((row) => row.flat().join(' | ')).sort();
+  }
+}
+
 /**
  * The figures of release 0.1.0 that today's version shows differently on purpose, each under its reason.
  * A correction edits the recorded figures in place, and CHANGELOG.md tells users about it.
@@ -15,6 +35,27 @@ export const corrections = {
   'a tax that rates spelled in several ways is one tax'(figures) {
     for (const key of ['GST included', 'Books', 'Printed books'].map((rate) => `rate ${rate}/parts`))
       if (key in figures) figures[key] = ['GST | 50000'];
+    joinRows(figures, 'taxes', { 'G.S.T.': 'GST', gst: 'GST', Qst: 'QST', 'Drinks levy': 'Sugar tax' });
+  },
+
+  'a renamed rate is reported under its name of today'(figures) {
+    const names = {
+      'Drinks levy': 'Sugar tax',
+      Books: 'rate Books/kind' in figures ? 'Books' : 'Printed books',
+    };
+    joinRows(figures, 'sales', names);
+  },
+
+  'purchases without tax include the expenses that carried none'(figures) {
+    for (const key of Object.keys(figures).filter((name) => name.endsWith('/expenses/list'))) {
+      const untaxed = figures[key].map(cellsOf).filter(([, , , tax]) => tax === '0');
+      const report = key.replace('expenses/list', 'tax report');
+      for (const [, , amount] of untaxed) {
+        figures[`${report}/purchasesBase`] += Number(amount);
+        figures[`${report}/purchases`].push(`expense |  | ${amount} | 0`);
+      }
+    }
+    joinRows(figures, 'purchases', {});
   },
 
   "stock that never had a cost takes its first delivery's"(figures) {
