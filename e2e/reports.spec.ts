@@ -92,9 +92,7 @@ test('an expense’s tax reaches the tax report, and leaves with it', async ({ p
 
   await button(page, 'Back').click();
   await button(page, 'Tax report').click();
-  await expect(
-    page.getByRole('group', { name: 'VAT, Collected 20.00, Paid 5.00, Net payable 15.00' }),
-  ).toBeVisible();
+  await expect(button(page, 'VAT, Collected 20.00, Paid 5.00, Net payable 15.00')).toBeVisible();
   await button(page, /^VAT, 20%/).click();
   await expect(button(page, /^MAIN-.*\$100\.00, Tax \$20\.00/)).toBeVisible();
   await button(page, 'Close').click();

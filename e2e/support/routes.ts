@@ -1,7 +1,11 @@
 import { readdirSync } from 'node:fs';
+import { CALENDAR_QUARTERS } from '@point-sale/core/filing/rhythm';
+import { addDays } from '@point-sale/core/time/days';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
+import { readNextReturn } from '@point-sale/till/filing/next-return';
 import { readWorkplace } from '@point-sale/till/operations/operator';
+import { write } from '@point-sale/till/operations/write';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
@@ -14,6 +18,24 @@ export const routesIn = (appDir) =>
     .filter((file) => file.endsWith('.tsx') && !/^(_layout|index|\[\.\.\.)/.test(file))
     .map((file) => `/${file.replace(/(\/index)?\.tsx$/, '')}`)
     .sort();
+
+/** A nil return through yesterday. It is recorded directly, since filing needs a server and Jest has none. */
+const addNilReturn = (owner) =>
+  write(owner, async (writer) => {
+    const { db, business, day, record, edit } = writer;
+    const through = addDays(day, -1);
+    const { own, figures } = await readNextReturn(db, writer, through);
+    edit('business', business, { filingRhythm: CALENDAR_QUARTERS });
+    const figuresId = record('filedFigures', figures);
+    return record('taxReturn', {
+      day,
+      from: own.range.from,
+      through,
+      followsId: null,
+      figuresId,
+      isOpening: false,
+    });
+  });
 
 /** Gives a shop one of everything, and returns what turns a route into an address that shows it. */
 export async function furnish(shop) {
@@ -50,6 +72,7 @@ export async function furnish(shop) {
     sales: saleId,
     settings: rateId,
     stores: owner.storeId,
+    'tax-returns': await addNilReturn(owner),
     users: userId,
     vendors: vendorId,
   };

@@ -9,7 +9,7 @@ export async function addRate(page, { name, parts, inclusive = false }) {
   await page.getByRole('radio', { name: inclusive ? 'Included in the price' : 'Added at the till' }).click();
   for (let more = 1; more < entries.length; more++) await button(page, 'Add a part').click();
   for (const [index, [partName, pct]] of entries.entries()) {
-    if (entries.length > 1) await field(page, `Part ${index + 1}`).fill(partName);
+    if (entries.length > 1) await field(page, `Tax ${index + 1}`).fill(partName);
     await field(page, entries.length > 1 ? `Percent ${index + 1}` : 'Percentage').fill(pct);
   }
   await button(page, 'Save').click();

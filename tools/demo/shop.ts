@@ -14,6 +14,7 @@ import { openShop } from '../harness/shop';
 import { seededRandom } from '../simulate/random';
 import { seedCatalog } from './catalog';
 import { seedExpenses } from './expenses';
+import { seedFiling } from './filing';
 import { tradeDay, type DemoStore } from './trading';
 
 const DAYS = 90;
@@ -91,6 +92,7 @@ export async function seedDemoShop(url: string) {
   }
   clock.now = startedAt;
   for (const { manager } of stores) await seedExpenses(manager, DAYS);
+  await seedFiling(owner);
   await syncOnce(owner.till);
   return { owner, account };
 }

@@ -51,7 +51,9 @@ export function subtractDocuments(now: readonly TaxDocument[], filed: readonly T
 export interface TaxFigure {
   sources: readonly TaxSource[];
   classKey?: string;
-  treatment?: Treatment;
+  /** With `classKey`: the index of one part of its rate. */
+  part?: number;
+  treatments?: readonly Treatment[];
   /** Null for tax that was stated with no rate. */
   taxId?: string | null;
   onlyAdjustments?: boolean;
@@ -60,9 +62,10 @@ export interface TaxFigure {
 function shareOfEntry({ source, classKey, base, taxes }: TaxEntry, figure: TaxFigure) {
   if (!figure.sources.includes(source) || (figure.classKey ?? classKey) !== classKey) return [];
   const taxClass = taxClassOf(classKey);
-  if (figure.treatment && figure.treatment !== treatmentOf(taxClass)) return [];
+  if (figure.treatments && !figure.treatments.includes(treatmentOf(taxClass))) return [];
   const signed = (tax: number) => [source === 'refund' ? { base: 0 - base, tax: 0 - tax } : { base, tax }];
 
+  if (figure.part !== undefined) return signed(taxes[figure.part] ?? 0);
   if (figure.taxId === undefined) return signed(sum(taxes));
   if (figure.taxId === null) return !taxClass.rate && sum(taxes) !== 0 ? signed(sum(taxes)) : [];
   const ofTax = (taxClass.rate?.parts ?? []).flatMap(({ taxId }, index) =>

@@ -7,6 +7,7 @@ import { Headline } from '@/components/dashboard/Headline';
 import { MethodPie } from '@/components/dashboard/MethodPie';
 import { TopProducts } from '@/components/dashboard/TopProducts';
 import { TrendChart } from '@/components/dashboard/TrendChart';
+import { TaxOwed } from '@/components/filing/TaxOwed';
 import { ScopePicker, useReportScope } from '@/components/reports/ScopePicker';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Loaded } from '@/components/shared/Loaded';
@@ -26,6 +27,7 @@ export default function Dashboard() {
           <>
             <Headline figures={figures} range={scope.range} />
             <AlertChips />
+            <TaxOwed />
             {figures.trend.points.some(({ revenue }) => revenue !== 0) && (
               <TrendChart trend={figures.trend} />
             )}

@@ -20,6 +20,7 @@ const routePermissions: Record<string, Permission> = {
   'settings/taxes': 'manageTaxes',
   stock: 'adjustStock',
   stores: 'manageStores',
+  'tax-returns': 'manageTaxes',
   users: 'manageUsers',
   vendors: 'purchase',
 };
@@ -63,6 +64,12 @@ export const menuSections: { title: string; destinations: Destination[] }[] = [
     destinations: [
       { href: '/reports', icon: 'bar-chart-2', label: 'Reports', hint: 'Tax report, Excel and PDF' },
       { href: '/expenses', icon: 'credit-card', label: 'Expenses', hint: 'Rent, power and the rest' },
+      {
+        href: '/tax-returns',
+        icon: 'check-square',
+        label: 'Tax returns',
+        hint: 'What is filed, and what is due',
+      },
       { href: '/settings/taxes', icon: 'percent', label: 'Taxes', hint: 'Rates and defaults' },
     ],
   },

@@ -12,6 +12,7 @@ export const formatDay = formatter({ day: 'numeric', month: 'short', year: 'nume
 export const formatShortDay = formatter({ day: 'numeric', month: 'short' });
 /** Takes a day, or a month as `2027-03`. */
 export const formatMonth = formatter({ month: 'short', year: 'numeric' });
+export const formatMonthName = formatter({ month: 'long' });
 export const formatWeekday = formatter({ weekday: 'short' });
 /** 0 is Sunday. */
 export const firstWeekday = (getCalendars()[0].firstWeekday ?? 2) - 1;

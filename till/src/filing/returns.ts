@@ -31,8 +31,7 @@ async function viewNext(db: Database, workplace: Workplace, through?: Day) {
 }
 
 export type FiledReturn = Awaited<ReturnType<typeof viewFiled>>[number];
-export type OpenReturn = Awaited<ReturnType<typeof viewNext>>;
-export type ReturnView = FiledReturn | OpenReturn;
+export type ReturnView = FiledReturn | Awaited<ReturnType<typeof viewNext>>;
 
 /** Null if there is no such return, or if the day has been filed. */
 export async function readTaxReturn(operator: Operator, which: WhichReturn): Promise<ReturnView | null> {

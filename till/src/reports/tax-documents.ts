@@ -65,8 +65,9 @@ function documentOf(change: ChangeOf<'sale' | 'refund'>, sign: 1 | -1): TaxDocum
   return { ...noParty, id, kind, shownIn, day, number, entries: sign > 0 ? entries : entries.map(negated) };
 }
 
-const isOfExemptSales = ({ treatment, classKey }: TaxFigure) =>
-  treatment === 'exemptSale' || (classKey !== undefined && taxClassOf(classKey).exemption !== null);
+const isOfExemptSales = ({ treatments, classKey }: TaxFigure) =>
+  treatments?.every((treatment) => treatment === 'exemptSale') ??
+  (classKey !== undefined && taxClassOf(classKey).exemption !== null);
 
 /** The daily totals say which days to look in, so no table has to list every sale under every rate. */
 async function* receiptsOn(db: Database, counted: CountedDay, restate: Restate, figure: TaxFigure) {

@@ -81,7 +81,7 @@ export async function registerTables(db: Database, trail: TaxTrail, statement: T
       listTable(t('Purchase register'), [...partyColumns(t), ...figureColumns(paid, t)], paid, job),
     );
   }
-  const exempt = await allBehind(db, trail, { sources: soldSources, treatment: 'exemptSale' }, job);
+  const exempt = await allBehind(db, trail, { sources: soldSources, treatments: ['exemptSale'] }, job);
   const reason = text(t('Reason or certificate'), ({ entries: [first] }) =>
     first ? taxClassOf(first.classKey).exemption : null,
   );

@@ -35,7 +35,13 @@ const reports = [
 ] as const;
 
 const onScreen: Destination[] = [
-  { href: '/reports/tax', icon: 'percent', label: 'Tax report', hint: 'The figures for your return' },
+  { href: '/reports/tax', icon: 'percent', label: 'Tax report', hint: 'For any dates and stores' },
+  {
+    href: '/tax-returns',
+    icon: 'check-square',
+    label: 'Tax returns',
+    hint: 'What is filed, and what is due',
+  },
   { href: '/expenses', icon: 'credit-card', label: 'Expenses', hint: 'Rent, power and the rest' },
 ];
 

@@ -8,11 +8,11 @@ import { OptionSheet } from '@/components/ui/Select';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
-/** The dates and stores of a report, starting from the till's own store. Spread `picker` on a `ScopePicker`. */
-export function useReportScope(initial: Parameters<typeof useRange>[0]) {
+/** The dates and stores of a report, starting from the till's own store or from all. Spread `picker` on a `ScopePicker`. */
+export function useReportScope(initial: Parameters<typeof useRange>[0], { allStores = false } = {}) {
   const { store } = useShop();
   const { range, picker: dates } = useRange(initial);
-  const [chosenId, onStore] = useState<string | null>();
+  const [chosenId, onStore] = useState<string | null | undefined>(allStores ? null : undefined);
   const storeId = chosenId === undefined ? store.id : chosenId;
   const scope: ReportScope = { storeId, range };
   return { scope, picker: { dates, storeId, onStore } };

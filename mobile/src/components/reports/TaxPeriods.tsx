@@ -17,7 +17,7 @@ interface TaxPeriodsProps {
   onOpen: (period: TaxReport['periods'][number]) => void;
 }
 
-export function TaxPeriods({ report: { by, periods }, onUnit, onOpen }: TaxPeriodsProps) {
+export function TaxPeriods({ report: { by, periods, showsPurchases }, onUnit, onOpen }: TaxPeriodsProps) {
   const { t } = useTranslation();
   const { amount } = useShop().formats;
   const [shown, setShown] = useState(PAGE);
@@ -25,11 +25,14 @@ export function TaxPeriods({ report: { by, periods }, onUnit, onOpen }: TaxPerio
     { value: 'day', label: t('By day') },
     { value: 'month', label: t('By month') },
   ] as const;
+  const columnCount = showsPurchases ? 5 : 3;
   const rows = periods.slice(0, shown).map((one) => ({
     key: one.period,
     title: (by === 'day' ? formatDay : formatMonth)(one.period),
-    figures: [one.base.net, one.taxableBase, one.collected, one.paid, one.payable].map(amount),
-    onPress: one.sales.length > 0 ? () => onOpen(one) : undefined,
+    figures: [one.base.net, one.taxableBase, one.collected, one.paid, one.payable]
+      .slice(0, columnCount)
+      .map(amount),
+    onPress: () => onOpen(one),
   }));
   return (
     <Section
@@ -37,7 +40,10 @@ export function TaxPeriods({ report: { by, periods }, onUnit, onOpen }: TaxPerio
       action={<ChipGroup<PeriodUnit> label={t('Over time')} options={units} value={by} onChange={onUnit} />}
     >
       <FigureTable
-        columns={[t('Total sales'), t('Taxed sales'), t('Collected'), t('Paid'), t('Net payable')]}
+        columns={[t('Total sales'), t('Taxed sales'), t('Collected'), t('Paid'), t('Net payable')].slice(
+          0,
+          columnCount,
+        )}
         rows={rows}
       />
       {periods.length > shown && (

@@ -1,12 +1,13 @@
-import type { Flow, SalesTaxRow, TaxBalance } from '@point-sale/core/reports/tax-summary';
+import type { Flow, SalesTaxRow, TaxStatement } from '@point-sale/core/reports/tax-summary';
 import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { TaxPart } from '@point-sale/core/tax/schemas';
-import type { TaxReport } from '@point-sale/till/reports/tax-report';
-import { balanceName, paidSourceName, taxClassName, treatmentName } from '@point-sale/till/reports/wording';
+import { paidSourceName, taxClassName, treatmentName } from '@point-sale/till/reports/wording';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import { useShop } from '@/hooks/useShop';
 import { FigureTable, type FigureRow } from './FigureTable';
+import { flowsOfRate, paidAtRate, type OpenedFigures } from './opened-figures';
+import { TaxBalances } from './TaxBalances';
 
 function TableSection({ title, columns, rows }: { title: string; columns: string[]; rows: FigureRow[] }) {
   return (
@@ -19,53 +20,50 @@ function TableSection({ title, columns, rows }: { title: string; columns: string
 }
 
 interface TaxTablesProps {
-  report: TaxReport;
-  onOpen: (row: SalesTaxRow) => void;
+  report: TaxStatement;
+  onOpen: (opened: OpenedFigures) => void;
 }
 
 /** The figures of the whole range, in the order that a return asks for them. */
-export function TaxTables({ report: { balances, sales, purchases, ...totals }, onOpen }: TaxTablesProps) {
+export function TaxTables({ report, onOpen }: TaxTablesProps) {
+  const { balances, sales, purchases, showsPurchases } = report;
   const { t } = useTranslation();
   const { amount, percent } = useShop().formats;
   const flow = ({ sales: sold, refunds, net }: Flow) => [sold, refunds, net].map(amount);
-  const balance = ({ collected, paid, payable }: Omit<TaxBalance, 'name'>) =>
-    [collected, paid, payable].map(amount);
+  const openedRate = (row: SalesTaxRow) => ({ title: taxClassName(row, t), choices: flowsOfRate(row) });
   const partRows = <Part extends TaxPart>(
     key: string,
     parts: Part[],
-    figuresOf: (part: Part) => FigureRow['figures'],
+    describe: (part: Part) => Pick<FigureRow, 'figures'> & Pick<OpenedFigures, 'choices'>,
   ) =>
-    (parts.length > 1 ? parts : []).map((part, index): FigureRow => ({
-      key: `${key}:${index}`,
-      look: 'part',
-      title: `${part.name} ${percent(part.pct)}`,
-      figures: figuresOf(part),
-    }));
-
-  const payable: FigureRow[] = balances.map((one) => ({
-    key: `tax:${one.name}`,
-    title: balanceName(one.name, t),
-    figures: balance(one),
-  }));
-  if (payable.length > 1)
-    payable.push({ key: 'total', look: 'total', title: t('Total'), figures: balance(totals) });
+    (parts.length > 1 ? parts : []).map((part, index): FigureRow => {
+      const title = `${part.name} ${percent(part.pct)}`;
+      const { figures, choices } = describe(part);
+      const ofPart = choices.map((choice) => ({ ...choice, figure: { ...choice.figure, part: index } }));
+      return {
+        key: `${key}:${index}`,
+        look: 'part',
+        title,
+        figures,
+        onPress: () => onOpen({ title, choices: ofPart }),
+      };
+    });
 
   const taxed = sales
     .filter(({ treatment }) => treatment === 'standard')
     .flatMap((row): FigureRow[] => {
       const { classKey: key, base, tax, parts } = row;
-      const onPress = () => onOpen(row);
       return [
         {
           key,
           title: taxClassName(row, t),
           subtitle: percent(ratePct(row)),
           figures: [...flow(base), ...flow(tax)],
-          onPress,
+          onPress: () => onOpen(openedRate(row)),
         },
-        ...partRows(key, parts, (part) => [null, null, null, ...flow(part.tax)]).map((part) => ({
-          ...part,
-          onPress,
+        ...partRows(key, parts, (part) => ({
+          figures: [null, null, null, ...flow(part.tax)],
+          choices: flowsOfRate({ ...row, tax: part.tax }),
         })),
       ];
     });
@@ -78,28 +76,33 @@ export function TaxTables({ report: { balances, sales, purchases, ...totals }, o
         title,
         subtitle: name === title ? undefined : name,
         figures: flow(row.base),
-        onPress: () => onOpen(row),
+        onPress: () => onOpen(openedRate(row)),
       };
     });
-  const paid = purchases.flatMap((row): FigureRow[] => {
+  const paid = (showsPurchases ? purchases : []).flatMap((row): FigureRow[] => {
     const key = `${row.source}:${row.classKey}`;
     const subtitle = [
       paidSourceName(row.source, t),
       ...(row.parts.length > 0 ? [percent(ratePct(row))] : []),
     ].join(' · ');
+    const title = taxClassName(row, t);
+    const onPress = () => onOpen({ title: `${title} · ${subtitle}`, choices: paidAtRate(row) });
     return [
-      { key, title: taxClassName(row, t), subtitle, figures: [amount(row.base), amount(row.tax)] },
-      ...partRows(key, row.parts, (part) => [null, amount(part.tax)]),
+      { key, title, subtitle, figures: [amount(row.base), amount(row.tax)], onPress },
+      ...partRows(key, row.parts, ({ tax }) => ({
+        figures: [null, amount(tax)],
+        choices: paidAtRate({ ...row, tax }),
+      })),
     ];
   });
 
   return (
     <>
-      <TableSection
-        title={t('Payable by tax')}
-        columns={[t('Collected'), t('Paid'), t('Net payable')]}
-        rows={payable}
-      />
+      {balances.length > 0 && (
+        <Section title={t('Payable by tax')}>
+          <TaxBalances report={report} onOpen={onOpen} />
+        </Section>
+      )}
       <TableSection
         title={t('Taxed sales')}
         columns={[

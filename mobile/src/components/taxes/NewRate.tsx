@@ -1,5 +1,6 @@
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import { appliedRate } from '@point-sale/core/tax/schemas';
+import type { UsualRate } from '@point-sale/till/tax/question';
 import { createRate } from '@point-sale/till/tax/rates';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,15 +27,15 @@ const schemaFor = (formats: NumberFormats) =>
     }),
   ]);
 
-export function NewRate({ shape }: { shape?: TaxShape }) {
+export function NewRate({ shape, usual }: { shape?: TaxShape; usual: UsualRate }) {
   const { t } = useTranslation();
   const { operator, business, formats } = useShop();
   const start = {
     name: shape ? t(shape.name) : '',
     kind: 'standard' as const,
-    inclusive: shape?.inclusive ?? false,
+    inclusive: shape?.inclusive ?? usual.inclusive,
     parts: shape?.parts?.map(({ name, pct }) => ({ name, pct: formats.editable('percent', pct) })) ?? [
-      { name: '', pct: '' },
+      { name: shape ? t(shape.name) : usual.taxName, pct: '' },
     ],
     isDefault: business.defaultRateId === null,
   };

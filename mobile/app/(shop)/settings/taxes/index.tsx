@@ -6,6 +6,7 @@ import { Screen } from '@/components/shared/Screen';
 import { ArchivedRates, StillChargedWarning } from '@/components/taxes/ArchivedRates';
 import { DefaultRates } from '@/components/taxes/DefaultRates';
 import { RateList } from '@/components/taxes/RateList';
+import { TaxList } from '@/components/taxes/TaxList';
 import { TaxShapes } from '@/components/taxes/TaxQuestion';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
@@ -34,6 +35,7 @@ export default function Taxes() {
               <>
                 <RateList rates={rates} />
                 <DefaultRates {...defaults} />
+                <TaxList />
               </>
             )}
             <ArchivedRates archived={archived} />
