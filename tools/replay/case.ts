@@ -76,6 +76,7 @@ const step = z.discriminatedUnion('do', [
   stepOf('reverse', { delivery: label.optional(), payment: label.optional() }),
   stepOf('cancel', { order: label }),
   stepOf('pay', { amount: typed, for: z.array(label).nullish() }),
+  stepOf('file', { through: z.string() }),
   stepOf('sync', {}),
 ]);
 export type Step = z.infer<typeof step>;

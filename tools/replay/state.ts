@@ -5,12 +5,9 @@ import { viewInvoice } from '@point-sale/till/purchasing/invoice-queries';
 import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { readStatement } from '@point-sale/till/purchasing/statement';
 import { readVendor } from '@point-sale/till/purchasing/vendors';
-import { readTaxReport } from '@point-sale/till/reports/tax-report';
 import { readSale } from '@point-sale/till/sales/history';
-import { listTaxes } from '@point-sale/till/tax/taxes';
+import { readTaxState } from './filing';
 import type { Stage } from './set-up';
-
-const ALL_DAYS = { from: '0000-01-01', to: '9999-12-31' };
 
 async function readEach<T>(labels: Iterable<[string, string]>, read: (id: string) => Promise<T | null>) {
   const entries = await Promise.all([...labels].map(async ([label, id]) => [label, await read(id)] as const));
@@ -21,7 +18,9 @@ const mapValues = <T, U>(record: Record<string, T>, convert: (value: T) => U) =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, convert(value)]));
 
 /** What one tablet's screens show, as decimals in major units. */
-export async function readState({ formats: { plain }, labels, vendorId }: Stage, operator: Operator) {
+export async function readState(stage: Stage, operator: Operator) {
+  const { labels, vendorId } = stage;
+  const { plain } = stage.formats;
   const money = (amount: number) => plain('money', amount);
   const sales = await readEach(labels('sell'), (id) => readSale(operator, id));
   const allRefunds = Object.values(sales).flatMap(({ refunds }) => refunds);
@@ -41,11 +40,6 @@ export async function readState({ formats: { plain }, labels, vendorId }: Stage,
     return isDebt ? money(bills.find((bill) => bill.id === id)?.open ?? 0) : null;
   });
   const vendor = await readVendor(operator, vendorId);
-  const { collected, paid, balances } = await readTaxReport(operator, {
-    storeId: null,
-    range: ALL_DAYS,
-    by: 'month',
-  });
 
   return {
     sales: mapValues(sales, ({ status, sale: { data } }) => ({
@@ -73,13 +67,6 @@ export async function readState({ formats: { plain }, labels, vendorId }: Stage,
       reorderLevel: plain('quantity', reorderLevel),
     })),
     vendor: vendor && { balance: money(vendor.balance), ageing: vendor.ageing.map(money), open },
-    taxReport: {
-      collected: money(collected),
-      paid: money(paid),
-      paidByTax: Object.fromEntries([
-        ...(await listTaxes(operator)).map(({ name }) => [name, money(0)]),
-        ...balances.map((tax) => [tax.name, money(tax.paid)]),
-      ]) as object,
-    },
+    ...(await readTaxState(stage, operator)),
   };
 }

@@ -1,4 +1,5 @@
 import { saveProduct } from '@point-sale/till/catalog/products';
+import { fileReturn } from '@point-sale/till/filing/file';
 import { refundSale, voidSale } from '@point-sale/till/sales/undo';
 import { countStock } from '@point-sale/till/stock/adjust';
 import { changePercent, listRates } from '@point-sale/till/tax/rates';
@@ -56,6 +57,8 @@ export async function playStep(stage: Stage, step: Step): Promise<string | void>
         productId: labels('product').idOf(step.product),
         counted: parse('quantity', step.qty),
       });
+    case 'file':
+      return fileReturn(operator, { through: step.through });
     case 'sync':
       return syncAll(tablets.A, tablets.B);
     default:

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { replayCases } from '../replay/replay';
+import filing from './cases/filing.json';
 import invoices from './cases/invoices.json';
 import merging from './cases/merging.json';
 import purchasing from './cases/purchasing.json';
@@ -11,14 +12,19 @@ const withoutTrailingZeros = (value: unknown) =>
     typeof part === 'string' && /^-?\d+\.\d+$/.test(part) ? part.replace(/\.?0*$/, '') : part,
   );
 
-describe.each(Object.entries({ taxes, purchasing, invoices, merging }))('worked cases: %s', (_, cases) => {
-  let results: unknown[];
-  beforeAll(async () => void (results = await replayCases(cases)));
+describe.each(Object.entries({ taxes, filing, purchasing, invoices, merging }))(
+  'worked cases: %s',
+  (_, cases) => {
+    let results: unknown[];
+    beforeAll(async () => void (results = await replayCases(cases)));
 
-  test.each(cases.map((story, index) => [story.name, story.expect, index]))('%s', (_, state, index) => {
-    expect(withoutTrailingZeros(results[index])).toMatchObject(withoutTrailingZeros({ A: state, B: state }));
-  });
-});
+    test.each(cases.map((story, index) => [story.name, story.expect, index]))('%s', (_, state, index) => {
+      expect(withoutTrailingZeros(results[index])).toMatchObject(
+        withoutTrailingZeros({ A: state, B: state }),
+      );
+    });
+  },
+);
 
 test('a case that cannot be played says why, and the next one still runs', async () => {
   const results = await replayCases([

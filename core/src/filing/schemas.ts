@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as field from '../fields';
-import { taxDocument } from '../reports/tax-documents';
+import { reportedDocument } from '../reports/tax-documents';
 import { taxClassKeyField, taxEntry } from '../reports/tax-entries';
 import { numberRuns } from './number-runs';
 
@@ -59,8 +59,8 @@ export const FILED_PER_PAGE = 200;
 export const filedPage = z.object({
   returnId: field.id,
   salesDays: z.array(filedSalesDay).max(FILED_PER_PAGE),
-  ownDocuments: z.array(taxDocument).max(FILED_PER_PAGE),
-  adjustingDocuments: z.array(taxDocument).max(FILED_PER_PAGE),
+  ownDocuments: z.array(reportedDocument).max(FILED_PER_PAGE),
+  adjustingDocuments: z.array(reportedDocument).max(FILED_PER_PAGE),
 });
 export type FiledPage = z.infer<typeof filedPage>;
 /** Sales and refunds by number; purchases and expenses, which can change, with their figures. */

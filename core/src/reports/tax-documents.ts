@@ -7,7 +7,7 @@ import { taxClassOf, treatmentOf, type Treatment } from './tax-class';
 import { addEntries, negated, taxEntry, type TaxEntry, type TaxSource } from './tax-entries';
 
 /** `missing` stands for what was filed and is no longer held, such as a sale that the server refused. */
-export const taxDocumentKinds = [
+const documentKinds = [
   'sale',
   'refund',
   'delivery',
@@ -20,10 +20,10 @@ export const taxDocumentKinds = [
 ] as const;
 
 /** A document, with what it adds to a return. */
-export const taxDocument = z.object({
+export const reportedDocument = z.object({
   id: z.string().max(200),
-  kind: z.enum(taxDocumentKinds),
-  /** The sale, order, invoice, vendor or expense whose screen shows it. */
+  kind: z.enum(documentKinds),
+  /** The document whose screen shows it: a refund's sale, or else itself. */
   shownIn: z.string().max(200),
   day: field.day,
   /** The shop's own number for it, or an expense's note. */
@@ -34,12 +34,15 @@ export const taxDocument = z.object({
   invoiceNumber: field.shortText,
   entries: z.array(taxEntry).max(LIMITS.linesPerDocument),
 });
-export type TaxDocument = z.infer<typeof taxDocument>;
+export type ReportedDocument = z.infer<typeof reportedDocument>;
 
 export const noParty = { party: '', partyTaxNumber: '', invoiceNumber: '' };
 
 /** What each document comes to `now`, less what has been `filed` of it. */
-export function subtractDocuments(now: readonly TaxDocument[], filed: readonly TaxDocument[]): TaxDocument[] {
+export function subtractDocuments(
+  now: readonly ReportedDocument[],
+  filed: readonly ReportedDocument[],
+): ReportedDocument[] {
   const undone = filed.map((document) => ({ ...document, entries: document.entries.map(negated) }));
   return [...groupBy([...undone, ...now], ({ id }) => id).values()].flatMap((versions) => {
     const [latest, entries] = [versions.at(-1), addEntries(versions.flatMap((one) => one.entries))];

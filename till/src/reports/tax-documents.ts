@@ -3,7 +3,7 @@ import { taxClassKey, taxClassOf } from '@point-sale/core/reports/tax-class';
 import {
   noParty,
   shareOfFigure,
-  type TaxDocument,
+  type ReportedDocument,
   type TaxFigure,
 } from '@point-sale/core/reports/tax-documents';
 import {
@@ -35,7 +35,7 @@ export interface CountedDay extends StoreDay {
 export interface TaxTrail {
   salesDays: CountedDay[];
   /** All but sales and refunds. */
-  others: (TaxDocument & { isAdjustment: boolean })[];
+  others: (ReportedDocument & { isAdjustment: boolean })[];
   restate: Restate;
 }
 
@@ -52,7 +52,7 @@ export async function readTrail(db: Database, covered: Covered, figure?: TaxFigu
   };
 }
 
-function documentOf(change: ChangeOf<'sale' | 'refund'>, sign: 1 | -1): TaxDocument {
+function documentOf(change: ChangeOf<'sale' | 'refund'>, sign: 1 | -1): ReportedDocument {
   const { id, kind, data } = change;
   const entries = (data.lines as TaxedLine[]).map((line) => ({
     source: kind,
@@ -90,7 +90,7 @@ async function* receiptsOn(db: Database, counted: CountedDay, restate: Restate, 
 }
 
 /** A document with its entries restated, and its share of the figure that it was found for. */
-export type TracedDocument = TaxDocument & { isAdjustment: boolean; base: number; tax: number };
+export type TracedDocument = ReportedDocument & { isAdjustment: boolean; base: number; tax: number };
 
 /** The documents that add up to a figure, a page at a time: adjustments first, and then by day. */
 export async function* traceFigure(

@@ -1,5 +1,5 @@
 import type { TaxClass, Treatment } from '@point-sale/core/reports/tax-class';
-import type { TaxDocument } from '@point-sale/core/reports/tax-documents';
+import type { ReportedDocument } from '@point-sale/core/reports/tax-documents';
 import type { PaidTaxRow } from '@point-sale/core/reports/tax-summary';
 import type { ExportDocument, Translate } from '../exports/document';
 import type { Gaps, LateTablet } from './late-tablets';
@@ -23,7 +23,7 @@ export const paidSourceName = (source: PaidTaxRow['source'], t: Translate) =>
 
 export const balanceName = (name: string | null, t: Translate) => name ?? t('Stated with no rate');
 
-export const taxDocumentName = (kind: TaxDocument['kind'], t: Translate) =>
+export const taxDocumentName = (kind: ReportedDocument['kind'], t: Translate) =>
   ({
     sale: t('Sale'),
     refund: t('Refund'),

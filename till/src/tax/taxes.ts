@@ -36,14 +36,10 @@ export function addTaxNamed({ edit }: Writer, list: TaxList, name: string) {
 /** Gives each part the tax that it names, and adds those that the business does not have yet. */
 export async function pickTaxes(writer: Writer, rate: TaxRate, parts: TaxPart[]): Promise<TaxPart[]> {
   const list = await readTaxList(writer.db);
-  const picked = new Set<string>();
   return parts.map(({ name: typed, pct }, index) => {
     const name = typed.trim() || (parts.length === 1 ? rate.name.trim() : '');
-    const field = `parts.${index}.name`;
-    if (!name) throw new Refusal('invalid', 'Enter a name.').at(field);
+    if (!name) throw new Refusal('invalid', 'Enter a name.').at(`parts.${index}.name`);
     const tax = findTaxNamed(list, name) ?? addTaxNamed(writer, list, name);
-    if (picked.has(tax.id)) throw new Refusal('invalid', 'Each part needs a tax of its own.').at(field);
-    picked.add(tax.id);
     return { name: tax.name, pct, taxId: tax.id };
   });
 }

@@ -43,7 +43,7 @@ export const corrections = {
       'Drinks levy': 'Sugar tax',
       Books: 'rate Books/kind' in figures ? 'Books' : 'Printed books',
     };
-    joinRows(figures, 'sales', names);
+    for (const list of ['sales', 'purchases']) joinRows(figures, list, names);
   },
 
   'purchases without tax include the expenses that carried none'(figures) {

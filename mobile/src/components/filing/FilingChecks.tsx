@@ -1,3 +1,4 @@
+import { countDoubtfulPurchases } from '@point-sale/till/filing/doubtful-purchases';
 import type { ReturnView } from '@point-sale/till/filing/returns';
 import { balanceName, lateWarning } from '@point-sale/till/reports/wording';
 import { router, type Href } from 'expo-router';
@@ -11,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useShop, useSyncStatus } from '@/hooks/useShop';
+import { useTillQuery } from '@/hooks/useTillQuery';
 
 interface Check {
   title: string;
@@ -53,6 +55,31 @@ function useSyncChecks({ range }: ReturnView): Check[] | undefined {
   ].filter((check) => check !== false);
 }
 
+function usePurchaseChecks({ range, showsPurchases }: ReturnView): Check[] | undefined {
+  const { t } = useTranslation();
+  const { data } = useTillQuery(countDoubtfulPurchases, range.to);
+  if (!showsPurchases) return [];
+  if (!data) return undefined;
+  return [
+    data.awaitingInvoice > 0 && {
+      title: t('{{count}} deliveries await an invoice', {
+        count: data.awaitingInvoice,
+        defaultValue_one: '1 delivery awaits an invoice',
+      }),
+      subtitle: t('Their tax is counted as delivered. Enter the invoices that you have.'),
+      onPress: leadingTo('/invoices'),
+    },
+    data.duplicates > 0 && {
+      title: t('{{count}} purchases may be entered twice', {
+        count: data.duplicates,
+        defaultValue_one: '1 purchase may be entered twice',
+      }),
+      subtitle: t('The tax would be reclaimed twice.'),
+      onPress: leadingTo('/to-check'),
+    },
+  ].filter((check) => check !== false);
+}
+
 function useRateChecks({ sales, balances }: ReturnView, onOpen: (opened: OpenedFigures) => void): Check[] {
   const { t } = useTranslation();
   const { money } = useShop().formats;
@@ -83,7 +110,7 @@ export function FilingChecks({
   onOpen: (opened: OpenedFigures) => void;
 }) {
   const { t } = useTranslation();
-  const groups = [useSyncChecks(view), useRateChecks(view, onOpen)];
+  const groups = [useSyncChecks(view), usePurchaseChecks(view), useRateChecks(view, onOpen)];
   const checks = groups.flatMap((group) => group ?? []);
   return (
     <Section title={t('Before you file')}>

@@ -1,4 +1,4 @@
-import type { TaxDocument } from '@point-sale/core/reports/tax-documents';
+import type { ReportedDocument } from '@point-sale/core/reports/tax-documents';
 import type { Operator } from '@point-sale/till/operations/operator';
 import type { TracedDocument, Tracing } from '@point-sale/till/reports/tax-documents';
 import { taxDocumentName } from '@point-sale/till/reports/wording';
@@ -28,11 +28,11 @@ const screens = {
   delivery: 'orders',
   vendorReturn: 'orders',
   invoice: 'invoices',
-  charge: 'vendors',
-  creditNote: 'vendors',
+  charge: 'bills',
+  creditNote: 'bills',
   expense: 'expenses',
   missing: null,
-} as const satisfies Record<TaxDocument['kind'], string | null>;
+} as const satisfies Record<ReportedDocument['kind'], string | null>;
 
 function DocumentRow({ document }: { document: TracedDocument }) {
   const { t } = useTranslation();
