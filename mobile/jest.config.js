@@ -17,6 +17,7 @@ const project = (platform) => {
 module.exports = {
   projects: ['android', 'ios'].map(project),
   testTimeout: 180_000,
-  // Workers that have loaded the whole app miss the half second that Jest gives them to exit.
-  maxWorkers: 1,
+  maxWorkers: 2,
+  // A worker that holds the whole app would miss the half second that Jest gives it to exit.
+  workerIdleMemoryLimit: '300MB',
 };
