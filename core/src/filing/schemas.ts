@@ -20,7 +20,7 @@ export const taxReturn = z
   .refine(({ day, through }) => through < day, { path: ['through'], message: 'Choose a day that has ended.' })
   .refine(({ from, through }) => from <= through, {
     path: ['through'],
-    message: 'That day is already filed.',
+    message: 'The return ends before it starts.',
   });
 export type TaxReturn = z.infer<typeof taxReturn>;
 

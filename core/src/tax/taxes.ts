@@ -55,7 +55,9 @@ type NamedRate = Pick<AppliedRate, 'id' | 'name' | 'parts'>;
 
 function storedTaxId({ ofUnnamedPart }: TaxList, rate: NamedRate, part: TaxPart): string {
   const goesByRate = rate.parts.length === 1 && (part.name === '' || part.name === rate.name);
-  return part.taxId ?? (goesByRate ? ofUnnamedPart.get(rate.id) : undefined) ?? taxIdOf(part.name);
+  return (
+    part.taxId ?? (goesByRate ? ofUnnamedPart.get(rate.id) : undefined) ?? taxIdOf(part.name || rate.name)
+  );
 }
 
 /** The tax that a part of a stored rate belongs to today. */
@@ -67,6 +69,6 @@ export const underTheirTaxes = (list: TaxList, { id, name }: Omit<NamedRate, 'pa
   parts.map((part): TaxPart => {
     const rate = { id, name, parts };
     const taxId = storedTaxId(list, rate, part);
-    const named = { name: standingTax(list, taxId, part.name).name, pct: part.pct };
+    const named = { name: standingTax(list, taxId, part.name || name).name, pct: part.pct };
     return storedTaxId(list, rate, named) === taxId ? named : { ...named, taxId };
   });

@@ -50,6 +50,8 @@ export async function fileReturn(operator: Operator, filing: Filing, engine?: Sy
 
   const workplace = await requirePermission(operator, 'manageTaxes');
   const next = await db.transaction().execute((trx) => readNextReturn(trx, workplace, through));
+  const { from } = next.own.range;
+  if (through < from) throw new Refusal('alreadyFiled', 'That day is already filed.');
   const { sales, purchases } = statementOf(next.figures);
   if (shown && !dequal([shown.sales, shown.purchases], [sales, purchases])) throw figuresChanged();
   // Listing a year's receipts takes a while, so it is done outside the write, where checkout can go on.
@@ -65,7 +67,6 @@ export async function fileReturn(operator: Operator, filing: Filing, engine?: Sy
     const followsId = next.filed.at(-1)?.id ?? null;
     if (isOpening && followsId)
       throw new Refusal('conflict', 'Another tablet has started the returns meanwhile.');
-    const { from } = next.own.range;
     return record('taxReturn', { day, from, through, followsId, figuresId, isOpening }, { id: returnId });
   });
 }

@@ -1,5 +1,6 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
+import { underTheirTaxes } from '@point-sale/core/tax/taxes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { readStoreRates } from './rate-book';
@@ -26,7 +27,10 @@ export async function readTaxSetUp(operator: Operator) {
     rates: all.flatMap(({ id, archived }) => {
       const today = archived ? null : rateOnDay(book, id, day);
       if (!today) return [];
-      const percents = book.percents.get(id) ?? [];
+      const percents = (book.percents.get(id) ?? []).map((percent) => ({
+        ...percent,
+        parts: underTheirTaxes(book.taxes, today, percent.parts),
+      }));
       // The first is in force even in a store whose day is behind the one where it was entered.
       const scheduled = percents.filter(({ from }, index) => index > 0 && from > day);
       return {
