@@ -3,7 +3,7 @@ import { leapOverLetters } from './accounts/letters';
 import type { Config } from './config';
 import { openDatabase } from './database/open';
 import { addRoutes, createApp } from './http/app';
-import { readIdentity } from './lan/identity';
+import { findIdentity } from './lan/identity';
 import { serveOwnHttps, type OwnHttps } from './lan/own-https';
 import { networkUrls, setupRoutes } from './lan/setup-routes';
 import { scheduleDailyBackups } from './operating/daily-backups';
@@ -43,13 +43,15 @@ export async function startServer(config: Config): Promise<RunningServer> {
   let own: Awaited<ReturnType<typeof serveOwnHttps>> = {};
   try {
     await explainFailure('Cannot write to the database', () => leapOverLetters(engine.db));
-    const identity = await readIdentity(engine.db);
+    const hadIdentity = !!(await findIdentity(engine.db));
     await addRoutes(app, engine, config);
-    await app.register(setupRoutes, { identity, ownHttps: () => own.https });
+    await app.register(setupRoutes, { ownHttps: () => own.https });
     const url = await explainListening('PORT', host, port, () => app.listen({ port, host }));
-    own = await serveOwnHttps(app, identity, config);
+    own = await serveOwnHttps(app, engine.db, config);
     const addresses = { url, networkUrls: networkUrls(app), ...own };
-    const stopBackups = scheduleDailyBackups(engine, config, app.log);
+    // Tablets are about to rely on a new name and authority, which today's backup would lack.
+    const again = !hadIdentity && !!(await findIdentity(engine.db));
+    const stopBackups = scheduleDailyBackups(engine, config, app.log, { again });
     let closing: Promise<void> | undefined;
     const close = () => (closing ??= stopListening(app, own.https).then(stopBackups).then(engine.close));
     return { ...addresses, close };

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer, get } from 'node:https';
 import { connect } from 'node:net';
 import { join } from 'node:path';
@@ -11,9 +11,10 @@ import { readConfig } from '../src/config';
 import { listeningAddresses } from '../src/lan/addresses';
 import { createAuthority, issueCertificate } from '../src/lan/certificates';
 import { backUp } from '../src/operating/backup';
+import { backupDir } from '../src/operating/daily-backups';
 import { restore } from '../src/operating/restore';
-import { call } from './support/client';
-import { configOf, newEnvironment, newServer, serve } from './support/storage';
+import { call, newBusiness } from './support/client';
+import { configOf, newEnvironment, newServer, onPostgres, serve } from './support/storage';
 
 const withHttps = { httpsPort: 0 };
 const authorityOf = async ({ url }) => (await call(url, 'GET', '/setup/authority.crt')).body.toString();
@@ -117,12 +118,10 @@ test('the certificate renews itself while the server runs', async () => {
     .toBe(200);
 });
 
-test('a restore on another computer brings the name and the authority, even from before HTTPS was on', async () => {
-  const first = await newServer();
-  const file = join(first.config.dataDir, 'copy.db');
-  await backUp(first.config, file);
-  await first.close();
-  const known = await serve({ ...first.config, ...withHttps });
+test('a restore on another computer brings the name and the authority', async () => {
+  const known = await newServer(withHttps);
+  const file = join(known.config.dataDir, 'copy.db');
+  await backUp(known.config, file);
 
   const other = await newServer(withHttps);
   await other.close();
@@ -132,7 +131,22 @@ test('a restore on another computer brings the name and the authority, even from
   expect((await visit(`https://${hostname}:${port}`, await authorityOf(known))).status).toBe(200);
 });
 
-test('a backup from before servers had names leaves this one its own', async () => {
+test.skipIf(onPostgres)("the day's backup is made again when the server first gets a name", async () => {
+  const { url, close, config: installed } = await newServer();
+  await newBusiness(url);
+  await close();
+  const config = { ...installed, backupsKept: 1 };
+  await (await serve(config)).close();
+  const named = await serve({ ...config, ...withHttps });
+  await named.close();
+
+  const [daily] = readdirSync(backupDir(config.dataDir));
+  const elsewhere = configOf(await newEnvironment(), withHttps);
+  await restore(elsewhere, join(backupDir(config.dataDir), daily));
+  expect((await serve(elsewhere)).https.fingerprint).toBe(named.https.fingerprint);
+});
+
+test('a backup from before the server had a name leaves it the one that it has', async () => {
   const { config, close, https } = await newServer(withHttps);
   await close();
   const file = join(config.dataDir, 'old.db');

@@ -1,4 +1,4 @@
-// @peculiar/x509 needs this loaded first.
+// Import this file only when it is needed: its libraries are large. They need this one loaded first.
 import 'reflect-metadata';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import {

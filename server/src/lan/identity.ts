@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Database } from '../database/tables';
-import { createAuthority, type Identity } from './certificates';
+import type { Identity } from './certificates';
 
 export async function findIdentity(db: Database): Promise<Identity | null> {
   const row = await db
@@ -22,10 +22,12 @@ export async function offerIdentity(db: Database, identity: Identity): Promise<I
   return JSON.parse(value) as Identity;
 }
 
-/** Made at the first start, needed or not, so that every backup carries it. */
-export const readIdentity = async (db: Database) =>
-  (await findIdentity(db)) ??
-  offerIdentity(db, await createAuthority(`point-sale-${randomBytes(3).toString('hex')}.local`));
+/** Made when it is first needed, and then kept. */
+export async function readIdentity(db: Database): Promise<Identity> {
+  const { createAuthority } = await import('./certificates');
+  const name = `point-sale-${randomBytes(3).toString('hex')}.local`;
+  return (await findIdentity(db)) ?? offerIdentity(db, await createAuthority(name));
+}
 
 /** `to` keeps its own only if `from` has none. */
 export async function copyIdentity(from: Database, to: Database): Promise<void> {

@@ -6,10 +6,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../config';
+import type { Database } from '../database/tables';
 import { explainListening, SetupError } from '../setup-error';
 import { beyondLoopback, isLoopback, isPrivate, listeningAddresses } from './addresses';
 import { createAnnouncer } from './announcer';
-import { issueCertificate, type Identity } from './certificates';
+import type { Identity } from './certificates';
+import { readIdentity } from './identity';
 
 const USUAL_PORT = 8443;
 const RENEW_AFTER = 30 * DAY_LENGTH;
@@ -19,7 +21,8 @@ const LOOK_EVERY = 5000;
 export interface OwnHttps {
   /** The till's address, by the server's `.local` name. */
   tillUrl: string;
-  /** SHA-256 of the authority's certificate. */
+  /** The authority's certificate in PEM, and its SHA-256. */
+  authority: string;
   fingerprint: string;
   server: Server;
   /** Resolves once the server's last connection has ended. */
@@ -37,6 +40,7 @@ function certificateKeeper(server: Server, identity: Identity, now: Config['now'
     const at = now();
     // A clock that was put back counts too: the certificate would not be valid yet.
     if (Math.abs(at - issued.at) < RENEW_AFTER && isDeepStrictEqual(addresses, issued.addresses)) return;
+    const { issueCertificate } = await import('./certificates');
     server.setSecureContext(await issueCertificate(identity, addresses, at));
     issued = { addresses, at };
   };
@@ -70,6 +74,7 @@ async function serve(app: FastifyInstance, identity: Identity, wanted: AddressIn
 
   return {
     tillUrl: new URL(`https://${identity.name}:${port}`).origin,
+    authority: identity.root,
     fingerprint: new X509Certificate(identity.root).fingerprint256,
     server,
     async close() {
@@ -83,11 +88,12 @@ async function serve(app: FastifyInstance, identity: Identity, wanted: AddressIn
 /** Call once `app` listens. A port that nobody asked for may be another instance's, so being refused it stops nothing. */
 export async function serveOwnHttps(
   app: FastifyInstance,
-  identity: Identity,
+  db: Database,
   { httpsPort, now }: Config,
 ): Promise<{ https?: OwnHttps; httpsProblem?: string }> {
   const main = app.server.address() as AddressInfo;
   if (httpsPort === 'off' || (httpsPort === null && isLoopback(main.address))) return {};
+  const identity = await readIdentity(db);
   try {
     return { https: await serve(app, identity, { ...main, port: httpsPort ?? USUAL_PORT }, now) };
   } catch (error) {

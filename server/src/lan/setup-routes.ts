@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import type { SetupDetails } from '@point-sale/core/access/setup';
 import type { FastifyInstance, FastifyPluginAsync, FastifyRequest } from 'fastify';
+import { HttpError } from '../http/errors';
 import { pagePolicy } from '../http/web-app';
 import { beyondLoopback, isPrivate, listeningAddresses, originAt } from './addresses';
-import type { Identity } from './certificates';
 import type { OwnHttps } from './own-https';
 
 /** Where other devices reach the main port now. */
@@ -19,13 +19,12 @@ function networkUrlFor({ server, socket, ip }: FastifyRequest) {
 }
 
 interface Options {
-  identity: Identity;
   /** It starts after the routes are fixed, if at all. */
   ownHttps: () => OwnHttps | undefined;
 }
 
 /** What a device needs before it trusts the server or has an account. */
-export const setupRoutes: FastifyPluginAsync<Options> = async (app, { identity, ownHttps }) => {
+export const setupRoutes: FastifyPluginAsync<Options> = async (app, { ownHttps }) => {
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
 
   // The page tries the till's HTTPS addresses, which are other origins, to see whether the device trusts them.
@@ -37,11 +36,11 @@ export const setupRoutes: FastifyPluginAsync<Options> = async (app, { identity, 
   }
   app.get('/setup/probe', mayBeProbed, (_request, reply) => reply.code(204).send());
 
-  app.get('/setup/authority.crt', (_request, reply) =>
-    ownHttps()
-      ? reply.type('application/x-x509-ca-cert').send(identity.root)
-      : reply.code(404).send({ message: 'Not found.' }),
-  );
+  app.get('/setup/authority.crt', (_request, reply) => {
+    const https = ownHttps();
+    if (!https) throw new HttpError(404, 'This server has no HTTPS of its own. Start it with --lan.');
+    return reply.type('application/x-x509-ca-cert').send(https.authority);
+  });
 
   app.get('/setup/details', async (request): Promise<SetupDetails> => {
     const https = ownHttps();

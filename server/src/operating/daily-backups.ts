@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE, utcDay } from '@point-sale/core/time/days';
 import type { FastifyBaseLogger } from 'fastify';
@@ -32,20 +32,21 @@ async function backupsInTheWay(dataDir: string): Promise<string[] | null> {
 export const lacksRoomForBackup = async ({ databaseUrl, dataDir }: Config) =>
   !databaseUrl && (await backupsInTheWay(dataDir)) === null;
 
-/** Makes today's backup if there is none yet, and then returns its path. Given room, older ones go only after that. */
-export async function backUpDaily(config: Config): Promise<string | null> {
+/** Makes today's backup if there is none yet, or `again`, and returns its path. Given room, older ones go only after that. */
+export async function backUpDaily(config: Config, again = false): Promise<string | null> {
   const dir = backupDir(config.dataDir);
   const today = `daily-${utcDay(config.now())}.db`;
   const names = await namesIn(dir);
-  if (names.includes(today)) return null;
+  if (!again && names.includes(today)) return null;
 
   const abandoned = names.filter((name) => name.startsWith('daily-') && name.includes(DRAFT));
   for (const name of abandoned) await rm(join(dir, name));
   for (const file of (await backupsInTheWay(config.dataDir)) ?? []) await rm(file);
-  await backUp(config, join(dir, today));
+  await backUp(config, join(dir, today + DRAFT));
+  await rename(join(dir, today + DRAFT), join(dir, today));
 
   const expired = names
-    .filter((name) => DAILY.test(name))
+    .filter((name) => DAILY.test(name) && name !== today)
     .reverse()
     .slice(config.backupsKept - 1);
   for (const name of expired) await rm(join(dir, name), { force: true });
@@ -53,20 +54,25 @@ export async function backUpDaily(config: Config): Promise<string | null> {
 }
 
 /** Looks at the start and then hourly. Returns a function that stops, once a backup under way has finished. */
-export function scheduleDailyBackups({ db }: Engine, config: Config, log: FastifyBaseLogger) {
+export function scheduleDailyBackups(
+  { db }: Engine,
+  config: Config,
+  log: FastifyBaseLogger,
+  first: { again: boolean },
+) {
   if (config.databaseUrl || config.backupsKept === 0) return async () => {};
-  async function look() {
+  async function look(again = false) {
     try {
       // Backups of an empty database would in time push out those of the one that was lost.
       if (!(await db.selectFrom('businesses').select('id').limit(1).executeTakeFirst())) return;
-      const file = await backUpDaily(config);
+      const file = await backUpDaily(config, again);
       if (file) log.info({ file }, 'daily backup written');
     } catch (err) {
       log.error({ err }, 'daily backup failed');
     }
   }
-  let looking = look();
-  const timer = setInterval(() => (looking = looking.then(look)), 60 * MINUTE);
+  let looking = look(first.again);
+  const timer = setInterval(() => (looking = looking.then(() => look())), 60 * MINUTE);
   return () => {
     clearInterval(timer);
     return looking;

@@ -47,7 +47,7 @@ function requireStopped(file: string) {
   }
 }
 
-/** A backup from before servers had a name takes the one that tablets know, if the database can still tell it. */
+/** A backup from before the server had a name takes the one that tablets know, if the database can still tell it. */
 async function inheritIdentity(draft: string, file: string) {
   // Read only, because a damaged file is to be kept as it is.
   const dialect = new SqliteDialect({ database: new Sqlite(file, { readonly: true }) });
