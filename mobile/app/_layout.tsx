@@ -36,7 +36,7 @@ export default function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <AppFrame>
         {!!startError && <Failure error={startError} onRetry={startApp} />}
-        {started && <Updates />}
+        {(started || !!startError) && <Updates />}
         {started && (fontsLoaded || fontError) && (
           <Stack screenOptions={stackOptions}>
             <Stack.Protected guard={open !== null}>

@@ -124,8 +124,8 @@
         <ol>
           <li>Open the till.</li>
           <li data-device="ios">
-            Tap <b>Share → Add to Home Screen</b>, and open it from there. Safari deletes the data of a mere
-            tab after a week away.
+            Tap <b>Share → Add to Home Screen</b>, and open it from there. Safari deletes a tab's data after a
+            week away.
           </li>
           <li data-device="android windows mac chrome">
             Choose <b>Install</b> if it is offered, so that the browser keeps the till's data.

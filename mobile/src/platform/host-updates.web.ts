@@ -1,5 +1,5 @@
 import { MINUTE } from '@point-sale/core/time/days';
-import { onReturnToApp } from './host';
+import { isTillsTab, onReturnToApp } from './host.web';
 import { useHostStorage } from './host-storage';
 import type * as native from './host-updates';
 
@@ -31,7 +31,7 @@ export const takeUpdates: typeof native.takeUpdates = (mayRestart) => {
 
   function step() {
     running ??= registration?.active ?? null;
-    if (!registration?.active || !mayRestart()) return;
+    if (!registration?.active || !isTillsTab() || !mayRestart()) return;
     if (registration.active !== running) window.location.reload();
     else registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
   }

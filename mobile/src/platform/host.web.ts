@@ -5,6 +5,9 @@ import { claimStorage } from './host-storage.web';
 const WAIT_FOR_OTHER_TAB = 3000;
 let holdsLock = false;
 
+/** False in a second tab, which must leave the till's tab alone. */
+export const isTillsTab = () => holdsLock;
+
 export const ownServerUrl: typeof native.ownServerUrl = window.location.origin;
 
 /** A second tab would break the database, so one tab holds a lock for as long as it lives. */

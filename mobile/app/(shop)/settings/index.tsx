@@ -10,12 +10,11 @@ import { settingsSections } from '@/constants/screens';
 export default function Settings() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('Settings')} back="/menu" width="list">
+    <Screen title={t('Settings')} back="/menu" width="list" actions={<AddTablet />}>
       <StorageNotice />
       {settingsSections.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}
-      <AddTablet />
       <ThemeSection />
       <AccountSection />
     </Screen>

@@ -16,8 +16,8 @@ const RESTING_SCREENS = ['/checkout', '/dashboard', '/menu', '/welcome'];
 export function Updates() {
   const pathname = usePathname();
   const isBetweenSales = useEffectEvent(() => {
-    const { open, userId } = useSession.getState();
-    const nobodyIsAtTill = open !== null && userId === null;
+    const { started, open, userId } = useSession.getState();
+    const nobodyIsAtTill = !started || (open !== null && userId === null);
     const isBusy = useCart.getState().cart.lines.length > 0 || hasUnsaved() || idleFor() < QUIET;
     return !isBusy && (nobodyIsAtTill || RESTING_SCREENS.includes(pathname));
   });
