@@ -48,7 +48,9 @@ test('a new version waits for the end of a sale, and for the change to be given'
   expect(await isWaiting()).toBe(true);
 
   await button(page, 'New sale').click();
-  await page.clock.fastForward(20_000);
+  // No timer may fire a sync at this moment: a call that meets the handover can make Chromium put it off.
+  await expect(text(page, 'Synced')).toBeVisible();
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 12_000);
   await expect(page.locator('body')).toHaveAttribute('data-version', '2');
   await unlock(page);
   await page.getByLabel('Sales', { exact: true }).click();
