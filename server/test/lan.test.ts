@@ -66,11 +66,11 @@ describe.runIf(canIsolate && !onPostgres).concurrent('on a network of its own', 
     expect((await stop('SIGTERM')).code).toBe(0);
   });
 
-  test('an instance that finds 8443 taken runs without it, and npm may pass --lan as a setting', async () => {
+  test('an instance that finds 8443 taken runs without it', async () => {
     const { start } = await shopNetwork();
     const first = await start({ PORT: '8443', HOST: '0.0.0.0', HTTPS_PORT: 'off' });
     expect(first.greeting).toMatch(/Tablets can use http:\/\/192\.168\.77\.20:8443\n$/);
-    const second = await start({ npm_config_lan: 'true' });
+    const second = await start({ HOST: '0.0.0.0' });
     expect(second.greeting).toMatch(/192\.168\.77\.20:8080\n.*Port 8443 is in use.*HTTPS_PORT/);
     expect((await second.stop('SIGTERM')).code).toBe(0);
   });

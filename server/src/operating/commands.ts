@@ -79,8 +79,7 @@ const commands = new Map<string, Command>(
 
 export async function runCommand(words: string[], env: NodeJS.ProcessEnv): Promise<string> {
   const [name = 'serve', ...args] = words.filter((word) => word !== '--lan');
-  // PowerShell drops the `--` of `npm start -- --lan`. npm then takes the flag, and passes it on as a setting.
-  const lan = words.includes('--lan') || env.npm_config_lan === 'true';
+  const lan = words.includes('--lan');
   if (name === 'help' || [name, ...args].some((word) => word === '--help' || word === '-h')) return HELP;
   const command = commands.get(name);
   if (!command) throw new SetupError(`There is no command "${name}".\n\n${HELP}`);

@@ -14,8 +14,9 @@ function forTablets({ tls }: Config, { networkUrls, https, httpsProblem }: Runni
   const [likeliest] = networkUrls;
   const addresses = networkUrls.map((url) => `Tablets can use ${url}`);
   if (httpsProblem) return [...addresses, `HTTPS under the server's own authority is off. ${httpsProblem}`];
+  // Not `npm start -- --lan`: PowerShell can drop its `--`, and whoever typed that may be reading this.
   const letThemIn =
-    'To let tablets in, start it on their network with --lan: npm start -- --lan, or point-sale --lan';
+    'To let tablets in, start it on their network with --lan: npm run lan, or point-sale --lan';
   if (!https) return likeliest ? addresses : [letThemIn];
 
   const authority = [
