@@ -9,11 +9,13 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
+import { Banner } from '@/components/ui/Banner';
 import { FigureLine } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatRange } from '@/lib/dates';
+import { useFilingChecks } from './useFilingChecks';
 import { useOwedText } from './useOwedText';
 
 const schema = z.object({ reference: field.shortText });
@@ -25,6 +27,7 @@ export function FileSheet({ view, onClose }: { view: ReturnView; onClose: () => 
   const [shown, setShown] = useState(view);
   const through = shown.range.to;
   const { figure, caption } = useOwedText()(shown.payable);
+  const warnings = useFilingChecks(shown).checks.map(({ title }) => title);
   const form = useZodForm(schema, { reference: '' }, async ({ reference }) => {
     try {
       const id = await fileReturn(operator, { through, reference, shown }, sync);
@@ -42,6 +45,7 @@ export function FileSheet({ view, onClose }: { view: ReturnView; onClose: () => 
       submitLabel={t('Mark as filed')}
       onClose={onClose}
     >
+      {warnings.length > 0 && <Banner tone="warning" text={warnings.join('\n')} />}
       <View className="gap-2">
         {shown.balances.map(({ taxId, name, payable }) => (
           <FigureLine key={taxId} label={balanceName(name, t)} value={formats.money(payable)} />

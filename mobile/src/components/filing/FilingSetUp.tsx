@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChipsField, DayField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
-import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay } from '@/lib/dates';
@@ -49,11 +48,6 @@ export function FilingSetUp() {
   ];
   return (
     <FormScreen form={form} title={t('Tax returns')} back="/menu" submitLabel={t('Start')}>
-      <Text tone="subtle">
-        {t(
-          'A return that you mark as filed keeps its figures. Whatever changes its days later goes on the next one.',
-        )}
-      </Text>
       <RhythmFields form={form} />
       <ChipsField
         form={form}

@@ -1,5 +1,6 @@
 import type { ReturnView, WhichReturn } from '@point-sale/till/filing/returns';
 import { listReturnDocuments } from '@point-sale/till/filing/trail';
+import { registrationDetails } from '@point-sale/till/reports/wording';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OpenedFigures } from '@/components/reports/opened-figures';
@@ -28,18 +29,26 @@ export function ReturnFigures({ view, which, children }: ReturnFiguresProps) {
   return (
     <>
       <TaxHeadline report={view} range={view.range} onOpen={setOpened} />
-      {children?.(setOpened)}
-      {view.adjustments && (
-        <Section title={t('Adjustments to filed days')}>
-          <Text tone="subtle">
-            {t(
-              'These arrived or changed after their day was filed. Every other figure of this return includes them.',
-            )}
-          </Text>
-          <TaxBalances alwaysTotal report={{ ...view, ...view.adjustments }} onOpen={openAdjustments} />
-        </Section>
+      {view.registrations.length > 0 && (
+        <Text variant="small" tone="subtle">
+          {registrationDetails(view.registrations, t)
+            .map((detail) => detail.join(': '))
+            .join(' · ')}
+        </Text>
       )}
-      <TaxTables report={view} onOpen={setOpened} />
+      {children?.(setOpened)}
+      <TaxTables report={view} onOpen={setOpened}>
+        {view.adjustments && (
+          <Section title={t('Of which adjustments to filed days')}>
+            <Text tone="subtle">
+              {t(
+                'These arrived or changed after their day was filed. Every other figure of this return includes them.',
+              )}
+            </Text>
+            <TaxBalances alwaysTotal report={{ ...view, ...view.adjustments }} onOpen={openAdjustments} />
+          </Section>
+        )}
+      </TaxTables>
       {opened && (
         <TaxDocumentsSheet
           query={listReturnDocuments}

@@ -81,7 +81,7 @@ function FiledRow({ filed: { filing, range, payable } }: { filed: FiledReturn })
           <Badge tone="success" label={t('Filed')} />
         )
       }
-      {...owedText(payable)}
+      {...(!isOpening && owedText(payable))}
       figureTone={withdrawal ? 'subtle' : undefined}
       onPress={() => router.push(`/tax-returns/${id}`)}
     />
@@ -109,7 +109,9 @@ export function ReturnList({ rhythm }: { rhythm: FilingRhythm }) {
             <View>
               {returns.length === 0 && (
                 <Text tone="subtle">
-                  {t('None yet. When a period has ended, open it and mark it as filed.')}
+                  {t(
+                    'None yet. When a period has ended, open it and mark it as filed. It then keeps its figures, and whatever changes its days goes on the next return.',
+                  )}
                 </Text>
               )}
               {returns.map((filed) => (

@@ -2,6 +2,7 @@ import type { Flow, SalesTaxRow, TaxStatement } from '@point-sale/core/reports/t
 import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { TaxPart } from '@point-sale/core/tax/schemas';
 import { paidSourceName, taxClassName, treatmentName } from '@point-sale/till/reports/wording';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import { useShop } from '@/hooks/useShop';
@@ -22,10 +23,12 @@ function TableSection({ title, columns, rows }: { title: string; columns: string
 interface TaxTablesProps {
   report: TaxStatement;
   onOpen: (opened: OpenedFigures) => void;
+  /** Shown after the first table. */
+  children?: ReactNode;
 }
 
 /** The figures of the whole range, in the order that a return asks for them. */
-export function TaxTables({ report, onOpen }: TaxTablesProps) {
+export function TaxTables({ report, onOpen, children }: TaxTablesProps) {
   const { balances, sales, purchases, showsPurchases } = report;
   const { t } = useTranslation();
   const { amount, percent } = useShop().formats;
@@ -103,6 +106,7 @@ export function TaxTables({ report, onOpen }: TaxTablesProps) {
           <TaxBalances report={report} onOpen={onOpen} />
         </Section>
       )}
+      {children}
       <TableSection
         title={t('Taxed sales')}
         columns={[
