@@ -106,8 +106,8 @@ test('from an alert to an order, two deliveries, a return, a payment and a state
   const rows = utils.sheet_to_json(read(readFileSync(await download.path())).Sheets.Statement);
   expect(rows.map((row) => [row.Entry, row.Balance])).toEqual([
     ['Brought forward', 0],
-    ['Delivery', 15],
-    ['Delivery', 28],
+    ['Invoice', 15],
+    ['Invoice', 28],
     ['Return', 25],
     ['Payment', 5],
     ['Owed', 5],
@@ -118,8 +118,8 @@ test('from an alert to an order, two deliveries, a return, a payment and a state
   await button(page, 'Reverse entry').click();
   await field(page, 'Reason').fill('Wrong vendor');
   await button(page, 'Reverse').click();
-  await expect(button(page, 'Close')).toHaveCount(1);
-  await button(page, 'Close').click();
+  await expect(text(page, 'Reversed: Wrong vendor')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(button(page, /^Reversal: Payment, .*Balance \$25\.00$/)).toBeVisible();
 });
 

@@ -111,12 +111,12 @@ const receive: Action = async (buyer) => {
     acceptExcess: true,
   };
 
-  const { delivery, invoice, owed: amount } = await previewDelivery(operator, input);
+  const { delivery, match, owed: amount } = await previewDelivery(operator, input);
   const goods = delivery.lines.map(({ productId, units, free }) => ({ productId, qty: units + free }));
   const figures = { lineTotals: delivery.lines.map(({ total }) => total), total: delivery.total };
   const backDated = day < today ? { day, timeZone: buyer.store.timeZone } : null;
   intend('delivery', { did: 'receive', vendorId, day, goods, ...figures, backDated });
-  if (invoice) intend('invoice', invoiced(invoice));
+  if (match) intend('invoice', invoiced(match.invoice));
   if (input.paidBy && amount > 0)
     intend('vendorEntry', {
       did: 'enter',

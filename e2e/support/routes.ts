@@ -7,6 +7,7 @@ import { readNextReturn } from '@point-sale/till/filing/next-return';
 import { readWorkplace } from '@point-sale/till/operations/operator';
 import { write } from '@point-sale/till/operations/write';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
+import { enterInvoice } from '@point-sale/till/purchasing/invoices';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { ringUp } from '../../tools/harness/selling';
@@ -55,6 +56,8 @@ export async function furnish(shop) {
     orderId,
     lines: [{ orderLineId: line.id, packs: 6000 }],
   });
+  const billedId = await receiveDelivery(owner, { id: newId(), vendorId, lines: [line] });
+  const invoiceId = await enterInvoice(owner, { id: newId(), number: 'W-1', deliveryIds: [billedId] });
   const expenseId = newId();
   await saveExpense(owner, {
     id: expenseId,
@@ -64,9 +67,11 @@ export async function furnish(shop) {
   });
 
   const ids = {
+    bills: deliveryId,
     checkout: saleId,
     deliveries: deliveryId,
     expenses: expenseId,
+    invoices: invoiceId,
     orders: orderId,
     products: productId,
     sales: saleId,

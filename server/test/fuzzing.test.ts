@@ -1,5 +1,6 @@
 import { changeKinds } from '@point-sale/core/log/kinds';
 import { parseChange } from '@point-sale/core/log/parse';
+import { toStored } from '@point-sale/core/log/stored';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { idsOf, newBusiness, newCredentials, SHOP } from './support/client';
@@ -55,7 +56,7 @@ test('a spoiled change is stored whole or not at all, and never harms its neighb
     async (kind, pick, value) => {
       const chain = make.chain(kind);
       const { id, ...rest } = chain.pop();
-      const changes = [...chain, { id, ...spoil(rest, pick, value) }, make('typedCost')];
+      const changes = [...chain, { id, ...spoil(rest, pick, value) }, make('typedCost')].map(toStored);
       const { status, body } = await owner.send('POST', '/sync/push', { changes });
       expect(status).toBe(200);
       expect(body.rejected).toEqual(

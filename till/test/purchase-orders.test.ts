@@ -139,7 +139,7 @@ describe('a delivery', () => {
     expect(await previewDelivery(owner, input)).toMatchObject({
       products: [{ stock: { before: 6000, after: 10000 }, cost: { before: 25000, after: 28000 } }],
       balance: { before: 1500, after: 2820 },
-      repeated: { day: '2027-03-01' },
+      match: { repeated: { day: '2027-03-01' } },
     });
     await receiveDelivery(owner, input);
     expect(await readProduct(owner, productId)).toMatchObject({ stockQty: 10000, unitCost: 28000 });

@@ -3,7 +3,6 @@ import { costOfQuantity, ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { wholePacksFor } from '@point-sale/core/purchasing/packs';
 import { addDays } from '@point-sale/core/time/days';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
-import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
@@ -11,6 +10,7 @@ import { readSupply, type Supply } from '@point-sale/till/purchasing/supply';
 import { returnToVendor } from '@point-sale/till/purchasing/undo';
 import { listVendors, saveVendor } from '@point-sale/till/purchasing/vendors';
 import type { Random } from '../simulate/random';
+import { enterCreditNotes, enterWeeklyInvoice, invoiceNumber, payWhatIsDue } from './paperwork';
 
 const supplier = (id: string, name: string, termsDays: number, packOf: number, category?: RegExp) => ({
   vendor: {
@@ -66,23 +66,12 @@ async function receive(manager: Operator, orderId: string, random: Random, share
     packs: wholePacksFor(outstandingUnits * share, packSize),
     packCost: random.chance(0.1) ? Math.round(packCost / 97) * 100 : packCost,
   }));
-  const invoice = {
-    invoice: { number: `INV-${10_000 + random.below(90_000)}` },
-    freight: vendorId === wholesaler.vendor.id ? 600 : 0,
-  };
+  const invoice =
+    vendorId === wholesaler.vendor.id ? { freight: 600 } : { invoice: { number: invoiceNumber(random) } };
   const deliveryId = await receiveDelivery(manager, { id: manager.till.newId(), orderId, lines, ...invoice });
   if (share < 1 || random.chance(0.1)) {
     const damaged = { lines: [{ line: 0, looseUnits: 2 * ONE_UNIT }], reason: 'Damaged in transit' };
     await returnToVendor(manager, { id: manager.till.newId(), deliveryId, ...damaged });
-  }
-}
-
-/** The wholesaler goes unpaid for the last weeks, so that something is overdue. */
-async function payWhatIsDue(manager: Operator, daysLeft: number) {
-  for (const { id: vendorId, overdue: amount } of (await listVendors(manager)).vendors) {
-    if (amount === 0 || (vendorId === wholesaler.vendor.id && daysLeft < 40)) continue;
-    const transfer = { type: 'payment', method: 'other', reference: 'Bank transfer' } as const;
-    await addVendorEntry(manager, { id: manager.till.newId(), vendorId, amount, ...transfer });
   }
 }
 
@@ -102,7 +91,12 @@ export async function buyStock(manager: Operator, productIds: string[], daysLeft
     const low = supplies.filter(({ product }) => product.stockQty < ORDER_BELOW);
     for (const [from, wanted] of groupBy(low, supplierOf)) await order(manager, from, wanted, 1);
   }
-  if (daysLeft % 7 === 1) await payWhatIsDue(manager, daysLeft);
+  if (daysLeft % 7 === 3) {
+    await enterWeeklyInvoice(manager, wholesaler.vendor.id, random);
+    await enterCreditNotes(manager, random);
+    // The wholesaler goes unpaid for the last weeks, so that something is overdue.
+    await payWhatIsDue(manager, random, daysLeft < 40 ? wholesaler.vendor.id : null);
+  }
 
   if (daysLeft === 5) await order(manager, growers, someFrom(growers), 2);
   if (daysLeft === 2)

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ToCheckBanner } from '@/components/bills/ToCheckBanner';
 import { MenuSection } from '@/components/shared/MenuGrid';
 import { Screen } from '@/components/shared/Screen';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -29,6 +30,7 @@ export default function Menu() {
         />
       }
     >
+      <ToCheckBanner />
       {menuSections.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}

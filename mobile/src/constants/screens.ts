@@ -5,10 +5,12 @@ import type { IconName } from '@/components/ui/Icon';
 /** What each route needs. The longest matching prefix decides, for menus and typed addresses alike. */
 const routePermissions: Record<string, Permission> = {
   alerts: 'purchase',
+  bills: 'purchase',
   categories: 'manageCatalog',
   dashboard: 'viewReports',
   deliveries: 'purchase',
   expenses: 'manageExpenses',
+  invoices: 'purchase',
   orders: 'purchase',
   products: 'manageCatalog',
   'products/index': 'viewProducts',
@@ -23,6 +25,7 @@ const routePermissions: Record<string, Permission> = {
   'tax-returns': 'manageTaxes',
   users: 'manageUsers',
   vendors: 'purchase',
+  'to-check': 'purchase',
 };
 
 export function permissionForRoute(routeName: string): Permission {
@@ -55,6 +58,8 @@ export const menuSections: { title: string; destinations: Destination[] }[] = [
       { href: '/alerts', icon: 'bell', label: 'Alerts', hint: 'Low and out of stock' },
       { href: '/orders', icon: 'clipboard', label: 'Purchase orders', hint: 'Order and receive goods' },
       { href: '/vendors', icon: 'truck', label: 'Vendors', hint: 'Balances and payments' },
+      { href: '/invoices', icon: 'file-text', label: 'Vendor invoices', hint: 'Match them to deliveries' },
+      { href: '/bills', icon: 'calendar', label: 'Bills to pay', hint: 'What is due, and when' },
       { href: '/stock/adjust', icon: 'sliders', label: 'Adjust stock', hint: 'Counts, damage and theft' },
       { href: '/categories', icon: 'grid', label: 'Categories', hint: 'Group and order products' },
     ],

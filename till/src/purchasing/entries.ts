@@ -42,10 +42,23 @@ export interface VendorEntryInput
   returnIds?: readonly string[];
 }
 
-export const blankEntry = {
-  ...{ otherPurchaseIds: [], rate: null, taxes: [], method: null, reference: '', note: '' },
-  ...{ settles: [], returns: [], clears: [] },
-} satisfies Partial<VendorEntry>;
+/** A payment on the spot. It stands in its delivery's purchase, where a reversal of that finds it. */
+export function recordPaidNow(
+  { record }: Writer,
+  deliveries: readonly { id: string; data: Pick<VendorEntry, 'vendorId' | 'purchaseId'> }[],
+  payment: Pick<VendorEntry, 'day' | 'amount' | 'method' | 'reference'>,
+  storeId?: string,
+): void {
+  if (!deliveries[0] || payment.amount === 0) return;
+  const { vendorId, purchaseId } = deliveries[0].data;
+  const settles = deliveries.map(({ id }) => id);
+  const blank = { otherPurchaseIds: [], rate: null, taxes: [], note: '', returns: [], clears: [] };
+  record(
+    'vendorEntry',
+    { ...blank, ...payment, type: 'payment', vendorId, purchaseId, settles },
+    { storeId },
+  );
+}
 
 async function requireNoOpeningBalance(db: Database, vendorId: string) {
   const opening = await db

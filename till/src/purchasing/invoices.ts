@@ -6,13 +6,14 @@ import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invo
 import { taxesOn } from '@point-sale/core/purchasing/invoice-taxes';
 import { invoiceTerms, type Delivery } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Discount } from '@point-sale/core/sales/schemas';
+import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
 import { standingTax } from '@point-sale/core/tax/taxes';
 import { addDays, type Day } from '@point-sale/core/time/days';
 import type { Database } from '../database/tables';
 import { hasChange } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
+import { recordPaidNow } from './entries';
 import { readLineRates } from './line-rates';
 import {
   readChangesAround,
@@ -55,9 +56,11 @@ export interface InvoiceInput extends InvoiceDetails {
   deliveryIds: readonly string[];
   /** The invoice that this one corrects. */
   replacesId?: string | null;
+  /** Pays it in the same step. */
+  paidBy?: PaymentMethod | null;
 }
 
-type Received = { id: string; data: Pick<Delivery, 'vendorId' | 'purchaseId' | 'lines' | 'freight'> };
+export type Received = { id: string; data: Pick<Delivery, 'vendorId' | 'purchaseId' | 'lines' | 'freight'> };
 
 async function termsOf(
   context: QueryContext,
@@ -130,7 +133,7 @@ export async function requireDeliveries(db: Database, ids: readonly string[]) {
 /** Enters an invoice, or corrects one, in its deliveries' store. Giving the same id again does nothing. */
 export const enterInvoice = (
   operator: Operator,
-  { id, deliveryIds, replacesId = null, ...details }: InvoiceInput,
+  { id, deliveryIds, replacesId = null, paidBy, ...details }: InvoiceInput,
 ) =>
   write(operator, async (writer) => {
     writer.require('purchase');
@@ -146,9 +149,13 @@ export const enterInvoice = (
       ...new Set([...invoice.otherPurchaseIds, ...(replaced ? purchaseIdsOf(replaced.data) : [])]),
     ];
     const storeId = deliveries[0]?.storeId ?? undefined;
-    return writer.record(
-      'invoice',
-      { ...invoice, purchaseId: id, otherPurchaseIds, replacesId },
-      { id, storeId },
-    );
+    writer.record('invoice', { ...invoice, purchaseId: id, otherPurchaseIds, replacesId }, { id, storeId });
+    if (paidBy)
+      recordPaidNow(
+        writer,
+        deliveries,
+        { day: invoice.day, amount: invoice.total, method: paidBy, reference: invoice.number },
+        storeId,
+      );
+    return id;
   });

@@ -25,5 +25,13 @@ export async function readLineRates(context: QueryContext) {
     const rate = tax === 'none' ? null : rateOf(rateFor(product).rate?.id ?? null, day);
     return rate && asBilledBy(tax, rate);
   }
-  return { rateOf, startingRate, taxes: book.taxes };
+
+  /** Every rate in use that a vendor could have added to its costs. */
+  const addedRates = (day: Day) =>
+    [...book.rates.values()]
+      .filter(({ archived, kind }) => !archived && kind === 'standard')
+      .flatMap(({ id }) => rateOnDay(book, id, day) ?? [])
+      .map((rate) => asBilledBy('added', rate));
+
+  return { rateOf, startingRate, addedRates, taxes: book.taxes };
 }

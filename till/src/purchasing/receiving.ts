@@ -16,7 +16,8 @@ import { requirePermission, type Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { afterCosts } from '../stock/ordering';
 import { placeGoods } from './arrival';
-import { blankEntry } from './entries';
+import { recordPaidNow } from './entries';
+import { matchInvoice } from './invoice-matching';
 import { draftInvoice, type InvoiceDetails } from './invoices';
 import {
   readLineSources,
@@ -26,7 +27,6 @@ import {
   type QueryContext,
 } from './purchases';
 import { readBalance } from './statement';
-import { findInvoice } from './to-check';
 import { readVendorTax } from './vendor-tax';
 import { storedDeliveryDraft } from './delivery-draft';
 
@@ -129,11 +129,7 @@ async function draftDelivery(context: QueryContext, input: DeliveryInput, curren
     invoiceNote: null,
     ...priceDelivery(lines, freight, currencyDigits),
   };
-  const received = { id: input.id, data: delivery };
-  const invoice = input.invoice
-    ? await draftInvoice(context, [received], { day, ...input.invoice }, currencyDigits)
-    : null;
-  return { delivery, invoice, standing: standingFigures(received, invoice), productOf, goods };
+  return { delivery, productOf, goods };
 }
 
 /** Makes a delivery and returns its id. Giving the same id again does nothing. */
@@ -143,7 +139,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
     const { id, paidBy } = input;
     const { db } = writer;
     if (await hasChange(db, id)) return id;
-    const { delivery, invoice, standing } = await draftDelivery(writer, input, operator.till.currencyDigits);
+    const { delivery } = await draftDelivery(writer, input, operator.till.currencyDigits);
     const excessive = delivery.lines.find(({ excess }) => excess > 0);
     if (excessive && !input.acceptExcess) {
       throw new Refusal('excess', 'That is more of {{name}} than is outstanding.', { name: excessive.name });
@@ -154,17 +150,23 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
     );
     const number = await writer.nextNumber('DL-');
     writer.record('delivery', { ...delivery, number }, { id, after });
+
+    const [received, day] = [[{ id, data: delivery }], delivery.day];
+    const invoice =
+      input.invoice &&
+      (await draftInvoice(writer, received, { day, ...input.invoice }, operator.till.currencyDigits));
     const reference = invoice?.number || number;
     if (invoice) {
       const invoiceId = writer.newId();
       writer.record('invoice', { ...invoice, purchaseId: invoiceId, number: reference }, { id: invoiceId });
     }
-
-    const { vendorId, purchaseId, day } = delivery;
-    if (paidBy && standing.total > 0) {
-      const payment = { amount: standing.total, method: paidBy, reference, settles: [id] };
-      writer.record('vendorEntry', { ...blankEntry, type: 'payment', vendorId, purchaseId, day, ...payment });
-    }
+    if (paidBy)
+      recordPaidNow(writer, received, {
+        day,
+        amount: (invoice ?? delivery).total,
+        method: paidBy,
+        reference,
+      });
     await storedDeliveryDraft(operator.storeId, input.orderId ?? null).clear(db);
     return id;
   });
@@ -175,11 +177,12 @@ export type DeliveryPreview = Awaited<ReturnType<typeof previewDelivery>>;
 export async function previewDelivery(operator: Operator, input: DeliveryInput) {
   const { db, currencyDigits } = operator.till;
   const context = { ...(await requirePermission(operator, 'purchase')), db };
-  const { delivery, invoice, standing, productOf, goods } = await draftDelivery(
-    context,
-    input,
-    currencyDigits,
-  );
+  const { delivery, productOf, goods } = await draftDelivery(context, input, currencyDigits);
+  const received = { id: input.id, data: delivery };
+  const match = input.invoice
+    ? await matchInvoice(context, [received], { day: delivery.day, ...input.invoice }, currencyDigits)
+    : null;
+  const standing = standingFigures(received, match?.invoice ?? null);
   const arriving = groupBy(
     deliveryCostEvents({ id: input.id, at: context.now, lines: standing.lines }),
     ({ productId }) => productId,
@@ -197,11 +200,9 @@ export async function previewDelivery(operator: Operator, input: DeliveryInput) 
   const owed = standing.total;
   return {
     delivery,
-    invoice,
+    match,
     products,
     owed,
     balance: { before: balance, after: input.paidBy ? balance : balance + owed },
-    /** An earlier invoice with this number. */
-    repeated: await findInvoice(db, delivery.vendorId, invoice?.number ?? ''),
   };
 }

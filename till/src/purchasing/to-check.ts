@@ -1,6 +1,11 @@
 import { compareText, groupBy } from '@point-sale/core/collections';
 import { keptApartSubject } from '@point-sale/core/log/subjects';
-import { findDocument, readDocuments, type PurchaseDocument } from '@point-sale/core/purchasing/documents';
+import {
+  findDocument,
+  isNotReversed,
+  readDocuments,
+  type PurchaseDocument,
+} from '@point-sale/core/purchasing/documents';
 import type { Vendor } from '@point-sale/core/purchasing/schemas';
 import type { VendorBook } from '@point-sale/core/purchasing/vendor-book';
 import { sql } from 'kysely';
@@ -18,8 +23,8 @@ interface Pair {
 }
 
 export type ToCheck = { id: string; vendorId: string; vendorName: string } & (
-  | { kind: Likeness['kind']; later: PurchaseDocument; earlier: PurchaseDocument }
-  | { kind: 'vendor'; later: Vendor; earlier: Vendor }
+  | { kind: Likeness['kind']; original: PurchaseDocument; duplicate: PurchaseDocument }
+  | { kind: 'vendor'; original: Vendor; duplicate: Vendor }
   | { kind: 'order'; number: string }
 );
 
@@ -28,7 +33,7 @@ export async function findInvoice(
   db: Database,
   vendorId: string,
   number: string,
-  exceptId: string | null = null,
+  exceptIds: readonly string[],
 ) {
   if (plainly(number) === '') return null;
   const found = await db
@@ -36,7 +41,7 @@ export async function findInvoice(
     .select(['id', 'day'])
     .where((row) => row.and({ mark: plainly(number), kind: 'invoice' }))
     .where('vendorId', 'in', (await readVendorBook(db)).idsOf(vendorId))
-    .where('id', '!=', exceptId ?? '')
+    .where('id', 'not in', anyOf(exceptIds))
     .executeTakeFirst();
   return found ?? null;
 }
@@ -89,6 +94,19 @@ async function readLikeDocuments(
   return pairs.filter((pair) => pair.kind === 'delivery' || !likeDeliveries.has(deliveriesOf(pair)));
 }
 
+/** The later one is the duplicate, unless more has since been built on it. */
+function whichToKeep(earlier: PurchaseDocument, later: PurchaseDocument) {
+  const builtOn = (one: PurchaseDocument) =>
+    one.kind === 'delivery'
+      ? [one.returns.some(isNotReversed), one.invoice, one.paidNow]
+          .map((sequel) => Number(Boolean(sequel)))
+          .join('')
+      : '';
+  return builtOn(later) > builtOn(earlier)
+    ? { original: later, duplicate: earlier }
+    : { original: earlier, duplicate: later };
+}
+
 /** Ids grow with time, so the first is the one that was added first. */
 const likeVendors = (vendors: readonly Vendor[]) =>
   [
@@ -98,7 +116,9 @@ const likeVendors = (vendors: readonly Vendor[]) =>
     ).values(),
   ].flatMap((namesakes) => {
     const [earlier, ...others] = namesakes.sort((a, b) => compareText(a.id, b.id));
-    return earlier ? others.map((later) => ({ id: later.id, earlierId: earlier.id, later, earlier })) : [];
+    return earlier
+      ? others.map((later) => ({ id: later.id, earlierId: earlier.id, original: earlier, duplicate: later }))
+      : [];
   });
 
 /** Likely duplicates and flagged orders in the user's stores, or one vendor's. Empty for a user who does not buy. */
@@ -130,10 +150,12 @@ export async function listToCheck(operator: Operator, vendorId?: string): Promis
 
   const duplicates = pairs.flatMap((pair) => {
     const [later, earlier] = [findDocument(documents, pair.id), findDocument(documents, pair.earlierId)];
-    return later && earlier ? { id: keyOf(pair), kind: pair.kind, ...of(pair.vendorId), later, earlier } : [];
+    return later && earlier
+      ? { id: keyOf(pair), kind: pair.kind, ...of(pair.vendorId), ...whichToKeep(earlier, later) }
+      : [];
   });
   const isExplained = (orderId: string) =>
-    duplicates.some(({ kind, later }) => kind === 'delivery' && later.data.purchaseId === orderId);
+    duplicates.some(({ kind, duplicate }) => kind === 'delivery' && duplicate.data.purchaseId === orderId);
   const items: ToCheck[] = [
     ...vendors.map((pair) => ({ ...pair, id: keyOf(pair), kind: 'vendor' as const, ...of(pair.earlierId) })),
     ...duplicates,
@@ -142,7 +164,7 @@ export async function listToCheck(operator: Operator, vendorId?: string): Promis
       .map(({ id, number, vendorId }) => ({ id, kind: 'order' as const, number, ...of(vendorId) })),
   ];
   const isOfVendor = (item: ToCheck, id: string) =>
-    item.vendorId === id || (item.kind === 'vendor' && item.later.id === id);
+    item.vendorId === id || (item.kind === 'vendor' && item.duplicate.id === id);
   return vendorId ? items.filter((item) => isOfVendor(item, book.accountOf(vendorId))) : items;
 }
 listToCheck.reads = topics('purchasing');

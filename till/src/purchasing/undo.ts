@@ -1,10 +1,17 @@
+import { groupBy } from '@point-sale/core/collections';
 import { documentLines, parseOrRefuse } from '@point-sale/core/fields';
 import { targetMissing } from '@point-sale/core/log/check-kit';
-import type { DeliveryHistory, PurchaseDocument } from '@point-sale/core/purchasing/documents';
+import { sumBy } from '@point-sale/core/money/arithmetic';
+import {
+  unitsHeld,
+  type DeliveryHistory,
+  type PurchaseDocument,
+} from '@point-sale/core/purchasing/documents';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
 import { deliveredLine, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { returnedUnits } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
+import { readProducts } from '../catalog/product-queries';
 import { hasChange } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write, type Writer } from '../operations/write';
@@ -33,6 +40,24 @@ function unitsReturned({ data, returnedUnits: earlier }: DeliveryHistory, lines:
 /** What the vendor would credit for these lines, as the delivery's figures now stand. */
 export const creditFor = (delivery: DeliveryHistory, lines: ReturnInput['lines']) =>
   priceReturn(delivery, unitsReturned(delivery, lines)).total;
+
+/** The products of which a return would take more than is in stock. One that must be refused anyway has none. */
+export async function findShortOfStock(
+  operator: Operator,
+  delivery: DeliveryHistory,
+  lines: ReturnInput['lines'],
+) {
+  const returned = lines.length === 0 ? [] : unitsReturned(delivery, lines);
+  if (returned.some(({ line, units }) => units > unitsHeld(delivery, line))) return [];
+  const goods = groupBy(returned, ({ line }) => deliveredLine(delivery, line).productId);
+  return (await readProducts(operator, [...goods.keys()]))
+    .map(({ id, name, stockQty }) => ({
+      name,
+      stockQty,
+      units: sumBy(goods.get(id) ?? [], ({ units }) => units),
+    }))
+    .filter(({ units, stockQty }) => units > stockQty);
+}
 
 export const returnToVendor = (operator: Operator, input: ReturnInput) =>
   write(operator, async (writer) => {

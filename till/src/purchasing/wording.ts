@@ -23,6 +23,13 @@ export const entryName = ({ type, state }: Pick<LedgerEntry, 'type' | 'state'>, 
     ? t('Reversal: {{entry}}', { entry: ledgerTypeName(type, t) })
     : ledgerTypeName(type, t);
 
+/** "Invoice HA-1", "Payment CHQ-7". */
+export const documentName = (
+  entry: Pick<LedgerEntry, 'type' | 'reference' | 'invoiceNumber'>,
+  t: Translate,
+) =>
+  `${ledgerTypeName(entry.invoiceNumber ? 'invoice' : entry.type, t)} ${entry.invoiceNumber || entry.reference}`.trim();
+
 export const ageingNames = (t: Translate) => [
   t('Not late'),
   t('1–30 days'),

@@ -83,12 +83,14 @@ export function DayField<V extends FieldValues, O>({
   form,
   name,
   optional,
+  whenUnset = null,
   ...props
-}: Bound<V, O> & Unbound<DayPickerProps> & { optional?: boolean }) {
+}: Bound<V, O> & Unbound<DayPickerProps> & { optional?: boolean; whenUnset?: string | null }) {
   const { value, onChange, error } = useField({ form, name });
   return (
     <DayPicker
-      {...{ value, onChange, error }}
+      {...{ onChange, error }}
+      value={value ?? whenUnset}
       onClear={optional ? () => onChange(null) : undefined}
       {...props}
     />

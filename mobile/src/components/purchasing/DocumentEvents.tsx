@@ -1,17 +1,25 @@
-import { sum } from '@point-sale/core/money/arithmetic';
+import { sum, sumBy } from '@point-sale/core/money/arithmetic';
 import {
+  awaitsInvoice,
   invoiceNumberOf,
   isNotReversed,
   unitsHeld,
   type DeliveryHistory,
-  type Reversible,
+  type EntryHistory,
+  type InvoiceHistory,
+  type PurchaseDocument,
+  type ReturnHistory,
 } from '@point-sale/core/purchasing/documents';
+import type { Purchase } from '@point-sale/core/purchasing/history';
+import { deliveryIdsOf } from '@point-sale/core/purchasing/invoice-pricing';
 import { signOf } from '@point-sale/core/purchasing/postings';
 import { deliveredLine, invoiceDifference } from '@point-sale/core/purchasing/pricing';
 import { ledgerTypeName } from '@point-sale/till/purchasing/wording';
 import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { startInvoice } from '@/components/invoices/start-invoice';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { methodLabels } from '@/constants/payment-labels';
@@ -20,18 +28,51 @@ import { formatDay } from '@/lib/dates';
 import { AmountLine } from './AmountLine';
 import { Clipped } from './Clipped';
 import { ReverseButton } from './ReverseButton';
+import { StatedTax } from './StatedTax';
 import { ReversalNote, TimelineEvent } from './TimelineEvent';
 import { useGoodsText } from './useGoodsText';
 
 const FIRST_LINES = 4;
 
-export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory; flagged: boolean }) {
+function DeliveredLines({ delivery: { lines, total, invoice, data } }: { delivery: DeliveryHistory }) {
   const { t } = useTranslation();
-  const { store, formats } = useShop();
-  const { money, quantity } = formats;
+  const { money, quantity } = useShop().formats;
   const { price } = useGoodsText();
-  const { id, data, differenceReversal } = delivery;
-  const difference = invoiceDifference(data);
+  const others = invoice
+    ? [
+        {
+          label: t('Freight and the rest of the invoice'),
+          amount: total - sumBy(lines, (line) => line.total),
+        },
+      ]
+    : [
+        { label: t('Freight'), amount: data.freight },
+        { label: t('Invoice difference'), amount: invoiceDifference(data) },
+      ];
+  return (
+    <View className="gap-1">
+      <Clipped items={lines} first={FIRST_LINES}>
+        {(line, index) => {
+          const goods = `${quantity(line.units)} × ${line.name}, ${price(line)}`;
+          const label =
+            line.free > 0
+              ? t('{{units}} + {{free}} free', { units: goods, free: quantity(line.free) })
+              : goods;
+          return <AmountLine key={index} label={label} value={money(line.total)} />;
+        }}
+      </Clipped>
+      {others.map(
+        ({ label, amount }) => amount !== 0 && <AmountLine key={label} label={label} value={money(amount)} />,
+      )}
+    </View>
+  );
+}
+
+function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory; flagged: boolean }) {
+  const { t } = useTranslation();
+  const { store } = useShop();
+  const { id, data, invoice, differenceReversal } = delivery;
+  const number = invoiceNumberOf(delivery);
   const canReturn =
     delivery.storeId === store.id && data.lines.some((_, line) => unitsHeld(delivery, line) > 0);
   return (
@@ -43,10 +84,14 @@ export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory
       facts={[
         data.number,
         formatDay(data.day),
-        invoiceNumberOf(delivery) && t('Invoice {{number}}', { number: invoiceNumberOf(delivery) }),
+        number && t('Invoice {{number}}', { number }),
+        awaitsInvoice(delivery) && t('Awaiting invoice'),
       ]}
       actions={
         <>
+          {!invoice && (
+            <Button variant="outline" label={t('Enter invoice')} onPress={() => startInvoice([id])} />
+          )}
           {canReturn && (
             <Button
               variant="outline"
@@ -55,10 +100,10 @@ export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory
             />
           )}
           {!delivery.returns.some(isNotReversed) && (
-            <ReverseButton label={t('Reverse delivery')} targetId={id} />
+            <ReverseButton label={t('Reverse delivery')} document={delivery} />
           )}
-          {difference !== 0 && !differenceReversal && (
-            <ReverseButton label={t('Reverse difference')} targetId={id} differenceOnly />
+          {invoiceDifference(data) !== 0 && !differenceReversal && !invoice && (
+            <ReverseButton label={t('Reverse difference')} document={delivery} differenceOnly />
           )}
         </>
       }
@@ -68,50 +113,63 @@ export function DeliveryEvent({ delivery, flagged }: { delivery: DeliveryHistory
           <Badge tone="danger" label={t('To check')} />
         </View>
       )}
-      <View className="gap-1">
-        <Clipped items={data.lines} first={FIRST_LINES}>
-          {(line, index) => (
-            <AmountLine
-              key={index}
-              label={`${quantity(line.units)} × ${line.name}, ${price(line)}`}
-              value={money(line.total)}
-            />
-          )}
-        </Clipped>
-        {data.freight > 0 && <AmountLine label={t('Freight')} value={money(data.freight)} />}
-        {difference !== 0 && <AmountLine label={t('Invoice difference')} value={money(difference)} />}
-      </View>
+      <DeliveredLines delivery={delivery} />
+      {!invoice && <StatedTax document={delivery} />}
       {differenceReversal && <ReversalNote reversal={differenceReversal} />}
     </TimelineEvent>
   );
 }
 
-export function ReturnEvent({
-  made,
-  delivery,
-}: {
-  made: Reversible<'vendorReturn'>;
-  delivery: DeliveryHistory;
-}) {
+function InvoiceEvent({ invoice }: { invoice: InvoiceHistory }) {
+  const { t } = useTranslation();
+  const { number, day, dueDay, total } = invoice.data;
+  const count = deliveryIdsOf(invoice.data).length;
+  return (
+    <TimelineEvent
+      icon="file-text"
+      title={t('Invoice {{number}}', { number })}
+      change={invoice}
+      amount={total}
+      facts={[
+        t('{{day}} · Due {{due}}', { day: formatDay(day), due: formatDay(dueDay) }),
+        count > 1 && t('Covers {{count}} deliveries', { count }),
+      ]}
+      actions={
+        <Button
+          variant="outline"
+          label={t('Open invoice')}
+          onPress={() => router.push(`/invoices/${invoice.id}`)}
+        />
+      }
+    />
+  );
+}
+
+function ReturnEvent({ made, delivery }: { made: ReturnHistory; delivery: DeliveryHistory }) {
   const { t } = useTranslation();
   const { money, quantity } = useShop().formats;
-  const { number, replace, reason, lines, total } = made.data;
+  const { number, replace, reason } = made.data;
   return (
     <TimelineEvent
       icon="upload"
       title={t('Return')}
       change={made}
-      amount={0 - total}
-      facts={[number, replace && t('Replacement expected'), reason]}
-      actions={<ReverseButton label={t('Reverse return')} targetId={made.id} />}
+      amount={0 - made.credit.total}
+      facts={[
+        number,
+        replace && t('Replacement expected'),
+        reason,
+        isNotReversed(made) && !made.creditNote && t('Awaiting credit'),
+      ]}
+      actions={<ReverseButton label={t('Reverse return')} document={made} />}
     >
       <View className="gap-1">
-        <Clipped items={lines} first={FIRST_LINES}>
-          {({ line, units, total: credit }) => (
+        <Clipped items={made.credit.lines} first={FIRST_LINES}>
+          {({ line, units, total }) => (
             <AmountLine
               key={line}
-              label={`${quantity(units)} × ${deliveredLine(delivery.data, line).name}`}
-              value={money(0 - credit)}
+              label={`${quantity(units)} × ${deliveredLine(delivery, line).name}`}
+              value={money(0 - total)}
             />
           )}
         </Clipped>
@@ -120,20 +178,42 @@ export function ReturnEvent({
   );
 }
 
-export function EntryEvent({ entry }: { entry: Reversible<'vendorEntry'> }) {
+function EntryEvent({ entry }: { entry: EntryHistory }) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
-  const { type, day, amount, taxes, method, reference, note } = entry.data;
+  const { type, day, amount, rate, taxes, method, reference, note, returns } = entry.data;
+  const count = returns.length;
+  const isFor = t('For {{count}} returns, so only its difference from them counts', {
+    count,
+    defaultValue_one: 'For a return, so only its difference from that counts',
+  });
   return (
     <TimelineEvent
       icon={method ? 'credit-card' : 'file-text'}
       title={ledgerTypeName(type, t)}
       change={entry}
       amount={signOf(entry.data) * amount}
-      facts={[formatDay(day), method && t(methodLabels[method]), reference, note]}
-      actions={<ReverseButton label={t('Reverse entry')} targetId={entry.id} />}
+      facts={[formatDay(day), method && t(methodLabels[method]), reference, note, count > 0 && isFor]}
+      actions={<ReverseButton label={t('Reverse entry')} document={entry} />}
     >
-      {sum(taxes) > 0 && <AmountLine label={t('Tax included')} value={money(sum(taxes))} />}
+      {rate && <AmountLine label={t('{{name}} included', { name: rate.name })} value={money(sum(taxes))} />}
+      <StatedTax document={entry} />
     </TimelineEvent>
   );
+}
+
+/** Each of a purchase's documents, with how the timeline shows it. */
+export function documentEvents({ deliveries, invoices, entries, flaggedDeliveryIds }: Purchase) {
+  const events = new Map<PurchaseDocument, ReactElement>();
+  for (const delivery of deliveries) {
+    events.set(
+      delivery,
+      <DeliveryEvent delivery={delivery} flagged={flaggedDeliveryIds.includes(delivery.id)} />,
+    );
+    for (const made of delivery.returns) events.set(made, <ReturnEvent made={made} delivery={delivery} />);
+    for (const invoice of invoices.filter(({ data }) => deliveryIdsOf(data).includes(delivery.id)))
+      events.set(invoice, <InvoiceEvent invoice={invoice} />);
+  }
+  for (const entry of entries) events.set(entry, <EntryEvent entry={entry} />);
+  return [...events];
 }

@@ -5,7 +5,7 @@ import { unitsHeld, type DeliveryHistory } from '@point-sale/core/purchasing/doc
 import { unitsIn } from '@point-sale/core/purchasing/packs';
 import { deliveredLine } from '@point-sale/core/purchasing/pricing';
 import { vendorReturn } from '@point-sale/core/purchasing/schemas';
-import { creditFor, returnToVendor } from '@point-sale/till/purchasing/undo';
+import { creditFor, findShortOfStock, returnToVendor } from '@point-sale/till/purchasing/undo';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { FigureLine } from '@/components/ui/Figures';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
-import { notify } from '@/stores/feedback';
+import { confirm, notify } from '@/stores/feedback';
 import { CountFields } from './CountFields';
 import { LineFrame } from './LineFrame';
 import { LinesLayout } from './LinesLayout';
@@ -67,12 +67,27 @@ export function ReturnForm({ delivery }: { delivery: DeliveryHistory }) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
   const { price } = useGoodsText();
-  const { number, purchaseId, lines } = delivery.data;
+  const { lines } = delivery;
+  const { number, purchaseId } = delivery.data;
   const [id] = useState(operator.till.newId);
   const [search, setSearch] = useState('');
   const schema = useMemo(() => schemaOf(formats), [formats]);
   const blank = { replace: false, reason: '', lines: lines.map(() => ({ packs: '', looseUnits: '' })) };
   const form = useZodForm(schema, blank, async (values) => {
+    const message = (await findShortOfStock(operator, delivery, values.lines))
+      .map(({ name, units, stockQty }) =>
+        t('{{units}} of {{name}} go back, and {{stock}} are in stock.', {
+          name,
+          units: formats.quantity(units),
+          stock: formats.quantity(stockQty),
+        }),
+      )
+      .join('\n');
+    if (
+      message &&
+      !(await confirm({ title: t('Return more than you have?'), message, confirmLabel: t('Return anyway') }))
+    )
+      return;
     await returnToVendor(operator, { ...values, id, deliveryId: delivery.id });
     goBack(`/orders/${purchaseId}`);
     notify(t('Return recorded.'));

@@ -1,29 +1,37 @@
-import { paymentMethods } from '@point-sale/core/sales/schemas';
 import type { Operator } from '@point-sale/till/operations/operator';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import {
   previewDelivery,
+  receiveDelivery,
   type DeliveryInput,
   type DeliveryPreview,
 } from '@point-sale/till/purchasing/receiving';
 import { topics } from '@point-sale/till/syncing/status';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipsField, FieldRow, NumberField, TextField, ToggleField } from '@/components/form/Fields';
+import { MethodField } from '@/components/bills/MethodField';
+import { TaxDayField } from '@/components/filing/TaxDayField';
+import { FieldRow, NumberField, TextField, ToggleField } from '@/components/form/Fields';
 import { Submit } from '@/components/form/Form';
-import { DayPicker } from '@/components/shared/DayPicker';
+import { Fixes } from '@/components/invoices/Fixes';
+import { InvoiceTotals } from '@/components/invoices/InvoiceTotals';
+import { useInvoiceWarnings } from '@/components/invoices/useInvoiceWarnings';
+import { countKey } from '@/components/invoices/with-goods';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { FigureLine } from '@/components/ui/Figures';
+import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { methodLabels } from '@/constants/payment-labels';
+import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { formatDay } from '@/lib/dates';
 import { errorText } from '@/lib/errors';
+import { notify } from '@/stores/feedback';
 import { AmountLine } from './AmountLine';
 import { Clipped } from './Clipped';
 import { deliveryOf, type DeliveryForm, type DraftReader } from './delivery-form';
@@ -38,40 +46,51 @@ const change = (format: (value: number) => string, { before, after }: { before: 
   before === after ? format(after) : `${format(before)} → ${format(after)}`;
 previewOf.reads = topics('catalog', 'stock', 'purchasing');
 
-function InvoiceFields({ form }: { form: DeliveryForm }) {
+interface MismatchProps extends Pick<ReviewSheetProps, 'form' | 'onClose'> {
+  input: DeliveryInput;
+  match: NonNullable<DeliveryPreview['match']>;
+}
+
+/** The ways to explain an invoice whose total is not the delivery's. */
+function Mismatch({ form, input, match: { invoice, fixes }, onClose }: MismatchProps) {
   const { t } = useTranslation();
-  const { day: today } = useShop();
-  const day = useWatch({ control: form.control, name: 'day' });
-  const methods = paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) }));
+  const { operator } = useShop();
+  const isFixed = useWatch({ control: form.control, name: 'invoiceDetails' }) !== null;
+  const itemise = useAction(async () => {
+    const deliveries = await receiveDelivery(operator, {
+      ...input,
+      invoice: null,
+      paidBy: null,
+      acceptExcess: true,
+    });
+    const { number, total, day } = invoice;
+    onClose();
+    router.replace({
+      pathname: '/invoices/create',
+      params: { deliveries, number, total, day, ...(input.paidBy && { paidBy: input.paidBy }) },
+    });
+    notify(t('Delivery received.'));
+  });
+  if (invoice.remainder === 0 && !isFixed) return null;
   return (
-    <>
-      <FieldRow>
-        <TextField
-          form={form}
-          name="invoiceNumber"
-          label={t('Invoice number')}
-          autoCapitalize="characters"
-          {...half}
-        />
-        <NumberField form={form} name="invoiceTotal" label={t('Invoice total')} {...half} />
-      </FieldRow>
-      <FieldRow>
-        <DayPicker
-          label={t('Date')}
-          value={day ?? today}
-          onChange={(chosen) => form.setValue('day', chosen)}
-          latest={today}
-          className={half.className}
-        />
-        <NumberField form={form} name="freight" label={t('Freight')} {...half} />
-      </FieldRow>
-      <ChipsField
-        form={form}
-        name="paidBy"
-        label={t('Paid now')}
-        options={[{ value: null, label: t('No') }, ...methods]}
+    <View className="gap-2">
+      {isFixed && <InvoiceTotals invoice={invoice} />}
+      <Fixes
+        fixes={fixes}
+        onApply={(details) => form.setValue('invoiceDetails', { ...details, count: countKey(input.lines) })}
       />
-    </>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="outline"
+          label={t('Receive, then match lines')}
+          busy={itemise.busy}
+          onPress={itemise.run}
+        />
+        {isFixed && (
+          <Button variant="ghost" label={t('Undo')} onPress={() => form.setValue('invoiceDetails', null)} />
+        )}
+      </View>
+    </View>
   );
 }
 
@@ -113,27 +132,28 @@ function CountQuestion({ form, products }: { form: DeliveryForm } & Pick<Deliver
   );
 }
 
-function Warnings({ delivery, invoice, repeated }: DeliveryPreview) {
+/** They stand beside the button, so that a phone cannot show it without them. */
+function Warnings({ delivery, match }: DeliveryPreview) {
   const { t } = useTranslation();
-  const { money, quantity } = useShop().formats;
-  const difference = invoice?.remainder ?? 0;
-  const amount = money(Math.abs(difference));
+  const { quantity } = useShop().formats;
+  const ofInvoice = useInvoiceWarnings();
   const extras = delivery.lines
     .filter(({ excess }) => excess > 0)
     .map(({ name, excess }) => `${name} +${quantity(excess)}`);
-  return [
+  const costless = delivery.lines.filter(({ packCost }) => packCost === 0).map(({ name }) => name);
+  const warnings = [
     extras.length > 0 && t('More than is outstanding: {{lines}}.', { lines: extras.join(', ') }),
-    repeated &&
-      t('This invoice number was already entered, dated {{day}}.', {
-        day: formatDay(repeated.day),
-      }),
-    difference > 0 &&
-      t('The invoice is {{amount}} more than what came. That is owed until a credit note arrives.', {
-        amount,
-      }),
-    difference < 0 &&
-      t('The invoice is {{amount}} less than what came. That is entered as a credit.', { amount }),
-  ].map((text) => text && <Banner key={text} tone="warning" text={text} />);
+    costless.length > 0 && t('No cost was entered for {{lines}}.', { lines: costless.join(', ') }),
+    ...(match ? ofInvoice(match) : []),
+  ].filter((warning) => warning !== false);
+  return warnings.map((warning) => (
+    <View key={warning} className="flex-row gap-2">
+      <Icon name="alert-triangle" size={18} tone="warning" />
+      <Text variant="small" tone="warning" numberOfLines={2} className="flex-1">
+        {warning}
+      </Text>
+    </View>
+  ));
 }
 
 interface ReviewSheetProps {
@@ -146,17 +166,20 @@ interface ReviewSheetProps {
 /** The invoice, and what the delivery will do to stock, cost and the vendor's balance. */
 export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProps) {
   const { t } = useTranslation();
-  const { money } = useShop().formats;
+  const { formats, day: today } = useShop();
+  const { money } = formats;
   const typed = useWatch({ control: form.control });
   // A half-typed amount must not hide the warnings that the button answers to.
   const values =
     reader.schema.safeParse(typed).data ??
     reader.schema.safeParse({ ...typed, invoiceNumber: '', invoiceTotal: '', freight: '' }).data;
-  const { data: preview, error } = useTillQuery(previewOf, values ? deliveryOf(values, purchase) : null);
+  const input = values ? deliveryOf(values, purchase) : null;
+  const { data: preview, error } = useTillQuery(previewOf, input);
   const excessive = preview?.delivery.lines.some(({ excess }) => excess > 0);
 
   const footer = preview && (
     <>
+      <Warnings {...preview} />
       <View>
         <AmountLine label={t('Vendor’s balance')} value={change(money, preview.balance)} />
         <FigureLine total label={values?.paidBy ? t('Paid now') : t('Total')} value={money(preview.owed)} />
@@ -170,9 +193,37 @@ export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProp
       onClose={onClose}
       footer={error ? <Banner tone="danger" text={errorText(error)} /> : footer}
     >
-      <InvoiceFields form={form} />
-      {preview && <Warnings {...preview} />}
       {preview && <CountQuestion form={form} products={preview.products} />}
+      <FieldRow>
+        <TextField
+          form={form}
+          name="invoiceNumber"
+          label={t('Invoice number')}
+          placeholder={t('If it came')}
+          autoCapitalize="characters"
+          {...half}
+        />
+        <NumberField
+          form={form}
+          name="invoiceTotal"
+          label={t('Invoice total')}
+          placeholder={preview ? formats.editable('money', preview.owed) : undefined}
+          {...half}
+        />
+      </FieldRow>
+      {input && preview?.match && <Mismatch {...{ form, input, onClose }} match={preview.match} />}
+      <FieldRow>
+        <TaxDayField
+          form={form}
+          name="day"
+          label={t('Date')}
+          whenUnset={today}
+          latest={today}
+          className={half.className}
+        />
+        <NumberField form={form} name="freight" label={t('Freight')} {...half} />
+      </FieldRow>
+      <MethodField form={form} name="paidBy" paidNow />
       {preview && <StockEffects products={preview.products} />}
     </Sheet>
   );

@@ -4,29 +4,21 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
-import { DeliveryEvent, EntryEvent, ReturnEvent } from './DocumentEvents';
+import { documentEvents } from './DocumentEvents';
 import { LateEditEvent } from './LateEdits';
 import { TimelineEvent } from './TimelineEvent';
 
 /** What has happened to a purchase, newest first. */
 export function Timeline({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
-  const { sent, cancelled, closedShort, deliveries, entries, flaggedDeliveryIds } = purchase;
-  const events = new Map<Envelope, ReactNode>();
+  const { sent, cancelled, closedShort } = purchase;
+  const events = new Map<Envelope, ReactNode>(documentEvents(purchase));
   if (sent) events.set(sent, <TimelineEvent icon="send" title={t('Sent')} change={sent} />);
   for (const edit of purchase.lateEdits) events.set(edit.change, <LateEditEvent {...edit} />);
   if (cancelled) {
     const title = closedShort ? t('Remainder cancelled') : t('Order cancelled');
     events.set(cancelled, <TimelineEvent icon="x" title={title} change={cancelled} />);
   }
-  for (const delivery of deliveries) {
-    events.set(
-      delivery,
-      <DeliveryEvent delivery={delivery} flagged={flaggedDeliveryIds.includes(delivery.id)} />,
-    );
-    for (const made of delivery.returns) events.set(made, <ReturnEvent made={made} delivery={delivery} />);
-  }
-  for (const entry of entries) events.set(entry, <EntryEvent entry={entry} />);
   if (events.size === 0) return null;
 
   return (

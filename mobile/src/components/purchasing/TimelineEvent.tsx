@@ -1,4 +1,5 @@
-import type { ChangeOf, Envelope } from '@point-sale/core/log/changes';
+import type { ChangeKind, Envelope } from '@point-sale/core/log/changes';
+import type { InvoiceHistory } from '@point-sale/core/purchasing/documents';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { formatDateTime } from '@/lib/dates';
 
-function Byline({ change: { actorId, at } }: { change: Envelope }) {
+export function Byline({ change: { actorId, at } }: { change: Envelope }) {
   const { users, store } = useShop();
   const name = users.find(({ id }) => id === actorId)?.displayName;
   return (
@@ -17,15 +18,22 @@ function Byline({ change: { actorId, at } }: { change: Envelope }) {
   );
 }
 
-export function ReversalNote({ reversal }: { reversal: ChangeOf<'reversal'> }) {
+type Undoing = NonNullable<InvoiceHistory['reversal']>;
+
+export function ReversalNote({ reversal, isInvoice }: { reversal: Undoing; isInvoice?: boolean }) {
   const { t } = useTranslation();
-  const { reason, differenceOnly } = reversal.data;
+  function textOf({ kind, data }: Undoing) {
+    if (kind === 'invoice') return t('Corrected, as invoice {{number}}', { number: data.number });
+    const { reason, differenceOnly } = data;
+    if (isInvoice) return t('Withdrawn: {{reason}}', { reason });
+    return differenceOnly
+      ? t('Difference reversed: {{reason}}', { reason })
+      : t('Reversed: {{reason}}', { reason });
+  }
   return (
     <View className="border-l-2 border-danger pl-3">
       <Text variant="small" tone="danger">
-        {differenceOnly
-          ? t('Difference reversed: {{reason}}', { reason })
-          : t('Reversed: {{reason}}', { reason })}
+        {textOf(reversal)}
       </Text>
       <Byline change={reversal} />
     </View>
@@ -35,7 +43,7 @@ export function ReversalNote({ reversal }: { reversal: ChangeOf<'reversal'> }) {
 interface TimelineEventProps {
   icon: IconName;
   title: string;
-  change: Envelope & { reversal?: ChangeOf<'reversal'> | null };
+  change: Envelope & { kind: ChangeKind; reversal?: Undoing | null };
   /** What it added to the vendor's balance. */
   amount?: number;
   /** Its number, reference and the like. Blank ones are left out. */
@@ -82,7 +90,7 @@ export function TimelineEvent({
         {facts.some(Boolean) && <Text variant="small">{facts.filter(Boolean).join(' · ')}</Text>}
         {children}
         {change.reversal ? (
-          <ReversalNote reversal={change.reversal} />
+          <ReversalNote reversal={change.reversal} isInvoice={change.kind === 'invoice'} />
         ) : (
           actions && <View className="flex-row flex-wrap gap-2">{actions}</View>
         )}

@@ -10,6 +10,14 @@ export interface ToggleProps {
   onChange: (value: boolean) => void;
 }
 
+export const TickBox = ({ ticked }: { ticked: boolean }) => (
+  <View
+    className={`h-6 w-6 items-center justify-center rounded border ${ticked ? 'border-primary bg-primary' : 'border-outline'}`}
+  >
+    {ticked && <Icon name="check" size={16} tone="inverse" />}
+  </View>
+);
+
 export function Toggle({ label, hint, value, onChange }: ToggleProps) {
   return (
     <Touchable
@@ -19,11 +27,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps) {
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3"
     >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded border ${value ? 'border-primary bg-primary' : 'border-outline'}`}
-      >
-        {value && <Icon name="check" size={16} tone="inverse" />}
-      </View>
+      <TickBox ticked={value} />
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {!!hint && (

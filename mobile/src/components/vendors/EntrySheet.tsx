@@ -1,76 +1,101 @@
-import * as field from '@point-sale/core/fields';
-import type { NumberFormats } from '@point-sale/core/money/formats';
-import {
-  movesMoney,
-  statesTax,
-  vendorEntry,
-  type VendorEntryType,
-} from '@point-sale/core/purchasing/schemas';
-import { paymentMethods } from '@point-sale/core/sales/schemas';
+import { movesMoney, statesTax, type VendorEntryType } from '@point-sale/core/purchasing/schemas';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
-import type { VendorAccount } from '@point-sale/till/purchasing/vendors';
-import { ledgerTypeName } from '@point-sale/till/purchasing/wording';
+import { documentName, ledgerTypeName } from '@point-sale/till/purchasing/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
-import { ChipsField, DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
+import { MethodField } from '@/components/bills/MethodField';
+import { TaxDayField } from '@/components/filing/TaxDayField';
+import { DayField, FieldRow, half, NumberField, TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { Chip } from '@/components/ui/Chips';
 import { FigureLine } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
-import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
-import { notify } from '@/stores/feedback';
+import { useTillQuery } from '@/hooks/useTillQuery';
+import { useZodForm } from '@/hooks/useZodForm';
+import { formatDay } from '@/lib/dates';
+import { confirm, notify } from '@/stores/feedback';
+import { creditedBy, entrySchema, openAccount, openOn, type Account } from './entry-form';
+import { NamesField, TaxFields } from './EntryParts';
 
-const schemaOf = (formats: NumberFormats, type: VendorEntryType) =>
-  z
-    .object(vendorEntry.shape)
-    .pick({ type: true, day: true, method: true, reference: true, note: true })
-    .extend({
-      amount: typedNumber(formats, 'money', type === 'opening' ? field.signedAmount : field.positiveAmount),
-      tax: typedNumber(formats, 'money', field.amount, null),
-    });
-
-interface EntrySheetProps {
-  vendor: VendorAccount;
+export interface EntryStart {
+  vendorId: string;
   type: VendorEntryType;
-  onClose: () => void;
+  billIds?: string[];
+  returnIds?: string[];
 }
 
-/** Records a payment, a credit note, a charge, a refund from the vendor or an opening balance. */
-export function EntrySheet({ vendor, type, onClose }: EntrySheetProps) {
+type EntrySheetProps = EntryStart & { onClose: () => void };
+
+/** Asks before a payment of more than is owed, which is usually a slip of the finger. */
+function useOverpaying() {
+  const { t } = useTranslation();
+  const { money } = useShop().formats;
+  return async (account: Account, { amount, billIds }: { amount: number; billIds: string[] }) => {
+    const owed = billIds.length > 0 ? openOn(account, billIds) : Math.max(account.vendor.balance, 0);
+    const figures = { amount: money(amount), owed: money(owed), extra: money(amount - owed) };
+    const message =
+      billIds.length > 0
+        ? t(
+            'Only {{owed}} is open on these bills. The other {{extra}} goes to other bills, or stays as credit.',
+            figures,
+          )
+        : t('You owe {{owed}}. The other {{extra}} stays as credit with the vendor.', figures);
+    return (
+      amount <= owed ||
+      confirm({ title: t('Pay more than you owe?'), message, confirmLabel: t('Pay {{amount}}', figures) })
+    );
+  };
+}
+
+function EntryFormSheet({
+  account,
+  vendorId,
+  type,
+  billIds = [],
+  returnIds = [],
+  onClose,
+}: EntrySheetProps & { account: Account }) {
   const { t } = useTranslation();
   const { operator, formats, day } = useShop();
+  const { money, editable } = formats;
   const [id] = useState(operator.till.newId);
+  const mayPay = useOverpaying();
   const name = ledgerTypeName(type, t);
+  const proposed = type === 'payment' ? openOn(account, billIds) : creditedBy(account, returnIds);
+  const blank = { day, billIds, returnIds, rateId: null, tax: '', reference: '', note: '' };
   const form = useZodForm(
-    schemaOf(formats, type),
-    { type, day, amount: '', tax: '', method: movesMoney(type) ? 'cash' : null, reference: '', note: '' },
+    entrySchema(formats, type),
+    {
+      ...blank,
+      amount: proposed > 0 ? editable('money', proposed) : '',
+      method: movesMoney(type) ? 'cash' : null,
+    },
     async (entry) => {
-      await addVendorEntry(operator, { ...entry, id, vendorId: vendor.id });
+      if (type === 'payment' && !(await mayPay(account, entry))) return;
+      await addVendorEntry(operator, { ...entry, id, type, vendorId, tax: entry.rateId ? entry.tax : null });
       onClose();
-      notify(t('{{entry}} of {{amount}} recorded.', { entry: name, amount: formats.money(entry.amount) }));
+      notify(t('{{entry}} of {{amount}} recorded.', { entry: name, amount: money(entry.amount) }));
     },
   );
-  const { balance, overdue } = vendor;
+  const EntryDayField = statesTax(type) ? TaxDayField : DayField;
+  const { balance, overdue } = account.vendor;
   const shortcuts = [
     { label: t('Pay in full'), amount: type === 'payment' ? balance : 0 },
     { label: t('Pay what is overdue'), amount: type === 'payment' && overdue < balance ? overdue : 0 },
     { label: t('All of the credit'), amount: type === 'vendorRefund' ? -balance : 0 },
-  ].filter(({ amount }) => amount > 0);
-  const fillIn = (amount: number) =>
-    form.setValue('amount', formats.editable('money', amount), { shouldDirty: true, shouldValidate: true });
+  ].filter(({ amount }) => amount > 0 && billIds.length === 0);
+  function fillIn(amount: number) {
+    form.setValue('billIds', []);
+    form.setValue('amount', editable('money', amount), { shouldDirty: true, shouldValidate: true });
+  }
 
   return (
     <FormSheet form={form} title={name} onClose={onClose}>
       <View>
-        <Text variant="strong">{vendor.name}</Text>
-        <FigureLine
-          label={balance < 0 ? t('In credit') : t('Owed')}
-          value={formats.money(Math.abs(balance))}
-        />
+        <Text variant="strong">{account.vendor.name}</Text>
+        <FigureLine label={balance < 0 ? t('In credit') : t('Owed')} value={money(Math.abs(balance))} />
       </View>
       <FieldRow>
         <NumberField
@@ -81,7 +106,7 @@ export function EntrySheet({ vendor, type, onClose }: EntrySheetProps) {
           autoFocus
           className={half}
         />
-        <DayField form={form} name="day" label={t('Date')} latest={day} className={half} />
+        <EntryDayField form={form} name="day" label={t('Date')} latest={day} className={half} />
       </FieldRow>
       {shortcuts.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
@@ -90,26 +115,47 @@ export function EntrySheet({ vendor, type, onClose }: EntrySheetProps) {
           ))}
         </View>
       )}
-      {statesTax(type) && (
-        <NumberField
-          form={form}
-          name="tax"
-          label={t('Tax included')}
-          hint={t('For the tax report. Leave it blank if there is none.')}
-        />
-      )}
-      {movesMoney(type) && (
-        <ChipsField
-          form={form}
-          name="method"
-          label={t('Method')}
-          options={paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) }))}
-        />
-      )}
+      {movesMoney(type) && <MethodField form={form} name="method" />}
       <FieldRow>
         <TextField form={form} name="reference" label={t('Reference')} className={half} />
         <TextField form={form} name="note" label={t('Note')} className={half} />
       </FieldRow>
+      {type === 'creditNote' && (
+        <NamesField
+          form={form}
+          name="returnIds"
+          label={t('For returns')}
+          options={account.returns.map((made) => ({
+            id: made.id,
+            label: made.number,
+            hint: `${money(made.total)} · ${formatDay(made.day)}`,
+          }))}
+          amountOf={(ids) => creditedBy(account, ids)}
+        />
+      )}
+      {(type === 'payment' || type === 'creditNote') && (
+        <NamesField
+          form={form}
+          name="billIds"
+          label={t('For bills')}
+          hint={t('With none ticked, the earliest due is settled first.')}
+          options={account.bills.map((bill) => ({
+            id: bill.id,
+            label: documentName(bill, t),
+            hint: t('{{amount}} · Due {{due}}', { amount: money(bill.open), due: formatDay(bill.dueDay) }),
+          }))}
+          amountOf={type === 'payment' ? (ids) => openOn(account, ids) : undefined}
+        />
+      )}
+      {statesTax(type) && <TaxFields {...{ form, id, vendorId, type }} />}
     </FormSheet>
   );
+}
+
+/** Records a payment, a credit note, a charge, a refund from the vendor or an opening balance. */
+export function EntrySheet(props: EntrySheetProps) {
+  const { data: account, isFetching, isFetchedAfterMount } = useTillQuery(openAccount, props.vendorId);
+  // The amount is proposed once, so it must not come from what an earlier sheet had read.
+  const isCurrent = isFetchedAfterMount || !isFetching;
+  return account && isCurrent ? <EntryFormSheet {...props} account={account} /> : null;
 }

@@ -25,17 +25,14 @@ export function StatementSheet({ vendorId, onClose }: { vendorId: string; onClos
         <RangePicker {...picker} />
       </View>
       <Loaded query={query}>
-        {({ opening, lines, closing }) => (
+        {({ opening, billed, paid, reversed, closing }) => (
           <View className="gap-2">
             <FigureLine label={t('Brought forward')} value={formats.money(opening)} />
-            <FigureLine
-              label={t('Billed')}
-              value={formats.money(sumBy(lines, ({ amount }) => Math.max(amount, 0)))}
-            />
-            <FigureLine
-              label={t('Paid or credited')}
-              value={formats.money(sumBy(lines, ({ amount }) => Math.min(amount, 0)))}
-            />
+            <FigureLine label={t('Billed')} value={formats.money(billed)} />
+            <FigureLine label={t('Paid or credited')} value={formats.money(0 - paid)} />
+            {reversed !== 0 && (
+              <FigureLine label={t('Reversed in another period')} value={formats.money(reversed)} />
+            )}
             <FigureLine
               total
               label={closing < 0 ? t('In credit') : t('Owed')}

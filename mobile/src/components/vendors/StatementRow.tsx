@@ -1,14 +1,9 @@
-import { viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import type { StatementLine } from '@point-sale/till/purchasing/statement';
 import { entryName } from '@point-sale/till/purchasing/wording';
 import { useTranslation } from 'react-i18next';
-import { EntryEvent } from '@/components/purchasing/DocumentEvents';
-import { Loaded } from '@/components/shared/Loaded';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
-import { Sheet } from '@/components/ui/Sheet';
 import { useShop } from '@/hooks/useShop';
-import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDay } from '@/lib/dates';
 
 export function StatementRow({
@@ -34,21 +29,5 @@ export function StatementRow({
       }
       onPress={line.purchaseId ? () => onOpen(line) : undefined}
     />
-  );
-}
-
-/** `id` is the entry's, or its reversal's. */
-export function EntryDocument({ id, onClose }: { id: string; onClose: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('Ledger entry')} onClose={onClose}>
-      <Loaded query={useTillQuery(viewPurchase, id)}>
-        {({ entries }) =>
-          entries
-            .filter((entry) => entry.id === id || entry.reversal?.id === id)
-            .map((entry) => <EntryEvent key={entry.id} entry={entry} />)
-        }
-      </Loaded>
-    </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { notify } from '@/stores/feedback';
 import { EntrySheet } from './EntrySheet';
+import { MergeSheet } from './MergeSheet';
 import { StatementSheet } from './ShareSheets';
 import { VendorSheet } from './VendorSheet';
 
@@ -19,7 +20,7 @@ export const startOrder = (vendorId: string) =>
 export function VendorActions({ vendor }: { vendor: VendorAccount }) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const [sheet, setSheet] = useState<VendorEntryType | 'edit' | 'statement' | null>(null);
+  const [sheet, setSheet] = useState<VendorEntryType | 'edit' | 'statement' | 'merge' | null>(null);
   const close = () => setSheet(null);
   const { id, name, archived } = vendor;
   const toggleArchived = useAction(async () => {
@@ -38,6 +39,14 @@ export function VendorActions({ vendor }: { vendor: VendorAccount }) {
             label: t('New order'),
             onPress: () => startOrder(id),
           },
+          {
+            label: t('Bills to pay'),
+            onPress: () => router.push({ pathname: '/bills', params: { vendorId: id } }),
+          },
+          {
+            label: t('Enter invoice'),
+            onPress: () => router.push({ pathname: '/invoices', params: { vendorId: id } }),
+          },
           { label: t('Credit note'), hint: t('Lowers what you owe'), onPress: () => setSheet('creditNote') },
           {
             label: t('Charge'),
@@ -54,15 +63,22 @@ export function VendorActions({ vendor }: { vendor: VendorAccount }) {
             hint: t('What you owed before this app'),
             onPress: () => setSheet('opening'),
           },
+          {
+            label: t('Merge into another vendor'),
+            hint: t('If it was added twice'),
+            onPress: () => setSheet('merge'),
+          },
           { label: archived ? t('Restore vendor') : t('Archive vendor'), onPress: toggleArchived.run },
         ]}
       />
       {sheet === 'edit' ? (
         <VendorSheet vendor={vendor} onClose={close} />
+      ) : sheet === 'merge' ? (
+        <MergeSheet vendor={vendor} onClose={close} />
       ) : sheet === 'statement' ? (
         <StatementSheet vendorId={id} onClose={close} />
       ) : (
-        sheet && <EntrySheet vendor={vendor} type={sheet} onClose={close} />
+        sheet && <EntrySheet vendorId={id} type={sheet} onClose={close} />
       )}
     </View>
   );

@@ -1,4 +1,3 @@
-import { vendorEntryTypes } from '@point-sale/core/purchasing/schemas';
 import type { Operator } from '@point-sale/till/operations/operator';
 import { listOrders, type OrderSummary } from '@point-sale/till/purchasing/order-queries';
 import { readStatement, type StatementLine } from '@point-sale/till/purchasing/statement';
@@ -7,6 +6,8 @@ import { topics } from '@point-sale/till/syncing/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ToCheckBanner } from '@/components/bills/ToCheckBanner';
+import { openDocument } from '@/components/purchasing/open-document';
 import { openOrder, OrderRow } from '@/components/purchasing/OrderRow';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
@@ -14,7 +15,7 @@ import { Loaded } from '@/components/shared/Loaded';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
 import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
-import { EntryDocument, StatementRow } from './StatementRow';
+import { StatementRow } from './StatementRow';
 import { startOrder, VendorActions } from './VendorActions';
 import { VendorSummary } from './VendorSummary';
 
@@ -40,7 +41,7 @@ function NoActivity({ vendorId, tab }: { vendorId: string; tab: Tab }) {
     <EmptyState
       icon="book-open"
       title={t('Nothing yet')}
-      message={t('Deliveries, returns and payments appear here, with a running balance.')}
+      message={t('Invoices, deliveries, returns and payments appear here, with a running balance.')}
     />
   ) : (
     <EmptyState
@@ -56,20 +57,17 @@ function NoActivity({ vendorId, tab }: { vendorId: string; tab: Tab }) {
 export function VendorDetail({ vendorId }: { vendorId: string }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState<Tab>('statement');
-  const [entryId, setEntryId] = useState<string | null>(null);
   const activity = usePagedQuery(listActivity, { vendorId, tab });
   const tabs = [
     { value: 'statement', label: t('Statement') },
     { value: 'orders', label: t('Orders') },
   ] as const;
-  const openLine = ({ id, type }: StatementLine) =>
-    vendorEntryTypes.some((entryType) => entryType === type) ? setEntryId(id) : openOrder(id);
   const renderRow = (item: Activity) => (
     <View className="px-1 md:px-3">
       {'order' in item ? (
         <OrderRow order={item.order} hideVendor onOpen={openOrder} />
       ) : (
-        <StatementRow line={item.line} onOpen={openLine} />
+        <StatementRow line={item.line} onOpen={openDocument} />
       )}
     </View>
   );
@@ -82,6 +80,7 @@ export function VendorDetail({ vendorId }: { vendorId: string }) {
             header={
               <View className="gap-4 p-4 md:px-6 md:pt-6">
                 <VendorSummary vendor={vendor} />
+                <ToCheckBanner vendorId={vendor.id} />
                 <ChipGroup label={t('Show')} options={tabs} value={tab} onChange={setTab} />
               </View>
             }
@@ -91,7 +90,6 @@ export function VendorDetail({ vendorId }: { vendorId: string }) {
           <View className="border-t border-rule px-4 py-3 md:px-6">
             <VendorActions vendor={vendor} />
           </View>
-          {entryId && <EntryDocument id={entryId} onClose={() => setEntryId(null)} />}
         </>
       )}
     </Loaded>

@@ -1,0 +1,16 @@
+import { paymentMethods } from '@point-sale/core/sales/schemas';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipsField, type Bound } from '@/components/form/Fields';
+import { methodLabels } from '@/constants/payment-labels';
+
+/** How a vendor was paid. With `paidNow`, the answer can also be that they were not. */
+export function MethodField<V extends FieldValues, O>({
+  paidNow,
+  ...bound
+}: Bound<V, O> & { paidNow?: boolean }) {
+  const { t } = useTranslation();
+  const methods = paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) }));
+  const options = paidNow ? [{ value: null, label: t('No') }, ...methods] : methods;
+  return <ChipsField {...bound} label={paidNow ? t('Paid now') : t('Method')} options={options} />;
+}
