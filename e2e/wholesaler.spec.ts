@@ -102,6 +102,7 @@ test('a wholesaler’s month on two tablets ends on the vendor’s own balance',
       await countIn(door, 'A0002', units);
       await confirmDelivery(door);
     }
+    await expect(button(door, 'Return goods')).toHaveCount(3);
     await button(door, 'Return goods').first().click();
     await field(door, 'Units').fill('2');
     await button(door, 'Return to vendor').click();

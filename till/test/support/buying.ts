@@ -1,5 +1,6 @@
 import { saveProduct } from '../../src/catalog/products';
 import { addVendorEntry } from '../../src/purchasing/entries';
+import { enterInvoice } from '../../src/purchasing/invoices';
 import { viewPurchase } from '../../src/purchasing/order-queries';
 import { saveOrder } from '../../src/purchasing/orders';
 import { receiveDelivery } from '../../src/purchasing/receiving';
@@ -26,6 +27,8 @@ export async function withVendor(shop) {
       const lines = [{ orderLineId: (await viewPurchase(tablet, orderId)).lines[0].id, looseUnits }];
       return receiveDelivery(tablet, { id: tablet.till.newId(), orderId, lines, ...details });
     },
+    invoice: (deliveryIds, details = {}, tablet = owner) =>
+      enterInvoice(tablet, { id: tablet.till.newId(), number: 'HA-1', deliveryIds, ...details }),
     enter: (type, amount, details = {}, tablet = owner) =>
       addVendorEntry(tablet, { id: tablet.till.newId(), vendorId, type, amount, ...details }),
     balance: async (tablet = owner) => (await readVendor(tablet, vendorId)).balance,
