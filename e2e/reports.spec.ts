@@ -82,11 +82,16 @@ test('an expense’s tax reaches the tax report, and leaves with it', async ({ p
   await button(page, 'Add expense').click();
   await field(page, 'Amount').fill('30');
   await page.getByRole('radio', { name: 'Utilities' }).click();
-  await field(page, 'Tax included').fill('31');
+  await choose(page, 'Tax rate', 'VAT');
+  await field(page, 'VAT 20%').fill('31');
   await button(page, 'Save').click();
   await expect(text(page, 'The tax cannot be more than the amount.')).toBeVisible();
-  await choose(page, 'Tax rate', 'VAT');
-  await expect(field(page, 'Tax included')).toHaveValue('5.00');
+  await field(page, 'VAT 20%').fill('3.50');
+  await field(page, 'Amount').fill('60.12');
+  await expect(text(page, 'Stays as typed. Clear it to use $10.02.')).toBeVisible();
+  await expect(field(page, 'VAT 20%')).toHaveValue('3.50');
+  await field(page, 'Amount').fill('30');
+  await field(page, 'VAT 20%').clear();
   await button(page, 'Save').click();
   await expect(button(page, /^Utilities, .*\$30\.00, Tax \$5\.00/)).toBeVisible();
 

@@ -26,7 +26,7 @@ test('an edit must follow its creation, carry what travels together, and leave a
   await owner.save(expense, sale);
   const refused = [
     make.edit(expense, { amount: 5 }),
-    make.edit(expense, { amount: 5, tax: 6, rate: null }),
+    make.edit(expense, { amount: 5, tax: 6, rate: null, typedTaxes: null }),
     make.edit(expense, { category: '' }),
     make.edit(sale, { total: 1 }),
   ];

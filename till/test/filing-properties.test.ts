@@ -68,8 +68,8 @@ function stepsOf(shop, random, asFiled) {
       day,
       category: 'Rent',
       amount: 9000,
-      tax: random.below(900),
-      rate,
+      rateId: rate?.id ?? null,
+      typedTaxes: rate && random.chance(0.5) ? [random.below(900)] : [],
     });
   }
   async function file(tablet) {

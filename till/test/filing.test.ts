@@ -50,7 +50,7 @@ async function quebec() {
     sell: (tablet, extras = {}) => ringUp(tablet, [{ productId }], extras),
     async spend(tablet, id, day = '2027-03-01') {
       const [rate] = await listRates(tablet);
-      return saveExpense(tablet, { id, day, category: 'Office', amount: 2300, tax: 300, rate });
+      return saveExpense(tablet, { id, day, category: 'Office', amount: 2300, rateId: rate.id });
     },
     moveTo: (day) => (clock.now = Date.parse(`${day}T10:00:00Z`)),
   };

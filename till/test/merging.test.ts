@@ -155,11 +155,10 @@ describe.each([
       day: '2027-03-01',
       category: 'Repairs',
       amount: 1200,
-      tax: 200,
-      rate,
+      rateId: rate.id,
     });
     await editOnTwoTablets(shop, {
-      first: (tablet) => saveExpense(tablet, { id, amount: 12_000, tax: 2000 }),
+      first: (tablet) => saveExpense(tablet, { id, amount: 12_000 }),
       second: (tablet) => saveExpense(tablet, { id, note: 'Door' }),
       check: async (tablet) =>
         expect(await readExpense(tablet, id)).toMatchObject({

@@ -60,7 +60,7 @@ describe.each([
   [
     'add an expense',
     managers,
-    (who) => saveExpense(who, { id: 'e', day, category: 'Rent', note: '', amount: 1, tax: 0, rate: null }),
+    (who) => saveExpense(who, { id: 'e', day, category: 'Rent', note: '', amount: 1 }),
   ],
   [
     'read the dashboard',

@@ -12,7 +12,7 @@ import { listTaxDocuments } from '../src/reports/tax-documents';
 import { readTaxReport } from '../src/reports/tax-report';
 import { taxReportDocument } from '../src/reports/tax-report-document';
 import { refundSale, voidSale } from '../src/sales/undo';
-import { changePercent, createRate, listRates } from '../src/tax/rates';
+import { changePercent, createRate } from '../src/tax/rates';
 import { exportJob, sheetsOf } from './support/exports';
 import { realServer } from './support/server';
 
@@ -58,9 +58,8 @@ async function montreal() {
     lines: [{ productId: mug, packs: 2000, packSize: 1000, packCost: 200000, rateId }],
     freight: 1000,
   });
-  const applied = (await listRates(owner)).find(({ id }) => id === rateId);
   const day = '2027-03-01';
-  await saveExpense(owner, { id: 'ink', day, category: 'Office', amount: 2300, tax: 300, rate: applied });
+  await saveExpense(owner, { id: 'ink', day, category: 'Office', amount: 2300, rateId });
   await saveExpense(owner, { id: 'wages', day, category: 'Wages', amount: 50000 });
   return { ...shop, rateId, mug, saleId };
 }

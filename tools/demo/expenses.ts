@@ -1,8 +1,6 @@
-import { taxIncludedIn } from '@point-sale/core/expenses/tax';
 import { addDays } from '@point-sale/core/time/days';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
-import { listRates } from '@point-sale/till/tax/rates';
 
 /** `amount` is in major units, and comes round every `every` days, last `ago` days ago. */
 const bills = [
@@ -18,11 +16,9 @@ const bills = [
 export async function seedExpenses(operator: Operator, days: number): Promise<void> {
   const { till } = operator;
   const { day: today, business } = await readWorkplace(operator);
-  const usualRate = (await listRates(operator)).find(({ id }) => id === business.defaultRateId) ?? null;
   for (const { category, note, every, taxed, ...bill } of bills) {
     const amount = bill.amount * 10 ** till.currencyDigits;
-    const rate = taxed ? usualRate : null;
-    const tax = rate ? taxIncludedIn(amount, rate) : 0;
+    const rateId = taxed ? business.defaultRateId : null;
     for (let ago = bill.ago; ago < days; ago += every) {
       await saveExpense(operator, {
         id: till.newId(),
@@ -30,8 +26,7 @@ export async function seedExpenses(operator: Operator, days: number): Promise<vo
         category,
         note,
         amount,
-        tax,
-        rate,
+        rateId,
       });
     }
   }

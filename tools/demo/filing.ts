@@ -1,7 +1,7 @@
 import { filingPeriod } from '@point-sale/core/filing/rhythm';
 import { addDays } from '@point-sale/core/time/days';
 import { saveBusiness } from '@point-sale/till/business/business';
-import { listExpenses, saveExpense } from '@point-sale/till/expenses/expenses';
+import { saveExpense } from '@point-sale/till/expenses/expenses';
 import { fileReturn } from '@point-sale/till/filing/file';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { editTax } from '@point-sale/till/tax/edit-taxes';
@@ -16,7 +16,6 @@ export async function seedFiling(owner: Operator): Promise<void> {
   for (const { id } of await listTaxes(owner)) await editTax(owner, id, { number: business.taxNumber });
   await fileReturn(owner, { through, reference: '0000 1234 5678' });
 
-  const filed = await listExpenses(owner, { range: filingPeriod(filingRhythm, through) });
-  const taxed = filed.find(({ rate }) => rate !== null);
-  await saveExpense(owner, { ...taxed, id: owner.till.newId(), note: 'Found in the van' });
+  const bill = { day: addDays(through, -9), category: 'Repairs', note: 'Found in the van', amount: 8400 };
+  await saveExpense(owner, { ...bill, id: owner.till.newId(), rateId: business.defaultRateId });
 }

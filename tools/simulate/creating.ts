@@ -3,9 +3,9 @@ import { saveUser } from '@point-sale/till/access/users';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
+import { listExpenseRates } from '@point-sale/till/expenses/tax';
 import { readWorkplace } from '@point-sale/till/operations/operator';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
-import { listRates } from '@point-sale/till/tax/rates';
 import { anyPin, anyText, type FormName } from './forms';
 import type { Scene } from './scene';
 
@@ -43,6 +43,8 @@ export async function addExpense(scene: Scene) {
   const { operator, random } = scene;
   const { day } = await readWorkplace(operator);
   const amount = 1 + random.below(90_000);
-  const money = { amount, tax: random.below(amount), rate: random.pick(await listRates(operator)) ?? null };
-  return saveExpense(operator, newRecord(scene, 'expense', { day, category: 'Rent', note: '', ...money }));
+  const rateId = random.pick(await listExpenseRates(operator, day))?.id ?? null;
+  const firstTax = rateId && random.chance(0.5) ? random.below(Math.ceil(amount / 2)) : null;
+  const typed = newRecord(scene, 'expense', { day, category: 'Rent', note: '', amount, rateId, firstTax });
+  return saveExpense(operator, { ...typed, typedTaxes: [firstTax] });
 }

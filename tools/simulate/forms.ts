@@ -1,4 +1,5 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
+import type { Expense } from '@point-sale/core/expenses/schemas';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { DefinitionKind } from '@point-sale/core/log/changes';
 import { addDays } from '@point-sale/core/time/days';
@@ -8,7 +9,8 @@ import { saveStore, saveStoreSettings } from '@point-sale/till/business/stores';
 import { listCategories, saveCategory } from '@point-sale/till/catalog/categories';
 import { listProducts } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
-import { deleteExpense, listExpenses, saveExpense } from '@point-sale/till/expenses/expenses';
+import { deleteExpense, listExpenses, readExpense, saveExpense } from '@point-sale/till/expenses/expenses';
+import { listExpenseRates } from '@point-sale/till/expenses/tax';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
@@ -55,6 +57,12 @@ async function listPurchases(operator: Operator) {
     (purchase) => purchase ?? [],
   );
 }
+
+const asEntered = ({ rate, typedTaxes, ...expense }: Expense) => ({
+  ...expense,
+  rateId: rate?.id ?? null,
+  firstTax: typedTaxes?.[0] ?? null,
+});
 
 /** A PIN and a day's percentages are each typed whole, so they have no fields to merge. */
 export type FormName = Exclude<DefinitionKind, 'userPin' | 'taxPercent'>;
@@ -144,17 +152,23 @@ export const forms: Record<FormName, Form<Shown>> = {
     save: ({ operator }, edit, { orderId }) => saveOrder(operator, { id: orderId, lines: [edit] }),
   }),
   expense: form({
-    list: (operator: Operator) => listExpenses(operator, { range: ALL_DAYS, limit }),
+    list: async (operator: Operator) =>
+      (await listExpenses(operator, { range: ALL_DAYS, limit })).map(asEntered),
     fields: {
       category: anyText,
       note: anyText,
       amount: upTo(90_000),
-      tax: ({ random }, { amount }) => random.below(amount),
-      rate: anyRate,
+      firstTax: ({ random }, { amount }) => (random.chance(0.3) ? null : 1 + random.below(amount)),
+      rateId: async ({ operator, random }, { day }) =>
+        random.pick(await listExpenseRates(operator, day))?.id ?? null,
       archived: ({ random }) => random.chance(0.5),
     },
-    together: ['amount', 'tax', 'rate'],
-    save: ({ operator }, edit) =>
-      edit.archived ? deleteExpense(operator, edit.id) : saveExpense(operator, edit),
+    together: ['amount', 'firstTax', 'rateId'],
+    async save({ operator }, { archived, firstTax, ...edit }) {
+      if (archived) return deleteExpense(operator, edit.id);
+      const stored = await readExpense(operator, edit.id);
+      const kept = edit.rateId === undefined ? undefined : (stored?.typedTaxes ?? []);
+      return saveExpense(operator, { ...edit, typedTaxes: firstTax === undefined ? kept : [firstTax] });
+    },
   }),
 };

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import * as field from '../fields';
+import { LIMITS } from '../limits';
 import { appliedRate } from '../tax/schemas';
+
+/** For each part of a rate: the figure on the receipt, or null where it is worked out from the amount. */
+const typedTaxes = z.array(field.amount.nullable()).max(LIMITS.partsPerRate);
+export type TypedTaxes = z.infer<typeof typedTaxes>;
+
+/** "Rent" and "rent" are one category. */
+export const categoryKey = (category: string) => category.trim().normalize().toLowerCase();
 
 export const expense = z
   .object({
@@ -10,8 +18,10 @@ export const expense = z
     amount: field.positiveAmount,
     /** The tax that `amount` includes. */
     tax: field.amount,
-    /** Names the tax, and says how it divides between parts. */
+    /** At the percentages of the expense's own day. */
     rate: appliedRate.nullable(),
+    /** Null from the first release, which kept only `tax`. */
+    typedTaxes: typedTaxes.nullable(),
     note: field.note,
     photo: field.photoHash.nullable(),
     archived: z.boolean(),

@@ -38,7 +38,7 @@ function dataFrom1(kind: unknown, data: Loose): Loose {
       return { ...refund, payments: amount ? [{ method, amount }] : [], paidBefore: null, writtenOff: false };
     }
     case 'expense':
-      return { rate: null, ...data };
+      return { rate: null, ...data, typedTaxes: null };
     case 'orderSent':
       return { orderId: data.orderId, vendorId: data.vendorId, day: data.day, lineChangeIds: null };
     case 'delivery': {

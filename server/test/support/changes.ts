@@ -142,6 +142,7 @@ const samples = {
     rate: null,
     amount: 90_000,
     tax: 0,
+    typedTaxes: [],
     note: '',
     photo: null,
     archived: false,

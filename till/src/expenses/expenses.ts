@@ -1,60 +1,73 @@
-import type { Expense } from '@point-sale/core/expenses/schemas';
+import { categoryKey, expense as rules, type Expense } from '@point-sale/core/expenses/schemas';
+import { parseOrRefuse } from '@point-sale/core/fields';
 import { ofKind } from '@point-sale/core/log/changes';
+import { changedFields } from '@point-sale/core/log/edits';
 import { ownSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
 import type { DayRange } from '@point-sale/core/time/days';
-import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { readSubject } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { requireRange, sumOf, within } from '../reports/scope';
+import { readStoreRates } from '../tax/rate-book';
+import { readExpenseCategories } from './categories';
+import { taxAfter, type TaxChoices } from './tax';
 
-/** The id is chosen when the form opens, so that a double tap makes one expense. */
-export type ExpenseInput = Pick<Expense, 'id'> & Partial<Omit<Expense, 'archived'>>;
+export interface ExpenseInput
+  extends TaxChoices, Partial<Pick<Expense, 'day' | 'category' | 'amount' | 'note' | 'photo'>> {
+  /** Chosen when the form opens, so that a double tap makes one expense. */
+  id: string;
+}
 
 export const parseExpense = ({ data }: { data: string }) => JSON.parse(data) as Expense;
 
-async function findExpense(db: Database, storeId: string, id: string) {
-  const row = await db
-    .selectFrom('expenses')
-    .select('data')
-    .where('id', '=', id)
-    .where('storeId', '=', storeId)
-    .executeTakeFirst();
-  return row ? parseExpense(row) : null;
+async function findExpense(db: Database, id: string) {
+  const [stored] = ofKind(await readSubject(db, ownSubject('expense', id)), 'expense');
+  return stored && { expense: stored.data, storeId: stored.storeId ?? '' };
 }
 
+const untaxed = { tax: 0, rate: null, typedTaxes: [] };
+const blank = { ...untaxed, category: '', amount: 0, note: '', photo: null, archived: false };
+
 /** Creates an expense, or changes the given fields of one. One that was deleted meanwhile stays deleted. */
-export const saveExpense = (operator: Operator, input: ExpenseInput) =>
-  write(operator, async ({ db, record, edit, day }) => {
-    const [stored] = ofKind(await readSubject(db, ownSubject('expense', input.id)), 'expense');
-    const blank = {
-      day,
-      category: '',
-      amount: 0,
-      tax: 0,
-      rate: null,
-      note: '',
-      photo: null,
-      archived: false,
+export const saveExpense = (operator: Operator, { rateId, typedTaxes, ...input }: ExpenseInput) =>
+  write(operator, async (writer) => {
+    const { db, day: today } = writer;
+    const stored = await findExpense(db, input.id);
+    const { expense: before = { ...blank, id: input.id, day: today }, storeId = operator.storeId } =
+      stored ?? {};
+    const entered = parseOrRefuse(rules, { ...before, ...changedFields(before, input), ...untaxed });
+    if ((input.day ?? today) > today)
+      throw new Refusal('invalid', 'Choose today or an earlier day.').at('day');
+
+    const key = categoryKey(entered.category);
+    // Retyping its own category is how a spelling is corrected.
+    const known =
+      key !== categoryKey(before.category) && (await readExpenseCategories(db, [storeId])).get(key);
+    const { book } = await readStoreRates(db, writer);
+    const fields = {
+      ...input,
+      category: known || entered.category,
+      ...taxAfter(book, before, entered, { rateId, typedTaxes }),
     };
-    if (stored) edit('expense', stored.data, input);
-    else record('expense', { ...blank, ...input });
-    if ((input.day ?? day) > day) throw new Refusal('invalid', 'Choose today or an earlier day.').at('day');
+    if (stored) writer.edit('expense', before, fields, { storeId });
+    else writer.record('expense', { ...entered, ...changedFields(entered, fields) });
     return input.id;
   });
 
 export const deleteExpense = (operator: Operator, id: string) =>
   write(operator, async ({ db, edit }) => {
-    const expense = await findExpense(db, operator.storeId, id);
-    if (expense) edit('expense', expense, { archived: true });
+    const stored = await findExpense(db, id);
+    if (stored) edit('expense', stored.expense, { archived: true }, { storeId: stored.storeId });
   });
 
+/** From any store whose expenses the operator manages, since a return opens them all. */
 export async function readExpense(operator: Operator, id: string): Promise<Expense | null> {
-  await requirePermission(operator, 'manageExpenses');
-  return findExpense(operator.till.db, operator.storeId, id);
+  const { can } = await requirePermission(operator, 'manageExpenses');
+  const stored = await findExpense(operator.till.db, id);
+  return stored && !stored.expense.archived && can('manageExpenses', stored.storeId) ? stored.expense : null;
 }
 readExpense.reads = topics('expenses');
 
@@ -88,18 +101,3 @@ export const sumExpenses = async (operator: Operator, range: DayRange) =>
     .where(await expensesIn(operator, range))
     .executeTakeFirstOrThrow();
 sumExpenses.reads = topics('expenses');
-
-/** Those that the store has used most, to offer in the editor. */
-export async function listExpenseCategories(operator: Operator): Promise<string[]> {
-  await requirePermission(operator, 'manageExpenses');
-  const rows = await operator.till.db
-    .selectFrom('expenses')
-    .select('category')
-    .where('storeId', '=', operator.storeId)
-    .groupBy('category')
-    .orderBy(sql`count(*)`, 'desc')
-    .limit(8)
-    .execute();
-  return rows.map(({ category }) => category);
-}
-listExpenseCategories.reads = topics('expenses');

@@ -2,7 +2,7 @@ import type { Projection } from '../log/projection';
 import { expenseTables } from './tables';
 
 export const expensesProjection: Projection = {
-  version: 1,
+  version: 2,
   tables: expenseTables,
   rowsOf(changes) {
     const latest = changes.at(-1);

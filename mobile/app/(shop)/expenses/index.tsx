@@ -1,3 +1,5 @@
+import { reclaimsTax } from '@point-sale/core/business/schemas';
+import { lacksRate } from '@point-sale/core/expenses/tax';
 import { listExpenses, sumExpenses } from '@point-sale/till/expenses/expenses';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +19,15 @@ import { formatDay } from '@/lib/dates';
 
 export default function Expenses() {
   const { t } = useTranslation();
-  const { money } = useShop().formats;
+  const { business, formats } = useShop();
+  const { money } = formats;
+  const showsTax = reclaimsTax(business);
   const { gutter } = useLayout();
   const { range, picker } = useRange('Last 30 days');
   const query = usePagedQuery(listExpenses, { range });
   const totals = useTillQuery(sumExpenses, range).data;
-  const taxText = (tax = 0) => (tax > 0 ? t('Tax {{amount}}', { amount: money(tax) }) : undefined);
+  const taxText = (tax = 0) =>
+    showsTax && tax > 0 ? t('Tax {{amount}}', { amount: money(tax) }) : undefined;
   return (
     <Screen
       title={t('Expenses')}
@@ -45,11 +50,16 @@ export default function Expenses() {
       <List
         query={query}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
-        renderRow={({ id, category, day, note, amount, tax, photo }) => (
+        renderRow={({ id, category, day, note, amount, tax, rate, photo }) => (
           <Row
             title={category}
             subtitle={[formatDay(day), note].filter(Boolean).join(' · ')}
-            badges={photo !== null && <Badge label={t('Receipt')} />}
+            badges={
+              <>
+                {photo !== null && <Badge label={t('Receipt')} />}
+                {showsTax && lacksRate({ tax, rate }) && <Badge tone="warning" label={t('Needs a rate')} />}
+              </>
+            }
             figure={money(amount)}
             caption={taxText(tax)}
             onPress={() => router.push(`/expenses/${id}`)}

@@ -1,8 +1,9 @@
-import { expense as rules, type Expense } from '@point-sale/core/expenses/schemas';
-import { taxIncludedIn } from '@point-sale/core/expenses/tax';
+import { expense as rules, type Expense, type TypedTaxes } from '@point-sale/core/expenses/schemas';
+import { typedTaxesOf } from '@point-sale/core/expenses/tax';
+import { LIMITS } from '@point-sale/core/limits';
 import type { NumberFormats } from '@point-sale/core/money/formats';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { goBack } from '@/components/shared/Screen';
@@ -20,42 +21,41 @@ function formSchema(formats: NumberFormats) {
     photo,
     rate,
     amount: typedNumber(formats, 'money', amount),
-    tax: typedNumber(formats, 'money', tax, 0),
+    typedTaxes: z.array(typedNumber(formats, 'money', tax, null)),
   });
 }
 
+/** A text for every part that a rate can have, blank where the tax is worked out. */
+export const taxTexts = (formats: NumberFormats, typed: TypedTaxes) =>
+  Array.from({ length: LIMITS.partsPerRate }, (_, part) => typed[part] ?? null).map((tax) =>
+    tax === null ? '' : formats.editable('money', tax),
+  );
+
 export type ExpenseForm = ReturnType<typeof useExpenseForm>;
 
-/** Once a rate is chosen, it proposes the tax whenever the amount or the rate changes. */
 export function useExpenseForm(expense?: Expense) {
   const { t } = useTranslation();
   const { operator, formats, day } = useShop();
   const [id] = useState(() => expense?.id ?? operator.till.newId());
-  const schema = formSchema(formats);
-  const typed = (value = 0) => (value === 0 ? '' : formats.editable('money', value));
-  const blank = { day, category: '', note: '', photo: null, rate: null };
+  const record = {
+    ...{ day, category: '', note: '', photo: null, rate: null },
+    ...expense,
+    amount: expense ? formats.editable('money', expense.amount) : '',
+    typedTaxes: taxTexts(formats, expense ? typedTaxesOf(expense) : []),
+  };
 
-  const form = useRecordForm(
-    schema,
-    {
-      record: { ...blank, ...expense, amount: typed(expense?.amount), tax: typed(expense?.tax) },
-      isNew: !expense,
-    },
-    async (changed) => {
-      await saveExpense(operator, { ...changed, id });
+  return useRecordForm(
+    formSchema(formats),
+    { record, isNew: !expense },
+    async ({ rate, ...changed }, { values }) => {
+      // Typed figures mean nothing apart from the rate that they were typed under.
+      const tax = (rate !== undefined || changed.typedTaxes) && {
+        rateId: values.rate?.id ?? null,
+        typedTaxes: values.typedTaxes,
+      };
+      await saveExpense(operator, { ...changed, ...tax, id });
       notify(t('Expense saved.'));
       goBack('/expenses');
     },
   );
-  useEffect(() =>
-    form.subscribe({
-      formState: { values: true },
-      callback: ({ name, values: { amount, rate } }) => {
-        if (!rate || (name !== 'amount' && name !== 'rate')) return;
-        const paid = schema.shape.amount.safeParse(amount);
-        if (paid.success) form.setValue('tax', typed(taxIncludedIn(paid.data, rate)), { shouldDirty: true });
-      },
-    }),
-  );
-  return form;
 }
