@@ -22,7 +22,7 @@ export default function InvoicesScreen() {
   return (
     <Screen title={t('Vendor invoices')} back="/menu" width="list" fill>
       <View className="border-b border-rule px-4 py-3 md:px-6">
-        <ChipGroup scroll label={t('Show')} options={options} value={shown} onChange={setShown} />
+        <ChipGroup label={t('Show')} options={options} value={shown} onChange={setShown} />
       </View>
       <Shown vendorId={vendorId} />
     </Screen>

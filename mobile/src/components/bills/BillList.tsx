@@ -133,7 +133,7 @@ export function BillList({ bills, totals }: { bills: Bill[]; totals: Record<Urge
       />
       {ticked.length > 0 && (
         <Footer width="list">
-          <Button large label={payLabel} onPress={() => setPaying(ticked)} />
+          <Button large label={payLabel} onPress={() => setPaying(ticked)} className="mb-3" />
         </Footer>
       )}
       {paying && (

@@ -115,17 +115,15 @@ function Paper({
     <>
       <HeadFields {...{ form, preview }} />
       <InvoiceLines lines={preview.invoice.lines} deliveries={preview.deliveries} editing={editing} />
-      <DeliveryChoice {...{ form, own }} />
     </>
   );
-  const foot = (
-    <>
-      <FootFields {...{ form, preview }} />
-      <InvoiceTotals invoice={preview.invoice} />
-    </>
-  );
+  const foot = <FootFields {...{ form, preview }} />;
   const rest = (
     <>
+      <View className="w-full self-end md:max-w-[400px] md:pr-[60px]">
+        <InvoiceTotals invoice={preview.invoice} />
+      </View>
+      <DeliveryChoice {...{ form, own }} />
       {!correcting && <MethodField form={form} name="paidBy" paidNow />}
       <PhotoField form={form} name="photo" label={t('Photo of the invoice')} />
     </>
@@ -150,7 +148,7 @@ function Paper({
           {!wide && foot}
           {rest}
         </Body>
-        <View className={wide ? 'w-[400px] border-l border-rule' : ''}>
+        <View className={wide ? 'w-[440px] border-l border-rule' : ''}>
           {wide && <Body>{foot}</Body>}
           {summary}
         </View>

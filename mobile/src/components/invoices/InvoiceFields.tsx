@@ -137,10 +137,15 @@ export function FootFields({ form, preview: { invoice, deliveries, taxes } }: Pa
           name="freight"
           label={t('Freight')}
           placeholder={freight}
-          className={half}
+          className="grow basis-28"
         />
         {invoice.freight.amount > 0 && (
-          <PurchaseRateField form={form} name="freightRate" label={t('Freight’s tax')} className={half} />
+          <PurchaseRateField
+            form={form}
+            name="freightRate"
+            label={t('Freight’s tax')}
+            className="grow basis-52"
+          />
         )}
       </FieldRow>
       {taxes.length > 0 && (

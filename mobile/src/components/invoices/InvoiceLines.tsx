@@ -77,6 +77,7 @@ const Line = memo(function Line({
   const { name, units, free, packSize, packCost, rate, discount } = line;
   const delivered = delivery?.data.lines[line.line] ?? line;
   const ordered = delivery?.ordered[line.line];
+  const at = (cost: number) => t('at {{cost}}', { cost: costAmount(cost) });
   const rateDiffers = !dequal(rate, delivered.rate);
 
   const product = (
@@ -99,7 +100,7 @@ const Line = memo(function Line({
     <>
       <View className={columns.counted}>
         <Fact>{ordered ? quantity(ordered.orderedUnits) : '–'}</Fact>
-        {ordered && <Fact>{costAmount(ordered.packCost)}</Fact>}
+        {ordered && <Fact>{at(ordered.packCost)}</Fact>}
       </View>
       <View className={columns.counted}>
         <Fact differs={!!ordered && ordered.orderedUnits !== units}>
@@ -107,15 +108,13 @@ const Line = memo(function Line({
             ? t('{{units}} + {{free}} free', { units: quantity(units), free: quantity(free) })
             : quantity(units)}
         </Fact>
-        <Fact differs={!!ordered && ordered.packCost !== delivered.packCost}>
-          {costAmount(delivered.packCost)}
-        </Fact>
+        <Fact differs={!!ordered && ordered.packCost !== delivered.packCost}>{at(delivered.packCost)}</Fact>
       </View>
       <View className={columns.billed}>
         {editing ? (
           editing.renderCost(line, delivered.packCost)
         ) : (
-          <Fact differs={packCost !== delivered.packCost}>{costAmount(packCost)}</Fact>
+          <Fact differs={packCost !== delivered.packCost}>{at(packCost)}</Fact>
         )}
       </View>
     </>

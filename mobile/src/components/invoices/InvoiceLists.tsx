@@ -60,7 +60,11 @@ function Awaiting({ list, vendorId, empty, renderAction }: AwaitingProps) {
           </Ticked>
         )}
       />
-      {ticked[0] && <Footer width="list">{renderAction(ids, ticked[0].vendorId)}</Footer>}
+      {ticked[0] && (
+        <Footer width="list">
+          <View className="mb-3">{renderAction(ids, ticked[0].vendorId)}</View>
+        </Footer>
+      )}
     </>
   );
 }

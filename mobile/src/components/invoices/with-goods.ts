@@ -6,10 +6,9 @@ interface Typed extends Pick<DeliveryDraft, 'invoiceNumber' | 'invoiceDetails'> 
   invoiceTotal: number | null;
 }
 
-export const countKey = (lines: readonly ReceivedLine[]) =>
-  lines.map((line) => ('orderLineId' in line ? line.orderLineId : line.productId)).join();
+export const countKey = (lines: readonly ReceivedLine[]) => JSON.stringify(lines);
 
-/** The invoice that was typed in Review, if any. Changes to its lines lapse once other lines have been counted. */
+/** The invoice that was typed in Review, if any. Changes to its lines and taxes lapse when the count changes. */
 export function invoiceWithGoods(typed: Typed, lines: readonly ReceivedLine[]): InvoiceDetails | null {
   const { invoiceNumber: number, invoiceTotal: total, invoiceDetails: details } = typed;
   if (number === '' && total === null) return null;

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ToCheckBanner } from '@/components/bills/ToCheckBanner';
-import { openDocument } from '@/components/purchasing/open-document';
+import { openBill } from '@/components/purchasing/open-document';
 import { openOrder, OrderRow } from '@/components/purchasing/OrderRow';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
@@ -67,7 +67,7 @@ export function VendorDetail({ vendorId }: { vendorId: string }) {
       {'order' in item ? (
         <OrderRow order={item.order} hideVendor onOpen={openOrder} />
       ) : (
-        <StatementRow line={item.line} onOpen={openDocument} />
+        <StatementRow line={item.line} onOpen={openBill} />
       )}
     </View>
   );
