@@ -11,9 +11,12 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { AppFrame } from '@/components/providers/AppFrame';
 import { Updates } from '@/components/providers/Updates';
+import { RepairScreen } from '@/components/recovery/RepairScreen';
+import { StartFailure } from '@/components/recovery/StartFailure';
 import { Failure } from '@/components/shared/Loaded';
 import { stackOptions } from '@/constants/screens';
 import { queryClient } from '@/lib/query-client';
+import { useRepair } from '@/stores/repair';
 import { startApp, useSession } from '@/stores/session';
 
 const fonts = { PlusJakartaSans_500Medium, PlusJakartaSans_700Bold, SpaceGrotesk_700Bold, ...Feather.font };
@@ -27,6 +30,7 @@ export const ErrorBoundary = ({ error, retry }: ErrorBoundaryProps) => (
 export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const { started, startError, open } = useSession();
+  const repairing = useRepair(({ stage }) => stage !== null);
   // The router can mount this again, and a second start would leave two tills syncing one database.
   useEffect(() => {
     if (!useSession.getState().started) void startApp();
@@ -35,9 +39,9 @@ export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <AppFrame>
-        {!!startError && <Failure error={startError} onRetry={startApp} />}
+        {repairing ? <RepairScreen /> : !!startError && <StartFailure error={startError} />}
         {(started || !!startError) && <Updates />}
-        {started && (fontsLoaded || fontError) && (
+        {started && !repairing && (fontsLoaded || fontError) && (
           <Stack screenOptions={stackOptions}>
             <Stack.Protected guard={open !== null}>
               <Stack.Screen name="(shop)" />

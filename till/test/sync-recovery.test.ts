@@ -23,10 +23,11 @@ import { serverOf } from '../src/sync/client';
 import { syncOnce } from '../src/sync/engine';
 import { countUnsynced } from '../src/sync/outbox';
 import { pushPending } from '../src/sync/push';
+import { countUnrestored } from '../src/sync/recovery';
 import { startRound } from '../src/sync/round';
 import { approveFailed, listWithdrawals, retryFailed, withdrawFailed } from '../src/syncing/failed';
 import { listTablets, signOutTablet } from '../src/syncing/tablets';
-import { countAwaitingRestore, listUnsynced } from '../src/syncing/unsynced';
+import { listUnsynced } from '../src/syncing/unsynced';
 import { createRate, listRates } from '../src/tax/rates';
 
 const nothingUnsynced = { pending: 0, failed: 0 };
@@ -266,11 +267,11 @@ describe('after the server is restored from a backup', () => {
     await restore();
     await syncOnce(manager.till);
     expect(await countUnsynced(manager.till.db)).toEqual(nothingUnsynced);
-    expect(await countAwaitingRestore(manager)).toBe(ownersChanges);
+    expect(await countUnrestored(manager.till.db)).toBe(ownersChanges);
     expect(await listRates(manager)).toHaveLength(1);
 
     await syncAll(owner, manager);
-    expect(await countAwaitingRestore(manager)).toBe(0);
+    expect(await countUnrestored(manager.till.db)).toBe(0);
   });
 
   test('a sale by a cashier whom the backup never knew does not stay failed', async () => {
@@ -288,7 +289,7 @@ describe('after the server is restored from a backup', () => {
     await syncAll(owner, manager);
     await restore();
     await syncOnce(manager.till);
-    expect(await countAwaitingRestore(manager)).toBe(0);
+    expect(await countUnrestored(manager.till.db)).toBe(0);
   });
 });
 

@@ -8,10 +8,12 @@ import { MethodPie } from '@/components/dashboard/MethodPie';
 import { TopProducts } from '@/components/dashboard/TopProducts';
 import { TrendChart } from '@/components/dashboard/TrendChart';
 import { TaxOwed } from '@/components/filing/TaxOwed';
+import { BackupWarning } from '@/components/recovery/LastBackup';
 import { ScopePicker, useReportScope } from '@/components/reports/ScopePicker';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
+import { FailedElsewhere } from '@/components/sync/SyncWarnings';
 import { TaxQuestion } from '@/components/taxes/TaxQuestion';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
@@ -22,6 +24,8 @@ export default function Dashboard() {
   return (
     <Screen title={t('Dashboard')} width="full" actions={<ScopePicker {...picker} />}>
       <TaxQuestion />
+      <FailedElsewhere />
+      <BackupWarning />
       <Loaded query={query}>
         {(figures) => (
           <>

@@ -2,6 +2,7 @@ import type { Device, StreamRequest } from '@point-sale/till/ports';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-crypto';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import EventSource from 'react-native-sse';
+import { askForRepair } from '@/stores/repair';
 import { freeBytes } from './host-storage';
 import { secrets } from './secrets';
 import { openDatabase } from './sqlite';
@@ -25,6 +26,7 @@ function openStream({ url, headers, onEvent, onError }: StreamRequest) {
 export const device: Device = {
   openDatabase,
   deleteDatabase: (name) => deleteDatabaseAsync(name),
+  onDamage: askForRepair,
   freeBytes,
   openStream,
   secrets,

@@ -3,7 +3,7 @@ import { ownSubject } from '@point-sale/core/log/subjects';
 import { backupAnswer } from '@point-sale/core/sync/api';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { topics } from '../log/news';
-import { requirePermission, type Operator } from '../operations/operator';
+import { readWorkplace, type Operator } from '../operations/operator';
 import { serverOf } from '../sync/client';
 import type { Till } from '../till';
 
@@ -20,9 +20,10 @@ async function foundedAt({ db, session }: Till) {
   return fromStoredRow(first).at;
 }
 
-/** How the server's backups stand. This needs a connection. */
+/** How the server's backups stand, for an owner at any tablet. This needs a connection. */
 export async function readLastBackup(operator: Operator) {
-  const { now } = await requirePermission(operator, 'manageSettings');
+  const { now, user } = await readWorkplace(operator);
+  if (user.role !== 'owner') return null;
   const { age, lacksRoom } = await serverOf(operator.till)({ url: '/sync/backup' }, backupAnswer);
   return { age, lacksRoom, isOverdue: (age ?? now - (await foundedAt(operator.till))) > TOO_OLD };
 }

@@ -9,8 +9,6 @@ import { readSubjects } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator, type Workplace } from '../operations/operator';
 import { changesIn, withDependants } from '../sync/outbox';
-import { readPullProgress } from '../sync/pull-progress';
-import { countUnrestored } from '../sync/recovery';
 
 export interface ChangeSummary {
   id: string;
@@ -88,10 +86,3 @@ export async function listUnsynced(
   });
 }
 listUnsynced.reads = topics('changes');
-
-/** Records that a restored server lacks, and that this tablet's account may not send. */
-export async function countAwaitingRestore(operator: Operator): Promise<number> {
-  await requirePermission(operator, 'approve');
-  return (await readPullProgress(operator.till.db)).recovering ? 0 : countUnrestored(operator.till.db);
-}
-countAwaitingRestore.reads = topics('changes');

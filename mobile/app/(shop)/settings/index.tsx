@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { LastBackup } from '@/components/recovery/LastBackup';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AddTablet } from '@/components/settings/AddTablet';
 import { StorageNotice } from '@/components/settings/StorageNotice';
@@ -10,11 +11,11 @@ import { settingsSections } from '@/constants/screens';
 export default function Settings() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('Settings')} back="/menu" width="list" actions={<AddTablet />}>
       <StorageNotice />
       {settingsSections.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}
+      <LastBackup />
       <ThemeSection />
       <AccountSection />
     </Screen>

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DuplicateCodes } from '@/components/products/DuplicateCodes';
+import { ForgottenByServer, IfServerIsLost } from '@/components/recovery/LostServer';
+import { RepairReport } from '@/components/recovery/RepairReport';
 import { Screen } from '@/components/shared/Screen';
 import { FailedChanges } from '@/components/sync/FailedChanges';
 import { PendingChanges } from '@/components/sync/PendingChanges';
@@ -19,11 +21,14 @@ export default function Sync() {
       width="list"
       actions={<SyncNowButton />}
     >
+      <ForgottenByServer />
+      <RepairReport />
       <SyncOverview />
       <FailedChanges />
       <DuplicateCodes />
       <PendingChanges />
       <Withdrawals />
+      <IfServerIsLost />
       <Repair />
     </Screen>
   );

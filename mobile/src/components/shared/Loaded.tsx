@@ -12,11 +12,19 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-export function Failure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+interface FailureProps {
+  error: unknown;
+  onRetry: () => unknown;
+  /** Another way out. */
+  children?: ReactNode;
+}
+
+export function Failure({ error, onRetry, children }: FailureProps) {
   const { t } = useTranslation();
   return (
     <EmptyState icon="alert-circle" title={t('Could not open this')} message={errorText(error)}>
       <Button label={t('Try again')} onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

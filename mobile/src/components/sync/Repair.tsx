@@ -1,5 +1,6 @@
 import { recomputeTotals } from '@point-sale/till/syncing/repair';
 import { useTranslation } from 'react-i18next';
+import { runRepair } from '@/components/recovery/run-repair';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -10,13 +11,11 @@ import { confirm, notify } from '@/stores/feedback';
 export function Repair() {
   const { t } = useTranslation();
   const { operator } = useShop();
+  const message = t('This tablet cannot sell until it is done, which takes minutes in a large shop.');
+  const repair = async () =>
+    (await confirm({ title: t('Repair data?'), message, confirmLabel: t('Repair') })) && runRepair();
   const { run, busy } = useAction(async () => {
-    const question = {
-      title: t('Recompute totals?'),
-      message: t('This tablet cannot sell until it is done, which takes minutes in a large shop.'),
-      confirmLabel: t('Recompute'),
-    };
-    if (!(await confirm(question))) return;
+    if (!(await confirm({ title: t('Recompute totals?'), message, confirmLabel: t('Recompute') }))) return;
     await recomputeTotals(operator);
     notify(t('Totals recomputed.'));
   });
@@ -34,6 +33,12 @@ export function Repair() {
         busy={busy}
         onPress={run}
       />
+      <Text variant="small" tone="subtle">
+        {t(
+          'If screens still fail, a repair copies all that can be read to a new database, and downloads the rest.',
+        )}
+      </Text>
+      <Button variant="outline" className="self-start" label={t('Repair data')} onPress={repair} />
     </Section>
   );
 }
