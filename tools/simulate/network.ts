@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { addRoute, type Answer, type Call } from '../harness/network';
 import type { Random } from './random';
 import type { SimulatedServer } from './server';
@@ -17,7 +18,9 @@ export type Link = ReturnType<typeof faultyLink>;
 export function faultyLink(server: SimulatedServer, random: Random) {
   const packets: Packet[] = [];
   let state: 'faulty' | 'down' | 'reliable' = 'reliable';
+  let protocol = PROTOCOL_VERSION;
   const route = addRoute(async (call) => {
+    call.headers.set(PROTOCOL_HEADER, String(protocol));
     if (state === 'faulty') return new Promise((settle) => packets.push({ call, settle }));
     return state === 'reliable' ? server.receive(call) : null;
   });
@@ -44,6 +47,8 @@ export function faultyLink(server: SimulatedServer, random: Random) {
     ...route,
     hangUp,
     setState: (next: typeof state) => void (state = next),
+    /** Makes the tablet so many versions newer than the server, or older, until both are updated. */
+    setVersionGap: (gap: number) => void (protocol = PROTOCOL_VERSION + gap),
     isBusy: () => packets.length > 0,
     /** Moves one packet, and says what became of it. */
     async moveOne() {
@@ -66,7 +71,7 @@ export function faultyLink(server: SimulatedServer, random: Random) {
     /** Runs `work` with no faults, once the stragglers have arrived. */
     async reliably<T>(work: () => Promise<T>): Promise<T> {
       const before = state;
-      state = 'reliable';
+      [state, protocol] = ['reliable', PROTOCOL_VERSION];
       server.power.restore();
       for (const packet of packets.splice(0)) await move(packet);
       return work().finally(() => (state = before));

@@ -1,6 +1,9 @@
+import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { readConfig } from '@point-sale/server/config';
+import { databaseFile } from '@point-sale/server/database/open';
 import { backUp } from '@point-sale/server/operating/backup';
+import { prepareRefill } from '@point-sale/server/operating/refill';
 import { restore } from '@point-sale/server/operating/restore';
 import { startServer } from '@point-sale/server/start';
 import { forward, type Call } from '../harness/network';
@@ -8,7 +11,7 @@ import { powerSupply } from './power';
 
 export type SimulatedServer = Awaited<ReturnType<typeof startSimulatedServer>>;
 
-/** The real server, on a machine that loses power and has its backups restored. */
+/** The real server, on a machine that loses power, fills up and loses its data. */
 export async function startSimulatedServer(dir: string, now: () => number, onPowerCut: () => void) {
   const dataDir = join(dir, 'server');
   const settings = { PORT: '0', DATA_DIR: dataDir, BACKUPS_KEPT: '0', LOG_LEVEL: 'silent' };
@@ -24,6 +27,8 @@ export async function startSimulatedServer(dir: string, now: () => number, onPow
     running = await startServer(config);
   }
 
+  const wipe = () => rm(dataDir, { recursive: true }).then(() => mkdir(dataDir));
+
   return {
     power,
     backups,
@@ -34,7 +39,8 @@ export async function startSimulatedServer(dir: string, now: () => number, onPow
         await restart();
         return null;
       }
-      if (answer && answer.status >= 500) throw new Error(`${call.url} was answered with ${answer.status}.`);
+      if (answer && answer.status >= 500 && answer.status !== 507)
+        throw new Error(`${call.url} was answered with ${answer.status}.`);
       return answer;
     },
     async backUp() {
@@ -44,6 +50,9 @@ export async function startSimulatedServer(dir: string, now: () => number, onPow
       backups.push(file);
     },
     restore: (file: string) => restart(() => restore(config, file)),
+    putBack: (file: string) => restart(() => wipe().then(() => copyFile(file, databaseFile(dataDir)))),
+    empty: () => restart(wipe),
+    prepareRefill: () => prepareRefill(config),
     close: () => running.close(),
   };
 }

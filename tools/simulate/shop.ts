@@ -31,13 +31,15 @@ async function stockStore(scene: Scene) {
   for (const add of [addCategory, addCategory, addExpense]) await add(scene);
 }
 
-async function giveManagerAccount({ till }: Tablet, storeId: string): Promise<LoginRequest> {
-  const userId = (await listStaff(till, storeId)).find(({ role }) => role === 'manager')?.id;
+export async function giveAccount({ till }: Tablet, userId: string | undefined): Promise<LoginRequest> {
   const email = `${userId}@example.com`;
   const data = { userId, email, newPassword: password, password };
   await serverOf(till)({ method: 'POST', url: '/auth/account', data }, doneAnswer);
   return { email, password };
 }
+
+const giveManagerAccount = async (tablet: Tablet, storeId: string) =>
+  giveAccount(tablet, (await listStaff(tablet.till, storeId)).find(({ role }) => role === 'manager')?.id);
 
 /** Two stores. The owner has a tablet in each, and the managers' accounts have the other three. */
 export async function openSimulatedShop(tablets: Tablet[], random: Random): Promise<Shop> {

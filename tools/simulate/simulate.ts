@@ -3,13 +3,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree, readServerLog } from './checks';
 import { checkReturnsAddUp } from './filing';
+import { planLosses } from './losses';
 import { checkAgainstModel } from './model/compare';
 import { seededRandom } from './random';
 import { makeReplayable } from './replay';
 import { dealWithAllFailures, syncEverything } from './resolve';
 import { startSimulatedServer } from './server';
 import { openSimulatedShop } from './shop';
-import { restoreOlderBackup, takeStep } from './steps';
+import { takeStep } from './steps';
 import { Tablet } from './tablet';
 import type { World } from './world';
 
@@ -17,18 +18,12 @@ const STEPS = 400;
 const RESTORES_BY_SEED = [0, 1, 1, 2];
 
 async function run(world: World, tablets: Tablet[]) {
-  const { random, server } = world;
-  const shop = await openSimulatedShop(tablets, random);
-  const backUpAt = random.below(STEPS / 2);
-  const restoreAt = Array.from(
-    { length: RESTORES_BY_SEED[world.seed % RESTORES_BY_SEED.length] ?? 0 },
-    () => backUpAt + random.below(STEPS - backUpAt),
-  );
+  const shop = await openSimulatedShop(tablets, world.random);
+  const losses = planLosses(shop, world, STEPS);
 
   for (const { link } of tablets) link.setState('faulty');
   for (let step = 0; step < STEPS; step++) {
-    if (step === backUpAt) await server.backUp();
-    if (restoreAt.includes(step)) await restoreOlderBackup(shop, world);
+    for (const loss of losses) if (loss.step === step) await loss.happen();
     await takeStep(shop, world);
   }
   for (const tablet of tablets) await tablet.calmly(() => checkCachesEqualRebuild(tablet));

@@ -68,6 +68,23 @@ const movePacket: Step = async (_, { tablets }, { random, note }) => {
   if (fate && fate !== 'arrives') note(`packet ${fate}`);
 };
 
+const fillDisk: Step = (tablet, _, { random, server, note }) => {
+  const machine = random.chance(0.7) ? tablet : server;
+  machine.power.fillDisk();
+  note(machine === server ? 'server disk full' : 'tablet disk full');
+};
+
+const freeDisksAndUpdate: Step = (_, { tablets }, { server }) => {
+  for (const { power } of [server, ...tablets]) power.freeDisk();
+  for (const { link } of tablets) link.setVersionGap(0);
+};
+
+const mixVersions: Step = ({ link }, _, { random, note }) => {
+  const isOlder = random.chance(0.7);
+  link.setVersionGap(isOlder ? -1 : 1);
+  note(isOlder ? 'older tablet' : 'newer tablet');
+};
+
 const steps: [weight: number, step: Step][] = [
   [260, work],
   [130, edit],
@@ -81,6 +98,9 @@ const steps: [weight: number, step: Step][] = [
     (tablet, _, { random }) =>
       (tablet.clockError = random.pick([0, 0, -3, -1, 2, 9].map((days) => days * DAY_LENGTH)) ?? 0),
   ],
+  [8, fillDisk],
+  [6, mixVersions],
+  [25, freeDisksAndUpdate],
   // Longer than an access token lives.
   [8, (_, __, { clock, random }) => (clock.now += random.pick([20 * MINUTE, 20 * MINUTE, DAY_LENGTH]) ?? 0)],
   [5, (tablet, _, world) => dealWithFailures(tablet, world, 0.5)],
@@ -92,11 +112,4 @@ export async function takeStep(shop: Shop, world: World): Promise<void> {
   world.clock.now += world.random.below(2000);
   if (tablet) await world.random.weighted(steps)(tablet, shop, world);
   for (const each of shop.tablets) await each.settle();
-}
-
-export async function restoreOlderBackup({ tablets, movesManagers }: Shop, { random, server, note }: World) {
-  // Only what some tablet holds can come back, and a tablet forgets a store that its account has lost.
-  if (movesManagers) await tablets[0]?.syncCalmly();
-  await server.restore(random.pick(server.backups) ?? '');
-  note('restore');
 }

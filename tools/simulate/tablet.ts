@@ -4,6 +4,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { LoginRequest } from '@point-sale/core/access/api';
 import { Refusal } from '@point-sale/core/refusal';
 import { logIn } from '@point-sale/till/access/session';
+import { StorageFull } from '@point-sale/till/database/faults';
+import { countRepairs, databaseName } from '@point-sale/till/database/files';
 import { adoptSession, resumeSession } from '@point-sale/till/open-till';
 import type { Operator } from '@point-sale/till/operations/operator';
 import type { Device } from '@point-sale/till/ports';
@@ -18,7 +20,14 @@ import { powerSupply } from './power';
 import { seededRandom } from './random';
 import type { World } from './world';
 
-const isSignedOut = (error: unknown) => error instanceof ServerRefusal && error.status === 401;
+const isSignedOut = (error: unknown) =>
+  error instanceof Outage
+    ? error.fault === 'unknownTablet'
+    : error instanceof ServerRefusal && error.status === 401;
+const isPassing = (error: unknown) =>
+  error instanceof Outage ||
+  error instanceof StorageFull ||
+  (error instanceof ServerRefusal && error.status === 426);
 
 /** A real till on a database file, with a clock, a power supply and a link that all go wrong. */
 export class Tablet {
@@ -33,7 +42,7 @@ export class Tablet {
   readonly confirmed = new Map<string, string>();
   readonly link: Link;
   readonly power: ReturnType<typeof powerSupply>;
-  private readonly device: Device;
+  readonly device: Device;
   private syncing: Promise<void> | null = null;
   private syncError: unknown;
 
@@ -62,11 +71,29 @@ export class Tablet {
     [this.account, this.signedOut] = [account, false];
   }
 
-  /** False if the account has been deactivated. */
+  /** Closes the app, does something to its database file, and starts it again. False if it then wants a sign-in. */
+  withAppClosed(meddle: (file: string) => unknown): Promise<boolean> {
+    return this.calmly(async () => {
+      const { businessId } = this.till.session;
+      await this.till.db.destroy();
+      await meddle(
+        join(
+          this.world.dir,
+          this.name,
+          databaseName(businessId, await countRepairs(this.device, businessId)),
+        ),
+      );
+      const till = await resumeSession(this.device);
+      if (till) this.till = till;
+      return till !== null;
+    });
+  }
+
+  /** False if the account has been deactivated, or was lost with the server. */
   signIn(account = this.account): Promise<boolean> {
     return this.calmly(async () => {
       const session = await logIn(this.device, this.link.url, account).catch((error: unknown) => {
-        if (error instanceof ServerRefusal && error.status === 403) return null;
+        if (error instanceof ServerRefusal && [401, 403].includes(error.status)) return null;
         throw error;
       });
       if (session) await this.adopt(account, session);
@@ -79,7 +106,7 @@ export class Tablet {
     this.syncing ??= syncOnce(this.till)
       .catch((error: unknown) => {
         if (isSignedOut(error)) this.signedOut = true;
-        else if (!(error instanceof Outage) && !this.power.isOut()) this.syncError = error;
+        else if (!isPassing(error) && !this.power.isOut()) this.syncError = error;
       })
       .finally(() => (this.syncing = null));
     await nextTurn();
