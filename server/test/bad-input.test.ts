@@ -95,3 +95,18 @@ test('a message names the field and says what to do', async () => {
   );
   expect(await register({ currency: 'ZZZ' })).toMatchObject(refusal(400, 'currency: Choose a currency.'));
 });
+
+test('a push of a million empty lines is refused before it is parsed, however they are spread', async () => {
+  const { owner, make } = await newBusiness((await newServer()).url);
+  const pushOf = (changes, lines, line) =>
+    `{"changes":[${Array(changes).fill(`{"id":"a","data":{"lines":[${Array(lines).fill(line)}]}}`)}]}`;
+  for (const body of [pushOf(1, 1e6, '{}'), pushOf(1000, 1000, '{}'), pushOf(1, 1e6, '0')]) {
+    expect(await owner.send('POST', '/sync/push', body)).toMatchObject({
+      status: 413,
+      body: { message: expect.stringContaining('too many lines') },
+    });
+  }
+  const text = JSON.stringify({ changes: [], note: `\\"${'[{,'.repeat(200_000)}` });
+  expect((await owner.send('POST', '/sync/push', text)).status).toBe(200);
+  await owner.save(make('sale'));
+});

@@ -28,7 +28,7 @@ export class Journal {
     for (const [id] of made) this.seenChanges.add(id);
     for (const [kind, act] of intended) {
       const [changeId] = made.find(([id, madeKind]) => madeKind === kind && !this.actsByChange.has(id)) ?? [];
-      if (changeId) await this.note(tablet.till, changeId, act);
+      if (changeId) await tablet.power.spare(() => this.note(tablet.till, changeId, act));
       else if (succeeded) throw new Error(`${tablet.name} saved no ${kind} for ${JSON.stringify(act)}.`);
     }
     return succeeded;

@@ -43,6 +43,13 @@ export const powerSupply = (dir: string) => ({
   cutAfter: (statementsLeft: number, afterIt: boolean) =>
     void (cuts.has(dir) || cuts.set(dir, { statementsLeft, afterIt, happened: false })),
   isOut: () => cuts.get(dir)?.happened ?? false,
+  /** Holds a coming cut back during `work`. */
+  async spare(work: () => Promise<void>) {
+    const cut = cuts.get(dir);
+    cuts.delete(dir);
+    await work();
+    if (cut) cuts.set(dir, cut);
+  },
   fillDisk: () => void fullDisks.add(dir),
   freeDisk: () => void fullDisks.delete(dir),
   restore: () => [cuts, fullDisks].forEach((faults) => faults.delete(dir)),

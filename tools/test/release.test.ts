@@ -3,6 +3,7 @@ import { rebuildCaches } from '@point-sale/till/log/rebuild';
 import { transferPhotos } from '@point-sale/till/photos/transfer';
 import { openDeliveryDraft } from '@point-sale/till/purchasing/delivery-draft';
 import { loadCart } from '@point-sale/till/sales/open-cart';
+import { syncOnce } from '@point-sale/till/sync/engine';
 import { approveFailed, withdrawFailed } from '@point-sale/till/syncing/failed';
 import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { expect, test } from 'vitest';
@@ -59,6 +60,14 @@ test.each(['server', 'backup'])('the tablets send their unsent work and photos t
   for (const { till, files } of [owner, manager, newTablet]) await transferPhotos(till, files);
   const photos = [...newTablet.files.held.values()].map((bytes) => Buffer.from(bytes).toString());
   expect(new Set(photos)).toEqual(new Set(Object.values(shop.tablets).flatMap((tablet) => tablet.photos)));
+});
+
+test("the tablets' cursors still hold, so neither starts over", async () => {
+  const { url } = await serveReleased('server');
+  const restarts = new Set();
+  for (const name of ['owner', 'manager'])
+    await syncOnce((await openReleasedTablet(name, url)).till, ({ restart }) => restarts.add(restart));
+  expect([...restarts]).toEqual([null]);
 });
 
 test('changes that failed before the upgrade can be approved or withdrawn after it', async () => {
