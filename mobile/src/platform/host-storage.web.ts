@@ -1,4 +1,5 @@
 import { Refusal } from '@point-sale/core/refusal';
+import { MINUTE } from '@point-sale/core/time/days';
 import { create } from 'zustand';
 import type { HostStorage } from './host-storage';
 
@@ -15,7 +16,26 @@ export const useHostStorage = create<HostStorage>(() => ({
   install: whereToInstall(),
 }));
 
+const TRIAL = { bytes: 10 * 2 ** 20, every: 15 * MINUTE };
+let roomFoundAt = -Infinity;
+
+/** Chromium's estimate hides how full the disk is, so now and then a write is tried, and thrown away. */
+async function hasRoom(): Promise<boolean> {
+  if (performance.now() - roomFoundAt < TRIAL.every) return true;
+  roomFoundAt = performance.now();
+  try {
+    const file = await (await navigator.storage.getDirectory()).getFileHandle('trial', { create: true });
+    const draft = await file.createWritable();
+    await draft.write(new Uint8Array(TRIAL.bytes));
+    await draft.abort();
+  } catch (error) {
+    if ((error as Error).name === 'QuotaExceededError') roomFoundAt = -Infinity;
+  }
+  return roomFoundAt > -Infinity;
+}
+
 export async function freeBytes(): Promise<number> {
+  if (!(await hasRoom())) return 0;
   const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
   return quota - usage;
 }
