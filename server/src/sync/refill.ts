@@ -60,7 +60,8 @@ export async function refillBusiness({ engine }: Services, request: RefillReques
 
     await saveAccount(trx, { businessId, userId: owner.id, email, passwordHash });
     await saveMember(trx, businessId, owner);
-    await appendToLog(trx, { businessId, tabletId: 'server', vouchedBy: owner.id }, changes);
+    const appended = changes.map((change) => ({ change }));
+    await appendToLog(trx, { businessId, tabletId: 'server', vouchedBy: owner.id }, appended);
     return (await enrolTablet(trx, businessId, owner.id)).session;
   });
 }
