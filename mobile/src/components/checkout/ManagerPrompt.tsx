@@ -7,6 +7,7 @@ import { ChipGroup } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
+import { useScanning } from './useScanning';
 
 interface ManagerPromptProps {
   /** What the manager is asked to allow. */
@@ -18,6 +19,7 @@ interface ManagerPromptProps {
 export function ManagerPrompt({ request, onApproved, onClose }: ManagerPromptProps) {
   const { t } = useTranslation();
   const { operator, users } = useShop();
+  const scan = useScanning();
   const options = approversIn(users, operator.storeId)
     .sort((a, b) => a.role.localeCompare(b.role) || a.displayName.localeCompare(b.displayName))
     .map(({ id, displayName }) => ({ value: id, label: displayName }));
@@ -33,6 +35,11 @@ export function ManagerPrompt({ request, onApproved, onClose }: ManagerPromptPro
       <PinPad
         key={approverId}
         label={t('Manager PIN')}
+        onScan={(code) => {
+          // The manager must see the cart as it is approved.
+          onClose();
+          scan(code);
+        }}
         submitLabel={t('Approve')}
         onSubmit={(pin) => verifyApprover(operator, approverId, pin).then(() => onApproved(approverId))}
       />

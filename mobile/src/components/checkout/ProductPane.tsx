@@ -1,16 +1,14 @@
 import { splitEntry } from '@point-sale/core/sales/entry';
-import { listCategories } from '@point-sale/till/catalog/categories';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLiveCategory } from '@/components/categories/useLiveCategory';
+import { useCategoryChoices } from '@/components/categories/useCategoryChoices';
 import { switchTo } from '@/components/navigation/TabBar';
 import { ScanButton } from '@/components/scanner/ScanButton';
 import { IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
-import { useTillQuery } from '@/hooks/useTillQuery';
 import { EntryField, type EntryHandle } from './EntryField';
 import { HeldCarts, HeldMoney } from './HeldCarts';
 import { inTurn } from './in-turn';
@@ -23,7 +21,7 @@ const DIGIT_PAUSE = 60;
 
 function Categories({ value, onChange }: { value: string | null; onChange: (id: string | null) => void }) {
   const { t } = useTranslation();
-  const { data: categories = [] } = useTillQuery(listCategories);
+  const categories = useCategoryChoices(value, () => onChange(null));
   if (categories.length === 0) return null;
   const options = [
     { value: null, label: t('All') },
@@ -37,8 +35,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
   const { isFlat } = useLayout();
   const scan = useScanning();
   const [text, setText] = useState('');
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const categoryId = useLiveCategory(chosenId);
+  const [categoryId, setCategoryId] = useState<string | null>(null);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   const entryField = useRef<EntryHandle>(null);
   const selectEntry = useCallback(() => entryField.current?.select(), []);
@@ -46,7 +43,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
 
   function browse(id: string | null) {
     entryField.current?.clear();
-    setChosenId(id);
+    setCategoryId(id);
   }
   function search(entry: string) {
     const { code } = splitEntry(entry);

@@ -24,17 +24,18 @@ export function TenderFields({ payment, onSubmit }: { payment: PaymentState; onS
   /** Until then, Enter on a blank amount is the second half of a double press, and must not take the rest. */
   const deafUntil = useRef(0);
   useEffect(() => void (deafUntil.current = performance.now() + DOUBLE_TAP_TIME), []);
+  const isLeaving = useRef(false);
   const guard = useScanGuard({
     value: payment.typed,
-    isSuspect: payment.error !== undefined,
+    isSuspect: payment.looksScanned,
     onChangeText: payment.type,
     onSubmit() {
-      if (payment.typed === '' && performance.now() < deafUntil.current) return;
+      if (isLeaving.current || (payment.typed === '' && performance.now() < deafUntil.current)) return;
       deafUntil.current = performance.now() + 2 * DOUBLE_TAP_TIME;
       onSubmit();
     },
     onScan(code) {
-      deafUntil.current = Infinity;
+      isLeaving.current = true;
       router.dismissTo('/checkout');
       scan(code);
     },

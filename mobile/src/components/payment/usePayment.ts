@@ -27,7 +27,7 @@ export function usePayment(cart: Cart) {
       throw new Refusal('overpaid', 'The payments taken are more than the total. Hand one back.');
     const amount = typed.trim() ? parseOrRefuse(amountRule, formats.parse('money', typed)) : due;
     if (looksScanned(typed, amount, due, formats.digits))
-      throw new Refusal('invalid', 'That looks like a barcode, not an amount.');
+      throw new Refusal('scanned', 'That looks like a barcode, not an amount.');
     const tenders =
       left + amount > 0 ? [...cart.tenders, { method, amount, takenBy: user.id }] : cart.tenders;
     const { payments, rounding, remaining } = settle(priced.total, tenders, cashStep);
@@ -47,9 +47,14 @@ export function usePayment(cart: Cart) {
     type: (text: string) => setEntry({ method, typed: text }),
   };
   try {
-    return { ...state, outcome: tryOut(), error: undefined };
+    return { ...state, outcome: tryOut(), error: undefined, looksScanned: false };
   } catch (error) {
-    return { ...state, outcome: null, error: errorText(error) };
+    return {
+      ...state,
+      outcome: null,
+      error: errorText(error),
+      looksScanned: error instanceof Refusal && error.code === 'scanned',
+    };
   }
 }
 

@@ -1,7 +1,6 @@
 import { listProducts, type ProductFilter } from '@point-sale/till/catalog/product-queries';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLiveCategory } from '@/components/categories/useLiveCategory';
 import { List } from '@/components/shared/List';
 import { useLayout } from '@/hooks/useLayout';
 import { usePagedQuery } from '@/hooks/useTillQuery';
@@ -13,8 +12,7 @@ import { ProductSearch } from './ProductSearch';
 /** Search, filters and the list that they narrow. Its children go between them. */
 export function ProductBrowser({ onOpen, children }: { onOpen: (id: string) => void; children?: ReactNode }) {
   const { gutter } = useLayout();
-  const [chosen, setFilter] = useState<ProductFilter>({});
-  const filter = { ...chosen, categoryId: useLiveCategory(chosen.categoryId) };
+  const [filter, setFilter] = useState<ProductFilter>({});
   const products = usePagedQuery(listProducts, filter);
   const narrow = (edit: ProductFilter) => setFilter((current) => ({ ...current, ...edit }));
   return (

@@ -1,12 +1,11 @@
-import { listCategories } from '@point-sale/till/catalog/categories';
 import type { ProductFilter } from '@point-sale/till/catalog/product-queries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useCategoryChoices } from '@/components/categories/useCategoryChoices';
 import { Chip } from '@/components/ui/Chips';
 import { OptionSheet } from '@/components/ui/Select';
 import { useShop } from '@/hooks/useShop';
-import { useTillQuery } from '@/hooks/useTillQuery';
 
 interface ProductFiltersProps {
   filter: ProductFilter;
@@ -16,7 +15,7 @@ interface ProductFiltersProps {
 export function ProductFilters({ filter, onChange }: ProductFiltersProps) {
   const { t } = useTranslation();
   const { can } = useShop();
-  const { data: categories = [] } = useTillQuery(listCategories);
+  const categories = useCategoryChoices(filter.categoryId, () => onChange({ categoryId: null }));
   const [choosing, setChoosing] = useState(false);
   const category = categories.find(({ id }) => id === filter.categoryId);
   const stockChip = (stock: 'low' | 'out', label: string) => (

@@ -1,5 +1,6 @@
 import { isSurelyScan } from '@point-sale/core/sales/keystrokes';
 import { findByCode } from '@point-sale/till/catalog/product-queries';
+import { useOneAtATime } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { notifyError } from '@/stores/feedback';
 import { useKeystrokes } from './useKeystrokes';
@@ -22,7 +23,8 @@ export function useScanGuard({ value, onChangeText, onSubmit, onScan, isSuspect 
     keys.note(text);
     onChangeText(text);
   }
-  async function end(otherwise?: () => void) {
+  // A scanner's second Enter must not submit the code while it is being looked up.
+  const end = useOneAtATime(async (otherwise?: () => void) => {
     const burst = keys.burst();
     const [code, kept] = burst ? [burst, keys.textBeforeBurst()] : [value.trim(), ''];
     keys.note('');
@@ -32,7 +34,7 @@ export function useScanGuard({ value, onChangeText, onSubmit, onScan, isSuspect 
     if (!isScan) return otherwise?.();
     onChangeText(kept);
     onScan(code);
-  }
+  });
   return {
     onChangeText: type,
     onSubmitEditing: () => void end(onSubmit).catch(notifyError),

@@ -3,6 +3,7 @@ import { asciiNumerals } from '@point-sale/core/money/numerals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeystrokes } from '@/components/scanner/useKeystrokes';
 import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
@@ -19,12 +20,15 @@ interface PinPadProps {
   submitLabel: string;
   /** Whatever it throws is shown under the PIN. */
   onSubmit: (pin: string) => Promise<unknown>;
+  /** Takes a barcode that a scanner types here, which would otherwise count as a wrong PIN. */
+  onScan?: (code: string) => void;
 }
 
 /** Takes a PIN from its own keys or from a keyboard. */
-export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
+export function PinPad({ label, submitLabel, onSubmit, onScan }: PinPadProps) {
   const { t } = useTranslation();
   const { isShort, isFlat } = useLayout();
+  const keystrokes = useKeystrokes();
   const [pin, setPin] = useState('');
   const [error, setError] = useState<string>();
   const { run } = useAction(onSubmit, (thrown) => setError(errorText(thrown)));
@@ -37,6 +41,18 @@ export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
     void run(pin);
   }
   const keyLook = `flex-1 items-center justify-center ${isShort ? 'h-12' : 'h-16'}`;
+  // A hand's digits stop at a PIN's length. A scanner's run on.
+  function typeOnKeyboard(text: string) {
+    keystrokes.note(text);
+    if (onScan && keystrokes.burst()) setPin(text);
+    else type(text);
+  }
+  function enter() {
+    const code = keystrokes.burst() ?? '';
+    if (!onScan || code.length <= LONGEST) return submit();
+    setPin('');
+    onScan(code);
+  }
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
@@ -69,8 +85,9 @@ export function PinPad({ label, submitLabel, onSubmit }: PinPadProps) {
         label={label}
         error={error}
         value={pin}
-        onChangeText={type}
-        onSubmitEditing={submit}
+        onChangeText={typeOnKeyboard}
+        onSubmitEditing={enter}
+        {...(onScan && keystrokes.onScannersTab(enter))}
         autoFocus
         secureTextEntry
         autoComplete="off"
