@@ -105,8 +105,11 @@ test('at each of those sizes, every screen keeps its fixed controls in view and 
   const addressOf = await furnish(shop);
   await openTill(page, shop);
   for (const route of routesIn('mobile/app')) {
-    await page.goto(addressOf(route));
-    await unlock(page);
+    await page.evaluate((address) => {
+      history.pushState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, addressOf(route));
+    await expect(page).toHaveURL(addressOf(route));
     await expect(page.getByRole('heading').first(), route).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
     for (const size of sizes) {

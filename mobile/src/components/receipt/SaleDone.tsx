@@ -21,21 +21,22 @@ const newSale = () => router.dismissTo('/checkout');
 export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }) {
   const wording = useWording();
   const { t, formats } = wording;
-  const { isTablet } = useLayout();
+  const { isTablet, isFlat } = useLayout();
+  const besideReceipt = isTablet && !isFlat;
   const scan = useScanning();
   const receipt = saleReceipt(sale, wording, { voided: voided !== null });
   const change = changeGiven(sale.data.payments);
   const paid = formats.money(sale.data.total + sale.data.rounding);
   return (
     <View className="flex-1 md:flex-row">
-      {isTablet && (
+      {besideReceipt && (
         <ScrollView className="flex-1 bg-muted" contentContainerClassName="p-6" tabIndex={0}>
           <ReceiptPreview receipt={receipt} />
         </ScrollView>
       )}
       <View className="flex-1">
         <ScrollView
-          contentContainerClassName="grow gap-6 p-4 md:justify-center md:p-6"
+          contentContainerClassName={isFlat ? 'gap-1 px-6 py-1' : 'grow gap-6 p-4 md:justify-center md:p-6'}
           keyboardShouldPersistTaps="handled"
         >
           <View className="flex-row items-center gap-3">
@@ -48,20 +49,23 @@ export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }
             {change > 0 && <Text tone="subtle">{t('On a total of {{paid}}', { paid })}</Text>}
           </View>
           <ReceiptActions receipt={receipt} />
-          {!isTablet && <ReceiptPreview receipt={receipt} />}
+          {!besideReceipt && <ReceiptPreview receipt={receipt} />}
         </ScrollView>
         <Footer width="full">
-          <EntryField
-            label={t('Scan to start the next sale')}
-            onEmptyEnter={newSale}
-            onEntry={(entry) => {
-              newSale();
-              scan(entry);
-            }}
-          />
-          <TapGuard>
-            <Button large label={t('New sale')} onPress={newSale} />
-          </TapGuard>
+          <View className={isFlat ? 'flex-row items-center gap-4' : 'gap-3'}>
+            <EntryField
+              className={isFlat ? 'flex-1' : ''}
+              label={t('Scan to start the next sale')}
+              onEmptyEnter={newSale}
+              onEntry={(entry) => {
+                newSale();
+                scan(entry);
+              }}
+            />
+            <TapGuard>
+              <Button large label={t('New sale')} onPress={newSale} />
+            </TapGuard>
+          </View>
         </Footer>
       </View>
     </View>

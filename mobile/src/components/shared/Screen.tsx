@@ -67,13 +67,18 @@ interface BodyProps {
 
 /** Scrolling content with the gutters, and an even gap between its children. */
 export function Body({ width = 'form', children }: BodyProps) {
+  const { isFlat } = useLayout();
   return (
     <ScrollView
       className="flex-1"
       contentContainerClassName="grow items-center"
       keyboardShouldPersistTaps="handled"
     >
-      <View className={`w-full grow gap-6 p-4 pb-10 md:px-6 md:pt-6 ${widths[width]}`}>{children}</View>
+      <View
+        className={`w-full grow gap-6 px-4 pb-10 md:px-6 ${isFlat ? 'pt-3' : 'pt-4 md:pt-6'} ${widths[width]}`}
+      >
+        {children}
+      </View>
     </ScrollView>
   );
 }
