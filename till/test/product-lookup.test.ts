@@ -1,3 +1,5 @@
+import { barcodeKey } from '@point-sale/core/catalog/barcodes';
+import { taxIdOf } from '@point-sale/core/tax/names';
 import { expect, test } from 'vitest';
 import { findByCode, listProducts, readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
@@ -59,4 +61,57 @@ test('a cashier sees no costs', async () => {
   const { manager, cashier, productId } = await staffedShop();
   expect((await readProduct(manager, productId)).unitCost).toBe(60_000);
   expect((await readProduct(cashier, productId)).unitCost).toBeNull();
+});
+
+test.each([
+  ['04703817', '047100000387'],
+  ['058200004175', '05841725'],
+  ['01234531', '012300000451'],
+  ['01234543', '012340000053'],
+  ['01234565', '0012345000065'],
+  ['05907654321015', '5907654321015'],
+  [']E05907654321015', '5907654321015'],
+  ['01059076543210151729063010LOT7', '5907654321015'],
+  [']d20105907654321015' + '10A1\u001d17290630', '5907654321015'],
+  ['(01)05907654321015(10)LOT7', '5907654321015'],
+  ['00000096385074', '96385074'],
+])('%s and %s are one barcode', async (scanned, barcode) => {
+  const { owner } = await newShop();
+  const id = await saveProduct(owner, { ...tea, barcode });
+  expect((await findByCode(owner, scanned)).id).toBe(id);
+  await expect(saveProduct(owner, { ...tea, sku: 'X', barcode: scanned })).rejects.toMatchObject({
+    field: 'barcode',
+  });
+});
+
+test.each([
+  ['a case and the item in it', '15907654321012', '5907654321015'],
+  ['a shop’s own codes with no check digit', '00000018', '000000000018'],
+  ['a short code with and without a zero', '4011', '04011'],
+])('%s stay apart', (_, one, other) => expect(barcodeKey(one)).not.toBe(barcodeKey(other)));
+
+test('search folds every alphabet, in the name and in what is typed', async () => {
+  const { owner } = await newShop();
+  const names = {
+    oeufs: 'Œufs',
+    weisskohl: 'Weißkohl',
+    maslo: 'Masło',
+    duong: 'Đường',
+    rugbrod: 'Rugbrød',
+    fındık: 'FINDIK',
+    incir: 'İNCİR',
+    ΜΟΥΣ: 'ΜΟΥΣΤΑΡΔΑ',
+    ارز: 'أرز',
+    мед: 'МЁД',
+    לחם: 'לֶחֶם',
+    Straße: 'STRASSE',
+  };
+  for (const [index, name] of Object.values(names).entries())
+    await saveProduct(owner, { name, sku: String(index), salePrice: 1 });
+  for (const [text, name] of Object.entries(names))
+    expect(await findForSale(owner, text), text).toMatchObject([{ name }]);
+});
+
+test('a tax’s id is not folded as search is', () => {
+  expect(['Særavgift', 'Opłata', 'T.V.À.'].map(taxIdOf)).toEqual(['særavgift', 'opłata', 'tva']);
 });

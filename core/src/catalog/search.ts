@@ -1,22 +1,36 @@
+import { remove as toPlainLatin } from 'diacritics';
+import { barcodeKey } from './barcodes';
 import type { Product } from './schemas';
 
-/** Without letter case or accents. */
-export const foldText = (text: string) =>
+export { barcodeKey };
+
+/** Stored ids and SKUs are made from this, so it must never change. To compare text, use `foldText`. */
+export const idText = (text: string) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-export const skuKey = (sku: string) => sku.trim().toLowerCase();
+/** Hebrew's and Arabic's vowel marks, the hamza and the tatweel, which people leave out as they type. */
+const OPTIONAL_MARKS = /[\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670]|\u0640/g;
+/** Letters that Unicode keeps apart, though a word's end or the keyboard decides which one is typed. */
+const SAME_LETTERS: Record<string, string> = { ς: 'σ', ى: 'ي', ی: 'ي', ک: 'ك', ة: 'ه' };
+const VARIANTS = new RegExp(Object.keys(SAME_LETTERS).join('|'), 'g');
 
-/** UPC-A is EAN-13 without its leading zero, and scanners disagree on which to report. */
-export const barcodeKey = (barcode: string) => barcode.trim().replace(/^(?=\d{12}$)/, '0');
+/** Without letter case, accents, strokes or ligatures. It may fold more in a later version. */
+export const foldText = (text: string) =>
+  toPlainLatin(idText(text))
+    .replace(OPTIONAL_MARKS, '')
+    .replace(VARIANTS, (letter) => SAME_LETTERS[letter] ?? letter);
+
+export const skuKey = (sku: string) => sku.trim().toLowerCase();
 
 const SEPARATORS = /[\s!-/:-@[-`{-~‘’“”–—]+/;
 const UNSPACED_SCRIPT = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
 const SHORTEST_ENDING = 4;
 
-export const searchWords = (text: string) => foldText(text).split(SEPARATORS).filter(Boolean);
+export const wordsOf = (text: string) => text.split(SEPARATORS).filter(Boolean);
+export const searchWords = (text: string) => wordsOf(foldText(text));
 
 function withEndings(word: string): string[] {
   const letters = [...word];

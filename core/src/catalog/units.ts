@@ -1,4 +1,4 @@
-import { foldText } from './search';
+import { idText } from './search';
 
 const MEASURES = [
   'kg',
@@ -18,4 +18,4 @@ const MEASURES = [
 ];
 
 /** Only for a product that comes with no word on whether it is sold in fractions. */
-export const isMeasure = (unit: string) => MEASURES.includes(foldText(unit));
+export const isMeasure = (unit: string) => MEASURES.includes(idText(unit));

@@ -1,5 +1,6 @@
 import type { StoreSettings } from '../business/schemas';
-import { ONE_UNIT, scale, sum } from '../money/arithmetic';
+import { withCheckDigit } from '../catalog/barcodes';
+import { ONE_UNIT, scale } from '../money/arithmetic';
 import type { CartItem } from './cart';
 
 export interface ScaleLabel {
@@ -8,11 +9,6 @@ export interface ScaleLabel {
   holds: 'weight' | 'price';
   /** A quantity or an amount. */
   value: number;
-}
-
-function withCheckDigit(digits: string): string {
-  const weighted = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 ? 1 : 3));
-  return digits + ((10 - (sum(weighted) % 10)) % 10);
 }
 
 /** An EAN-13 or UPC-A that starts with 2, and ends with five digits of weight or price and a check digit. */

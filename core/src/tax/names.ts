@@ -1,5 +1,5 @@
-import { foldText } from '../catalog/search';
+import { idText } from '../catalog/search';
 
 /** The id of a tax that is first given this name. Letter case, accents, spaces and full stops make no difference. */
 export const taxIdOf = (name: string) =>
-  [...foldText(name).replace(/[\s.\p{C}]/gu, '')].slice(0, 80).join('') || 'tax';
+  [...idText(name).replace(/[\s.\p{C}]/gu, '')].slice(0, 80).join('') || 'tax';

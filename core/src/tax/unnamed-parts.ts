@@ -1,4 +1,4 @@
-import { searchWords } from '../catalog/search';
+import { idText, wordsOf } from '../catalog/search';
 import { taxIdOf } from './names';
 import type { TaxPercent, TaxRate } from './schemas';
 
@@ -7,7 +7,7 @@ import type { TaxPercent, TaxRate } from './schemas';
 
 const withoutPercentage = (name: string) => name.replace(/[\s(@]*\d+([.,]\d+)?\s*%\)?/g, '').trim() || name;
 const soundsLikeTax = (name: string) => /^[A-Z]{2,4}$/.test(name) || /\b(tax|levy|duty)$|^vat$/i.test(name);
-const spaced = (name: string) => ` ${searchWords(name).join(' ')} `;
+const spaced = (name: string) => ` ${wordsOf(idText(name)).join(' ')} `;
 
 /**
  * For each rate with an unnamed part: the name that it was reported under, and the tax that it most likely

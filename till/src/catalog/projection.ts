@@ -3,7 +3,7 @@ import type { Projection } from '../log/projection';
 import { catalogTables } from './tables';
 
 export const catalogProjection: Projection = {
-  version: 1,
+  version: 2,
   tables: catalogTables,
   rowsOf(changes) {
     const latest = changes.at(-1);

@@ -1,4 +1,4 @@
-import { foldText, searchWords, skuKey } from '@point-sale/core/catalog/search';
+import { idText, skuKey, wordsOf } from '@point-sale/core/catalog/search';
 import { v5 as hashedUuid } from 'uuid';
 import { tidyCell } from '../../spreadsheet/cells';
 import type { Entry } from './entries';
@@ -15,7 +15,7 @@ function shortened(text: string, length: number): string {
   return `${text.slice(0, half).replace(/[\ud800-\udbff]$/, '')}…${text.slice(-half).replace(/^[\udc00-\udfff]/, '')}`;
 }
 
-const spaced = (text: string) => ` ${searchWords(text).join(' ')} `;
+const spaced = (text: string) => ` ${wordsOf(idText(text)).join(' ')} `;
 
 /** Changing this would double the products of a file that is imported again. */
 function hashOf(identity: string[]): string {
@@ -101,7 +101,7 @@ export function createNamer(entries: Entry[]) {
         ? [id, tidyCell(cells.barcode).replace(/^['0]+/, ''), tidyCell(cells.category)]
         : [];
       const letters =
-        foldText(familyOf(entry))
+        idText(familyOf(entry))
           .replace(/[^a-z\d]/g, '')
           .slice(0, 6) || 'sku';
       return `${letters.toUpperCase()}-${hashOf([familyOf(entry), ...options, ...tieBreakers])}`;
