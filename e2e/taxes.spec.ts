@@ -60,24 +60,30 @@ test('a rate is scheduled, switched to exclusive after a preview, and archived f
   await button(dialog(page), /^\w+ 15, /).click();
   await field(page, 'Percentage').fill('21');
   await button(dialog(page), 'Save').click();
+  await expect(text(page, /^The tax changes on 1 product, from /)).toBeVisible();
+  await button(page, 'Change it').click();
   await expect(text(page, 'Scheduled')).toBeVisible();
   await button(page, /^Withdraw the change/).click();
   await button(page, 'Withdraw').click();
   await expect(text(page, 'Scheduled')).toHaveCount(0);
 
   await page.getByRole('radio', { name: 'Added at the till' }).click();
+  await button(page, 'Save').click();
   await expect(
     page.getByRole('group', { name: 'Green tea, Now $12.00, After $14.40, Tax after $2.40' }),
   ).toBeVisible();
-  await button(page, 'Save').click();
   await button(page, 'Change it').click();
 
   await button(page, /^VAT, Added at the till/).click();
+  await field(page, 'Name').fill('Not saved');
   await button(page, 'Archive').click();
+  await button(page, 'Discard').click();
   await button(dialog(page), 'Archive').click();
   await expect(text(page, 'This rate is in use. Choose the rate that replaces it.')).toBeVisible();
   await choose(page, 'Replaced by', 'Reduced');
   await button(dialog(page), 'Archive').click();
+  await expect(text(page, 'VAT 20% added → Reduced 5% added')).toBeVisible();
+  await button(page, 'Change it').click();
   await expect(button(page, /^Reduced, .*1 product/)).toBeVisible();
   await expect(button(page, 'Whole business: Reduced 5%')).toBeVisible();
 });
@@ -106,12 +112,46 @@ test('the Product Editor says which rate applies and why, and a rate is assigned
   await expect(text(page, 'No tax is charged on 2 products.')).toBeVisible();
   await button(page, 'Assign to products').click();
   await button(page, 'Select all').click();
-  await page.getByRole('checkbox', { name: 'Soap' }).click();
+  await expect(button(page, 'Tax rate: Choose…')).toBeVisible();
+  await field(page, 'Search products').fill('mop');
+  await expect(text(page, /^2 ticked products are hidden by the search/)).toBeVisible();
   await choose(page, 'Tax rate', 'VAT');
-  await button(page, 'Apply to 2 products').click();
+  await button(page, 'Apply to 1 product').click();
+  await expect(text(page, /^1 product will get VAT 20%\. The tax changes on 1 product/)).toBeVisible();
   await button(page, 'Change it').click();
   await button(page, 'Back').click();
+  await choose(page, 'Whole business', 'VAT');
+  await expect(page.getByRole('group', { name: /^Soap, Now \$1\.00/ })).toBeVisible();
+  await button(page, 'Go back').click();
   await expect(text(page, 'No tax is charged on 1 product.')).toBeVisible();
+});
+
+test("a product's new category, and deleting one that holds archived products, show the prices first", async ({
+  page,
+  shop,
+}) => {
+  await createRate(shop.owner, vat);
+  const defaultRateId = await createRate(shop.owner, {
+    ...vat,
+    name: 'Added',
+    inclusive: false,
+    isDefault: false,
+  });
+  const categoryId = await saveCategory(shop.owner, { name: 'Winter', defaultRateId });
+  await saveProduct(shop.owner, { name: 'Sledge', sku: 'S', salePrice: 5000, categoryId, archived: true });
+  const id = await saveProduct(shop.owner, { name: 'Scarf', sku: 'C', salePrice: 1000 });
+  await openTill(page, shop, { path: `/products/${id}` });
+  await choose(page, 'Category', 'Winter');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Scarf, Now $10.00, After $12.00' })).toBeVisible();
+  await button(page, 'Go back').click();
+
+  await visit(page, '/categories');
+  await button(page, /^Winter/).click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('group', { name: 'Sledge, Archived, Now $60.00, After $50.00' })).toBeVisible();
+  await button(page, 'Delete it').click();
+  await expect(button(page, /^Winter/)).toHaveCount(0);
 });
 
 test('a rate that is archived but still charged is flagged until it is replaced', async ({ page, shop }) => {

@@ -6,7 +6,7 @@ import type { TaxRate } from './schemas';
 
 export const kindsThatChooseRates = ['business', 'store', 'category', 'product'] as const;
 
-/** The rate that a definition names for itself or as a default. */
+/** The rate that a definition names. The first release did not count archived products, so only the till does. */
 function chosenRateId({ kind, data }: Change): string | null {
   if (kind === 'product') return data.archived ? null : data.taxRateId;
   if (kind === 'category') return data.archived ? null : data.defaultRateId;

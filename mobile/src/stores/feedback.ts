@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { errorText } from '@/lib/errors';
 import { i18n } from '@/lib/i18n';
@@ -12,6 +13,8 @@ export interface Notice {
 export interface Question {
   title: string;
   message: string;
+  /** Under the message. It is drawn outside the screen that asks, so it can use none of the shop's hooks. */
+  details?: ReactNode;
   confirmLabel: string;
   /** "Go back" unless given. */
   cancelLabel?: string;

@@ -69,15 +69,19 @@ export const moveCategory = (operator: Operator, id: string, places: number) =>
     for (const [sortOrder, category] of categories.entries()) edit('category', category, { sortOrder });
   });
 
+export async function requireEmptyCategory({ till, storeId }: Operator, id: string, db = till.db) {
+  const inUse = await db
+    .selectFrom('products')
+    .select('id')
+    .where((row) => row.and({ storeId, categoryId: id, archived: 0 }))
+    .limit(1)
+    .executeTakeFirst();
+  if (inUse) throw new Refusal('categoryInUse', 'This category has products. Move them first.');
+}
+
 export const deleteCategory = (operator: Operator, id: string) =>
-  write(operator, async ({ db, edit, store }) => {
-    const inUse = await db
-      .selectFrom('products')
-      .select('id')
-      .where((row) => row.and({ storeId: store.id, categoryId: id, archived: 0 }))
-      .limit(1)
-      .executeTakeFirst();
-    if (inUse) throw new Refusal('categoryInUse', 'This category has products. Move them first.');
+  write(operator, async ({ db, edit }) => {
+    await requireEmptyCategory(operator, id, db);
     const category = (await listCategories(operator, db)).find((candidate) => candidate.id === id);
     if (category) edit('category', category, { archived: true });
   });

@@ -101,6 +101,15 @@ export const listProducts = (operator: Operator, filter: ProductFilter = {}) =>
   );
 listProducts.reads = topics('catalog', 'stock');
 
+/** Of every product that a filter finds, however many. With no filter, none. */
+export async function listProductIds({ till, storeId }: Operator, filter: ProductFilter | null) {
+  if (!filter) return [];
+  const found = matchingIds(storeId, { ...filter, limit: Number.MAX_SAFE_INTEGER });
+  const { rows } = await sql<{ id: string }>`select * from ${found}`.execute(till.db);
+  return rows.map(({ id }) => id);
+}
+listProductIds.reads = topics('catalog', 'stock');
+
 /** The unary plus stops SQLite from walking the store's whole index instead of looking up the ids. */
 export const readProducts = (operator: Operator, ids: readonly string[]) =>
   readViews(operator, (query) =>

@@ -6,9 +6,14 @@ import type { Database } from '../database/tables';
 import { readRecords } from '../log/records';
 import type { Workplace } from '../operations/operator';
 
-/** The business's rates, and how one store's products resolve to them today. */
-export async function readStoreRates(db: Database, { business, store, day }: Workplace) {
-  const records = await readRecords(db, ['tax', 'taxRate', 'taxPercent', 'category'], store.id);
+type Place = Pick<Workplace, 'business' | 'store' | 'day'>;
+export type RateRecords = Awaited<ReturnType<typeof readRateRecords>>;
+
+export const readRateRecords = (db: Database, storeId: string) =>
+  readRecords(db, ['tax', 'taxRate', 'taxPercent', 'category'], storeId);
+
+/** The business's rates, and how one store's products resolve to them on a day. */
+export function storeRates(records: RateRecords, { business, store, day }: Place) {
   const standing = records.taxPercent
     .filter(({ withdrawn }) => !withdrawn)
     .sort((a, b) => compareText(a.from, b.from));
@@ -29,3 +34,6 @@ export async function readStoreRates(db: Database, { business, store, day }: Wor
   }
   return { book, categories, rateFor };
 }
+
+export const readStoreRates = async (db: Database, place: Place) =>
+  storeRates(await readRateRecords(db, place.store.id), place);

@@ -1,12 +1,10 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
-import { rateOnDay } from '@point-sale/core/tax/lookup';
+import { currentRate, rateOnDay } from '@point-sale/core/tax/lookup';
 import { underTheirTaxes } from '@point-sale/core/tax/taxes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { readStoreRates } from './rate-book';
 import { readRateUsage } from './usage';
-
-const SAMPLE_SIZE = 5;
 
 export type TaxSetUp = Awaited<ReturnType<typeof readTaxSetUp>>;
 export type RateView = TaxSetUp['rates'][number];
@@ -19,9 +17,17 @@ export type ArchivedRate = TaxSetUp['archived'][number];
 export async function readTaxSetUp(operator: Operator) {
   const workplace = await requirePermission(operator, 'manageTaxes');
   const { business, day } = workplace;
-  const { book, stores, productCount, isInUse } = await readRateUsage(operator.till.db, workplace);
+  const { book, stores, productCount, archivedCount, isInUse } = await readRateUsage(
+    operator.till.db,
+    workplace,
+  );
   const all = [...book.rates.values()].sort((a, b) => a.name.localeCompare(b.name));
   const defaultId = business.defaultRateId && rateOnDay(book, business.defaultRateId, day)?.id;
+  const reachOf = (id: string) => ({
+    inUse: isInUse(id),
+    productCount: productCount(id),
+    archivedCount: archivedCount(id),
+  });
 
   return {
     rates: all.flatMap(({ id, archived }) => {
@@ -36,8 +42,7 @@ export async function readTaxSetUp(operator: Operator) {
       return {
         ...today,
         isDefault: id === defaultId,
-        productCount: productCount(id),
-        inUse: isInUse(id),
+        ...reachOf(id),
         /** Latest first, from the one in force. */
         history: percents.filter((percent) => !scheduled.includes(percent)).reverse(),
         scheduled,
@@ -48,9 +53,9 @@ export async function readTaxSetUp(operator: Operator) {
       .map(({ id, name, replacedById }) => ({
         id,
         name,
-        inUse: isInUse(id),
-        productCount: productCount(id),
-        replacedBy: book.rates.get(replacedById ?? '')?.name ?? null,
+        ...reachOf(id),
+        /** The rate that applies now, however many have replaced each other. */
+        replacedBy: (replacedById && currentRate(book, id)?.name) ?? null,
       })),
     stores: stores.filter(({ active }) => active),
     untaxedCount: productCount(null),
@@ -61,27 +66,6 @@ readTaxSetUp.reads = topics('catalog');
 export const readRate = async (operator: Operator, rateId: string) =>
   (await readTaxSetUp(operator)).rates.find(({ id }) => id === rateId) ?? null;
 readRate.reads = topics('catalog');
-
-/** A few of the products that a rate reaches, to show what changing it would do. */
-export async function sampleProducts(operator: Operator, rateId: string): Promise<Product[]> {
-  const { db } = operator.till;
-  const { groupsOf } = await readRateUsage(db, await requirePermission(operator, 'manageTaxes'));
-  const groups = groupsOf(rateId).slice(0, SAMPLE_SIZE);
-  const rows = await db
-    .selectFrom('products')
-    .select('data')
-    .where((row) =>
-      row.or(
-        groups.map(({ storeId, categoryId, taxRateId }) =>
-          row.and({ storeId, categoryId, taxRateId, archived: 0 }),
-        ),
-      ),
-    )
-    .limit(SAMPLE_SIZE)
-    .execute();
-  return rows.map(({ data }) => JSON.parse(data) as Product);
-}
-sampleProducts.reads = topics('catalog');
 
 /** The rate that a product with these choices would get in the operator's store, and why. */
 export async function explainRate(operator: Operator, choices: Pick<Product, 'taxRateId' | 'categoryId'>) {

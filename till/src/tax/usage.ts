@@ -5,18 +5,23 @@ import { readRecords } from '../log/records';
 import type { Workplace } from '../operations/operator';
 import { readStoreRates } from './rate-book';
 
-/** Which products each rate reaches across all stores, counted in groups that resolve alike. */
-export async function readRateUsage(db: Database, workplace: Workplace) {
-  const counted = await db
+export type ProductGroup = Awaited<ReturnType<typeof countProductGroups>>[number];
+
+/** Every store's products, archived ones too, in groups that resolve to a rate alike. */
+export const countProductGroups = (db: Database) =>
+  db
     .selectFrom('products')
-    .select(({ fn }) => ['storeId', 'categoryId', 'taxRateId', fn.countAll<number>().as('count')])
-    .where('archived', '=', 0)
-    .groupBy(['storeId', 'categoryId', 'taxRateId'])
+    .select(({ fn }) => ['storeId', 'categoryId', 'taxRateId', 'archived', fn.countAll<number>().as('count')])
+    .groupBy(['storeId', 'categoryId', 'archived', 'taxRateId'])
     .execute();
+
+/** Which products each rate reaches across all stores. An archived product uses its rate, as it can be restored. */
+export async function readRateUsage(db: Database, workplace: Workplace) {
+  const counted = await countProductGroups(db);
   const { store: stores } = await readRecords(db, ['store']);
   const { book } = await readStoreRates(db, workplace);
   const chosenIds = [workplace.business.defaultRateId, ...counted.map(({ taxRateId }) => taxRateId)];
-  const groups: ((typeof counted)[number] & { rateId: string | null })[] = [];
+  const groups: (ProductGroup & { rateId: string | null })[] = [];
 
   for (const store of stores) {
     const { categories, rateFor } = await readStoreRates(db, { ...workplace, store });
@@ -28,13 +33,14 @@ export async function readRateUsage(db: Database, workplace: Workplace) {
       groups.push({ ...group, rateId: rateFor(group).rate?.id ?? null });
     }
   }
-  const groupsOf = (rateId: string | null) => groups.filter((group) => group.rateId === rateId);
+  const counter = (archived: number) => (rateId: string | null) =>
+    sumBy(groups, (group) => (group.rateId === rateId && group.archived === archived ? group.count : 0));
   return {
     book,
     stores,
-    groupsOf,
     /** A null `rateId` counts the untaxed products. */
-    productCount: (rateId: string | null) => sumBy(groupsOf(rateId), ({ count }) => count),
+    productCount: counter(0),
+    archivedCount: counter(1),
     isInUse: (rateId: string) => isRateInUse(book.rates, rateId, chosenIds),
   };
 }

@@ -12,6 +12,7 @@ import type { Table } from '@point-sale/till/spreadsheet/table';
 import type { Progress } from '@point-sale/till/spreadsheet/turns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePricePreview } from '@/components/taxes/usePricePreview';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { errorText } from '@/lib/errors';
@@ -27,10 +28,19 @@ export interface CatalogFile {
   preview: ImportPreview;
 }
 
+/** The products that a file gives another rate or category. */
+const retaxedBy = ({ planned }: ImportPreview) =>
+  planned.flatMap(({ before, product, changes }) =>
+    before && (changes.includes('taxRate') || changes.includes('category'))
+      ? { ...product, id: before.id }
+      : [],
+  );
+
 /** Previewing, importing and exporting, one at a time. */
 export function useCatalogFile() {
   const { t } = useTranslation();
   const { operator, store, day } = useShop();
+  const agreesToPrices = usePricePreview();
   const [file, setFile] = useState<CatalogFile | null>(null);
   const [overwrites, setOverwrites] = useState<Overwrites>({});
   const [progress, setProgress] = useState<{ label: string; value: number } | null>(null);
@@ -65,6 +75,7 @@ export function useCatalogFile() {
 
   const apply = ({ name, preview }: CatalogFile) =>
     run(t('Importing. You can keep selling meanwhile.'), async (onProgress) => {
+      if (!(await agreesToPrices({ products: retaxedBy(preview) }))) return;
       // The preview's choices are made, and progress should not redraw its list.
       onProgress(0);
       setFile(null);

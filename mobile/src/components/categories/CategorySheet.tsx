@@ -1,10 +1,16 @@
 import { category as categorySchema, type Category } from '@point-sale/core/catalog/schemas';
-import { deleteCategory, moveCategory, saveCategory } from '@point-sale/till/catalog/categories';
+import {
+  deleteCategory,
+  moveCategory,
+  requireEmptyCategory,
+  saveCategory,
+} from '@point-sale/till/catalog/categories';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { RateField } from '@/components/taxes/RateSelect';
+import { usePricePreview } from '@/components/taxes/usePricePreview';
 import { Button, IconButton } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
@@ -54,16 +60,25 @@ interface CategorySheetProps {
 export function CategorySheet({ category, categories, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
   const { operator } = useShop();
+  const agreesToPrices = usePricePreview();
   const form = useRecordForm(
     schema,
     { record: category ?? { name: '', defaultRateId: null }, isNew: !category },
     async (changed) => {
+      const changesDefault = category && changed.defaultRateId !== undefined;
+      if (changesDefault && !(await agreesToPrices({ category: { ...changed, id: category.id } }))) return;
       await saveCategory(operator, { ...changed, id: category?.id });
       onClose();
     },
   );
   const remove = useAction(
-    (id: string) => deleteCategory(operator, id).then(onClose),
+    async (id: string) => {
+      await requireEmptyCategory(operator, id);
+      if (!(await agreesToPrices({ category: { id, archived: true } }, { confirmLabel: t('Delete it') })))
+        return;
+      await deleteCategory(operator, id);
+      onClose();
+    },
     (error) => form.setError('root', { message: errorText(error) }),
   );
   return (

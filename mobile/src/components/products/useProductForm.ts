@@ -6,6 +6,7 @@ import { blankProduct, saveProduct } from '@point-sale/till/catalog/products';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { goBack } from '@/components/shared/Screen';
+import { usePricePreview } from '@/components/taxes/usePricePreview';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber } from '@/hooks/useZodForm';
@@ -49,9 +50,11 @@ function asTyped(formats: NumberFormats, product?: ProductView, known: KnownFiel
 export function useProductForm(product?: ProductView, known?: KnownFields) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
+  const agreesToPrices = usePricePreview();
   const record = asTyped(formats, product, known);
 
   return useRecordForm(formSchema(formats), { record, isNew: !product }, async (changed, { values }) => {
+    if (product && !(await agreesToPrices({ products: [{ ...changed, id: product.id }] }))) return;
     await saveProduct(operator, { ...changed, id: product?.id });
     notify(t('{{name}} saved.', { name: values.name }));
     goBack('/products');

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -39,14 +39,27 @@ function NoticeBar({ notice, overSheet }: { notice: Notice; overSheet: boolean }
   );
 }
 
-function QuestionDialog({ title, message, confirmLabel, cancelLabel, danger, answer }: AskedQuestion) {
+function QuestionDialog({
+  title,
+  message,
+  details,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  answer,
+}: AskedQuestion) {
   const { t } = useTranslation();
   return (
     <Layer title={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-black/60 p-4" {...watchTouches}>
-        <View className="w-full max-w-[480px] gap-4 border border-outline bg-background p-6">
+        <View
+          className={`max-h-[88%] w-full gap-4 border border-outline bg-background p-6 ${details ? 'max-w-[600px]' : 'max-w-[480px]'}`}
+        >
           <Text variant="heading">{title}</Text>
-          <Text>{message}</Text>
+          <ScrollView className="grow-0" contentContainerClassName="gap-4" tabIndex={details ? 0 : undefined}>
+            <Text>{message}</Text>
+            {details}
+          </ScrollView>
           <View className="mt-2 flex-row flex-wrap justify-end gap-3">
             <Button variant="outline" label={cancelLabel ?? t('Go back')} onPress={() => answer(false)} />
             <Button

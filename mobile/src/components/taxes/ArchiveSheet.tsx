@@ -9,11 +9,12 @@ import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 import { RateField } from './RateSelect';
+import { usePricePreview } from './usePricePreview';
 
 const schema = z.object({ replacedById: id.nullable() });
 
 interface ArchiveSheetProps {
-  rate: Pick<RateView, 'id' | 'name' | 'inUse'>;
+  rate: Pick<RateView, 'id' | 'name' | 'inUse' | 'archivedCount'>;
   onArchived: () => void;
   onClose: () => void;
 }
@@ -21,7 +22,9 @@ interface ArchiveSheetProps {
 export function ArchiveSheet({ rate, onArchived, onClose }: ArchiveSheetProps) {
   const { t } = useTranslation();
   const { operator } = useShop();
+  const agreesToPrices = usePricePreview();
   const form = useZodForm(schema, { replacedById: null }, async ({ replacedById }) => {
+    if (!(await agreesToPrices({ taxRate: { id: rate.id, archived: true, replacedById } }))) return;
     await archiveRate(operator, rate.id, replacedById);
     notify(t('{{name}} archived.', { name: rate.name }));
     onArchived();
@@ -40,6 +43,14 @@ export function ArchiveSheet({ rate, onArchived, onClose }: ArchiveSheetProps) {
             )
           : t('Nothing uses it. Past sales and reports keep it.')}
       </Text>
+      {rate.archivedCount > 0 && (
+        <Text>
+          {t('{{count}} archived products use it.', {
+            count: rate.archivedCount,
+            defaultValue_one: '1 archived product uses it.',
+          })}
+        </Text>
+      )}
       {rate.inUse && <RateField form={form} name="replacedById" label={t('Replaced by')} except={rate.id} />}
     </FormSheet>
   );

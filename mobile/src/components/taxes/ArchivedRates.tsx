@@ -18,7 +18,9 @@ export function StillChargedWarning({ rate }: { rate: ArchivedRate }) {
   const text =
     rate.productCount > 0
       ? t('{{name}} is archived, but is still charged on {{reach}}.', { name: rate.name, reach })
-      : t('{{name}} is archived, but is still a default.', { name: rate.name });
+      : rate.archivedCount > 0
+        ? t('{{name}} is archived, but archived products would be restored with it.', { name: rate.name })
+        : t('{{name}} is archived, but is still a default.', { name: rate.name });
   return (
     <Banner tone="warning" text={text}>
       <Button variant="outline" label={t('Replace it')} onPress={() => setReplacing(true)} />

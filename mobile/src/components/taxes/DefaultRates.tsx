@@ -1,5 +1,6 @@
 import { saveBusiness } from '@point-sale/till/business/business';
 import { saveStore } from '@point-sale/till/business/stores';
+import type { Proposal } from '@point-sale/till/tax/proposal';
 import type { TaxSetUp } from '@point-sale/till/tax/set-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { notify } from '@/stores/feedback';
 import { RateSelect } from './RateSelect';
+import { usePricePreview } from './usePricePreview';
 import { useRateText } from './useRateText';
 
 const otherWays: Destination[] = [
@@ -28,9 +30,13 @@ export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' |
   const { t } = useTranslation();
   const { operator, business } = useShop();
   const { reach } = useRateText();
-  const { run: save } = useAction((work: () => Promise<unknown>) =>
-    work().then(() => notify(t('Default saved.'))),
-  );
+  const agreesToPrices = usePricePreview();
+  const { run: save } = useAction(async (proposal: Pick<Proposal, 'business' | 'store'>) => {
+    if (!(await agreesToPrices(proposal))) return;
+    if (proposal.business) await saveBusiness(operator, proposal.business);
+    if (proposal.store) await saveStore(operator, proposal.store);
+    notify(t('Default saved.'));
+  });
   return (
     <Section title={t('Defaults')}>
       <Text tone="subtle">
@@ -43,7 +49,7 @@ export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' |
         label={t('Whole business')}
         noneLabel={t('No tax')}
         value={business.defaultRateId}
-        onChange={(defaultRateId) => save(() => saveBusiness(operator, { defaultRateId }))}
+        onChange={(defaultRateId) => save({ business: { id: business.id, defaultRateId } })}
       />
       {stores.map((store) => (
         <RateSelect
@@ -51,7 +57,7 @@ export function DefaultRates({ stores, untaxedCount }: Pick<TaxSetUp, 'stores' |
           label={t('Store {{name}}', { name: store.name })}
           noneLabel={t('Same as the business')}
           value={store.defaultRateId}
-          onChange={(defaultRateId) => save(() => saveStore(operator, { id: store.id, defaultRateId }))}
+          onChange={(defaultRateId) => save({ store: { id: store.id, defaultRateId } })}
         />
       ))}
       <View className="mt-2">

@@ -14,7 +14,9 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 import { PartsFields, typedParts, useTypedParts } from './PartsFields';
 import { RateExample, RateFields } from './RateFields';
+import { usePricePreview } from './usePricePreview';
 
+const UNSAVED_ID = 'unsaved';
 const NO_TAX = [{ name: '', pct: 0 }];
 const details = appliedRate.pick({ name: true, inclusive: true }).extend({ isDefault: z.boolean() });
 
@@ -29,7 +31,8 @@ const schemaFor = (formats: NumberFormats) =>
 
 export function NewRate({ shape, usual }: { shape?: TaxShape; usual: UsualRate }) {
   const { t } = useTranslation();
-  const { operator, business, formats } = useShop();
+  const { operator, business, formats, day } = useShop();
+  const agreesToPrices = usePricePreview();
   const start = {
     name: shape ? t(shape.name) : '',
     kind: 'standard' as const,
@@ -40,6 +43,12 @@ export function NewRate({ shape, usual }: { shape?: TaxShape; usual: UsualRate }
     isDefault: business.defaultRateId === null,
   };
   const form = useZodForm(schemaFor(formats), start, async (rate) => {
+    const asDefault = {
+      business: { id: business.id, defaultRateId: UNSAVED_ID },
+      taxRate: { ...rate, id: UNSAVED_ID },
+      taxPercent: { rateId: UNSAVED_ID, from: day, parts: rate.parts },
+    };
+    if (rate.isDefault && !(await agreesToPrices(asDefault))) return;
     await createRate(operator, rate);
     notify(t('{{name}} saved.', { name: rate.name }));
     goBack('/settings/taxes');

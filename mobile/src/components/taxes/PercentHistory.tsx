@@ -17,14 +17,15 @@ import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay } from '@/lib/dates';
-import { confirm } from '@/stores/feedback';
 import { PartsFields, typedParts, useTypedParts } from './PartsFields';
 import { RateExample } from './RateFields';
+import { usePricePreview } from './usePricePreview';
 import { useRateText } from './useRateText';
 
 function PercentSheet({ rate, onClose }: { rate: RateView; onClose: () => void }) {
   const { t } = useTranslation();
   const { operator, formats, day } = useShop();
+  const agreesToPrices = usePricePreview();
   const start = {
     from: day,
     parts: rate.parts.map(({ name, pct }) => ({ name, pct: formats.editable('percent', pct) })),
@@ -33,7 +34,9 @@ function PercentSheet({ rate, onClose }: { rate: RateView; onClose: () => void }
     z.object({ from: dayField, parts: typedParts(formats) }),
     start,
     async ({ from, parts }) => {
-      await changePercent(operator, { rateId: rate.id, from, parts });
+      const taxPercent = { rateId: rate.id, from, parts };
+      if (!(await agreesToPrices({ taxPercent }))) return;
+      await changePercent(operator, taxPercent);
       onClose();
     },
   );
@@ -60,10 +63,12 @@ export function PercentHistory({ rate }: { rate: RateView }) {
   const { operator, formats } = useShop();
   const text = useRateText();
   const [changing, setChanging] = useState(false);
-  const withdraw = useAction(async ({ id, from }: TaxPercent) => {
-    const message = t('The percentage will not change on {{day}}.', { day: formatDay(from) });
-    if (await confirm({ title: t('Withdraw this change?'), message, confirmLabel: t('Withdraw') }))
-      await withdrawPercent(operator, id);
+  const agreesToPrices = usePricePreview();
+  const withdraw = useAction(async (percent: TaxPercent) => {
+    const lead = t('The percentage planned for {{day}} is called off.', { day: formatDay(percent.from) });
+    const proposal = { taxPercent: { ...percent, withdrawn: true } };
+    if (await agreesToPrices(proposal, { lead, confirmLabel: t('Withdraw') }))
+      await withdrawPercent(operator, percent.id);
   });
   const row = (percent: TaxPercent, badges?: ReactNode, trailing?: ReactNode) => (
     <Row

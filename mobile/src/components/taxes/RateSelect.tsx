@@ -7,7 +7,9 @@ import { Select, type SelectProps } from '@/components/ui/Select';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { useRateText } from './useRateText';
 
-interface RateSelectProps extends Omit<SelectProps<string | null>, 'options'> {
+interface RateSelectProps extends Omit<SelectProps<string | null>, 'options' | 'value'> {
+  /** Undefined while nothing is chosen, not even "none". */
+  value?: string | null;
   /** What choosing no rate means. Without it, a rate must be chosen. */
   noneLabel?: string;
   except?: string;
@@ -18,13 +20,12 @@ export function RateSelect({ value, noneLabel, except, ...props }: RateSelectPro
   const text = useRateText();
   const { data: rates = [] } = useTillQuery(listRates);
   // An archived rate is shown as the one that replaced it, or else as archived.
-  const { data: resolved } = useTillQuery(explainRate, { taxRateId: value, categoryId: null });
-  const shown =
-    value === null || rates.some(({ id }) => id === value) ? value : (resolved?.rate?.id ?? value);
+  const { data: resolved } = useTillQuery(explainRate, { taxRateId: value ?? null, categoryId: null });
+  const shown = !value || rates.some(({ id }) => id === value) ? value : (resolved?.rate?.id ?? value);
   const options = rates
     .filter(({ id }) => id !== except)
     .map((rate) => ({ value: rate.id, label: text.name(rate), hint: text.how(rate) }));
-  if (resolved?.isArchived && resolved.rate?.id === shown) {
+  if (resolved?.isArchived && resolved.rate && resolved.rate.id === shown) {
     const { rate } = resolved;
     options.push({
       value: rate.id,
@@ -33,8 +34,9 @@ export function RateSelect({ value, noneLabel, except, ...props }: RateSelectPro
     });
   }
   return (
-    <Select<string | null>
+    <Select<string | null | undefined>
       {...props}
+      onChange={(chosen = null) => props.onChange(chosen)}
       value={shown}
       options={noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
     />

@@ -1,6 +1,7 @@
-import { listProducts, type ProductFilter } from '@point-sale/till/catalog/product-queries';
+import { listProductIds, listProducts, type ProductFilter } from '@point-sale/till/catalog/product-queries';
 import { assignRate } from '@point-sale/till/tax/assign';
-import { useState } from 'react';
+import { listRates } from '@point-sale/till/tax/rates';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoProducts } from '@/components/products/NoProducts';
@@ -8,14 +9,16 @@ import { ProductFilters } from '@/components/products/ProductFilters';
 import { List } from '@/components/shared/List';
 import { Screen } from '@/components/shared/Screen';
 import { RateSelect } from '@/components/taxes/RateSelect';
+import { usePricePreview } from '@/components/taxes/usePricePreview';
 import { useRateText } from '@/components/taxes/useRateText';
 import { Button } from '@/components/ui/Button';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
-import { usePagedQuery } from '@/hooks/useTillQuery';
-import { confirm, notify } from '@/stores/feedback';
+import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
+import { notify } from '@/stores/feedback';
 
 export default function AssignRate() {
   const { t } = useTranslation();
@@ -23,27 +26,31 @@ export default function AssignRate() {
   const text = useRateText();
   const [filter, setFilter] = useState<ProductFilter>({});
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
-  const [rateId, setRateId] = useState<string | null>(null);
+  // Null is a choice too, "Use the default".
+  const [rateId, setRateId] = useState<string | null>();
+  const agreesToPrices = usePricePreview();
   const products = usePagedQuery(listProducts, filter);
-  const reach = text.reach(chosen.size);
+  const { data: rates = [] } = useTillQuery(listRates);
+  const listed = useTillQuery(listProductIds, chosen.size > 0 ? filter : null);
+  const ticked = useMemo(() => listed.data?.filter((id) => chosen.has(id)) ?? [], [listed.data, chosen]);
+  const hiddenCount = listed.isPlaceholderData ? 0 : chosen.size - ticked.length;
+  const reach = text.reach(ticked.length);
   const narrow = (edit: ProductFilter) => setFilter({ ...filter, ...edit });
   const toggle = (id: string, on: boolean) =>
     setChosen(new Set(on ? [...chosen, id] : [...chosen].filter((other) => other !== id)));
 
-  const selectAll = useAction(async () => {
-    const matching = await listProducts(operator, { ...filter, limit: Number.MAX_SAFE_INTEGER });
-    setChosen(new Set([...chosen, ...matching.map(({ id }) => id)]));
-  });
+  const selectAll = useAction(async () =>
+    setChosen(new Set([...chosen, ...(await listProductIds(operator, filter))])),
+  );
   const assign = useAction(async () => {
-    const question = {
-      title: t('Change the tax on {{reach}}?', { reach }),
-      message: t(
-        'This replaces any rate that was chosen for them. Shelf prices and past sales stay as they are.',
-      ),
-      confirmLabel: t('Change it'),
-    };
-    if (!(await confirm(question))) return;
-    await assignRate(operator, rateId, [...chosen]);
+    if (rateId === undefined) return notify(t('Choose the rate to give them.'));
+    const rate = rates.find(({ id }) => id === rateId);
+    const lead = rate
+      ? t('{{reach}} will get {{rate}}.', { reach, rate: text.name(rate) })
+      : t('{{reach}} will use the default.', { reach });
+    if (!(await agreesToPrices({ products: ticked.map((id) => ({ id, taxRateId: rateId })) }, { lead })))
+      return;
+    await assignRate(operator, rateId, ticked);
     notify(t('Rate set for {{reach}}.', { reach }));
     setChosen(new Set());
   });
@@ -63,21 +70,30 @@ export default function AssignRate() {
         </>
       }
       footer={
-        <View className="gap-3 md:flex-row">
-          <RateSelect
-            hideLabel
-            className="md:flex-1"
-            label={t('Tax rate')}
-            noneLabel={t('Use the default')}
-            value={rateId}
-            onChange={setRateId}
-          />
-          <Button
-            label={t('Apply to {{reach}}', { reach })}
-            disabled={chosen.size === 0}
-            busy={assign.busy}
-            onPress={assign.run}
-          />
+        <View className="gap-3">
+          {hiddenCount > 0 && (
+            <Text variant="small" tone="warning" aria-live="polite">
+              {t('{{count}} ticked products are hidden by the search, and will be left alone.', {
+                count: hiddenCount,
+                defaultValue_one: '1 ticked product is hidden by the search, and will be left alone.',
+              })}
+            </Text>
+          )}
+          <View className="gap-3 md:flex-row md:items-end">
+            <RateSelect
+              className="md:flex-1"
+              label={t('Tax rate')}
+              noneLabel={t('Use the default')}
+              value={rateId}
+              onChange={setRateId}
+            />
+            <Button
+              label={t('Apply to {{reach}}', { reach })}
+              disabled={ticked.length === 0 || listed.isPlaceholderData}
+              busy={assign.busy}
+              onPress={assign.run}
+            />
+          </View>
         </View>
       }
     >
