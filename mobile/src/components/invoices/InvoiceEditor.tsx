@@ -141,7 +141,6 @@ function Paper({
       width="full"
       fill
     >
-      <LeaveGuard form={form} />
       <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
         <Body width="full">
           {head}
@@ -211,5 +210,10 @@ export function InvoiceEditor({ start }: { start: Partial<InvoiceInput> & { deli
   // What was typed in Review is not saved yet, so leaving must ask first.
   const { setValue } = form;
   useEffect(() => setValue('total', total, { shouldDirty: true }), [setValue, total]);
-  return <Figured form={form} schema={schemas.whileTyping} replacesId={replacesId} />;
+  return (
+    <>
+      <LeaveGuard form={form} />
+      <Figured form={form} schema={schemas.whileTyping} replacesId={replacesId} />
+    </>
+  );
 }
