@@ -1,16 +1,13 @@
 import { filingPeriod } from '@point-sale/core/filing/rhythm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { nodeDevice } from '../../tools/harness/node-device';
-import { ringUp } from '../../tools/harness/selling';
 import { openShop, startScratchServer, syncAll } from '../../tools/harness/shop';
 import { checkEveryCentFiledOnce, checkEveryCentTraced } from '../../tools/harness/tax-returns';
 import { saveUser } from '../src/access/users';
 import { saveBusiness } from '../src/business/business';
-import { saveProduct } from '../src/catalog/products';
 import { deleteExpense, saveExpense } from '../src/expenses/expenses';
 import { fileReturn, saveReference, startFiling, withdrawReturn } from '../src/filing/file';
 import { listReturnsOver } from '../src/filing/filed-days';
-import { taxReturnDocument } from '../src/filing/return-document';
 import { listFiledReturns, readTaxOwed, readTaxReturn } from '../src/filing/returns';
 import { listReturnDocuments } from '../src/filing/trail';
 import { dropChanges } from '../src/log/changes';
@@ -18,48 +15,15 @@ import { voidSale } from '../src/sales/undo';
 import { startSync, syncOnce } from '../src/sync/engine';
 import { countUnsynced } from '../src/sync/outbox';
 import { editTax, mergeTaxes, separateTax } from '../src/tax/edit-taxes';
-import { createRate, editRate, listRates } from '../src/tax/rates';
-import { exportJob } from './support/exports';
+import { editRate } from '../src/tax/rates';
+import { inQuebec, sheetsOfReturn } from './support/filing';
 import { realServer } from './support/server';
 
 const { newShop } = realServer();
 const [MARCH, JUNE] = [{ through: '2027-03-31' }, { through: '2027-06-30' }];
 const everything = { sources: ['sale', 'refund', 'purchase', 'expense'] };
 
-/** Two tablets of a shop that sells a 100.00 mug with GST and QST added. */
-async function quebec() {
-  const shop = await newShop({ currency: 'CAD' });
-  const { owner, clock } = shop;
-  const parts = [
-    { name: 'GST', pct: 50000 },
-    { name: 'QST', pct: 99750 },
-  ];
-  const rateId = await createRate(owner, {
-    name: 'Both',
-    kind: 'standard',
-    inclusive: false,
-    parts,
-    isDefault: true,
-  });
-  const productId = await saveProduct(owner, { name: 'Mug', sku: 'MUG', salePrice: 10000 });
-  await syncAll(owner);
-  return {
-    ...shop,
-    rateId,
-    other: await shop.addTablet(),
-    sell: (tablet, extras = {}) => ringUp(tablet, [{ productId }], extras),
-    async spend(tablet, id, day = '2027-03-01') {
-      const [rate] = await listRates(tablet);
-      return saveExpense(tablet, { id, day, category: 'Office', amount: 2300, rateId: rate.id });
-    },
-    moveTo: (day) => (clock.now = Date.parse(`${day}T10:00:00Z`)),
-  };
-}
-
-async function sheetsOfReturn(operator, which) {
-  const { tables } = await taxReturnDocument(operator, which, exportJob('xlsx', 'CAD'));
-  return Object.fromEntries(tables.map(({ title, rows, footer = [] }) => [title, [...rows, ...footer]]));
-}
+const quebec = async () => inQuebec(await newShop({ currency: 'CAD' }));
 
 describe('a filed return', () => {
   test('keeps its figures and its files, and the next one takes what changed its days', async () => {

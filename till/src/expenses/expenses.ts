@@ -64,10 +64,15 @@ export const deleteExpense = (operator: Operator, id: string) =>
   });
 
 /** From any store whose expenses the operator manages, since a return opens them all. */
-export async function readExpense(operator: Operator, id: string): Promise<Expense | null> {
+export async function readExpense(
+  operator: Operator,
+  id: string,
+  { evenIfDeleted = false } = {},
+): Promise<Expense | null> {
   const { can } = await requirePermission(operator, 'manageExpenses');
   const stored = await findExpense(operator.till.db, id);
-  return stored && !stored.expense.archived && can('manageExpenses', stored.storeId) ? stored.expense : null;
+  if (!stored || !can('manageExpenses', stored.storeId)) return null;
+  return evenIfDeleted || !stored.expense.archived ? stored.expense : null;
 }
 readExpense.reads = topics('expenses');
 

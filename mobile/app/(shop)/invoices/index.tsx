@@ -15,7 +15,7 @@ type ListName = keyof typeof lists;
 
 export default function InvoicesScreen() {
   const { t } = useTranslation();
-  const { vendorId } = useLocalSearchParams<{ vendorId?: string }>();
+  const filter = useLocalSearchParams<{ vendorId?: string; storeId?: string }>();
   const [shown, setShown] = useState<ListName>('Awaiting invoice');
   const Shown = lists[shown];
   const options = (Object.keys(lists) as ListName[]).map((value) => ({ value, label: t(value) }));
@@ -24,7 +24,7 @@ export default function InvoicesScreen() {
       <View className="border-b border-rule px-4 py-3 md:px-6">
         <ChipGroup label={t('Show')} options={options} value={shown} onChange={setShown} />
       </View>
-      <Shown vendorId={vendorId} />
+      <Shown {...filter} />
     </Screen>
   );
 }

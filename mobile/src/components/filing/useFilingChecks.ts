@@ -57,14 +57,15 @@ function usePurchaseChecks({ range, showsPurchases }: ReturnView): Check[] | und
   if (!showsPurchases) return [];
   if (!data) return undefined;
   return [
-    data.awaitingInvoice > 0 && {
-      title: t('{{count}} deliveries await an invoice', {
-        count: data.awaitingInvoice,
-        defaultValue_one: '1 delivery awaits an invoice',
+    ...data.awaitingInvoice.map(({ id, name, count }) => ({
+      title: t('{{count}} deliveries await an invoice at {{name}}', {
+        count,
+        name,
+        defaultValue_one: '1 delivery awaits an invoice at {{name}}',
       }),
       subtitle: t('Their tax is counted as delivered. Enter the invoices that you have.'),
-      onPress: leadingTo('/invoices'),
-    },
+      onPress: leadingTo(`/invoices?storeId=${id}`),
+    })),
     data.duplicates > 0 && {
       title: t('{{count}} purchases may be entered twice', {
         count: data.duplicates,

@@ -25,14 +25,18 @@ import { startInvoice } from './start-invoice';
 interface AwaitingProps {
   list: typeof listAwaitingInvoice;
   vendorId?: string;
+  storeId?: string;
   empty: ReactNode;
   /** The button for the ticked rows, which are all one vendor's. */
   renderAction: (ids: string[], vendorId: string) => ReactNode;
 }
 
-function Awaiting({ list, vendorId, empty, renderAction }: AwaitingProps) {
+function Awaiting({ list, vendorId, storeId, empty, renderAction }: AwaitingProps) {
   const { money } = useShop().formats;
-  const query = usePagedQuery<AwaitingFilter, AwaitingPaper>(list, { vendorId });
+  const query = usePagedQuery<AwaitingFilter, AwaitingPaper>(list, {
+    vendorId,
+    storeIds: storeId ? [storeId] : undefined,
+  });
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   const ticked = query.data?.filter(({ id }) => tickedIds.includes(id)) ?? [];
   const ids = ticked.map(({ id }) => id);
@@ -69,11 +73,12 @@ function Awaiting({ list, vendorId, empty, renderAction }: AwaitingProps) {
   );
 }
 
-export function AwaitingInvoice({ vendorId }: { vendorId?: string }) {
+export function AwaitingInvoice({ vendorId, storeId }: Pick<AwaitingProps, 'vendorId' | 'storeId'>) {
   const { t } = useTranslation();
   return (
     <Awaiting
       list={listAwaitingInvoice}
+      storeId={storeId}
       vendorId={vendorId}
       renderAction={(ids) => <Button large label={t('Enter invoice')} onPress={() => startInvoice(ids)} />}
       empty={

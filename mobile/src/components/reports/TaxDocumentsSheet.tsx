@@ -7,6 +7,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openDocument } from '@/components/purchasing/open-document';
 import { Loaded } from '@/components/shared/Loaded';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -22,23 +23,16 @@ import type { OpenedFigures } from './opened-figures';
 
 const PAGE = 40;
 
-const screens = {
-  sale: 'sales',
-  refund: 'sales',
-  delivery: 'orders',
-  vendorReturn: 'orders',
-  invoice: 'invoices',
-  charge: 'bills',
-  creditNote: 'bills',
-  expense: 'expenses',
-  missing: null,
-} as const satisfies Record<ReportedDocument['kind'], string | null>;
+function open({ kind, shownIn: id }: ReportedDocument) {
+  if (kind === 'sale' || kind === 'refund') router.push(`/sales/${id}`);
+  else if (kind === 'expense') router.push(`/expenses/${id}`);
+  else if (kind !== 'missing') openDocument({ id, type: kind });
+}
 
 function DocumentRow({ document }: { document: TracedDocument }) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
-  const { kind, shownIn, day, number, party, invoiceNumber, isAdjustment, base, tax } = document;
-  const screen = screens[kind];
+  const { kind, day, number, party, invoiceNumber, isAdjustment, base, tax } = document;
   return (
     <Row
       title={[party, invoiceNumber || number].filter(Boolean).join(' · ') || taxDocumentName(kind, t)}
@@ -46,7 +40,7 @@ function DocumentRow({ document }: { document: TracedDocument }) {
       badges={isAdjustment && <Badge tone="warning" label={t('Adjustment')} />}
       figure={money(base)}
       caption={t('Tax {{amount}}', { amount: money(tax) })}
-      onPress={screen ? () => router.push(`/${screen}/${shownIn}`) : undefined}
+      onPress={kind === 'missing' ? undefined : () => open(document)}
     />
   );
 }
