@@ -11,6 +11,7 @@ import { settingsSections } from '@/constants/screens';
 export default function Settings() {
   const { t } = useTranslation();
   return (
+    <Screen title={t('Settings')} back="/menu" width="list" actions={<AddTablet />}>
       <StorageNotice />
       {settingsSections.map((section) => (
         <MenuSection key={section.title} {...section} />
