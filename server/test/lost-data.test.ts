@@ -92,6 +92,10 @@ describe('a server that is lost with no backup', () => {
       await sell(tablet);
     }
 
+    const refresh = { refreshToken: owner.till.session.refreshToken };
+    const asReleased = { 'x-point-sale-protocol': '1' };
+    expect((await call(shop.server().url, 'POST', '/auth/refresh', refresh, asReleased)).status).toBe(426);
+
     const account = newCredentials();
     const form = { ...account, code: await codeFor(empty) };
     const ownerThere = { ...manager, userId: owner.userId };

@@ -23,8 +23,16 @@ export const envelope = z.object({
   data: z.custom<object>((data) => typeof data === 'object' && data !== null, 'That is not valid.'),
 });
 
-/** Checked first, because a list's own schema lists the faults of every line before it counts them. */
+const FEW_LINES = 10;
 const countedLines = z.object({ lines: field.atMostOneDocument(z.array(z.unknown())).optional() });
+
+/** A schema lists every fault of every line, which takes seconds for a thousand bad ones. This stops at the first. */
+function refuseBadLinesQuickly(schema: z.ZodType, data: object): void {
+  const { lines = [] } = field.parseOrRefuse(countedLines, data);
+  if (lines.length <= FEW_LINES || z.validate(schema, data)) return;
+  const bad = lines.findIndex((line) => !z.validate(schema, { ...data, lines: [line] }));
+  if (bad >= 0) field.parseOrRefuse(schema, { ...data, lines: lines.slice(0, bad + 1) });
+}
 
 const editSchemas = new Map<DefinitionKind, z.ZodType<object>>();
 
@@ -58,6 +66,6 @@ export function parseChange(value: unknown): LoggedChange {
   const change = field.parseOrRefuse(envelope, value) as LoggedChange;
   if (isDefinition(change)) return Object.assign(change, { data: parseDefinition(change) });
   if (change.edit) throw new Refusal('invalid', 'That record cannot be edited.');
-  field.parseOrRefuse(countedLines, change.data);
+  refuseBadLinesQuickly(rulesOf(change.kind).schema, change.data);
   return Object.assign(change, { data: field.parseOrRefuse(rulesOf(change.kind).schema, change.data) });
 }

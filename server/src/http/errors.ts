@@ -1,4 +1,4 @@
-import type { ServerFault } from '@point-sale/core/sync/api';
+import { PROTOCOL_HEADER, type ServerFault } from '@point-sale/core/sync/api';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 import { isDiskFull } from '../operating/disk';
 
@@ -52,6 +52,9 @@ function messageOf(error: FastifyError, { routeOptions }: FastifyRequest): strin
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (isDiskFull(error)) request.log.error({ err: error }, 'the disk is full, so nothing can be saved');
   const named = isDiskFull(error) ? serverFaults.serverFull() : error;
+  // On a 401, a tablet of version 0.1 would sign out, and could then never refill this server.
+  if (named instanceof NamedFault && named.statusCode === 401 && request.headers[PROTOCOL_HEADER] === '1')
+    return reply.code(426).send({ message: 'Update the app on this tablet to sync again.' });
   if (named instanceof NamedFault)
     return reply.code(named.statusCode).send({ message: named.message, fault: named.fault });
 
