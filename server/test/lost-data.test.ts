@@ -127,8 +127,8 @@ describe('a server that is lost with no backup', () => {
     await expect(codeFor(empty, 'bank.example.com')).rejects.toThrow('is not a name like');
 
     const { dataDir, databaseUrl } = server().config;
-    await expect(codeFor({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl }, identity.name)).rejects.toThrow(
-      'has a business',
-    );
+    const inUse = { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
+    await codeFor(inUse, 'point-sale-000001');
+    await expect(codeFor(inUse, identity.name)).rejects.toThrow('has a business');
   });
 });
