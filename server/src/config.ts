@@ -19,7 +19,8 @@ export interface Config {
   tls: { certFile: string; keyFile: string } | null;
   /** Addresses of the proxies whose X-Forwarded-For is believed. */
   trustedProxies: string[];
-  signUpOpen: boolean;
+  /** Who may create a business. `first` closes once there is one. */
+  signUp: 'open' | 'closed' | 'first';
   /** For each address other than loopback. */
   signInsPerMinute: number;
   /** 0 turns daily backups off. */
@@ -55,7 +56,7 @@ const environment = z
       .transform((list) => list.split(/\s*,\s*/))
       .pipe(z.array(address))
       .default([]),
-    SIGN_UP: z.enum(['open', 'closed'], 'must be open or closed').default('open'),
+    SIGN_UP: z.enum(['open', 'closed'], 'must be open or closed').optional(),
     SIGN_INS_PER_MINUTE: wholeNumber(1, 1_000_000).default(60),
     BACKUPS_KEPT: wholeNumber(0, 10_000).default(14),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
@@ -83,7 +84,7 @@ export function readConfig(env: Record<string, string | undefined>, { lan = fals
     databaseUrl: data.DATABASE_URL ?? null,
     tls: data.TLS_CERT && data.TLS_KEY ? { certFile: data.TLS_CERT, keyFile: data.TLS_KEY } : null,
     trustedProxies: data.TRUST_PROXY,
-    signUpOpen: data.SIGN_UP === 'open',
+    signUp: data.SIGN_UP ?? 'first',
     signInsPerMinute: data.SIGN_INS_PER_MINUTE,
     backupsKept: data.BACKUPS_KEPT,
     logLevel: data.LOG_LEVEL,

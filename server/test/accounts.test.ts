@@ -4,7 +4,7 @@ import { PROTOCOL_HEADER } from '@point-sale/core/sync/api';
 import { MINUTE } from '@point-sale/core/time/days';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { call, newBusiness, newCredentials, SHOP, signIn, tabletAt } from './support/client';
-import { newServer } from './support/storage';
+import { configOf, newEnvironment, newServer, serve } from './support/storage';
 
 let url;
 let now = Date.parse('2027-03-01T10:00:00Z');
@@ -39,11 +39,14 @@ describe('signing in', () => {
     }
   });
 
-  test('a closed server takes no new business', async () => {
-    const closed = await newServer({ signUpOpen: false });
-    expect(await statusOf(call(closed.url, 'POST', '/auth/register', { ...SHOP, ...newCredentials() }))).toBe(
-      403,
-    );
+  test.each([
+    ['', [200, 403, 403]],
+    ['open', [200, 200, 200]],
+    ['closed', [403, 403, 403]],
+  ])('with SIGN_UP=%s, three sign-ups at once are answered %j', async (SIGN_UP, statuses) => {
+    const server = await serve(configOf({ ...(await newEnvironment()), SIGN_UP }));
+    const signUp = () => statusOf(call(server.url, 'POST', '/auth/register', { ...SHOP, ...newCredentials() }));
+    expect((await Promise.all(statuses.map(signUp))).sort()).toEqual(statuses);
   });
 
   test('wrong passwords lock one address out of one account for a while', async () => {

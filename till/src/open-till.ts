@@ -17,6 +17,7 @@ import { purchasingProjection } from './purchasing/projection';
 import { reportsProjection } from './reports/projection';
 import { salesProjection } from './sales/projection';
 import { stockProjection } from './stock/projection';
+import { openClock } from './sync/clock';
 import { readSession, removeSession, saveSession } from './sync/saved-session';
 import { salvage } from './syncing/salvage';
 import type { Session, Till } from './till';
@@ -46,24 +47,27 @@ async function openFile(
   repairs: number,
   onUpgrade?: OnUpgrade,
 ): Promise<Till> {
-  const till: Till = {
-    ...createNews(),
-    db: await connect(await device.openDatabase(databaseName(session.businessId, repairs)), device.onDamage),
-    projections,
-    attention: 'nobody',
-    device,
-    session,
-    currencyDigits: currencyDigits(session.currency),
-    // Ids that grow with time keep inserts at the end of each index.
-    newId: () => uuid({ msecs: device.now(), random: device.randomBytes(16) }),
-  };
+  const db = await connect(await device.openDatabase(databaseName(session.businessId, repairs)), device.onDamage);
   try {
-    await migrate(till.db);
+    await migrate(db);
+    const clock = await openClock(db, device);
+    const till: Till = {
+      ...createNews(),
+      db,
+      projections,
+      attention: 'nobody',
+      device,
+      clock,
+      session,
+      currencyDigits: currencyDigits(session.currency),
+      // Ids that grow with time keep inserts at the end of each index.
+      newId: () => uuid({ msecs: till.clock.now(), random: device.randomBytes(16) }),
+    };
     await bringUpToDate(till, onUpgrade);
     return till;
   } catch (error) {
     // It holds the file's lock, which the next try needs.
-    await till.db.destroy();
+    await db.destroy();
     throw error;
   }
 }

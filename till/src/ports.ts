@@ -26,7 +26,10 @@ export interface Device {
   /** How many more bytes the app may store. */
   freeBytes: () => Promise<number>;
   secrets: Secrets;
+  /** The clock that users can set. All but the till's own `clock` should ask that one. */
   now: () => number;
+  /** Whole milliseconds on a clock that nobody can set. It may stand still in sleep, and starts anew with the app. */
+  elapsed: () => number;
   randomBytes: (count: number) => Uint8Array;
   sha256Hex: (text: string) => Promise<string>;
   /** Connects once, without retrying. Returns the function that closes the stream. */

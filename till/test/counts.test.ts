@@ -1,8 +1,7 @@
 import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
 import { expect, test } from 'vitest';
-import { nodeDevice } from '../../tools/harness/node-device';
 import { ringUp } from '../../tools/harness/selling';
-import { syncAll } from '../../tools/harness/shop';
+import { backdate, syncAll } from '../../tools/harness/shop';
 import { readProduct } from '../src/catalog/product-queries';
 import { countStock } from '../src/stock/adjust';
 import { listMovements } from '../src/stock/movements';
@@ -25,7 +24,8 @@ async function shopWithStock(stock, { clockErrorOfB = 0 } = {}) {
   }
   if (stock > 0) await count(a, stock);
   await syncAll(a);
-  const b = await shop.addTablet(nodeDevice({ now: () => clock.now + clockErrorOfB }));
+  const b = await shop.addTablet();
+  backdate(b, () => clock.now + clockErrorOfB);
 
   /** Each row of the history is its reason, the figure counted and the difference, oldest first. */
   async function expectAfterSync(units, history) {

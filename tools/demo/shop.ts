@@ -9,8 +9,7 @@ import { saveStore, saveStoreSettings } from '@point-sale/till/business/stores';
 import type { Operator } from '@point-sale/till/operations/operator';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { createRate } from '@point-sale/till/tax/rates';
-import { nodeDevice } from '../harness/node-device';
-import { openShop } from '../harness/shop';
+import { backdate, openShop } from '../harness/shop';
 import { seededRandom } from '../simulate/random';
 import { seedCatalog } from './catalog';
 import { seedExpenses } from './expenses';
@@ -52,7 +51,8 @@ export async function seedDemoShop(url: string) {
     timeZone: TIME_ZONE,
     email: 'owner@example.com',
   };
-  const { owner, account } = await openShop(url, details, nodeDevice({ now: () => clock.now }));
+  const { owner, account } = await openShop(url, details);
+  backdate(owner, () => clock.now);
 
   await setOwnPin(owner, demoPins.Owner);
   await saveBusiness(owner, { taxNumber: 'GB 000 0000 00' });

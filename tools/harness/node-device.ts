@@ -47,12 +47,14 @@ interface Options {
   /** Without it the database is in memory. */
   dir?: string;
   now?: () => number;
+  /** Without it, time really passes whenever `now` moves. With it, `now` can be set wrong. */
+  elapsed?: () => number;
   /** The database never waits for the event loop, which a test on fake timers needs. */
   instant?: boolean;
 }
 
 /** A tablet under Node. */
-export function nodeDevice({ dir, now = Date.now, instant = false }: Options = {}): Device {
+export function nodeDevice({ dir, now = Date.now, elapsed = now, instant = false }: Options = {}): Device {
   const secrets = new Map<string, string>();
   return {
     openDatabase: async (name) => openSqlite(dir ? join(dir, name) : ':memory:', instant),
@@ -64,6 +66,7 @@ export function nodeDevice({ dir, now = Date.now, instant = false }: Options = {
       remove: async (key) => void secrets.delete(key),
     },
     now,
+    elapsed,
     randomBytes,
     sha256Hex: async (text) => createHash('sha256').update(text).digest('hex'),
     openStream,

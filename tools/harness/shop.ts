@@ -18,7 +18,7 @@ import { nodeDevice } from './node-device';
 export async function startScratchServer(config: Partial<Config> = {}): Promise<RunningServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'point-sale-'));
   const server = await startServer({
-    ...readConfig({ PORT: '0', DATA_DIR: dataDir }),
+    ...readConfig({ PORT: '0', DATA_DIR: dataDir, SIGN_UP: 'open' }),
     webDir: null,
     ...config,
   });
@@ -50,8 +50,13 @@ export async function openShop(url: string, details: Partial<RegisterRequest> = 
   return {
     account,
     owner: await operate(device, await registerBusiness(url, request)),
-    addTablet: (other = nodeDevice({ now: device.now })) => signInTablet(url, account, other),
+    addTablet: (other = nodeDevice({ now: device.now, elapsed: device.elapsed })) => signInTablet(url, account, other),
   };
+}
+
+/** For making a shop's past: the till goes by `now`, whatever the server's clock says. */
+export function backdate({ till }: Operator, now: () => number): void {
+  till.clock = { ...till.clock, now };
 }
 
 /** Until each tablet has what the others had. */

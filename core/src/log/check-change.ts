@@ -3,7 +3,7 @@ import { LATEST_CLOCK, parseOrRefuse } from '../fields';
 import { Refusal } from '../refusal';
 import { compareChanges, type Change, type LoggedChange } from './changes';
 import { conflict, inAnotherStore, targetMissing, type CheckContext } from './check-kit';
-import { nextStamp } from './edits';
+import { stampFollowed } from './edits';
 import { isDefinition, rulesOf } from './kinds';
 import { fieldsSetBy, findRecord, mergeEdits, versionsOf } from './merge';
 
@@ -26,7 +26,7 @@ function asWhole(change: LoggedChange, earlier: readonly Change[]): Change {
 export function checkChange(change: LoggedChange, context: CheckContext): Change {
   const { earlier } = context;
   if (!isInItsStore(change, earlier)) throw inAnotherStore();
-  if (isDefinition(change) && change.stamp > LATEST_CLOCK && change.stamp > nextStamp(change, earlier))
+  if (isDefinition(change) && change.stamp > LATEST_CLOCK && change.stamp > stampFollowed(change, earlier) + 1)
     throw new Refusal('invalid', 'That change is dated too far ahead.');
   const whole = asWhole(change, earlier);
   rulesOf(change.kind).check?.(whole, context);

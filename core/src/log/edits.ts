@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { stampAfter } from '../time/clocks';
 import type { Change, DataOf, DefinitionKind, LoggedChange } from './changes';
 import { definitionRules, isDefinition } from './kinds';
 import { fieldsSetBy, findRecord, versionsOf } from './merge';
@@ -27,20 +28,20 @@ export function editBetween<Kind extends DefinitionKind>(
 }
 
 /**
- * The least stamp that puts a new change after what it follows, whatever the clock says. A fact follows
+ * The stamp that a new change must come after, whatever the clock says. A fact follows
  * its whole subject; an edit follows only the changes that set one of its fields.
  */
-export function nextStamp(change: LoggedChange, earlier: readonly Change[]): number {
-  if (!isDefinition(change)) return (earlier.at(-1)?.stamp ?? 0) + 1;
+export function stampFollowed(change: LoggedChange, earlier: readonly Change[]): number {
+  if (!isDefinition(change)) return earlier.at(-1)?.stamp ?? 0;
   const replaced = versionsOf(findRecord(earlier, change)).findLast((version) =>
     fieldsSetBy(version).some((field) => field in change.data),
   );
-  return (replaced?.stamp ?? 0) + 1;
+  return replaced?.stamp ?? 0;
 }
 
 /** Gives a change that was just made its place after the `earlier` ones of its subject. */
 export function placeAfter(change: LoggedChange, earlier: readonly Change[]): LoggedChange {
-  const placed = { ...change, stamp: Math.max(change.at, nextStamp(change, earlier)) };
+  const placed = { ...change, stamp: stampAfter(change.at, stampFollowed(change, earlier)) };
   if (!placed.edit) return placed;
   const creation = versionsOf(findRecord(earlier, change)).find(({ edit }) => !edit);
   return {

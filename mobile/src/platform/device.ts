@@ -31,6 +31,7 @@ export const device: Device = {
   openStream,
   secrets,
   now: () => Date.now(),
+  elapsed: () => Math.floor(performance.now()),
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   sha256Hex: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
 };

@@ -3,7 +3,9 @@ import type { RegisterRequest } from '@point-sale/core/access/api';
 import type { User } from '@point-sale/core/access/schemas';
 import { suggestStoreCode } from '@point-sale/core/business/numbering';
 import type { Change } from '@point-sale/core/log/changes';
+import type { Config } from '../config';
 import { inScope } from '../database/engine';
+import type { Database } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
 import { newLogEpoch } from '../sync/cursor';
@@ -48,8 +50,22 @@ function foundingChanges(request: RegisterRequest, businessId: string, owner: Us
   ];
 }
 
+async function requireSignUpOpen(db: Database, { signUp }: Config) {
+  if (signUp === 'open') return;
+  if (signUp === 'closed' || (await db.selectFrom('businesses').select('id').limit(1).executeTakeFirst())) {
+    throw new HttpError(
+      403,
+      'This server is not taking new businesses. Go back and sign in, or have it started with SIGN_UP=open.',
+    );
+  }
+}
+
+/** Holds a row that every server has until the commit, so that only one of two sign-ups at once is the first. */
+const awaitOtherSignUps = (trx: Database) =>
+  trx.updateTable('serverSettings').set({ key: 'signingKey' }).where('key', '=', 'signingKey').execute();
+
 export async function registerBusiness({ engine, config }: Services, request: RegisterRequest) {
-  if (!config.signUpOpen) throw new HttpError(403, 'This server is not taking new businesses.');
+  await requireSignUpOpen(engine.db, config);
   const passwordHash = await hashPassword(request.password);
   const businessId = randomUUID();
   const owner: User = {
@@ -61,6 +77,8 @@ export async function registerBusiness({ engine, config }: Services, request: Re
   };
 
   return inScope(engine, { businessId, accountId: null }, async (trx) => {
+    await awaitOtherSignUps(trx);
+    await requireSignUpOpen(trx, config);
     await trx
       .insertInto('businesses')
       .values({

@@ -28,7 +28,7 @@ Settings, from the environment:
   DATABASE_URL           Use PostgreSQL in place of the embedded database
   TLS_CERT, TLS_KEY      PEM files for HTTPS
   TRUST_PROXY            Addresses of reverse proxies, separated by commas
-  SIGN_UP                open or closed (open)
+  SIGN_UP                open or closed (open until the first business exists)
   SIGN_INS_PER_MINUTE    Sign-ins and sign-ups allowed from one address (60)
   BACKUPS_KEPT           Daily backups of the embedded database to keep (14); 0 for none
   LOG_LEVEL              silent, error, warn, info or debug (warn)`;

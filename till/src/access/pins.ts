@@ -65,7 +65,7 @@ export const hasPin = async (till: Till, userId: string) =>
 /** Milliseconds until the user may try again; 0 if they may now. */
 async function lockoutLeft(till: Till, userId: string, db: Database): Promise<number> {
   const attempts = await attemptsOf(userId).read(db);
-  const now = till.device.now();
+  const now = till.clock.steady();
   if (!attempts || attempts.lockedUntil <= now + LOCKOUT)
     return Math.max((attempts?.lockedUntil ?? 0) - now, 0);
   // The clock was set back. Start the wait again rather than lock the user out for days.
@@ -93,7 +93,7 @@ export async function verifyPin(till: Till, userId: string, pin: string): Promis
       await attempts.write(db, { wrong, lockedUntil: 0 });
       return new Refusal('wrongPin', 'Wrong PIN. Tries left: {{left}}.', { left: TRIES - wrong });
     }
-    await attempts.write(db, { wrong: 0, lockedUntil: till.device.now() + LOCKOUT });
+    await attempts.write(db, { wrong: 0, lockedUntil: till.clock.steady() + LOCKOUT });
     return lockedOut(LOCKOUT);
   });
   if (refusal) throw refusal;

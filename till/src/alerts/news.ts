@@ -44,7 +44,7 @@ async function markTold(till: Till, rows: Untold[]) {
   // The severity that was read, not the present one: a sale may have come in between.
   await inSlices(till, rows, async (trx, slice) => {
     await sql`update stockAlerts
-      set told = value ->> 1, crossedAt = case when value ->> 1 > told then ${till.device.now()} else crossedAt end
+      set told = value ->> 1, crossedAt = case when value ->> 1 > told then ${till.clock.now()} else crossedAt end
       from json_each(${JSON.stringify(slice)}) where productId = value ->> 0`.execute(trx);
   });
 }

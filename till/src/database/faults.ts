@@ -21,3 +21,8 @@ export function nameFault(error: unknown): unknown {
     return new DatabaseDamaged();
   return /disk is full|disk I\/O|quota|no space/i.test(String(error)) ? new StorageFull() : error;
 }
+
+/** For `catch`, after a write that the till can go on without. */
+export function ignoreFullStorage(error: unknown): void {
+  if (!(error instanceof StorageFull)) throw error;
+}

@@ -3,7 +3,7 @@ import { memberAfter, type Member } from '@point-sale/core/access/permissions';
 import type { User } from '@point-sale/core/access/schemas';
 import { byId } from '@point-sale/core/collections';
 import { addToSubjects, earlierThan } from '@point-sale/core/log/by-subject';
-import { ofKind, type LoggedChange } from '@point-sale/core/log/changes';
+import type { LoggedChange } from '@point-sale/core/log/changes';
 import { checkChange } from '@point-sale/core/log/check-change';
 import { placeAfter } from '@point-sale/core/log/edits';
 import { subjectsOf } from '@point-sale/core/log/kinds';
@@ -11,7 +11,6 @@ import { mergeEdits } from '@point-sale/core/log/merge';
 import { requireSendable } from '@point-sale/core/sync/size';
 import type { Database } from '../database/tables';
 import { applyChanges, readLogged } from '../log/changes';
-import { noteSaleTime } from '../sync/clock';
 import type { Till } from '../till';
 
 /** Stamps and checks changes as the server will, applies them and leaves them in the outbox. */
@@ -38,7 +37,5 @@ export async function commitChanges(
     return change;
   });
   await applyChanges(db, changes, 'pending', till, held);
-
-  const sale = ofKind(changes, 'sale').at(-1);
-  if (sale) await noteSaleTime(db, sale.at);
+  await till.clock.save(db);
 }

@@ -23,7 +23,7 @@ export async function readWorkplace({ till, userId, storeId }: Operator, db = ti
   const account = records.user.find(({ id }) => id === till.session.accountId);
   if (!business || !store || !user || !account) throw notAllowed();
 
-  const now = till.device.now();
+  const now = till.clock.now();
   const can = (permission: Permission, inStore = storeId) =>
     may(user, permission, inStore) && may(account, permission, inStore);
   return {

@@ -1,8 +1,9 @@
-import { LAST_INSTANT, parseOrRefuse } from '@point-sale/core/fields';
+import { parseOrRefuse } from '@point-sale/core/fields';
 import type { ChangeKind, DataOf, DefinitionKind, LoggedChange } from '@point-sale/core/log/changes';
 import { changedFields, editBetween } from '@point-sale/core/log/edits';
 import { kinds, rulesOf } from '@point-sale/core/log/kinds';
 import { parseChange } from '@point-sale/core/log/parse';
+import { stampAfter } from '@point-sale/core/time/clocks';
 import type { Database } from '../database/tables';
 import { inSlices } from '../log/slices';
 import { rememberNumbers, takeNumber } from '../sync/numbers';
@@ -49,7 +50,7 @@ async function writeWithin<T>(db: Database, operator: Operator, work: Work<T>) {
     const home = kinds[content.kind].scope === 'business' ? null : (options.storeId ?? storeId);
     const productStamps = [...after]
       .filter(([, instant]) => instant >= at)
-      .map(([productId, instant]) => ({ productId, stamp: Math.min(instant + 1, LAST_INSTANT) }));
+      .map(([productId, instant]) => ({ productId, stamp: stampAfter(at, instant) }));
     const envelope = { id, storeId: home, tabletId, actorId: userId, approverId, at, stamp: at };
     changes.push(
       parseChange({ ...envelope, ...(productStamps.length > 0 && { productStamps }), ...content }),

@@ -8,7 +8,7 @@ import type { Operator } from '../operations/operator';
 export const storedCart = (storeId: string) => localValue<Cart>(`cart:${storeId}`);
 const heldCarts = (storeId: string) => localValue<HeldCart[]>(`heldCarts:${storeId}`);
 
-export const newCart = ({ till }: Operator) => emptyCart(till.newId(), till.device.now());
+export const newCart = ({ till }: Operator) => emptyCart(till.newId(), till.clock.now());
 
 /** Release 0.1.0 kept no amounts with an approval, so its discounts are asked for again. */
 const fromRelease = (cart: Cart): Cart => ({

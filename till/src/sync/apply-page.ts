@@ -8,14 +8,8 @@ import { applyChanges, markRestored } from '../log/changes';
 import { inSlices } from '../log/slices';
 import { noteNumbersUsed } from './numbers';
 import { writeLastCursor, writePullProgress, type PullProgress } from './pull-progress';
-import { confirmClock } from './clock';
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import type { Round } from './round';
-
-export interface Fetched {
-  page: PullAnswer;
-  clockError: number;
-}
 
 function progressAfter(before: PullProgress, page: PullAnswer, now: number): PullProgress {
   const { cursor, storeIds, remaining, restart, changes } = page;
@@ -45,10 +39,9 @@ async function withoutHeld(trx: Database, changes: LoggedChange[]): Promise<Logg
   return changes.filter((change) => held.get(change.id)?.body !== toStoredText(change));
 }
 
-export async function applyPage(round: Round, before: PullProgress, { page, clockError }: Fetched) {
+export async function applyPage(round: Round, before: PullProgress, page: PullAnswer) {
   const { till, db } = round;
-  const now = till.device.now();
-  const progress = progressAfter(before, page, now);
+  const progress = progressAfter(before, page, till.clock.now());
   const mayRepeat = page.changes.length > 0 && (progress.recovering || (await hasUnrestored(db)));
 
   const arrived = page.changes.map(fromStored);
@@ -60,7 +53,7 @@ export async function applyPage(round: Round, before: PullProgress, { page, cloc
     await writeLastCursor(trx, page.cursor);
     if (!isLast) return;
     await writePullProgress(trx, progress);
-    if (page.remaining === 0) await confirmClock(trx, clockError, now);
+    await till.clock.save(trx);
   }
 
   const { restart } = page;
@@ -75,6 +68,6 @@ export async function applyPage(round: Round, before: PullProgress, { page, cloc
   }
   if (restart || page.changes.length > 0 || before.remaining > 0)
     round.noteChanges({ quietly: before.syncedAt === null });
-  round.onPage?.(page, progress, clockError);
+  round.onPage?.(page, progress);
   return progress;
 }

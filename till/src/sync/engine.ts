@@ -4,7 +4,6 @@ import type { Till } from '../till';
 import { backoffDelay } from './backoff';
 import { requireCurrentServer } from './protocol';
 import { readPullProgress } from './pull-progress';
-import { checkClock } from './clock';
 import { passOver } from './http';
 import { watchServer } from './live-updates';
 import { countUnsynced } from './outbox';
@@ -50,10 +49,9 @@ export function startSync(till: Till) {
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function readStatus() {
-    const clockWarning = await checkClock(db, status.getState().clockError, till.device.now());
     const progress = await readPullProgress(db);
     const unrestored = progress.recovering ? 0 : await countUnrestored(db);
-    status.setState({ clockWarning, unrestored, ...statusAt(progress), ...(await countUnsynced(db)) });
+    status.setState({ unrestored, ...statusAt(progress), ...(await countUnsynced(db)), ...till.clock.status() });
   }
   const refreshStatus = () =>
     readStatus().catch((error: unknown) => status.setState({ connection: 'error', error }));
@@ -71,8 +69,8 @@ export function startSync(till: Till) {
           failures = 0;
           status.setState({ connection: 'online' });
         },
-        onPage: ({ failedElsewhere }, progress, clockError) =>
-          status.setState({ connection: 'online', failedElsewhere, clockError, ...statusAt(progress) }),
+        onPage: ({ failedElsewhere }, progress) =>
+          status.setState({ connection: 'online', failedElsewhere, ...statusAt(progress), ...till.clock.status() }),
       });
       failures = 0;
       live.serverAnswered(wasFailing);

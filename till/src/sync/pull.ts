@@ -1,8 +1,8 @@
 import { LIMITS } from '@point-sale/core/limits';
-import { pullAnswer } from '@point-sale/core/sync/api';
+import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { applyPage, type Fetched } from './apply-page';
+import { applyPage } from './apply-page';
 import { countUnsynced } from './outbox';
 import { readLastCursor, readPullProgress, type PullProgress } from './pull-progress';
 import { together, type Round } from './round';
@@ -24,20 +24,22 @@ async function holdsAsSynced(db: Database, ids: string[]): Promise<boolean> {
 
 /** Pulls to the end of the log, fetching each page while the one before is applied. */
 export async function pullChanges(round: Round): Promise<PullProgress> {
+  const { till } = round;
   const { failed } = await countUnsynced(round.db);
   let calls = 0;
 
-  async function fetchPage(since: string, seen = '', own = false): Promise<Fetched> {
+  async function fetchPage(since: string, seen = '', own = false): Promise<PullAnswer> {
     const params = { since, seen, limit: round.callSize(calls++, LIMITS.changesPerPull), failed, own };
+    const askedAt = till.clock.now();
     const page = await round.call({ url: '/sync/pull', params }, pullAnswer);
-    const fetched = { page, clockError: round.till.device.now() - page.serverTime };
-    return own || (await holdsAsSynced(round.db, page.ownIds)) ? fetched : fetchPage(since, seen, true);
+    if (till.clock.hear(page.serverTime, askedAt)) till.announce('sync', 'setUp');
+    return own || (await holdsAsSynced(round.db, page.ownIds)) ? page : fetchPage(since, seen, true);
   }
 
   let progress = await readPullProgress(round.db);
-  let next: Fetched | null = await fetchPage(progress.cursor, await readLastCursor(round.db));
+  let next: PullAnswer | null = await fetchPage(progress.cursor, await readLastCursor(round.db));
   while (next) {
-    const fetching: Promise<Fetched> | null = next.page.remaining > 0 ? fetchPage(next.page.cursor) : null;
+    const fetching: Promise<PullAnswer> | null = next.remaining > 0 ? fetchPage(next.cursor) : null;
     [progress, next] = await together(applyPage(round, progress, next), fetching);
   }
   return progress;

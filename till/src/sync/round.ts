@@ -13,7 +13,7 @@ const CALL = { first: 100, growth: 4 };
 
 export interface RoundOptions {
   signal?: AbortSignal;
-  onPage?: (page: PullAnswer, progress: PullProgress, clockError: number) => void;
+  onPage?: (page: PullAnswer, progress: PullProgress) => void;
   /** Something was settled or received, even if the round fails later. */
   onProgress?: () => void;
 }

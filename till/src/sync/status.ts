@@ -1,10 +1,10 @@
 import { StorageFull } from '../database/faults';
-import type { ClockWarning } from './clock';
+import type { ClockStatus } from '../till';
 import { Outage, ServerRefusal } from './http';
 import { ServerOutdated } from './protocol';
 import type { PullProgress } from './pull-progress';
 
-export interface SyncStatus {
+export interface SyncStatus extends ClockStatus {
   connection:
     | 'connecting'
     | 'online'
@@ -35,9 +35,6 @@ export interface SyncStatus {
   photoError: unknown;
   lowOnSpace: boolean;
   lastSyncAt: number | null;
-  /** How far this tablet's clock is ahead of the server's. */
-  clockError: number;
-  clockWarning: ClockWarning | null;
 }
 
 export const statusAtStart: SyncStatus = {
@@ -54,7 +51,7 @@ export const statusAtStart: SyncStatus = {
   photoError: null,
   lowOnSpace: false,
   lastSyncAt: null,
-  clockError: 0,
+  serverClockError: 0,
   clockWarning: null,
 };
 

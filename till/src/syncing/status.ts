@@ -3,7 +3,6 @@
 export { nameFault } from '../database/faults';
 export { topics, type Topic } from '../log/news';
 export { setAttention } from '../log/slices';
-export type { ClockWarning } from '../sync/clock';
 export { startSync, type SyncEngine } from '../sync/engine';
 export { countUnsynced } from '../sync/outbox';
 export { hasFinishedFirstSync } from '../sync/pull-progress';

@@ -127,7 +127,7 @@ export function fakeServer() {
   /** The owner at a tablet that is signed in and has not synced yet. */
   async function addTablet(now = () => Date.now()) {
     const till = await adoptSession(
-      { ...nodeDevice({ now, instant: true }), openStream },
+      { ...nodeDevice({ now, elapsed: () => Date.now(), instant: true }), openStream },
       {
         serverUrl: route.url,
         email: 'owner@example.com',

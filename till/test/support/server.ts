@@ -2,15 +2,18 @@ import { afterAll, beforeAll } from 'vitest';
 import { nodeDevice } from '../../../tools/harness/node-device';
 import { openShop, startScratchServer } from '../../../tools/harness/shop';
 
-/** One real server for a test file. Each `newShop()` is a fresh business whose tablets share `clock`. */
+const START = Date.parse('2027-03-01T10:00:00Z');
+
+/** One real server for a test file. Each `newShop()` is a fresh business, and starts the `clock` of server and tablets anew. */
 export function realServer() {
   let server;
-  beforeAll(async () => void (server = await startScratchServer()));
+  const clock = { now: START, serverError: 0 };
+  beforeAll(async () => void (server = await startScratchServer({ now: () => clock.now + clock.serverError })));
   afterAll(() => server.close());
   return {
     url: () => server.url,
     async newShop(details = {}) {
-      const clock = { now: Date.parse('2027-03-01T10:00:00Z') };
+      Object.assign(clock, { now: START, serverError: 0 });
       return { clock, ...(await openShop(server.url, details, nodeDevice({ now: () => clock.now }))) };
     },
   };

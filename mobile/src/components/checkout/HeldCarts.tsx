@@ -22,7 +22,7 @@ import { inTurn } from './in-turn';
 import { confirmHandBack } from './removing';
 import { useScanning } from './useScanning';
 
-const holdBy = ({ userId, till }: Operator): Hold => ({ heldBy: userId, heldAt: till.device.now() });
+const holdBy = ({ userId, till }: Operator): Hold => ({ heldBy: userId, heldAt: till.clock.now() });
 
 export const HoldButton = memo(function HoldButton() {
   const { t } = useTranslation();
