@@ -1,5 +1,6 @@
 import { currencyDigits } from '@point-sale/core/money/currency';
 import { v7 as uuid } from 'uuid';
+import { hasPin } from './access/pins';
 import { alertsProjection } from './alerts/projection';
 import { catalogProjection } from './catalog/projection';
 import { connect, connectAsItIs } from './database/connect';
@@ -18,6 +19,7 @@ import { reportsProjection } from './reports/projection';
 import { salesProjection } from './sales/projection';
 import { stockProjection } from './stock/projection';
 import { openClock } from './sync/clock';
+import { readPullProgress, writePullProgress } from './sync/pull-progress';
 import { readSession, removeSession, saveSession } from './sync/saved-session';
 import { salvage } from './syncing/salvage';
 import type { Session, Till } from './till';
@@ -47,7 +49,10 @@ async function openFile(
   repairs: number,
   onUpgrade?: OnUpgrade,
 ): Promise<Till> {
-  const db = await connect(await device.openDatabase(databaseName(session.businessId, repairs)), device.onDamage);
+  const db = await connect(
+    await device.openDatabase(databaseName(session.businessId, repairs)),
+    device.onDamage,
+  );
   try {
     await migrate(db);
     const clock = await openClock(db, device);
@@ -81,6 +86,9 @@ export async function adoptSession(device: Device, session: Session, onUpgrade?:
   await saveSession(device, session);
   const till = await openTill(device, session, onUpgrade);
   await signedInAs.write(till.db, session.tabletId);
+  // Until a sync has finished, a PIN that is not here may only not have arrived.
+  if (!(await hasPin(till, session.accountId)))
+    await writePullProgress(till.db, { ...(await readPullProgress(till.db)), syncedAt: null });
   return till;
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import * as field from '../fields';
 import { currencyCode } from '../money/currency';
 import { isTimeZone } from '../time/days';
+import { userPin } from './schemas';
 
 const ENTER_EMAIL = 'Enter an e-mail address.';
 export const email = z.string().trim().toLowerCase().max(254, ENTER_EMAIL).pipe(z.email(ENTER_EMAIL));
@@ -45,11 +46,39 @@ export const signInAnswer = tokens.extend({
 });
 export type SignInAnswer = z.infer<typeof signInAnswer>;
 
-/** `password` is always the caller's own, asked for again. */
-export const setAccountRequest = z.object({ userId: field.id, email, newPassword, password: typedPassword });
+/** `password` is the caller's own, asked for again. */
+export const changePasswordRequest = z.object({
+  newPassword,
+  password: typedPassword,
+  /** Sign out the tablets that use the account, other than this one. */
+  signOutOthers: z.boolean().optional(),
+});
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequest>;
+export const setAccountRequest = changePasswordRequest.extend({ userId: field.id, email });
 export type SetAccountRequest = z.infer<typeof setAccountRequest>;
-export const changePasswordRequest = z.object({ newPassword, password: typedPassword });
-export const signOutTabletRequest = z.object({ tabletId: field.id, password: typedPassword });
+
+/** Here `password` is that user's. */
+export const userPassword = z.object({ userId: field.id, password: typedPassword });
+export type UserPassword = z.infer<typeof userPassword>;
+export const resetPinRequest = userPassword.extend(userPin.omit({ id: true }).shape);
+export type ResetPinRequest = z.infer<typeof resetPinRequest>;
+
+export const signOutTabletRequest = z.object({
+  tabletId: field.id,
+  password: typedPassword,
+  /** It also erases all but its unsent changes. */
+  lost: z.boolean().optional(),
+});
+export type SignOutTabletRequest = z.infer<typeof signOutTabletRequest>;
+/** PostgreSQL cannot store a NUL. */
+const storable = (text: z.ZodString) => text.overwrite((typed) => typed.replaceAll('\0', ''));
+export const nameTabletRequest = z.object({ tabletId: field.id, name: storable(field.name) });
+export const describeTabletRequest = z.object({
+  /** A secret that the device keeps from one sign-in to the next. */
+  deviceId: field.id,
+  model: storable(field.shortText),
+  storeId: field.id.nullable(),
+});
 
 export const accountsAnswer = z.object({
   accounts: z.array(z.object({ userId: field.id, email: z.string() })),

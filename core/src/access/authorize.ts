@@ -1,9 +1,19 @@
 import type { LoggedChange } from '../log/changes';
+import { conflict } from '../log/check-kit';
 import { rulesOf } from '../log/kinds';
 import { Refusal } from '../refusal';
 import { may, memberAfter, type Member, type Members } from './permissions';
 
 export const notAllowed = () => new Refusal('forbidden', 'Your role does not allow this in this store.');
+
+export const accountNotAllowed = () =>
+  new Refusal('forbidden', 'The account that this tablet is signed in with does not allow this.');
+
+/** A conflict, so that a tablet whose edit is refused goes back to having its owner. */
+export const lastOwnerWithSignIn = () =>
+  conflict('A business needs an active owner who can sign in. First give another owner a sign-in.');
+
+export const isActiveOwner = (member?: Member) => member?.role === 'owner' && member.active;
 
 function mayMake(member: Member | undefined, change: LoggedChange, members: Members): boolean {
   const rules = rulesOf(change.kind);
@@ -14,9 +24,7 @@ function mayMake(member: Member | undefined, change: LoggedChange, members: Memb
 function removesLastOwner(change: LoggedChange, members: Members): boolean {
   if (change.kind !== 'user') return false;
   const others = [...members.values()].filter((member) => member.id !== change.data.id);
-  return ![...others, memberAfter(change.data, members)].some(
-    (member) => member.role === 'owner' && member.active,
-  );
+  return ![...others, memberAfter(change.data, members)].some(isActiveOwner);
 }
 
 /** Both the tablet's account and the actor (or the approver) must be allowed to make the change. */
@@ -30,9 +38,7 @@ export function authorize(change: LoggedChange, accountId: string, members: Memb
       ? new Refusal('forbidden', 'The user who made this has been deactivated.')
       : notAllowed();
   }
-  if (!approves(accountId)) {
-    throw new Refusal('forbidden', 'The account that this tablet is signed in with does not allow this.');
-  }
+  if (!approves(accountId)) throw accountNotAllowed();
   if (removesLastOwner(change, members)) {
     throw new Refusal('lastOwner', 'A business needs at least one active owner.');
   }

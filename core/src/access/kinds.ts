@@ -1,7 +1,7 @@
 import type { KindTable } from '../log/kind';
 import { ownSubject } from '../log/subjects';
 import { mayManage, memberAfter } from './permissions';
-import { user, userPin } from './schemas';
+import { pinAlarm, tabletSignOut, user, userPin } from './schemas';
 
 export const accessKinds = {
   user: {
@@ -35,5 +35,36 @@ export const accessKinds = {
     check: null,
     products: null,
     summary: ({ id }) => ({ about: ownSubject('user', id) }),
+  },
+  pinAlarm: {
+    type: 'fact',
+    label: 'PIN warning',
+    schema: pinAlarm,
+    scope: 'store',
+    subject: 'itself',
+    target: null,
+    permission: 'approve',
+    check: null,
+    products: null,
+    ledger: null,
+    // Managers see the list of pending changes, which must not tell them whose PIN they hit on.
+    summary: () => ({}),
+  },
+  tabletSignOut: {
+    type: 'fact',
+    label: 'Sign-out',
+    schema: tabletSignOut,
+    scope: 'business',
+    subject: 'itself',
+    target: null,
+    permission: 'manageUsers',
+    mayMake(member, { data }, members) {
+      const account = members.get(data.accountId);
+      return account !== undefined && mayManage(member, account);
+    },
+    check: null,
+    products: null,
+    ledger: null,
+    summary: ({ accountId }) => ({ about: ownSubject('user', accountId) }),
   },
 } satisfies Partial<KindTable>;

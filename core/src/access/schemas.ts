@@ -28,3 +28,18 @@ export const pinDigits = z
   .string()
   .overwrite(asciiNumerals)
   .regex(/^\d{4,6}$/, 'Use 4 to 6 digits.');
+
+/** Someone was locked out by wrong PINs or, with `foundById`, tried to choose this user's PIN and was told it is taken. */
+export const pinAlarm = z.object({
+  userId: field.id,
+  /** Says which of the user's PINs it was. */
+  salt: userPin.shape.salt,
+  foundById: field.id.nullable(),
+  /** Of the tablet. */
+  letters: field.shortText,
+});
+export type PinAlarm = z.infer<typeof pinAlarm>;
+
+/** A tablet was signed out from afar. One that is `lost` also erases its copy of the shop. */
+export const tabletSignOut = z.object({ tabletId: field.id, accountId: field.id, lost: z.boolean() });
+export type TabletSignOut = z.infer<typeof tabletSignOut>;

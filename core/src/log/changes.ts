@@ -1,4 +1,4 @@
-import type { User, UserPin } from '../access/schemas';
+import type { PinAlarm, TabletSignOut, User, UserPin } from '../access/schemas';
 import type { Business, Store, StoreSettings } from '../business/schemas';
 import type { Category, Product } from '../catalog/schemas';
 import { compareText } from '../collections';
@@ -61,6 +61,8 @@ interface Facts {
   ledgerDigest: purchasing.LedgerDigest;
 
   withdrawal: Withdrawal;
+  pinAlarm: PinAlarm;
+  tabletSignOut: TabletSignOut;
 }
 
 export type DefinitionKind = keyof Definitions;

@@ -11,7 +11,12 @@ export const HEARTBEAT_INTERVAL = 20_000;
 export const serverFault = z.enum(['serverFull', 'unknownTablet', 'logChanged']);
 export type ServerFault = z.infer<typeof serverFault>;
 
-export const errorAnswer = z.object({ message: z.string(), fault: serverFault.optional() });
+export const errorAnswer = z.object({
+  message: z.string(),
+  fault: serverFault.optional(),
+  /** With a 401: an owner has marked this tablet as lost. */
+  lost: z.literal(true).optional(),
+});
 
 const cursor = z.string().max(300).default('');
 
@@ -55,6 +60,10 @@ export const tabletsAnswer = z.object({
       id: z.string(),
       letters: z.string(),
       accountId: z.string(),
+      /** What an owner has called it, or else its model. */
+      name: z.string().nullable().default(null),
+      /** The store that it works in. */
+      storeId: z.string().nullable().default(null),
       /** The stores that it receives; null for all. */
       storeIds: z.array(z.string()).nullable(),
       lastSyncAt: z.int().nullable(),

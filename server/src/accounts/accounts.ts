@@ -1,5 +1,7 @@
 import type { SetAccountRequest } from '@point-sale/core/access/api';
-import { mayManage } from '@point-sale/core/access/permissions';
+import { isActiveOwner, lastOwnerWithSignIn } from '@point-sale/core/access/authorize';
+import { mayManage, type Member, type Members } from '@point-sale/core/access/permissions';
+import type { LoggedChange } from '@point-sale/core/log/changes';
 import type { Database, Tables } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
@@ -30,16 +32,31 @@ export async function confirmPassword(
   { engine, checkPassword }: Services,
   { caller, ip }: { caller: Caller; ip: string },
   password: string,
+  userId = caller.accountId,
 ) {
   const account = await engine.db
     .selectFrom('accounts')
     .selectAll()
     .where('businessId', '=', caller.businessId)
-    .where('userId', '=', caller.accountId)
-    .executeTakeFirstOrThrow();
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!account)
+    throw new HttpError(400, 'This user has no sign-in. An owner can set their PIN in Users & roles.');
   if (!(await checkPassword({ ...account, address: ip, password })))
     throw new HttpError(403, 'Wrong password.');
   return account;
+}
+
+/** Returns a check of one user's edit, since owners who have only a PIN could never sign a tablet in. */
+export async function guardLastSignIn(db: Database, businessId: string, changes: LoggedChange[]) {
+  const accounts = changes.some(({ kind }) => kind === 'user')
+    ? await db.selectFrom('accounts').select('userId').where('businessId', '=', businessId).execute()
+    : [];
+  return (after: Member, members: Members) => {
+    const owners = accounts.filter(({ userId }) => isActiveOwner(members.get(userId)));
+    if (owners.length === 1 && owners[0]?.userId === after.id && !isActiveOwner(after))
+      throw lastOwnerWithSignIn();
+  };
 }
 
 export async function listAccounts(db: Database, { businessId, account }: Caller) {

@@ -1,7 +1,8 @@
 import type { LoginRequest } from '@point-sale/core/access/api';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
-import { enrolTablet, signOutTablet } from './tablets';
+import { retireTablet } from './sign-outs';
+import { enrolTablet } from './tablets';
 
 export async function logIn({ engine, checkPassword }: Services, request: LoginRequest, address: string) {
   const { email, password, previousTabletId } = request;
@@ -15,7 +16,9 @@ export async function logIn({ engine, checkPassword }: Services, request: LoginR
 
   return engine.transaction(async (trx) => {
     const { caller, session } = await enrolTablet(trx, account.businessId, account.userId);
-    if (previousTabletId) await signOutTablet(engine, trx, caller, previousTabletId);
+    // Tablets' ids are no secret, so a manager may name only their own account's.
+    const whose = caller.account.role === 'owner' ? {} : { accountId: caller.accountId };
+    if (previousTabletId) await retireTablet(engine, trx, caller, { id: previousTabletId, ...whose });
     return session;
   });
 }

@@ -42,11 +42,11 @@ export async function rotateRefreshToken(db: Database, usedToken: string) {
   if (!tabletId || !rotating) throw signedOut();
   const known = await db
     .selectFrom('tablets')
-    .select('refreshCount')
+    .select(['refreshCount', 'lost'])
     .where('id', '=', tabletId)
     .executeTakeFirst();
   if (!known) throw serverFaults.unknownTablet();
-  if (!(await findCaller(db, tabletId))) throw signedOut();
+  if (!(await findCaller(db, tabletId))) throw signedOut({ lost: known.lost === 1 });
 
   const [usedHash, usedCount] = [hashOf(usedToken), await countOf(db, tabletId, rotating)];
   const refreshCount = Math.max(known.refreshCount, usedCount) + 1;

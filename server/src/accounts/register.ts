@@ -9,25 +9,15 @@ import type { Database } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
 import { newLogEpoch } from '../sync/cursor';
-import { appendToLog } from '../sync/log';
 import { saveAccount } from './accounts';
 import { saveMember } from './members';
 import { hashPassword } from './passwords';
+import { appendAsServer, serverEnvelope } from './server-changes';
 import { enrolTablet } from './tablets';
-
-const SERVER = 'server';
 
 function foundingChanges(request: RegisterRequest, businessId: string, owner: User, at: number): Change[] {
   const { businessName, currency, storeName, timeZone = 'UTC' } = request;
-  const envelope = () => ({
-    id: randomUUID(),
-    storeId: null,
-    tabletId: SERVER,
-    actorId: owner.id,
-    approverId: null,
-    at,
-    stamp: at,
-  });
+  const envelope = () => serverEnvelope(owner.id, at);
   const business = {
     id: businessId,
     name: businessName,
@@ -92,12 +82,7 @@ export async function registerBusiness({ engine, config }: Services, request: Re
       .execute();
     await saveAccount(trx, { businessId, userId: owner.id, email: request.email, passwordHash });
     await saveMember(trx, businessId, owner);
-    const changes = foundingChanges(request, businessId, owner, config.now());
-    await appendToLog(
-      trx,
-      { businessId, tabletId: SERVER, vouchedBy: null },
-      changes.map((change) => ({ change })),
-    );
+    await appendAsServer(engine, trx, businessId, foundingChanges(request, businessId, owner, config.now()));
     return (await enrolTablet(trx, businessId, owner.id)).session;
   });
 }

@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import type { describeTabletRequest } from '@point-sale/core/access/api';
 import { shareAStore } from '@point-sale/core/access/permissions';
 import { tabletLetters } from '@point-sale/core/business/numbering';
 import { compareText } from '@point-sale/core/collections';
 import type { TabletsAnswer } from '@point-sale/core/sync/api';
 import { MINUTE } from '@point-sale/core/time/days';
+import { dequal } from 'dequal';
+import type { z } from 'zod';
 import type { Engine } from '../database/engine';
 import type { Database } from '../database/tables';
 import { HttpError } from '../http/errors';
 import { findCaller, mayHaveAccount, signedInTablets, type Caller } from './caller';
 import { receivedStoreIds, toMember } from './members';
-import { newRefreshToken } from './refresh-tokens';
+import { hashOf, newRefreshToken } from './refresh-tokens';
+import { retireTablet } from './sign-outs';
+
+export const noSuchTablet = () => new HttpError(404, 'This business has no such tablet signed in.');
 
 /** Every sign-in gets letters of its own, so that document numbers made offline cannot collide. */
 export async function enrolTablet(trx: Database, businessId: string, accountId: string) {
@@ -31,23 +37,45 @@ export async function enrolTablet(trx: Database, businessId: string, accountId: 
   return { caller, session: { businessId, currency, accountId, tabletId, letters, pinKey, refreshToken } };
 }
 
-/** An owner can sign out any of the business's tablets, and a manager those of their own account. */
-export async function signOutTablet(engine: Engine, trx: Database, caller: Caller, tabletId: string) {
-  const { businessId, account } = caller;
-  const found = await trx
-    .updateTable('tablets')
-    .set({ signedOut: 1 })
-    .where('businessId', '=', businessId)
-    .where('id', '=', tabletId)
-    .$if(account.role !== 'owner', (query) => query.where('accountId', '=', account.id))
+/** A device has one entry: its earlier one ends, whichever account that had, and hands on its name. */
+export async function describeTablet(
+  engine: Engine,
+  caller: Caller,
+  { deviceId, ...details }: z.infer<typeof describeTabletRequest>,
+) {
+  const deviceKey = hashOf(deviceId);
+  const own = engine.db.selectFrom('tablets').where('id', '=', caller.tabletId);
+  const known = await own.select(['deviceKey', 'model', 'storeId']).executeTakeFirstOrThrow();
+  if (dequal({ ...known }, { deviceKey, ...details })) return;
+
+  await engine.transaction(async (trx) => {
+    const update = trx.updateTable('tablets').where('id', '=', caller.tabletId);
+    const earlier = await trx
+      .updateTable('tablets')
+      .set({ deviceKey: null })
+      .where((row) => row.and({ businessId: caller.businessId, deviceKey }))
+      .where('id', '!=', caller.tabletId)
+      .returning(['id', 'name'])
+      .executeTakeFirst();
+    if (earlier) await retireTablet(engine, trx, caller, { id: earlier.id });
+    await update.set({ deviceKey, ...details, ...(earlier?.name && { name: earlier.name }) }).execute();
+  });
+}
+
+export async function nameTablet(db: Database, { businessId }: Caller, id: string, name: string) {
+  const named = db.updateTable('tablets').set({ name });
+  const found = await named
+    .where((row) => row.and({ businessId, id }))
     .returning('id')
     .executeTakeFirst();
-  if (found) await engine.publish(trx, { businessId, topic: 'access', byTabletId: null });
-  return found !== undefined;
+  if (!found) throw noSuchTablet();
 }
 
 export async function listTablets(db: Database, caller: Caller): Promise<TabletsAnswer> {
-  const rows = await signedInTablets(db).where('tablets.businessId', '=', caller.businessId).execute();
+  const rows = await signedInTablets(db)
+    .select(['name', 'model', 'storeId'])
+    .where('tablets.businessId', '=', caller.businessId)
+    .execute();
   const tablets = rows
     .filter((row) => mayHaveAccount(toMember(row)) && shareAStore(caller.account, toMember(row)))
     .sort((a, b) => a.letters.length - b.letters.length || compareText(a.letters, b.letters))
@@ -55,6 +83,8 @@ export async function listTablets(db: Database, caller: Caller): Promise<Tablets
       id: row.tabletId,
       letters: row.letters,
       accountId: row.id,
+      name: row.name ?? row.model,
+      storeId: row.storeId,
       storeIds: receivedStoreIds(toMember(row)),
       lastSyncAt: row.lastSyncAt,
       failed: row.failed,

@@ -2,6 +2,7 @@ import { Migrator, type ColumnDataType, type Migration } from 'kysely';
 import { SetupError } from '../setup-error';
 import { addLogMarks } from './log-marks';
 import type { Database } from './tables';
+import { addTabletDetails } from './tablet-details';
 
 const createTables = (bytesType: ColumnDataType): Migration => ({
   async up({ schema }) {
@@ -100,6 +101,7 @@ export async function migrate(db: Database, bytesType: ColumnDataType): Promise<
     '002-record-versions': addRecordVersions,
     '003-change-links': addChangeLinks,
     '004-log-marks': addLogMarks,
+    '005-tablet-details': addTabletDetails,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

@@ -30,6 +30,13 @@ export interface Tables {
     previousRefreshHash: string | null;
     refreshCount: Generated<number>;
     signedOut: 0 | 1;
+    lost: Generated<0 | 1>;
+    /** The hash of a secret that the device keeps from one sign-in to the next. */
+    deviceKey: string | null;
+    model: string | null;
+    /** Given by an owner. */
+    name: string | null;
+    storeId: string | null;
     lastSyncAt: number | null;
     failed: number;
   };

@@ -12,7 +12,13 @@ export class HttpError extends Error {
   }
 }
 
-export const signedOut = () => new HttpError(401, 'This tablet is signed out. Sign in again.');
+class SignedOut extends HttpError {
+  constructor(readonly lost: boolean) {
+    super(401, 'This tablet is signed out. Sign in again.');
+  }
+}
+
+export const signedOut = ({ lost = false } = {}) => new SignedOut(lost);
 
 class NamedFault extends HttpError {
   constructor(
@@ -57,6 +63,8 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     return reply.code(426).send({ message: 'Update the app on this tablet to sync again.' });
   if (named instanceof NamedFault)
     return reply.code(named.statusCode).send({ message: named.message, fault: named.fault });
+  if (named instanceof SignedOut && named.lost)
+    return reply.code(401).send({ message: named.message, lost: true });
 
   const status = error.statusCode ?? 500;
   if (status >= 500) {

@@ -10,6 +10,7 @@ import { greeting } from './greeting';
 import { prepareRefill, refillSteps } from './refill';
 import { resetPassword } from './reset-password';
 import { restore } from './restore';
+import { restoreOwner } from './restore-owner';
 
 const HELP = `Usage: point-sale [command]
 
@@ -19,6 +20,7 @@ Commands:
   restore FILE           Replace all data with a backup; stop the server first
   refill [NAME]          With no backup: take the lost server's name, and print a code to refill it from a tablet
   reset-password EMAIL   Give an account a new password, and print it
+  restore-owner EMAIL    Make that account's user an active owner again
 
 Settings, from the environment:
   PORT                   Port to listen on (8080)
@@ -73,6 +75,11 @@ const commands = new Map<string, Command>(
     'reset-password': {
       argumentCounts: [1],
       run: async (config, email) => `New password for ${email}: ${await resetPassword(config, email)}`,
+    },
+    'restore-owner': {
+      argumentCounts: [1],
+      run: (config, email) =>
+        restoreOwner(config, email).then(() => `${email} is an active owner, and can sign in.`),
     },
   } satisfies Record<string, Command>),
 );

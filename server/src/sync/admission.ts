@@ -9,6 +9,7 @@ import { parseChange } from '@point-sale/core/log/parse';
 import { Refusal } from '@point-sale/core/refusal';
 import { dequal } from 'dequal';
 import { currencyDigits } from '@point-sale/core/money/currency';
+import { guardLastSignIn } from '../accounts/accounts';
 import { loadMembers } from '../accounts/members';
 import type { Database } from '../database/tables';
 import { guardForeignProducts } from './foreign-products';
@@ -60,6 +61,7 @@ export async function prepareAdmission(
   ]);
   const takenBeforeUpdate = await readTakenBeforeUpdate(trx, businessId, fresh);
   const requireOwnProducts = await guardForeignProducts(trx, businessId, members.get(accountId), changes);
+  const requireOwnerWithSignIn = await guardLastSignIn(trx, businessId, fresh);
 
   return (change: LoggedChange): Admitted | null => {
     const stored = known.get(change.id);
@@ -78,6 +80,7 @@ export async function prepareAdmission(
     // A restore replays, in any order, changes that passed these when they were made.
     if (!vouchedBy) {
       requireNothingUndone(change, earlier, takenBeforeUpdate);
+      if (whole.kind === 'user') requireOwnerWithSignIn(whole.data, members);
       businessCheckOf(change)?.check(whole, [...subjects.values()].flat());
     }
 

@@ -12,7 +12,10 @@ export function streamEvents(response: ServerResponse, engine: Engine, { busines
     if (!response.writableEnded) response.write(`event: ${event}\ndata: ${data}\n\n`);
   }
   async function endIfSignedOut() {
-    if (!(await findCaller(engine.db, tabletId).catch(() => null))) response.end();
+    if (await findCaller(engine.db, tabletId).catch(() => null)) return;
+    // A tablet does not notice a stream that ends cleanly. This makes it pull, and so hear that it is signed out.
+    send('changes', 'signed out');
+    response.end();
   }
   let pause: NodeJS.Timeout | undefined;
   let unsent = false;

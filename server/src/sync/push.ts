@@ -5,9 +5,11 @@ import type { PushAnswer, Rejection } from '@point-sale/core/sync/api';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Caller } from '../accounts/caller';
 import { saveMember } from '../accounts/members';
-import { inScope, type Engine } from '../database/engine';
+import { followPushedAccess } from '../accounts/sign-outs';
+import { inScope } from '../database/engine';
 import type { Database } from '../database/tables';
 import { aboutField, serverFaults } from '../http/errors';
+import type { Services } from '../http/services';
 import { prepareAdmission, type Admitted } from './admission';
 import { compareWithLog, readSeen, storesDigest, writeCursor } from './cursor';
 import { appendToLog, lockLog, type Sender } from './log';
@@ -44,11 +46,12 @@ async function writeAdmitted(trx: Database, sender: Sender, admitted: Admitted[]
 }
 
 export async function pushChanges(
-  engine: Engine,
+  services: Services,
   caller: Caller,
   offer: { changes: { id: string }[]; restoring: boolean; seen: string },
   log: FastifyBaseLogger,
 ): Promise<PushAnswer> {
+  const { engine } = services;
   const { businessId, tabletId, accountId } = caller;
   const sender = { businessId, tabletId, vouchedBy: offer.restoring ? accountId : null };
   const accepted: string[] = [];
@@ -79,9 +82,7 @@ export async function pushChanges(
 
     await engine.enter(trx, caller);
     const seq = (await writeAdmitted(trx, sender, admitted)) ?? lastSeq;
-    if (admitted.some(({ change }) => change.kind === 'user')) {
-      await engine.publish(trx, { businessId, topic: 'access', byTabletId: tabletId });
-    }
+    await followPushedAccess(services, trx, caller, admitted);
     if (seq > lastSeq) await engine.publish(trx, { businessId, topic: 'changes', byTabletId: tabletId });
 
     await engine.enter(trx, { businessId, accountId: null });

@@ -53,7 +53,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
       onRequest: queueCalls(CALLS_AT_ONCE),
     },
     async ({ caller, body, log }, reply) => {
-      const answer = await pushChanges(engine, caller, body, log);
+      const answer = await pushChanges(services, caller, body, log);
       if (answer.accepted.length > 0) disk.noteWrite();
       const refusedAll = answer.accepted.length === 0 && answer.rejected.length > 0;
       return reply.code(refusedAll ? 403 : 200).send(answer);

@@ -255,11 +255,14 @@ const samples = {
   taxAssignment: ({ target }) => ({ purchaseId: target.id, targetId: target.id, rate }),
   keptApart: () => ({ ids: [randomUUID(), randomUUID()] }),
   ledgerDigest: ({ target }) => toLedgerDigest(target, []).data,
+  pinAlarm: ({ actorId }) => ({ userId: actorId, salt: 'b'.repeat(32), foundById: null, letters: 'A' }),
+  tabletSignOut: ({ id, target }) => ({ tabletId: id, accountId: target?.data.id, lost: false }),
   withdrawal: () => ({ changeId: 'refused', summary: 'A sale', reason: 'Rung up twice' }),
 };
 
 const needs = {
   userPin: 'user',
+  tabletSignOut: 'user',
   taxReturn: 'filedFigures',
   refund: 'sale',
   saleVoid: 'sale',

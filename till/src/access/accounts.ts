@@ -1,6 +1,12 @@
-import { accountsAnswer, doneAnswer, type SetAccountRequest } from '@point-sale/core/access/api';
-import { notAllowed } from '@point-sale/core/access/authorize';
+import {
+  accountsAnswer,
+  doneAnswer,
+  type ChangePasswordRequest,
+  type SetAccountRequest,
+} from '@point-sale/core/access/api';
+import { isActiveOwner, lastOwnerWithSignIn, notAllowed } from '@point-sale/core/access/authorize';
 import { mayManage } from '@point-sale/core/access/permissions';
+import type { User } from '@point-sale/core/access/schemas';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { serverOf } from '../sync/client';
@@ -19,9 +25,21 @@ export async function postWithPassword(till: Till, url: string, data: { password
   });
 }
 
+const listSignIns = async (till: Till) =>
+  (await serverOf(till)({ url: '/auth/accounts' }, accountsAnswer)).accounts;
+
+/** Before the owner whose account this tablet uses steps down. Any other owner who does so leaves that one. */
+export async function requireAnotherOwnerWithSignIn(till: Till, users: readonly User[]): Promise<void> {
+  const others = users.filter((user) => isActiveOwner(user) && user.id !== till.session.accountId);
+  // With no other owner at all, the write itself refuses.
+  if (others.length === 0) return;
+  const signIns = await listSignIns(till);
+  if (!others.some(({ id }) => signIns.some(({ userId }) => userId === id))) throw lastOwnerWithSignIn();
+}
+
 export async function readSignIn(operator: Operator, userId: string): Promise<{ email: string | null }> {
   await requirePermission(operator, 'manageUsers');
-  const { accounts } = await serverOf(operator.till)({ url: '/auth/accounts' }, accountsAnswer);
+  const accounts = await listSignIns(operator.till);
   return { email: accounts.find((account) => account.userId === userId)?.email ?? null };
 }
 readSignIn.reads = topics();
@@ -32,7 +50,7 @@ export async function giveSignIn(operator: Operator, request: SetAccountRequest)
   await postWithPassword(operator.till, '/auth/account', request);
 }
 
-export async function changePassword(operator: Operator, request: { password: string; newPassword: string }) {
+export async function changePassword(operator: Operator, request: ChangePasswordRequest) {
   await requirePermission(operator, 'manageSettings');
   await postWithPassword(operator.till, '/auth/password', request);
 }

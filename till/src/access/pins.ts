@@ -1,21 +1,22 @@
-import { shareAStore } from '@point-sale/core/access/permissions';
+import { colleaguesOf } from '@point-sale/core/access/names';
 import { pinDigits, type User, type UserPin } from '@point-sale/core/access/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
-import { MINUTE } from '@point-sale/core/time/days';
 import { z } from 'zod';
-import { localValue } from '../database/local-values';
-import type { Database } from '../database/tables';
 import { readRecord, readRecords } from '../log/records';
 import type { Operator } from '../operations/operator';
 import { write, type Writer } from '../operations/write';
 import type { Till } from '../till';
+import { countAttempt } from './attempts';
+import { raisePinAlarm } from './pin-alarms';
 
-const TRIES = 5;
-const LOCKOUT = 5 * MINUTE;
+type Staff = Pick<Writer, 'db' | 'users'>;
 
-const attemptsOf = (userId: string) =>
-  localValue<{ wrong: number; lockedUntil: number }>(`pinAttempts:${userId}`);
+class PinTaken extends Refusal {
+  constructor(readonly pin: UserPin) {
+    super('pinTaken', 'Someone in this store already has that PIN. Choose another.', {}, 'pin');
+  }
+}
 
 // The key is kept apart from the database, so a copied database gives away no PINs.
 const hashPin = (till: Till, salt: string, pin: string) =>
@@ -23,12 +24,7 @@ const hashPin = (till: Till, salt: string, pin: string) =>
 const matches = async (till: Till, stored: UserPin, pin: string) =>
   (await hashPin(till, stored.salt, pin)) === stored.hash;
 
-const colleaguesOf = (user: User, users: User[]) =>
-  user.active
-    ? users.filter((other) => other.id !== user.id && other.active && shareAStore(other, user))
-    : [];
-
-async function pinsOf({ db }: Writer, users: User[]) {
+async function pinsOf({ db }: Staff, users: User[]) {
   const { userPin: pins } = await readRecords(db, ['userPin']);
   return pins.filter((pin) => users.some(({ id }) => id === pin.id));
 }
@@ -44,57 +40,53 @@ export async function requirePinStillUnique(writer: Writer, before: User, after:
   }
 }
 
-export async function recordPin(till: Till, writer: Writer, user: User, typed: string): Promise<void> {
+export async function choosePin(till: Till, staff: Staff, user: User, typed: string): Promise<UserPin> {
   const { pin } = parseOrRefuse(z.object({ pin: pinDigits }), { pin: typed });
-  for (const stored of await pinsOf(writer, colleaguesOf(user, writer.users))) {
-    if (await matches(till, stored, pin)) {
-      throw new Refusal('pinTaken', 'Someone in this store already has that PIN. Choose another.').at('pin');
-    }
+  for (const stored of await pinsOf(staff, colleaguesOf(user, staff.users))) {
+    if (await matches(till, stored, pin)) throw new PinTaken(stored);
   }
   const salt = Array.from(till.device.randomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
-  writer.record('userPin', { id: user.id, salt, hash: await hashPin(till, salt, pin) });
-  await attemptsOf(user.id).clear(writer.db);
+  return { id: user.id, salt, hash: await hashPin(till, salt, pin) };
 }
 
-export const setOwnPin = (operator: Operator, pin: string) =>
-  write(operator, (writer) => recordPin(operator.till, writer, writer.user, pin));
+/** "That PIN is taken" gives away a colleague's, so the owners are told. They can set any PIN themselves. */
+export async function reportingTakenPin<T>(till: Till, byUserId: string, choosing: Promise<T>): Promise<T> {
+  try {
+    return await choosing;
+  } catch (error) {
+    if (error instanceof PinTaken && (await readRecord(till.db, 'user', byUserId))?.role !== 'owner')
+      await raisePinAlarm(till, { userId: error.pin.id, salt: error.pin.salt, foundById: byUserId });
+    throw error;
+  }
+}
+
+export async function recordPin(till: Till, writer: Writer, user: User, typed: string): Promise<void> {
+  writer.record('userPin', await choosePin(till, writer, user, typed));
+}
+
+export function setOwnPin(operator: Operator, pin: string): Promise<void> {
+  const { till, userId } = operator;
+  return reportingTakenPin(
+    till,
+    userId,
+    write(operator, (writer) => recordPin(till, writer, writer.user, pin)),
+  );
+}
 
 export const hasPin = async (till: Till, userId: string) =>
   (await readRecord(till.db, 'userPin', userId)) !== null;
 
-/** Milliseconds until the user may try again; 0 if they may now. */
-async function lockoutLeft(till: Till, userId: string, db: Database): Promise<number> {
-  const attempts = await attemptsOf(userId).read(db);
-  const now = till.clock.steady();
-  if (!attempts || attempts.lockedUntil <= now + LOCKOUT)
-    return Math.max((attempts?.lockedUntil ?? 0) - now, 0);
-  // The clock was set back. Start the wait again rather than lock the user out for days.
-  await attemptsOf(userId).write(db, { wrong: 0, lockedUntil: now + LOCKOUT });
-  return LOCKOUT;
-}
-
-const lockedOut = (left: number) =>
-  new Refusal('lockedOut', 'Too many wrong PINs. Try again in {{minutes}} min.', {
-    minutes: Math.ceil(left / MINUTE),
-  });
+export const listUsersWithPin = async (till: Till) =>
+  (await readRecords(till.db, ['userPin'])).userPin.map(({ id }) => id);
 
 /** Resolves if the PIN is right. Every wrong one counts toward the lockout, wherever it was typed. */
 export async function verifyPin(till: Till, userId: string, pin: string): Promise<void> {
-  const refusal = await till.db.transaction().execute(async (db) => {
-    const left = await lockoutLeft(till, userId, db);
-    if (left > 0) return lockedOut(left);
-
-    const attempts = attemptsOf(userId);
-    const [user, stored] = [await readRecord(db, 'user', userId), await readRecord(db, 'userPin', userId)];
-    if (user?.active && stored && (await matches(till, stored, pin))) return attempts.clear(db);
-
-    const wrong = ((await attempts.read(db))?.wrong ?? 0) + 1;
-    if (wrong < TRIES) {
-      await attempts.write(db, { wrong, lockedUntil: 0 });
-      return new Refusal('wrongPin', 'Wrong PIN. Tries left: {{left}}.', { left: TRIES - wrong });
-    }
-    await attempts.write(db, { wrong: 0, lockedUntil: till.clock.steady() + LOCKOUT });
-    return lockedOut(LOCKOUT);
-  });
+  const [user, stored] = [
+    await readRecord(till.db, 'user', userId),
+    await readRecord(till.db, 'userPin', userId),
+  ];
+  const isRight = Boolean(user?.active && stored && (await matches(till, stored, pin)));
+  const { refusal, locks } = await countAttempt(till, userId, stored?.salt ?? '', isRight);
+  if (locks && stored) await raisePinAlarm(till, { userId, salt: stored.salt, foundById: null });
   if (refusal) throw refusal;
 }

@@ -12,7 +12,7 @@ import { localValue } from '../database/local-values';
 import { topics } from '../log/news';
 import { readRecord, readRecords } from '../log/records';
 import { readWorkplace, requirePermission, type Operator } from '../operations/operator';
-import { write } from '../operations/write';
+import { write, type Writer } from '../operations/write';
 import type { Till } from '../till';
 
 const chosenStore = localValue<string>('storeId');
@@ -30,11 +30,16 @@ export async function currentStore(till: Till): Promise<Store | null> {
   return store;
 }
 
-/** The active stores that the operator may switch this tablet to. */
-export async function listOwnStores(operator: Operator): Promise<Store[]> {
+/** Closed ones too. */
+export async function listManagedStores(operator: Operator): Promise<Store[]> {
   const { can } = await readWorkplace(operator);
-  return (await listStores(operator.till)).filter(({ id, active }) => active && can('manageSettings', id));
+  return (await listStores(operator.till)).filter(({ id }) => can('manageSettings', id));
 }
+listManagedStores.reads = topics();
+
+/** The active stores that the operator may switch this tablet to. */
+export const listOwnStores = async (operator: Operator) =>
+  (await listManagedStores(operator)).filter(({ active }) => active);
 listOwnStores.reads = topics();
 
 export async function listAllStores(operator: Operator): Promise<Store[]> {
@@ -51,6 +56,17 @@ export async function chooseStore(operator: Operator, storeId: string): Promise<
   if (!(await listOwnStores(operator)).some(({ id }) => id === storeId)) throw notAllowed();
   await chosenStore.write(operator.till.db, storeId);
   operator.till.announce('local', 'setUp');
+}
+
+/**
+ * Otherwise the managers of their other stores could not edit them. Managers keep a closed store, since their
+ * tablets may still have to send its last sales.
+ */
+function takeOffCashiers({ users, edit }: Writer, storeId: string) {
+  for (const user of users) {
+    const storeIds = user.storeIds.filter((id) => id !== storeId);
+    if (user.role === 'cashier' && storeIds.length > 0) edit('user', user, { storeIds });
+  }
 }
 
 /** Creates a store, or changes the given fields of the one with `id`. */
@@ -74,6 +90,7 @@ export const saveStore = (operator: Operator, input: Partial<Store>) =>
       throw new Refusal('lastStore', 'A business needs at least one active store.');
     if (stored) writer.edit('store', stored, store, { storeId: store.id });
     else writer.record('store', store, { storeId: store.id });
+    if (stored?.active && !store.active) takeOffCashiers(writer, store.id);
     return store.id;
   });
 

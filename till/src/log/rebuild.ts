@@ -110,11 +110,13 @@ export async function bringUpToDate(log: Log, onProgress?: (share: number) => vo
   }
 }
 
-/** The same on a till that is in use, and so in one transaction. */
+export async function rebuildWithin(trx: Database, log: Log): Promise<void> {
+  let rebuild: Rebuild | null = null;
+  while (rebuild?.stage !== 'done') rebuild = await takeStep(trx, log, rebuild);
+}
+
+/** Rebuilds the derived tables of a till that is in use, and so in one transaction. */
 export async function rebuildCaches(log: Log): Promise<void> {
-  await log.db.transaction().execute(async (trx) => {
-    let rebuild: Rebuild | null = null;
-    while (rebuild?.stage !== 'done') rebuild = await takeStep(trx, log, rebuild);
-  });
+  await log.db.transaction().execute((trx) => rebuildWithin(trx, log));
   log.announce('sync');
 }

@@ -1,4 +1,4 @@
-import { notAllowed } from '@point-sale/core/access/authorize';
+import { accountNotAllowed, notAllowed } from '@point-sale/core/access/authorize';
 import { may, type Permission } from '@point-sale/core/access/permissions';
 import { defaultStoreSettings } from '@point-sale/core/business/schemas';
 import { businessDay } from '@point-sale/core/time/days';
@@ -38,7 +38,8 @@ export async function readWorkplace({ till, userId, storeId }: Operator, db = ti
     day: businessDay(now, store.timeZone),
     can,
     require(permission: Permission, inStore = storeId) {
-      if (!can(permission, inStore)) throw notAllowed();
+      if (!may(user, permission, inStore)) throw notAllowed();
+      if (!can(permission, inStore)) throw accountNotAllowed();
     },
   };
 }

@@ -29,6 +29,8 @@ export class ServerRefusal extends Refusal {
   constructor(
     readonly status: number,
     message: string,
+    /** An owner has marked this tablet as lost. */
+    readonly lost = false,
   ) {
     super('server', message);
   }
@@ -55,5 +57,5 @@ export async function callServer<T extends z.ZodType>(
   if (status >= 500 || refusal?.fault) throw new Outage(refusal?.fault);
   const expected = answer.safeParse(data);
   if (expected.success) return expected.data;
-  throw refusal ? new ServerRefusal(status, refusal.message) : new Outage();
+  throw refusal ? new ServerRefusal(status, refusal.message, refusal.lost) : new Outage();
 }
