@@ -308,8 +308,10 @@ test('a SKU and a barcode that two tablets gave out while apart are flagged unti
 
 test('the owner signs another tablet out with the password, and its sale stays on it', async () => {
   const { tabletId } = manager.till.session;
-  await expect(signOutTablet(owner, tabletId, 'wrong')).rejects.toMatchObject({ field: 'password' });
-  await signOutTablet(owner, tabletId, shop.account.password);
+  await expect(signOutTablet(owner, { tabletId, password: 'wrong' })).rejects.toMatchObject({
+    field: 'password',
+  });
+  await signOutTablet(owner, { tabletId, password: shop.account.password });
   await sellOne(manager);
   await expect(syncOnce(manager.till)).rejects.toMatchObject({ status: 401 });
   expect(await countUnsynced(manager.till.db)).toEqual({ pending: 1, failed: 0 });

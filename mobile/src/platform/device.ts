@@ -1,4 +1,5 @@
 import type { Device, StreamRequest } from '@point-sale/till/ports';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-crypto';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import EventSource from 'react-native-sse';
@@ -22,6 +23,9 @@ function openStream({ url, headers, onEvent, onError }: StreamRequest) {
     source.close();
   };
 }
+
+/** The name in the device's settings, or that of the browser. */
+export const deviceModel = (Constants.deviceName ?? '').slice(0, 80);
 
 export const device: Device = {
   openDatabase,

@@ -1,22 +1,28 @@
+import type { UserPassword } from '@point-sale/core/access/api';
+import { endServerSession } from '@point-sale/till/access/accounts';
+import { keepLockoutsRunning } from '@point-sale/till/access/attempts';
+import { eraseAllButUnsent, isMarkedLost } from '@point-sale/till/access/erase';
 import { forgetSession } from '@point-sale/till/access/session';
 import { adoptSession, resumeSession } from '@point-sale/till/open-till';
 import { startSync, type SyncEngine } from '@point-sale/till/syncing/status';
+import { keepTabletDescribed } from '@point-sale/till/syncing/tablets';
 import type { Session, Till } from '@point-sale/till/till';
 import { create } from 'zustand';
 import { startStockNotifications } from '@/components/alerts/stock-notifications';
 import { startPhotos } from '@/components/photos/photo-library';
 import { noteActivity } from '@/lib/activity';
 import { refreshQueriesWith } from '@/lib/query-client';
-import { device } from '@/platform/device';
+import { device, deviceModel } from '@/platform/device';
 import { onReturnToApp, prepareHost } from '@/platform/host';
 import { onNetworkChange } from '@/platform/network';
-import { loadPreferences } from './preferences';
+import { openPhotos } from '@/platform/photos';
+import { loadPreferences, savePreferences } from './preferences';
 import { hasUnsaved } from './unsaved';
 
 export interface OpenTill {
   till: Till;
   sync: SyncEngine;
-  close: () => Promise<void>;
+  close: (options?: { erase: boolean }) => Promise<void>;
 }
 
 interface SessionState {
@@ -30,14 +36,25 @@ interface SessionState {
   expired: boolean;
   /** Who last unlocked. It outlasts an idle lock, so that they can carry on where they were. */
   userId: string | null;
+  /** The store that this user has switched to. The lock screen, and the next user, stay with the tablet's own. */
+  visitedStoreId: string | null;
   locked: boolean;
+  /** The user has given their PIN, and the till stays locked until it is told the time. */
+  askingTime: boolean;
   /** The account's password was just typed, which is enough to choose its user's PIN. */
   passwordProven: boolean;
-  /** The user said that they forgot their PIN. */
-  resettingPin: boolean;
+  /** Someone has given their password, and is choosing a new PIN. */
+  pinReset: UserPassword | null;
 }
 
-const lockedOut = { userId: null, locked: true, passwordProven: false, resettingPin: false };
+const lockedOut = {
+  userId: null,
+  visitedStoreId: null,
+  locked: true,
+  askingTime: false,
+  passwordProven: false,
+  pinReset: null,
+};
 
 export const useSession = create<SessionState>(() => ({
   started: false,
@@ -57,12 +74,21 @@ function run(till: Till): OpenTill {
     startStockNotifications(till, sync),
     onNetworkChange(syncNow),
     onReturnToApp(syncNow),
-    sync.status.subscribe(({ connection }) => connection === 'signedOut' && void signOut({ expired: true })),
+    keepLockoutsRunning(till),
+    keepTabletDescribed(till, sync, deviceModel),
+    sync.status.subscribe(
+      ({ connection, error }) =>
+        connection === 'signedOut' && void signOut({ expired: true, erase: isMarkedLost(error) }),
+    ),
   ];
-  async function close() {
+  async function close({ erase } = { erase: false }) {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     await sync.stop();
-    await till.db.destroy();
+    try {
+      if (erase) await eraseAllButUnsent(till, openPhotos(till.session.businessId));
+    } finally {
+      await till.db.destroy();
+    }
   }
   return { till, sync, close };
 }
@@ -86,30 +112,49 @@ export async function startApp(): Promise<void> {
 let closing: Promise<void> | undefined;
 
 /** Unsynced changes stay in the database, and are sent after the next sign-in. */
-export async function signOut({ expired = false } = {}): Promise<void> {
+export async function signOut({ expired = false, erase = false } = {}): Promise<void> {
   const { open } = useSession.getState();
   if (!open) return;
+  if (erase) void savePreferences({ email: '' });
   useSession.setState({ open: null, expired, ...lockedOut });
-  await (closing = open.close().then(() => forgetSession(device)));
+  // The session goes last, so that an erasure which is cut short is ordered again at the next start.
+  await (closing = open.close({ erase }).then(() => forgetSession(device)));
 }
 
-export async function signIn(session: Session, { resettingPin = false } = {}): Promise<void> {
+/** Also takes the tablet off the owner's list, if the server can be reached. */
+export async function signOutByHand(): Promise<void> {
+  const { open } = useSession.getState();
+  if (!open) return;
+  await open.sync.stop();
+  await endServerSession(open.till);
   await signOut();
-  await closing;
+}
+
+export async function signIn(session: Session): Promise<void> {
+  await signOut();
+  await Promise.allSettled([closing]);
   const open = run(await showingUpgrade((onUpgrade) => adoptSession(device, session, onUpgrade)));
   noteActivity();
-  useSession.setState({ open, expired: false, ...lockedOut, passwordProven: true, resettingPin });
+  useSession.setState({ open, expired: false, ...lockedOut, passwordProven: true });
 }
 
 export function unlock(userId: string): void {
   noteActivity();
-  useSession.setState({ ...lockedOut, userId, locked: false });
+  const { open, ...before } = useSession.getState();
+  const clock = open?.till.clock.status();
+  const askingTime = clock?.clockWarning === 'doubted';
+  if (askingTime) open?.sync.status.setState(clock);
+  const visitedStoreId = userId === before.userId ? before.visitedStoreId : null;
+  useSession.setState({ ...lockedOut, userId, visitedStoreId, askingTime, locked: askingTime });
 }
+
+export const visitStore = (visitedStoreId: string) => useSession.setState({ visitedStoreId });
 
 /** Hands the till to the next person. */
 export const lock = () => useSession.setState(lockedOut);
 
-export const lockForIdleness = () => useSession.setState(({ userId }) => ({ ...lockedOut, userId }));
+export const lockForIdleness = () =>
+  useSession.setState(({ userId, visitedStoreId }) => ({ ...lockedOut, userId, visitedStoreId }));
 
 /** Asks no question, since the user may be walking away: a half-typed form waits for them as after an idle lock. */
 export const lockByHand = () => (hasUnsaved() ? lockForIdleness() : lock());

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AddTablet } from '@/components/settings/AddTablet';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
+import { RenameTabletSheet } from '@/components/sync/RenameTabletSheet';
 import { SignOutTabletSheet } from '@/components/sync/SignOutTabletSheet';
 import { TabletRow } from '@/components/sync/TabletRow';
 import { IconButton } from '@/components/ui/Button';
@@ -14,8 +15,12 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 export default function Tablets() {
   const { t } = useTranslation();
   const query = useTillQuery(listTablets);
-  const [leaving, setLeaving] = useState<Tablet | null>(null);
+  const [sheet, setSheet] = useState<{ renaming?: Tablet; leaving?: Tablet }>({});
   const refresh = () => void query.refetch();
+  function close() {
+    setSheet({});
+    refresh();
+  }
   return (
     <Screen
       title={t('Tablets')}
@@ -28,13 +33,19 @@ export default function Tablets() {
         {(tablets) => (
           <View>
             {tablets.map((tablet) => (
-              <TabletRow key={tablet.id} tablet={tablet} onSignOut={() => setLeaving(tablet)} />
+              <TabletRow
+                key={tablet.id}
+                tablet={tablet}
+                onRename={() => setSheet({ renaming: tablet })}
+                onSignOut={() => setSheet({ leaving: tablet })}
+              />
             ))}
           </View>
         )}
       </Loaded>
       <AddTablet />
-      {leaving && <SignOutTabletSheet tablet={leaving} onClose={() => setLeaving(null)} onDone={refresh} />}
+      {sheet.renaming && <RenameTabletSheet tablet={sheet.renaming} onClose={close} />}
+      {sheet.leaving && <SignOutTabletSheet tablet={sheet.leaving} onClose={close} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
+import { distinctName } from '@point-sale/core/access/names';
 import { listUsers } from '@point-sale/till/access/users';
-import { listOwnStores } from '@point-sale/till/business/stores';
+import { listManagedStores } from '@point-sale/till/business/stores';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,17 +9,18 @@ import { Screen } from '@/components/shared/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { PinWarnings } from '@/components/users/PinWarnings';
 import { roleLabels } from '@/constants/labels';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
 export default function Users() {
   const { t } = useTranslation();
   const query = useTillQuery(listUsers);
-  const { data: stores = [] } = useTillQuery(listOwnStores);
+  const { data: stores = [] } = useTillQuery(listManagedStores);
   const storeNames = (ids: string[]) =>
     stores
       .filter(({ id }) => ids.includes(id))
-      .map(({ name }) => name)
+      .map(({ name, active }) => (active ? name : t('{{name}} (inactive)', { name })))
       .join(', ');
   return (
     <Screen
@@ -27,17 +29,18 @@ export default function Users() {
       width="list"
       actions={<Button icon="plus" label={t('Add user')} onPress={() => router.push('/users/create')} />}
     >
+      <PinWarnings />
       <Loaded query={query}>
         {(users) => (
           <View>
-            {users.map(({ id, displayName, role, storeIds, active, editable }) => (
+            {users.map((user) => (
               <Row
-                key={id}
-                title={displayName}
-                subtitle={role === 'owner' ? t('All stores') : storeNames(storeIds)}
-                caption={t(roleLabels[role])}
-                badges={!active && <Badge label={t('Inactive')} />}
-                onPress={editable ? () => router.push(`/users/${id}`) : undefined}
+                key={user.id}
+                title={distinctName(user, users)}
+                subtitle={user.role === 'owner' ? t('All stores') : storeNames(user.storeIds)}
+                caption={t(roleLabels[user.role])}
+                badges={!user.active && <Badge label={t('Inactive')} />}
+                onPress={user.editable ? () => router.push(`/users/${user.id}`) : undefined}
               />
             ))}
           </View>

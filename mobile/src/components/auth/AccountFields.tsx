@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { TextField, useField, type Bound } from '@/components/form/Fields';
 import { ownServerUrl } from '@/platform/host';
 import { usePreferences } from '@/stores/preferences';
+import { PasswordField } from './PasswordField';
 import { ScanSetupCode } from './ScanSetupCode';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -54,13 +55,7 @@ export function AccountFields<V extends ReturnType<typeof accountDefaults>, O>({
     <>
       {!ownServerUrl && !keepServer && <ServerField {...field('serverUrl')} />}
       <TextField {...field('email')} label={t('E-mail')} inputMode="email" autoComplete="email" />
-      <TextField
-        {...field('password')}
-        label={t('Password')}
-        hint={isNew ? t('At least 8 characters.') : undefined}
-        secureTextEntry
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-      />
+      <PasswordField {...field('password')} label={t('Password')} isNew={isNew} />
     </>
   );
 }

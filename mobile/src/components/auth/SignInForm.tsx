@@ -10,17 +10,16 @@ import { accountDefaults, AccountFields, serverUrlField } from './AccountFields'
 
 const schema = loginRequest.pick({ email: true, password: true }).extend({ serverUrl: serverUrlField });
 
-/** With `resettingPin`, signing in leads to choosing a new PIN for the account's user. */
-export function SignInForm({ resettingPin }: { resettingPin?: boolean }) {
+export function SignInForm() {
   const { t } = useTranslation();
   const form = useZodForm(schema, accountDefaults(), async ({ serverUrl, ...account }) => {
     const session = await logIn(device, serverUrl, account);
     await savePreferences({ serverAddress: serverUrl, email: account.email });
-    await signIn(session, { resettingPin });
+    await signIn(session);
   });
   return (
     <>
-      <AccountFields form={form} keepServer={resettingPin} />
+      <AccountFields form={form} />
       <Submit form={form} submitLabel={t('Sign in')} />
     </>
   );

@@ -4,7 +4,7 @@ import { Gateway } from '@/components/auth/Gateway';
 import { SyncState } from '@/components/navigation/SyncState';
 import { Button } from '@/components/ui/Button';
 import { Progress } from '@/components/ui/Progress';
-import { signOut, type OpenTill } from '@/stores/session';
+import { signOutByHand, type OpenTill } from '@/stores/session';
 
 export function FirstSync({ sync }: Pick<OpenTill, 'sync'>) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function FirstSync({ sync }: Pick<OpenTill, 'sync'>) {
     >
       <Progress label={t('Downloading your shop')} value={progress} />
       <SyncState sync={sync} />
-      <Button variant="outline" label={t('Sign out')} onPress={() => void signOut()} />
+      <Button variant="outline" label={t('Sign out')} onPress={() => void signOutByHand()} />
     </Gateway>
   );
 }

@@ -1,3 +1,4 @@
+import { distinctName } from '@point-sale/core/access/names';
 import type { User } from '@point-sale/core/access/schemas';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +56,11 @@ export function StaffTiles({ staff, chosen, onChoose }: StaffTilesProps) {
           className={`p-1 ${inRow ? '' : widthInGrid}`}
           style={inRow && { width: WIDTH_IN_ROW }}
         >
-          <UserTile user={user} selected={user === chosen} onPress={() => onChoose(user.id)} />
+          <UserTile
+            user={{ ...user, displayName: distinctName(user, staff) }}
+            selected={user === chosen}
+            onPress={() => onChoose(user.id)}
+          />
         </View>
       ))}
     </View>

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountLimit } from '@/components/settings/AccountLimit';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { permissionForRoute, stackOptions } from '@/constants/screens';
@@ -10,12 +11,13 @@ import { switchTo, TabBar } from './TabBar';
 
 function RouteGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
   const { t } = useTranslation();
+  const accountLimit = useAccountLimit();
   if (useShop().can(permissionForRoute(routeName))) return children;
   return (
     <EmptyState
       icon="slash"
       title={t('Not allowed')}
-      message={t('Your role does not include this screen. Ask a manager or the owner.')}
+      message={accountLimit ?? t('Your role does not include this screen. Ask a manager or the owner.')}
     >
       <Button label={t('Go to checkout')} onPress={() => switchTo('/checkout')} />
     </EmptyState>

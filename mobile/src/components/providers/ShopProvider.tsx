@@ -17,7 +17,7 @@ async function readShop(operator: Operator) {
 }
 
 /** A business day starts on a whole minute. */
-const untilNextMinute = () => MINUTE - (Date.now() % MINUTE);
+const untilNextMinute = (now: number) => MINUTE - (now % MINUTE);
 
 interface ShopProviderProps {
   open: OpenTill;
@@ -32,7 +32,7 @@ export function ShopProvider({ open: { till, sync }, userId, storeId, children }
   const { data, isError, refetch } = useQuery({
     queryKey: ['shop', userId, storeId],
     queryFn: () => readShop(operator),
-    refetchInterval: untilNextMinute,
+    refetchInterval: () => untilNextMinute(till.clock.now()),
     refetchIntervalInBackground: true,
   });
   const shop = useMemo<Shop | undefined>(

@@ -1,5 +1,5 @@
 import { changePasswordRequest } from '@point-sale/core/access/api';
-import { changePassword, endServerSession } from '@point-sale/till/access/accounts';
+import { changePassword } from '@point-sale/till/access/accounts';
 import { countUnsynced } from '@point-sale/till/syncing/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,29 +12,32 @@ import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { confirm, notify } from '@/stores/feedback';
-import { signOut } from '@/stores/session';
+import { signOutByHand } from '@/stores/session';
 import { AccountPassword, NewPassword } from './AccountPassword';
 
 function PasswordSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const form = useZodForm(changePasswordRequest, { password: '', newPassword: '' }, async (request) => {
-    await changePassword(operator, request);
-    onClose();
-    notify(t('Password changed.'));
-  });
+  const form = useZodForm(
+    changePasswordRequest,
+    { password: '', newPassword: '', signOutOthers: false },
+    async (request) => {
+      await changePassword(operator, request);
+      onClose();
+      notify(t('Password changed.'));
+    },
+  );
   return (
     <FormSheet title={t('Change password')} form={form} onClose={onClose}>
       <AccountPassword form={form} />
-      <NewPassword form={form} />
+      <NewPassword form={form} replaces />
     </FormSheet>
   );
 }
 
 export function AccountSection() {
   const { t } = useTranslation();
-  const { operator, sync } = useShop();
-  const { till } = operator;
+  const { till } = useShop().operator;
   const [changingPassword, setChangingPassword] = useState(false);
 
   const leave = useAction(async () => {
@@ -60,9 +63,7 @@ export function AccountSection() {
       }))
     )
       return;
-    await sync.stop();
-    await endServerSession(till);
-    await signOut();
+    await signOutByHand();
   });
 
   return (

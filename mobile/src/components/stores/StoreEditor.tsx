@@ -1,5 +1,6 @@
 import { store as storeSchema, type Store } from '@point-sale/core/business/schemas';
 import { saveStore } from '@point-sale/till/business/stores';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, TextField, ToggleField } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
@@ -7,10 +8,9 @@ import { goBack } from '@/components/shared/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { notify } from '@/stores/feedback';
+import { timeZoneOptions } from './time-zones';
 
 const schema = storeSchema.pick({ name: true, code: true, timeZone: true, active: true });
-/** Hermes has no such list, so there the zone is typed. */
-const knownZones = 'supportedValuesOf' in Intl ? Intl.supportedValuesOf('timeZone') : null;
 
 export function StoreEditor({ store }: { store?: Store }) {
   const { t } = useTranslation();
@@ -21,13 +21,7 @@ export function StoreEditor({ store }: { store?: Store }) {
     notify(t('{{name}} saved.', { name: values.name }));
     goBack('/stores');
   });
-  const zone = { form, name: 'timeZone', label: t('Time zone') } as const;
-  const zones =
-    knownZones &&
-    [...new Set([start.timeZone, ...knownZones])].map((value) => ({
-      value,
-      label: value.replaceAll('_', ' '),
-    }));
+  const zones = useMemo(() => timeZoneOptions(start.timeZone), [start.timeZone]);
 
   return (
     <FormScreen form={form} title={store ? t('Edit store') : t('New store')} back="/stores">
@@ -39,22 +33,21 @@ export function StoreEditor({ store }: { store?: Store }) {
         hint={t('It starts every receipt and order number.')}
         autoCapitalize="characters"
       />
-      {zones ? (
-        <SelectField {...zone} options={zones} hint={t("The store's day ends at midnight here.")} />
-      ) : (
-        <TextField
-          {...zone}
-          hint={t('For example Europe/London or Asia/Jakarta.')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      )}
+      <SelectField
+        form={form}
+        name="timeZone"
+        label={t('Time zone')}
+        options={zones}
+        hint={t("The store's day ends at midnight here.")}
+      />
       {store && (
         <ToggleField
           form={form}
           name="active"
           label={t('Active')}
-          hint={t('Tablets leave an inactive store. Its records are kept.')}
+          hint={t(
+            'Tablets leave an inactive store, and so do cashiers who have another. Its records are kept.',
+          )}
         />
       )}
     </FormScreen>

@@ -1,4 +1,4 @@
-import { chooseStore, listOwnStores } from '@point-sale/till/business/stores';
+import { currentStore, listOwnStores } from '@point-sale/till/business/stores';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
@@ -9,7 +9,10 @@ import { useAction } from '@/hooks/useAction';
 import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
+import { notify } from '@/stores/feedback';
+import { visitStore } from '@/stores/session';
 import { hasUnsaved } from '@/stores/unsaved';
+import { moveTablet } from './move-tablet';
 
 /** The store's name, which opens a list of the others for a user who has more than one. */
 export function StoreSwitcher() {
@@ -19,7 +22,13 @@ export function StoreSwitcher() {
   const [open, setOpen] = useState(false);
   const { run } = useAction(async (storeId: string) => {
     if (storeId === store.id || (hasUnsaved() && !(await confirmDiscard()))) return;
-    await chooseStore(operator, storeId);
+    const home = await currentStore(operator.till);
+    visitStore(storeId);
+    if (home?.id === storeId) return;
+    notify(t('This tablet goes back to {{name}} when you lock it.', { name: home?.name }), {
+      label: t('Keep it here'),
+      onPress: () => void moveTablet(operator, storeId),
+    });
   });
   const name = (className: string) => (
     <Text variant="tag" numberOfLines={1} className={className}>

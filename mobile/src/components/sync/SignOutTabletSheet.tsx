@@ -1,6 +1,7 @@
 import { signOutTabletRequest } from '@point-sale/core/access/api';
 import { signOutTablet, type Tablet } from '@point-sale/till/syncing/tablets';
 import { useTranslation } from 'react-i18next';
+import { ToggleField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { AccountPassword } from '@/components/settings/AccountPassword';
 import { Text } from '@/components/ui/Text';
@@ -8,21 +9,20 @@ import { useShop } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
 
-const schema = signOutTabletRequest.pick({ password: true });
+const schema = signOutTabletRequest.pick({ password: true, lost: true });
 
-interface Props {
+export function SignOutTabletSheet({
+  tablet: { id, letters },
+  onClose,
+}: {
   tablet: Tablet;
   onClose: () => void;
-  onDone: () => void;
-}
-
-export function SignOutTabletSheet({ tablet: { id, letters }, onClose, onDone }: Props) {
+}) {
   const { t } = useTranslation();
   const { operator } = useShop();
-  const form = useZodForm(schema, { password: '' }, async ({ password }) => {
-    await signOutTablet(operator, id, password);
+  const form = useZodForm(schema, { password: '', lost: false }, async (request) => {
+    await signOutTablet(operator, { ...request, tabletId: id });
     onClose();
-    onDone();
     notify(t('Tablet {{letters}} is signed out.', { letters }));
   });
   return (
@@ -34,9 +34,15 @@ export function SignOutTabletSheet({ tablet: { id, letters }, onClose, onDone }:
     >
       <Text>
         {t(
-          'It stops syncing now, and asks for a sign-in when it next reaches the server. Sales that it has not sent stay on it until then.',
+          'It locks now or, if it is offline, when it next reaches the server. Sales that it has not sent stay on it, and wait for a new sign-in.',
         )}
       </Text>
+      <ToggleField
+        form={form}
+        name="lost"
+        label={t('It is lost or stolen')}
+        hint={t('It also erases its copy of the shop, apart from those sales.')}
+      />
       <AccountPassword form={form} />
     </FormSheet>
   );

@@ -1,23 +1,30 @@
 import type { Tablet } from '@point-sale/till/syncing/tablets';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useShop } from '@/hooks/useShop';
 import { formatDateTime } from '@/lib/dates';
 
-export function TabletRow({ tablet, onSignOut }: { tablet: Tablet; onSignOut: () => void }) {
+interface TabletRowProps {
+  tablet: Tablet;
+  onRename: () => void;
+  onSignOut: () => void;
+}
+
+export function TabletRow({ tablet, onRename, onSignOut }: TabletRowProps) {
   const { t } = useTranslation();
   const { store } = useShop();
-  const { letters, accountName, lastSyncAt, failed, isThisOne } = tablet;
-  const lastSync =
+  const { letters, name, storeName, accountName, lastSyncAt, failed, isThisOne } = tablet;
+  const lastSeen =
     lastSyncAt === null
       ? t('Never synced')
-      : t('Last sync {{when}}', { when: formatDateTime(lastSyncAt, store.timeZone) });
+      : t('Last seen {{when}}', { when: formatDateTime(lastSyncAt, store.timeZone) });
   return (
     <Row
-      title={t('Tablet {{letters}}', { letters })}
-      subtitle={[accountName, lastSync].filter(Boolean).join(' · ')}
+      title={[t('Tablet {{letters}}', { letters }), name].filter(Boolean).join(' · ')}
+      subtitle={[storeName, accountName, lastSeen].filter(Boolean).join(' · ')}
       badges={
         <>
           {isThisOne && <Badge label={t('This tablet')} />}
@@ -25,13 +32,16 @@ export function TabletRow({ tablet, onSignOut }: { tablet: Tablet; onSignOut: ()
         </>
       }
       trailing={
-        !isThisOne && (
-          <IconButton
-            icon="log-out"
-            label={t('Sign out tablet {{letters}}', { letters })}
-            onPress={onSignOut}
-          />
-        )
+        <View className="flex-row gap-2">
+          <IconButton icon="edit-2" label={t('Name tablet {{letters}}', { letters })} onPress={onRename} />
+          {!isThisOne && (
+            <IconButton
+              icon="log-out"
+              label={t('Sign out tablet {{letters}}', { letters })}
+              onPress={onSignOut}
+            />
+          )}
+        </View>
       }
     />
   );

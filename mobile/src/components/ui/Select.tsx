@@ -1,7 +1,7 @@
-import { foldText } from '@point-sale/core/catalog/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { bestMatches } from '@/lib/best-matches';
 import type { Option } from './Chips';
 import { Icon, type IconName } from './Icon';
 import { fieldBox, FieldFrame, type FieldFrameProps } from './Input';
@@ -29,9 +29,7 @@ export function OptionSheet<Value>({
 }: ChoiceProps<Value> & { title: string; onClose: () => void }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label, hint = '' }) =>
-    foldText(`${label} ${hint}`).includes(foldText(search.trim())),
-  );
+  const matches = bestMatches(options, search);
   return (
     <Sheet title={title} onClose={onClose}>
       {options.length >= SEARCH_FROM && (

@@ -20,7 +20,7 @@ function SignInSheet({ user, email, onClose }: { user: User; email: string; onCl
   const { operator, sync } = useShop();
   const form = useZodForm(
     setAccountRequest,
-    { userId: user.id, email, newPassword: '', password: '' },
+    { userId: user.id, email, newPassword: '', password: '', signOutOthers: false },
     async (request) => {
       // The server must have the user before it can give them a sign-in.
       await sync.syncNow();
@@ -32,7 +32,7 @@ function SignInSheet({ user, email, onClose }: { user: User; email: string; onCl
   return (
     <FormSheet title={t('Sign-in for {{name}}', { name: user.displayName })} form={form} onClose={onClose}>
       <TextField form={form} name="email" label={t('E-mail')} inputMode="email" autoCapitalize="none" />
-      <NewPassword form={form} />
+      <NewPassword form={form} replaces={email !== ''} />
       <AccountPassword form={form} />
     </FormSheet>
   );

@@ -1,6 +1,6 @@
 import { pinDigits, roles, user as userSchema, type User } from '@point-sale/core/access/schemas';
 import { saveUser } from '@point-sale/till/access/users';
-import { listOwnStores } from '@point-sale/till/business/stores';
+import { listManagedStores } from '@point-sale/till/business/stores';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +15,16 @@ import { roleHints, roleLabels } from '@/constants/labels';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { notify } from '@/stores/feedback';
+import { confirm, notify } from '@/stores/feedback';
 import { SignInSection } from './SignInSection';
 
 const newUser = userSchema.safeExtend({ pin: pinDigits });
 const savedUser = userSchema.safeExtend({
   pin: z.string().refine((pin) => !pin || pinDigits.safeParse(pin).success, 'Use 4 to 6 digits.'),
 });
+
+const losesRights = (before: User, after: User) =>
+  before.active && (!after.active || roles.indexOf(after.role) > roles.indexOf(before.role));
 
 function useUserForm(user?: User) {
   const { t } = useTranslation();
@@ -33,17 +36,37 @@ function useUserForm(user?: User) {
     storeIds: [operator.storeId],
     active: true,
   }));
+  async function confirmStepDown(before: User, { role, active }: User) {
+    const isSelf = before.id === operator.userId;
+    const signsOut = before.id === operator.till.session.accountId && (!active || role === 'cashier');
+    const consequences = [
+      isSelf && t('You cannot undo this yourself.'),
+      signsOut && t('This tablet, and every other that uses this account, will be signed out.'),
+    ].filter(Boolean);
+    return (
+      consequences.length === 0 ||
+      confirm({
+        title: isSelf ? t('Give up your own rights?') : t('Sign this tablet out?'),
+        message: consequences.join(' '),
+        confirmLabel: active ? t('Change role') : t('Deactivate'),
+        danger: true,
+      })
+    );
+  }
+
   const record = { ...(user ?? blank), pin: '' };
   return useRecordForm(user ? savedUser : newUser, { record, isNew: !user }, async (changed, { values }) => {
+    if (user && losesRights(user, values) && !(await confirmStepDown(user, values))) return;
     await saveUser(operator, { ...changed, id: record.id });
     notify(t('{{name}} saved.', { name: values.displayName }));
     goBack('/users');
   });
 }
 
-function StoreChoices({ form }: { form: ReturnType<typeof useUserForm> }) {
+function StoreChoices({ form, user }: { form: ReturnType<typeof useUserForm>; user?: User }) {
   const { t } = useTranslation();
-  const { data: stores = [] } = useTillQuery(listOwnStores);
+  const { data: managed = [] } = useTillQuery(listManagedStores);
+  const stores = managed.filter(({ id, active }) => active || user?.storeIds.includes(id));
   const { onChange, error } = useField({ form, name: 'storeIds' });
   const chosen = useWatch({ control: form.control, name: 'storeIds' });
   const toggle = (id: string) =>
@@ -51,12 +74,12 @@ function StoreChoices({ form }: { form: ReturnType<typeof useUserForm> }) {
   return (
     <FieldFrame label={t('Stores')} error={error}>
       <View className="flex-row flex-wrap gap-2">
-        {stores.map(({ id, name }) => (
+        {stores.map(({ id, name, active }) => (
           <Chip
             key={id}
             role="checkbox"
             icon={chosen.includes(id) ? 'check' : 'plus'}
-            label={name}
+            label={active ? name : t('{{name}} (inactive)', { name })}
             selected={chosen.includes(id)}
             onPress={() => toggle(id)}
           />
@@ -71,6 +94,7 @@ export function UserEditor({ user }: { user?: User }) {
   const { can } = useShop();
   const form = useUserForm(user);
   const role = useWatch({ control: form.control, name: 'role' });
+  const isPromoted = user && roles.indexOf(role) < roles.indexOf(user.role);
   const offered = roles.filter((value) => value !== 'owner' || can('manageBusiness'));
 
   return (
@@ -83,12 +107,18 @@ export function UserEditor({ user }: { user?: User }) {
         hint={t(roleHints[role])}
         options={offered.map((value) => ({ value, label: t(roleLabels[value]) }))}
       />
-      {role !== 'owner' && <StoreChoices form={form} />}
+      {role !== 'owner' && <StoreChoices form={form} user={user} />}
       <TextField
         form={form}
         name="pin"
         label={user ? t('New PIN') : t('PIN')}
-        hint={user ? t('Leave it empty to keep their PIN.') : t('4 to 6 digits.')}
+        hint={
+          !user
+            ? t('4 to 6 digits.')
+            : isPromoted
+              ? t('Give them a new one: whoever set the old one would gain these rights too.')
+              : t('Leave it empty to keep their PIN.')
+        }
         keyboardType="number-pad"
         autoComplete="off"
         secureTextEntry
