@@ -45,7 +45,8 @@ describe('signing in', () => {
     ['closed', [403, 403, 403]],
   ])('with SIGN_UP=%s, three sign-ups at once are answered %j', async (SIGN_UP, statuses) => {
     const server = await serve(configOf({ ...(await newEnvironment()), SIGN_UP }));
-    const signUp = () => statusOf(call(server.url, 'POST', '/auth/register', { ...SHOP, ...newCredentials() }));
+    const signUp = () =>
+      statusOf(call(server.url, 'POST', '/auth/register', { ...SHOP, ...newCredentials() }));
     expect((await Promise.all(statuses.map(signUp))).sort()).toEqual(statuses);
   });
 
@@ -141,6 +142,7 @@ describe('tokens', () => {
     const [stream, ownersStream] = [await manager.listen(), await shop.owner.listen()];
     await act(shop, manager);
     await expect.poll(() => stream.ended).toBe(true);
+    expect(stream.text).toContain('event: changes\ndata: signed out');
     expect([await pullStatus(manager), await statusOf(refresh(manager.session.refreshToken))]).toEqual([
       401, 401,
     ]);
@@ -165,7 +167,7 @@ describe('tablets', () => {
   });
 
   test("are signed out only by their own business's owner, with the password", async () => {
-    const [{ owner, addAccount }, other] = [await newBusiness(url), await newBusiness(url)];
+    const [{ owner, addAccount, make }, other] = [await newBusiness(url), await newBusiness(url)];
     const manager = await addAccount('manager');
     const { tabletId } = owner.session;
     const signOut = (by, password = by.credentials.password) =>
@@ -175,6 +177,8 @@ describe('tablets', () => {
     ]);
     for (const by of [manager, other.owner])
       await signIn(url, { ...by.credentials, previousTabletId: tabletId });
+    for (const accountId of [owner.session.accountId, manager.user.id])
+      await manager.push([make('tabletSignOut', { tabletId, accountId })], { restoring: true });
     expect(await pullStatus(owner)).toBe(200);
   });
 });

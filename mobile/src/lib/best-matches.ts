@@ -1,6 +1,6 @@
 import { foldText } from '@point-sale/core/catalog/search';
 
-/** The options that hold the text, by how well: a whole label, the start of a word in it, then the same in the hint. */
+/** The options that hold the text, by how well: a whole label or hint, the start of a word in the label, then in the hint. */
 export function bestMatches<Option extends { label: string; hint?: string }>(
   options: readonly Option[],
   search: string,
@@ -10,7 +10,7 @@ export function bestMatches<Option extends { label: string; hint?: string }>(
   const ranked = options.map((option) => {
     const [label, hint] = [foldText(option.label), foldText(option.hint ?? '')];
     const fits = [
-      label === wanted,
+      label === wanted || (hint !== '' && hint === wanted),
       startsAWord(label),
       startsAWord(hint),
       `${label} ${hint}`.includes(wanted),
