@@ -21,7 +21,7 @@ const OWNERS_ONLY = [
 ];
 // Only the server makes a digest. Each return builds on the last, so filing.test.ts pushes those.
 const TESTED_ELSEWHERE = ['ledgerDigest', 'taxReturn', 'taxReturnWithdrawal'];
-const IN_NO_STORE = ['vendor', 'keptApart'];
+const IN_NO_STORE = ['tabletSignOut', 'vendor', 'keptApart'];
 function allowed(role, kind, inOwnStore) {
   if (role === 'owner') return true;
   if (role === 'cashier') return kind === 'sale' && inOwnStore;

@@ -37,16 +37,22 @@ export class Journal {
   private async note(till: Till, id: string, act: Description) {
     const held = await till.db.selectFrom('changes').select('id').execute();
     const knew = held.flatMap((change) => this.actsByChange.get(change.id) ?? []);
-    this.actsByChange.set(id, { ...(typeof act === 'function' ? await act(till) : act), id, knew });
+    this.actsByChange.set(id, {
+      ...(typeof act === 'function' ? await act(till) : act),
+      id,
+      knew,
+      trueTime: till.device.elapsed(),
+    });
   }
 
   /** The acts that were not withdrawn, in the order they were made. */
   actsIn(serverLog: readonly LoggedChange[]): SavedAct[] {
-    return serverLog.toSorted(inOrder).flatMap(({ id, at, productStamps = [] }) => {
+    return serverLog.toSorted(inOrder).flatMap(({ id, at, stamp, productStamps = [] }) => {
       const act = this.actsByChange.get(id);
       const timeFor = (productId: string) =>
         productStamps.find((later) => later.productId === productId)?.stamp ?? at;
-      return act ? { ...act, timeFor } : [];
+      const loggedTimes = [at, stamp, ...productStamps.map((later) => later.stamp)];
+      return act ? { ...act, loggedTimes, timeFor } : [];
     });
   }
 }

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkCachesEqualRebuild, checkNothingLost, checkTabletsAgree, readServerLog } from './checks';
+import { checkTimes } from './clocks';
 import { checkReturnsAddUp } from './filing';
 import { planLosses } from './losses';
 import { checkAgainstModel } from './model/compare';
@@ -35,7 +36,9 @@ async function run(world: World, tablets: Tablet[]) {
   await checkNothingLost(shop, { settled: true });
   await checkTabletsAgree(shop);
   await checkReturnsAddUp(shop);
-  await checkAgainstModel(shop, shop.journal.actsIn(await readServerLog(shop)));
+  const acts = shop.journal.actsIn(await readServerLog(shop));
+  checkTimes(acts);
+  await checkAgainstModel(shop, acts);
 }
 
 /** Runs one shop through one seed's faults, and throws if a promise was broken. `note` hears what happened. */

@@ -1,6 +1,7 @@
 import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
 import { listStaff } from '@point-sale/till/access/users';
 import { listStores } from '@point-sale/till/business/stores';
+import { setClock, tellTheTime } from './clocks';
 import { openForm, saveForm } from './editing';
 import { fileOrWithdraw } from './filing';
 import { forms } from './forms';
@@ -93,11 +94,8 @@ const steps: [weight: number, step: Step][] = [
   [540, movePacket],
   [20, (tablet, _, { random }) => tablet.power.cutAfter(random.below(25), random.chance(0.5))],
   [4, (_, __, { random, server }) => server.power.cutAfter(random.below(16), random.chance(0.5))],
-  [
-    8,
-    (tablet, _, { random }) =>
-      (tablet.clockError = random.pick([0, 0, -3, -1, 2, 9].map((days) => days * DAY_LENGTH)) ?? 0),
-  ],
+  [10, (tablet, _, world) => setClock(tablet, world)],
+  [30, (tablet, _, world) => tellTheTime(tablet, world)],
   [8, fillDisk],
   [6, mixVersions],
   [25, freeDisksAndUpdate],

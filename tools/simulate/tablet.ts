@@ -55,7 +55,12 @@ export class Tablet {
     this.link = faultyLink(world.server, world.random);
     this.power = powerSupply(dir);
     this.device = {
-      ...nodeDevice({ dir, now: () => world.clock.now + this.clockError, instant: true }),
+      ...nodeDevice({
+        dir,
+        now: () => world.clock.now + this.clockError,
+        elapsed: () => world.clock.now,
+        instant: true,
+      }),
       randomBytes: seededRandom(`${world.seed}:${name}`).bytes,
     };
   }

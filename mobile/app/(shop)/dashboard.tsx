@@ -10,11 +10,13 @@ import { TrendChart } from '@/components/dashboard/TrendChart';
 import { TaxOwed } from '@/components/filing/TaxOwed';
 import { BackupWarning } from '@/components/recovery/LastBackup';
 import { ScopePicker, useReportScope } from '@/components/reports/ScopePicker';
+import { ServerClockWarning } from '@/components/settings/ClockWarning';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
 import { FailedElsewhere } from '@/components/sync/SyncWarnings';
 import { TaxQuestion } from '@/components/taxes/TaxQuestion';
+import { PinWarnings } from '@/components/users/PinWarnings';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
 export default function Dashboard() {
@@ -23,6 +25,8 @@ export default function Dashboard() {
   const query = useTillQuery(readDashboard, scope);
   return (
     <Screen title={t('Dashboard')} width="full" actions={<ScopePicker {...picker} />}>
+      <ServerClockWarning />
+      <PinWarnings />
       <TaxQuestion />
       <FailedElsewhere />
       <BackupWarning />

@@ -1,5 +1,6 @@
 import { byId } from '@point-sale/core/collections';
 import type { Change, ChangeKind, LoggedChange } from '@point-sale/core/log/changes';
+import { inAnotherStore } from '@point-sale/core/log/check-kit';
 import { recordIdOf, subjectOf, summaryOf } from '@point-sale/core/log/kinds';
 import { findRecord } from '@point-sale/core/log/merge';
 import { fromStoredRow } from '@point-sale/core/log/stored';
@@ -82,7 +83,12 @@ export async function listUnsynced(
     const summary = summaries.get(id);
     const waiting = state === 'pending' && Boolean(held);
     const mayResolve = workplace.can('approve', storeId ?? operator.storeId);
-    return summary ? { ...summary, failure, counts: counts === 1, waiting, mayResolve } : [];
+    if (!summary) return [];
+    const change = { ...summary, failure, counts: counts === 1, waiting, mayResolve };
+    // The tablet may have been another store's. Even a reason for failing can name a product.
+    return mayResolve
+      ? change
+      : { ...change, title: null, amount: null, madeBy: null, failure: failure && inAnotherStore().message };
   });
 }
 listUnsynced.reads = topics('changes');

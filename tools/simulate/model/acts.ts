@@ -63,10 +63,14 @@ export type NotedAct = Act & {
   id: string;
   /** The acts that had reached its tablet by then. */
   knew: NotedAct[];
+  /** When it was done, whatever its tablet's clock said. */
+  trueTime: number;
 };
 
 /** An act that the server took. */
 export type SavedAct = NotedAct & {
+  /** Its change's time and stamps. */
+  loggedTimes: number[];
   /** When it happened to a product. That is later than its tablet's clock said, if it followed a count from the future. */
   timeFor: (productId: string) => number;
 };

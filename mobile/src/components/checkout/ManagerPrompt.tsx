@@ -1,3 +1,4 @@
+import { distinctName } from '@point-sale/core/access/names';
 import { approversIn, verifyApprover } from '@point-sale/till/sales/approve';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function ManagerPrompt({ request, onApproved, onClose }: ManagerPromptPro
   const scan = useScanning();
   const options = approversIn(users, operator.storeId)
     .sort((a, b) => a.role.localeCompare(b.role) || a.displayName.localeCompare(b.displayName))
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+    .map((user) => ({ value: user.id, label: distinctName(user, users) }));
   const [approverId, setApproverId] = useState(options[0]?.value ?? '');
   return (
     <Sheet title={t('Manager approval')} onClose={onClose}>

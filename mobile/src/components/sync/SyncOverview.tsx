@@ -1,7 +1,6 @@
-import type { ClockWarning } from '@point-sale/till/syncing/status';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
+import { ClockWarning } from '@/components/settings/ClockWarning';
 import { Button } from '@/components/ui/Button';
 import { FigureLine, Stat } from '@/components/ui/Figures';
 import { useAction } from '@/hooks/useAction';
@@ -9,13 +8,6 @@ import { useShop, useSyncStatus } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDateTime } from '@/lib/dates';
 import { SyncWarnings } from './SyncWarnings';
-
-/** Translation keys. */
-const clockWarnings: Record<ClockWarning, string> = {
-  ahead: "This tablet's clock is ahead of the server's. Correct it, or sales may get the wrong day.",
-  behind: "This tablet's clock is behind the server's. Correct it, or sales may get the wrong day.",
-  beforeLastSale: "This tablet's clock is earlier than its last sale. Check the date and time.",
-};
 
 export function SyncNowButton() {
   const { t } = useTranslation();
@@ -26,11 +18,11 @@ export function SyncNowButton() {
 export function SyncOverview() {
   const { t } = useTranslation();
   const { store } = useShop();
-  const { pending, failed, unsentPhotos, lastSyncAt, clockWarning } = useSyncStatus((status) => status);
+  const { pending, failed, unsentPhotos, lastSyncAt } = useSyncStatus((status) => status);
   return (
     <View className="gap-3">
       <SyncWarnings />
-      {clockWarning && <Banner tone="warning" text={t(clockWarnings[clockWarning])} />}
+      <ClockWarning />
       <View className="flex-row flex-wrap gap-3">
         <Stat label={t('Pending')} value={String(pending)} />
         <Stat label={t('Failed')} value={String(failed)} tone={failed > 0 ? 'danger' : undefined} />
