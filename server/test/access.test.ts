@@ -20,8 +20,9 @@ const OWNERS_ONLY = [
   'filedPage',
 ];
 // Only the server makes a digest. Each return builds on the last, so filing.test.ts pushes those.
-const TESTED_ELSEWHERE = ['ledgerDigest', 'taxReturn', 'taxReturnWithdrawal'];
-const IN_NO_STORE = ['tabletSignOut', 'vendor', 'keptApart'];
+// A sign-out depends on whose tablet it is: see accounts.test.ts and sign-outs.test.ts.
+const TESTED_ELSEWHERE = ['ledgerDigest', 'tabletSignOut', 'taxReturn', 'taxReturnWithdrawal'];
+const IN_NO_STORE = ['vendor', 'keptApart'];
 function allowed(role, kind, inOwnStore) {
   if (role === 'owner') return true;
   if (role === 'cashier') return kind === 'sale' && inOwnStore;

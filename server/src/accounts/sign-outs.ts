@@ -43,6 +43,7 @@ export async function signOutTablets(
   await engine.enter(trx, { businessId, accountId: null });
   await lockLog(trx, businessId);
   const tablets = await signingOut(trx, businessId)
+    .set({ lost: lost ? 1 : 0 })
     .where((row) => row.and(which))
     .where('id', '!=', sparing)
     .returning(['id as tabletId', 'accountId'])
