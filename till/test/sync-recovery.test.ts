@@ -26,6 +26,7 @@ import { pushPending } from '../src/sync/push';
 import { countUnrestored } from '../src/sync/recovery';
 import { startRound } from '../src/sync/round';
 import { approveFailed, listWithdrawals, retryFailed, withdrawFailed } from '../src/syncing/failed';
+import { signInAgain } from '../src/syncing/lost-server';
 import { listTablets, signOutTablet } from '../src/syncing/tablets';
 import { listUnsynced } from '../src/syncing/unsynced';
 import { createRate, listRates } from '../src/tax/rates';
@@ -275,7 +276,7 @@ describe('after the server is restored from a backup', () => {
   });
 
   test('a sale by a cashier whom the backup never knew does not stay failed', async () => {
-    const userId = await saveUser(manager, { ...staff.cashier, id: undefined });
+    const userId = await saveUser(manager, { ...staff.cashier, id: undefined, displayName: 'New cashier' });
     await syncOnce(manager.till);
     await restore();
     const saleId = await sellOne({ ...manager, userId });
@@ -286,9 +287,17 @@ describe('after the server is restored from a backup', () => {
   test('an old deactivation of its own account does not sign the tablet out', async () => {
     await edit('manager', { active: false });
     await edit('manager', { active: true });
-    await syncAll(owner, manager);
+    await syncAll(owner);
+    async function signInAndSync() {
+      manager.till.session = await signInAgain(manager.till, {
+        ...shop.account,
+        email: 'manager@example.com',
+      });
+      await syncOnce(manager.till);
+    }
+    await signInAndSync();
     await restore();
-    await syncOnce(manager.till);
+    await signInAndSync();
     expect(await countUnrestored(manager.till.db)).toBe(0);
   });
 });

@@ -148,6 +148,8 @@ export function unlock(userId: string): void {
   useSession.setState({ ...lockedOut, userId, visitedStoreId, askingTime, locked: askingTime });
 }
 
+export const startPinReset = (pinReset: UserPassword) => useSession.setState({ pinReset });
+
 export const visitStore = (visitedStoreId: string) => useSession.setState({ visitedStoreId });
 
 /** Hands the till to the next person. */
