@@ -24,8 +24,8 @@ const OWNERS_ONLY = [
 const TESTED_ELSEWHERE = ['ledgerDigest', 'tabletSignOut', 'taxReturn', 'taxReturnWithdrawal'];
 const IN_NO_STORE = ['vendor', 'keptApart'];
 function allowed(role, kind, inOwnStore) {
-  if (role === 'owner') return true;
-  if (role === 'cashier') return kind === 'sale' && inOwnStore;
+  if (role === 'owner' || kind === 'buyer') return true;
+  if (role === 'cashier') return ['sale', 'taxInvoice'].includes(kind) && inOwnStore;
   return !OWNERS_ONLY.includes(kind) && (inOwnStore || IN_NO_STORE.includes(kind));
 }
 

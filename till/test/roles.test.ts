@@ -3,6 +3,7 @@ import { fillCart, ringUp } from '../../tools/harness/selling';
 import { listUsers, saveUser } from '../src/access/users';
 import { saveBusiness } from '../src/business/business';
 import { chooseStore, listAllStores, saveStore, saveStoreSettings } from '../src/business/stores';
+import { issueTaxInvoice } from '../src/buyers/tax-invoices';
 import { saveCategory } from '../src/catalog/categories';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
@@ -21,6 +22,7 @@ import { branch, withStaff } from './support/staffed-shop';
 const { newShop } = realServer();
 const staffedShop = () => newShop().then(withStaff);
 const day = '2027-03-01';
+const buyer = { name: 'Café', address: '', taxNumber: '' };
 
 const everyone = ['owner', 'manager', 'cashier'];
 const managers = ['owner', 'manager'];
@@ -28,6 +30,16 @@ const owners = ['owner'];
 
 describe.each([
   ['sell', everyone, (who, { productId }) => ringUp(who, [{ productId }])],
+  [
+    'issue a tax invoice',
+    everyone,
+    async (who, { productId }) => issueTaxInvoice(who, await ringUp(who, [{ productId }]), buyer),
+  ],
+  [
+    "issue a tax invoice for another's sale",
+    managers,
+    (who, { saleId }) => issueTaxInvoice(who, saleId, buyer),
+  ],
   ['sell exempt', managers, (who, { productId }) => ringUp(who, [{ productId }], { exemption: 'Charity' })],
   ['void', managers, (who, { saleId }) => voidSale(who, saleId)],
   [

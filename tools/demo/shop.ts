@@ -11,6 +11,7 @@ import { syncOnce } from '@point-sale/till/sync/engine';
 import { createRate } from '@point-sale/till/tax/rates';
 import { backdate, openShop } from '../harness/shop';
 import { seededRandom } from '../simulate/random';
+import { seedBuyers } from './buyers';
 import { seedCatalog } from './catalog';
 import { seedExpenses } from './expenses';
 import { seedFiling } from './filing';
@@ -93,6 +94,7 @@ export async function seedDemoShop(url: string) {
   clock.now = startedAt;
   for (const { manager } of stores) await seedExpenses(manager, DAYS);
   await seedFiling(owner);
+  await seedBuyers({ ...owner, userId: managerId });
   await syncOnce(owner.till);
   return { owner, account };
 }

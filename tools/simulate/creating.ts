@@ -1,5 +1,6 @@
 import type { Role } from '@point-sale/core/access/schemas';
 import { saveUser } from '@point-sale/till/access/users';
+import { rememberBuyer } from '@point-sale/till/buyers/buyers';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
@@ -32,6 +33,12 @@ export function addUser(scene: Scene, role: Role) {
   const typed = { displayName: anyText(scene), role, storeIds: [scene.operator.storeId], active: true };
   return saveUser(scene.operator, { ...newRecord(scene, 'user', typed), pin: anyPin(scene) });
 }
+
+export const addBuyer = (scene: Scene) =>
+  rememberBuyer(
+    scene.operator,
+    newRecord(scene, 'buyer', { name: anyText(scene), certificate: anyText(scene) }),
+  );
 
 export const addCategory = (scene: Scene) =>
   saveCategory(scene.operator, newRecord(scene, 'category', { name: anyText(scene), defaultRateId: null }));

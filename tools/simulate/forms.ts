@@ -6,6 +6,7 @@ import { addDays } from '@point-sale/core/time/days';
 import { saveUser } from '@point-sale/till/access/users';
 import { saveBusiness } from '@point-sale/till/business/business';
 import { saveStore, saveStoreSettings } from '@point-sale/till/business/stores';
+import { editBuyer, listBuyers } from '@point-sale/till/buyers/buyers';
 import { listCategories, saveCategory } from '@point-sale/till/catalog/categories';
 import { listProducts } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
@@ -112,6 +113,11 @@ export const forms: Record<FormName, Form<Shown>> = {
     list: listRates,
     fields: { name: anyText, inclusive: (_, { inclusive }) => !inclusive },
     save: ({ operator }, { id, ...edit }) => editRate(operator, id, edit),
+  }),
+  buyer: form({
+    list: listBuyers,
+    fields: { address: anyText, taxNumber: anyText, certificate: anyText, archived: () => true },
+    save: ({ operator }, { id, ...edit }) => editBuyer(operator, id, edit),
   }),
   category: form({
     list: (operator: Operator) => listCategories(operator),

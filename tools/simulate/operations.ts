@@ -11,11 +11,11 @@ import { approveFailed, retryFailed } from '@point-sale/till/syncing/failed';
 import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { changePercent, createRate, listRates } from '@point-sale/till/tax/rates';
 import { randomPurchasingStep } from '../random-purchasing';
-import { addCategory, addExpense, addProduct, addUser, addVendor } from './creating';
+import { addBuyer, addCategory, addExpense, addProduct, addUser, addVendor } from './creating';
 import { saveForm } from './editing';
 import { anyPin, anyText, forms } from './forms';
 import type { Operation, Scene } from './scene';
-import { refund, sell, voidRecentSale } from './selling';
+import { invoiceRecentSale, refund, sell, voidRecentSale } from './selling';
 
 const idsOf = (records: readonly { id: string }[]) => records.map(({ id }) => id);
 
@@ -88,6 +88,7 @@ export const cashierOperations = [[1, { name: 'sale', run: sell }]] as const;
 const byWeight = {
   sale: [10, sell],
   refund: [10, refund],
+  'tax invoice': [3, invoiceRecentSale],
   void: [4, voidRecentSale],
   count: [8, count],
   'stock adjustment': [2, adjust],
@@ -95,6 +96,7 @@ const byWeight = {
   purchasing: [30, purchase],
   'new product': [3, (scene) => addProduct(scene, `SKU-${scene.random.below(6)}`, ONE_UNIT)],
   'new cashier': [2, (scene) => addUser(scene, 'cashier')],
+  'new buyer': [1, addBuyer],
   'new category': [1, addCategory],
   'new vendor': [1, addVendor],
   'new expense': [2, addExpense],

@@ -3,12 +3,14 @@ import { addToCart, type Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
 import { cashStepFor, dueBy, type Tender } from '@point-sale/core/sales/settlement';
+import { issueTaxInvoice } from '@point-sale/till/buyers/tax-invoices';
 import { listProducts, readProduct } from '@point-sale/till/catalog/product-queries';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { readSale } from '@point-sale/till/sales/history';
 import { sell as sellCart } from '@point-sale/till/sales/sell';
 import { refundSale, voidSale } from '@point-sale/till/sales/undo';
 import { fillCart } from '../harness/selling';
+import { anyText } from './forms';
 import type { Operation, Scene } from './scene';
 
 /** One of the last few, so that two tablets often reach for the same sale. */
@@ -81,6 +83,13 @@ export const refund: Operation = async (scene) => {
   });
   const lines = [{ line: 0, qty: random.pick([ONE_UNIT, 500]) ?? 0 }];
   return refundSale(operator, { id, saleId, lines, method, writtenOff, reason: '' });
+};
+
+export const invoiceRecentSale: Operation = async (scene) => {
+  const saleId = await recentSaleId(scene);
+  const buyer = { name: anyText(scene), address: anyText(scene), taxNumber: anyText(scene) };
+  scene.intend('taxInvoice', { did: 'invoiceBuyer', saleId, buyer });
+  return issueTaxInvoice(scene.operator, saleId, buyer);
 };
 
 export const voidRecentSale: Operation = async (scene) => {

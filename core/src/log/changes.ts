@@ -1,5 +1,6 @@
 import type { PinAlarm, TabletSignOut, User, UserPin } from '../access/schemas';
 import type { Business, Store, StoreSettings } from '../business/schemas';
+import type { Buyer, TaxInvoice } from '../buyers/schemas';
 import type { Category, Product } from '../catalog/schemas';
 import { compareText } from '../collections';
 import type { Expense } from '../expenses/schemas';
@@ -22,6 +23,7 @@ interface Definitions {
   tax: Tax;
   taxRate: TaxRate;
   taxPercent: TaxPercent;
+  buyer: Buyer;
 
   category: Category;
   product: Product;
@@ -37,6 +39,7 @@ interface Definitions {
 interface Facts {
   sale: Sale;
   refund: Refund;
+  taxInvoice: TaxInvoice;
   saleVoid: SaleVoid;
 
   taxReturn: filing.TaxReturn;

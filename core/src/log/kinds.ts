@@ -1,5 +1,6 @@
 import { accessKinds } from '../access/kinds';
 import { businessKinds } from '../business/kinds';
+import { buyerKinds } from '../buyers/kinds';
 import { catalogKinds } from '../catalog/kinds';
 import { expenseKinds } from '../expenses/kinds';
 import { filingKinds } from '../filing/kinds';
@@ -17,6 +18,7 @@ export const kinds: KindTable = {
   ...businessKinds,
   ...accessKinds,
   ...taxKinds,
+  ...buyerKinds,
   ...filingKinds,
   ...catalogKinds,
   ...stockKinds,

@@ -18,6 +18,8 @@ export interface SaleHistory {
   refunds: ChangeOf<'refund'>[];
   /** The first void, if two tablets made one. */
   voided: ChangeOf<'saleVoid'> | null;
+  /** The latest, which corrects any before it. */
+  taxInvoice: ChangeOf<'taxInvoice'> | null;
   /** For each of the sale's lines. */
   refundedQty: number[];
   status: SaleStatus;
@@ -36,7 +38,8 @@ export function saleHistory(changes: readonly Change[]): SaleHistory | null {
   }
   const allBack = sale.data.lines.every((line, index) => (refundedQty[index] ?? 0) >= line.qty);
   const refundStatus = allBack ? 'refunded' : refunds.length > 0 ? 'partially_refunded' : 'completed';
-  return { sale, refunds, voided, refundedQty, status: voided ? 'voided' : refundStatus };
+  const taxInvoice = ofKind(changes, 'taxInvoice').at(-1) ?? null;
+  return { sale, refunds, voided, taxInvoice, refundedQty, status: voided ? 'voided' : refundStatus };
 }
 
 /** What can still come back of each of the sale's lines. */

@@ -156,6 +156,14 @@ const samples = {
     writtenOff: false,
     reason: '',
   }),
+  buyer: ({ id }) => ({ id, name: 'Café', address: '', taxNumber: '', certificate: 'EX-7', archived: false }),
+  taxInvoice: ({ target }) => ({
+    saleId: target.id,
+    saleNumber: target.data.number,
+    day,
+    buyer: { name: 'Café', address: '4 The Quay', taxNumber: 'GB 456' },
+    seller: { businessName: 'Corner Shop', header: '', taxNumber: 'GB 123', registrations: [] },
+  }),
   saleVoid: ({ target }) => ({ saleId: target.id, day, reason: '' }),
   vendor: ({ id }) => ({
     id,
@@ -265,6 +273,7 @@ const needs = {
   tabletSignOut: 'user',
   taxReturn: 'filedFigures',
   refund: 'sale',
+  taxInvoice: 'sale',
   saleVoid: 'sale',
   orderLine: 'order',
   orderSent: 'order',

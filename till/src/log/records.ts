@@ -12,6 +12,7 @@ const recordKinds = [
   'tax',
   'taxRate',
   'taxPercent',
+  'buyer',
   'category',
   'vendor',
 ] as const;

@@ -33,24 +33,24 @@ export interface Receipt {
   rows: ReceiptRow[];
 }
 
-const rule: ReceiptRow = { kind: 'rule' };
-const title = (text: string): ReceiptRow => ({ kind: 'title', text });
+export const rule: ReceiptRow = { kind: 'rule' };
+export const title = (text: string): ReceiptRow => ({ kind: 'title', text });
 const code = (text: string): ReceiptRow => ({ kind: 'code', text });
-const pair = (label: string, value = '', style?: PairRow['style']): PairRow => ({
+export const pair = (label: string, value = '', style?: PairRow['style']): PairRow => ({
   kind: 'pair',
   label,
   value,
   style,
 });
-const centered = (text: string) =>
+export const centered = (text: string) =>
   text
     .split(/\r?\n/)
     .flatMap((line): ReceiptRow[] => (line.trim() ? [{ kind: 'centered', text: line }] : []));
-const when = (condition: unknown, ...rows: ReceiptRow[]) => (condition ? rows : []);
+export const when = (condition: unknown, ...rows: ReceiptRow[]) => (condition ? rows : []);
 
 const letter = (index: number) => (index < 26 ? String.fromCharCode(65 + index) : String(index + 1));
 
-function markOf(rates: readonly RateSummary[], rate: AppliedRate | null): string | undefined {
+export function markOf(rates: readonly RateSummary[], rate: AppliedRate | null): string | undefined {
   const index = rates.findIndex((summary) => summary.rate.id === rate?.id);
   return index < 0 ? undefined : letter(index);
 }
@@ -62,7 +62,10 @@ export const chargedRates = ({
 }: Pick<Sale | Refund, 'exemption'> & { lines: Parameters<typeof summarizeTax>[0] }) =>
   exemption === null ? summarizeTax(lines) : [];
 
-const letterheadRows = ({ businessName, storeName, header, taxNumber }: Letterhead, { t }: Wording) => [
+export const letterheadRows = (
+  { businessName, storeName, header, taxNumber }: Letterhead,
+  { t }: Wording,
+) => [
   title(businessName),
   ...centered(storeName),
   ...centered(header),
@@ -70,13 +73,17 @@ const letterheadRows = ({ businessName, storeName, header, taxNumber }: Letterhe
   rule,
 ];
 
-const originRows = ({ at, data: { letterhead } }: ChangeOf<'sale' | 'refund'>, { t }: Wording) => [
+export const originRows = ({ at, data: { letterhead } }: ChangeOf<'sale' | 'refund'>, { t }: Wording) => [
   pair(t('Date'), wallClock(at, letterhead.timeZone)),
   pair(t('Served by'), letterhead.servedBy),
   rule,
 ];
 
-function closingRows(document: Sale | Refund, rates: readonly RateSummary[], wording: Wording): ReceiptRow[] {
+export function closingRows(
+  document: Sale | Refund,
+  rates: readonly RateSummary[],
+  wording: Wording,
+): ReceiptRow[] {
   const { t, formats } = wording;
   const taxRows = rates.flatMap(({ rate, base, parts }, index) => [
     pair(`${letter(index)}: ${rateLabel(rate, wording)}`),
@@ -94,9 +101,30 @@ function closingRows(document: Sale | Refund, rates: readonly RateSummary[], wor
   ];
 }
 
-const totalRows = ({ total, rounding }: Sale | Refund, { t, formats }: Wording) => [
+export const totalRows = ({ total, rounding }: Sale | Refund, { t, formats }: Wording) => [
   ...when(rounding, pair(t('Cash rounding'), formats.amount(rounding))),
   pair(t('Total {{currency}}', { currency: formats.currency }), formats.amount(total + rounding), 'total'),
+];
+
+export function paidRows(sale: Sale, { t, formats }: Wording): ReceiptRow[] {
+  const given = changeGiven(sale.payments);
+  return [
+    ...sale.payments.map(({ method, amount, tendered }) =>
+      pair(t(methodLabels[method]), formats.amount(tendered ?? amount)),
+    ),
+    ...when(given, pair(t('Change'), formats.amount(given))),
+  ];
+}
+
+export const paidBackRows = (refund: Refund, { t, formats }: Wording) => [
+  ...when(refund.payments.length, pair(t('Paid back by'), methodsLabel(refund.payments, t))),
+  ...when(
+    refund.payments.length > 1,
+    ...refund.payments.map(({ method, amount }) =>
+      pair(t(methodLabels[method]), formats.amount(amount), 'detail'),
+    ),
+  ),
+  ...centered(refund.reason),
 ];
 
 export function saleReceipt(change: ChangeOf<'sale'>, wording: Wording, { voided = false } = {}): Receipt {
@@ -104,7 +132,6 @@ export function saleReceipt(change: ChangeOf<'sale'>, wording: Wording, { voided
   const sale = change.data;
   const rates = chargedRates(sale);
   const cartDiscount = sumBy(sale.lines, (line) => line.cartDiscount);
-  const given = changeGiven(sale.payments);
   const lines = sale.lines.flatMap((line) => [
     { ...pair(line.name, formats.amount(line.gross)), mark: markOf(rates, line.rate) },
     pair(`${quantityLabel(line, wording)} x ${formats.amount(line.unitPrice)}`, '', 'detail'),
@@ -138,10 +165,7 @@ export function saleReceipt(change: ChangeOf<'sale'>, wording: Wording, { voided
       when(!rate.inclusive && tax, pair(rateLabel(rate, wording), formats.amount(tax))),
     ),
     ...totalRows(sale, wording),
-    ...sale.payments.map(({ method, amount, tendered }) =>
-      pair(t(methodLabels[method]), formats.amount(tendered ?? amount)),
-    ),
-    ...when(given, pair(t('Change'), formats.amount(given))),
+    ...paidRows(sale, wording),
     ...closingRows(sale, rates, wording),
     code(sale.number),
   ];
@@ -164,14 +188,7 @@ export function refundReceipt(change: ChangeOf<'refund'>, wording: Wording): Rec
     ]),
     rule,
     ...totalRows(refund, wording),
-    ...when(refund.payments.length, pair(t('Paid back by'), methodsLabel(refund.payments, t))),
-    ...when(
-      refund.payments.length > 1,
-      ...refund.payments.map(({ method, amount }) =>
-        pair(t(methodLabels[method]), formats.amount(amount), 'detail'),
-      ),
-    ),
-    ...centered(refund.reason),
+    ...paidBackRows(refund, wording),
     ...closingRows(refund, rates, wording),
     code(refund.number),
   ];

@@ -15,6 +15,7 @@ interface Paid {
 export type Act =
   | { did: 'create' | 'edit'; form: string; recordId: string; fields: Record<string, unknown> }
   | { did: 'sell'; goods: Goods[]; paid: Paid }
+  | { did: 'invoiceBuyer'; saleId: string; buyer: Record<string, string> }
   | { did: 'refund'; goods: Goods[]; writtenOff: boolean; paid: Paid }
   | { did: 'void'; saleId: string }
   | ({ did: 'count' } & Goods)

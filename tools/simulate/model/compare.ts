@@ -8,8 +8,9 @@ import { definitions } from './definitions';
 import { stock } from './stock';
 import type { Figure, Subject } from './subject';
 import { takings } from './takings';
+import { taxInvoices } from './tax-invoices';
 
-const subjects = { definitions, stock, takings, balances };
+const subjects = { definitions, stock, takings, taxInvoices, balances };
 
 async function readAllStores({ till }: Tablet, { read }: Subject) {
   const figures: Figure[] = [];

@@ -1,5 +1,6 @@
 import { receiptPage } from '@point-sale/till/receipts/html';
 import type { Receipt } from '@point-sale/till/receipts/receipt';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PrinterTrouble } from '@/components/printing/PrinterTrouble';
@@ -8,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { printPage, sharePdf } from '@/platform/share';
 
-export function ReceiptActions({ receipt }: { receipt: Receipt }) {
+export function ReceiptActions({ receipt, children }: { receipt: Receipt; children?: ReactNode }) {
   const { t } = useTranslation();
   const { print, busy, error } = usePrinting();
   const share = useAction(() => sharePdf(receiptPage(receipt)));
@@ -21,6 +22,7 @@ export function ReceiptActions({ receipt }: { receipt: Receipt }) {
         <Button {...look} icon="printer" label={t('Print')} busy={busy} onPress={() => print(receipt)} />
         <Button {...look} icon="share" label={t('Share PDF')} busy={share.busy} onPress={share.run} />
         <Button {...look} icon="wifi" label={t('Other printer')} busy={dialog.busy} onPress={dialog.run} />
+        {children}
       </View>
     </View>
   );

@@ -1,8 +1,9 @@
 import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { changeGiven } from '@point-sale/core/sales/settlement';
-import { saleReceipt } from '@point-sale/till/receipts/receipt';
+import { paperFor } from '@point-sale/till/receipts/tax-invoice';
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
+import { TaxInvoiceButton } from '@/components/buyers/TaxInvoiceButton';
 import { EntryField } from '@/components/checkout/EntryField';
 import { useScanning } from '@/components/checkout/useScanning';
 import { TapGuard } from '@/components/payment/TapGuard';
@@ -18,13 +19,14 @@ import { ReceiptPreview } from './ReceiptPreview';
 
 const newSale = () => router.dismissTo('/checkout');
 
-export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }) {
+export function SaleDone({ history }: { history: SaleHistory }) {
   const wording = useWording();
   const { t, formats } = wording;
   const { isTablet, isFlat } = useLayout();
   const besideReceipt = isTablet && !isFlat;
   const scan = useScanning();
-  const receipt = saleReceipt(sale, wording, { voided: voided !== null });
+  const { sale } = history;
+  const { receipt } = paperFor(history, wording);
   const change = changeGiven(sale.data.payments);
   const paid = formats.money(sale.data.total + sale.data.rounding);
   return (
@@ -48,7 +50,9 @@ export function SaleDone({ history: { sale, voided } }: { history: SaleHistory }
             <Hero value={change > 0 ? formats.money(change) : paid} />
             {change > 0 && <Text tone="subtle">{t('On a total of {{paid}}', { paid })}</Text>}
           </View>
-          <ReceiptActions receipt={receipt} />
+          <ReceiptActions receipt={receipt}>
+            <TaxInvoiceButton history={history} />
+          </ReceiptActions>
           {!besideReceipt && <ReceiptPreview receipt={receipt} />}
         </ScrollView>
         <Footer width="full">

@@ -3,25 +3,29 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TaxInvoiceButton } from '@/components/buyers/TaxInvoiceButton';
 import { Button } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
 import { VoidSheet } from './VoidSheet';
 
-export function SaleActions({ history: { sale, status } }: { history: SaleHistory }) {
+export function SaleActions({ history }: { history: SaleHistory }) {
   const { t } = useTranslation();
   const { can, store, day } = useShop();
   const [voiding, setVoiding] = useState(false);
+  const { sale, status, taxInvoice } = history;
   const params = { id: sale.id };
+  const openReceipt = () => router.push({ pathname: '/sales/[id]/receipt', params });
   const mayUndo = can('undoSales') && sale.storeId === store.id;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         variant="outline"
         icon="printer"
-        label={t('Receipt')}
+        label={taxInvoice ? t('Tax invoice') : t('Receipt')}
         className="grow"
-        onPress={() => router.push({ pathname: '/sales/[id]/receipt', params })}
+        onPress={openReceipt}
       />
+      <TaxInvoiceButton history={history} onIssued={openReceipt} />
       {mayUndo && (status === 'completed' || status === 'partially_refunded') && (
         <Button
           variant="outline"

@@ -1,4 +1,4 @@
-import { refundReceipt, saleReceipt } from '@point-sale/till/receipts/receipt';
+import { paperFor } from '@point-sale/till/receipts/tax-invoice';
 import { readSale } from '@point-sale/till/sales/history';
 import { useLocalSearchParams } from 'expo-router';
 import { ReceiptActions } from '@/components/receipt/ReceiptActions';
@@ -15,14 +15,11 @@ export default function ReprintScreen() {
   const { id, refundId } = useLocalSearchParams<{ id: string; refundId?: string }>();
   return (
     <Loaded query={useTillQuery(readSale, id)}>
-      {({ sale, refunds, voided }) => {
-        const refund = refunds.find((candidate) => candidate.id === refundId);
-        const receipt = refund
-          ? refundReceipt(refund, wording)
-          : saleReceipt(sale, wording, { voided: voided !== null });
+      {(history) => {
+        const { name, receipt } = paperFor(history, wording, refundId);
         return (
           <Screen
-            title={refund ? t('Refund receipt') : t('Receipt')}
+            title={t(name)}
             back={{ pathname: '/sales/[id]', params: { id } }}
             footer={<ReceiptActions receipt={receipt} />}
           >
