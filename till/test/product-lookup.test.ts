@@ -2,7 +2,8 @@ import { barcodeKey } from '@point-sale/core/catalog/barcodes';
 import { taxIdOf } from '@point-sale/core/tax/names';
 import { expect, test } from 'vitest';
 import { findByCode, listProducts, readProduct } from '../src/catalog/product-queries';
-import { saveProduct } from '../src/catalog/products';
+import { blankProduct, saveProduct } from '../src/catalog/products';
+import { write } from '../src/operations/write';
 import { findForSale } from '../src/sales/lookup';
 import { realServer } from './support/server';
 import { withStaff } from './support/staffed-shop';
@@ -79,6 +80,7 @@ test.each([
   const { owner } = await newShop();
   const id = await saveProduct(owner, { ...tea, barcode });
   expect((await findByCode(owner, scanned)).id).toBe(id);
+  expect(await listProducts(owner, { text: scanned })).toMatchObject([{ id }]);
   await expect(saveProduct(owner, { ...tea, sku: 'X', barcode: scanned })).rejects.toMatchObject({
     field: 'barcode',
   });
@@ -114,4 +116,24 @@ test('search folds every alphabet, in the name and in what is typed', async () =
 
 test('a tax’s id is not folded as search is', () => {
   expect(['Særavgift', 'Opłata', 'T.V.À.'].map(taxIdOf)).toEqual(['særavgift', 'opłata', 'tva']);
+});
+
+test('results keep their order as the list grows', async () => {
+  const { owner } = await newShop();
+  await write(owner, ({ record }) => {
+    for (let n = 0; n < 450; n++) {
+      const name = `${(n * 7919) % 450} ${['tea', 'teacake', 'teapot'][n % 3]}`;
+      record('product', { ...blankProduct, id: `p${n}`, sku: `p${n}`, name, salePrice: 1 });
+    }
+  });
+  const names = async (text, limit) => (await listProducts(owner, { text, limit })).map(({ name }) => name);
+  const all = await names('tea', 640);
+  expect(new Set(all).size).toBe(450);
+  for (const limit of [40, 80, 160, 320]) expect(await names('tea', limit)).toEqual(all.slice(0, limit));
+  expect(await names('teapot', 40)).toEqual(
+    all
+      .filter((name) => name.endsWith('pot'))
+      .sort()
+      .slice(0, 40),
+  );
 });

@@ -95,10 +95,31 @@ function matchingIds(storeId: string, filter: ProductFilter) {
       select id from products where storeId = ${storeId} and ${conditions} order by sortName limit ${limit})`;
 }
 
-export const listProducts = (operator: Operator, filter: ProductFilter = {}) =>
-  readViews(operator, (query) =>
-    query.where('id', 'in', matchingIds(operator.storeId, filter)).orderBy('sortName'),
+/**
+ * A search finds its matches in the index's order. They are put in order of name this many at a time, so that it
+ * need not find them all, and a longer list still starts as the shorter one did.
+ */
+const SORTED_TOGETHER = 200;
+
+export async function listProducts(operator: Operator, filter: ProductFilter = {}): Promise<ProductView[]> {
+  const { text = '', limit = 60 } = filter;
+  const reach = text ? Math.ceil(limit / SORTED_TOGETHER) * SORTED_TOGETHER : limit;
+  const found = sql<{ foundId: string; batch: number }>`(
+    select id as foundId, (row_number() over () - 1) / ${sql.lit(SORTED_TOGETHER)} as batch
+    from ${matchingIds(operator.storeId, { ...filter, limit: reach })})`;
+  const products = await readViews(
+    operator,
+    (query) =>
+      query
+        .innerJoin(found.as('found'), 'foundId', 'products.id')
+        .orderBy(sql`batch, sortName, foundId`)
+        .limit(limit) as ProductQuery,
   );
+  const code = barcodeKey(text);
+  return products.length > 0 || code === text.trim()
+    ? products
+    : listProducts(operator, { ...filter, text: code });
+}
 listProducts.reads = topics('catalog', 'stock');
 
 /** Of every product that a filter finds, however many. With no filter, none. */
