@@ -10,6 +10,17 @@ export type ZodForm<Input extends FieldValues, Output> = ReturnType<typeof useZo
 
 const isOneInput = (value: unknown) => value === null || typeof value === 'string';
 
+const unfinishedFields = new WeakMap<object, Promise<boolean>>();
+
+/** Makes a form's Save wait for a field whose value is still being made. If that fails, nothing is saved. */
+export function beforeSave(control: object, work: Promise<void>): Promise<void> {
+  unfinishedFields.set(
+    control,
+    work.then(() => true).catch(() => false),
+  );
+  return work.finally(() => unfinishedFields.delete(control));
+}
+
 /** A form whose refusals, from its schema or from the till, appear beside their field and lose nothing typed. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
@@ -27,7 +38,11 @@ export function useZodForm<Input extends FieldValues, Output>(
       { shouldFocus: true },
     );
   }
-  const run = useOneAtATime(form.handleSubmit((values) => (async () => save(values))().catch(showError)));
+  const submit = form.handleSubmit((values) => (async () => save(values))().catch(showError));
+  const run = useOneAtATime(async () => {
+    const unfinished = unfinishedFields.get(form.control);
+    if (!unfinished || (await unfinished)) await submit();
+  });
   return { ...form, submit: () => void run().catch(showError) };
 }
 

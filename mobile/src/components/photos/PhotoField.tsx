@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
+import { beforeSave } from '@/hooks/useZodForm';
 import { Photo } from './Photo';
 import { addPhoto } from './photo-library';
 import { PhotoCamera } from './PhotoCamera';
@@ -23,11 +24,12 @@ export function PhotoField<V extends FieldValues, O>({ form, name, label }: Boun
   const close = () => setOpen(null);
   const keep = async (uri: string) => onChange(await addPhoto(till, uri));
 
-  const choose = useAction(async () => {
+  async function pick() {
     // The system's picker needs no permission, since it hands over only the chosen photo.
     const picked = (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0];
     if (picked) await keep(picked.uri);
-  });
+  }
+  const choose = useAction(() => beforeSave(form.control, pick()));
 
   return (
     <FieldFrame label={label} error={error}>
@@ -51,7 +53,9 @@ export function PhotoField<V extends FieldValues, O>({ form, name, label }: Boun
           {!!hash && <Button variant="ghost" label={t('Remove photo')} onPress={() => onChange(null)} />}
         </View>
       </View>
-      {open === 'camera' && <PhotoCamera onPhoto={keep} onClose={close} />}
+      {open === 'camera' && (
+        <PhotoCamera onPhoto={(uri) => beforeSave(form.control, keep(uri))} onClose={close} />
+      )}
       {open === 'photo' && (
         <Sheet title={label} onClose={close}>
           <Photo hash={hash} icon="image" whole className="aspect-square w-full" />

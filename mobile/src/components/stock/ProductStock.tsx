@@ -39,7 +39,8 @@ function MovementRow({
   const folder = documentFolders[reason];
   return (
     <Row
-      title={[t(movementLabels[reason]), note].filter(Boolean).join(': ')}
+      title={t(movementLabels[reason])}
+      note={note}
       subtitle={[formatDateTime(at, store.timeZone), userName].filter(Boolean).join(' · ')}
       figure={change(delta)}
       caption={

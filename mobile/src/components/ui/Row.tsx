@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 interface RowProps {
   title: string;
   subtitle?: string;
+  /** Shown whole, however long. */
+  note?: string;
   /** At the right, with `caption` beneath it. */
   figure?: string;
   figureTone?: Tone;
@@ -25,6 +27,7 @@ const noBox = { display: 'contents' } as const;
 export function Row({
   title,
   subtitle,
+  note,
   figure,
   figureTone,
   caption,
@@ -60,6 +63,11 @@ export function Row({
               )}
             </View>
           )}
+          {!!note && (
+            <Text variant="small" tone={tone}>
+              {note}
+            </Text>
+          )}
         </View>
         <View className="ml-auto items-end">
           {!!figure && (
@@ -81,7 +89,7 @@ export function Row({
     <View className={`flex-row items-center border-b border-rule ${selected ? 'bg-primary' : ''}`}>
       {onPress ? (
         <Touchable
-          label={[title, subtitle, figure, caption].filter(Boolean).join(', ')}
+          label={[title, subtitle, note, figure, caption].filter(Boolean).join(', ')}
           describedBy={badges ? badgesId : undefined}
           onPress={onPress}
           className={layout}
