@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CategorySheet } from '@/components/categories/CategorySheet';
 import { DraggableRows } from '@/components/categories/DraggableRows';
+import { TwinCategories } from '@/components/categories/TwinCategories';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';
@@ -30,6 +31,7 @@ export default function Categories() {
       width="list"
       actions={<Button icon="plus" label={t('Add category')} onPress={() => setEditing({})} />}
     >
+      <TwinCategories />
       <Loaded query={query}>
         {(categories) =>
           categories.length === 0 ? (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnfinishedImport } from '@/components/catalog-file/UnfinishedImport';
+import { TwinCategories } from '@/components/categories/TwinCategories';
 import { DuplicateCodes } from '@/components/products/DuplicateCodes';
 import { ProductBrowser } from '@/components/products/ProductBrowser';
 import { ProductLookup } from '@/components/products/ProductLookup';
@@ -29,6 +30,7 @@ export default function Products() {
       <ProductBrowser onOpen={manages ? (id) => router.push(`/products/${id}`) : setLookedUp}>
         {manages && <UnfinishedImport />}
         {manages && <DuplicateCodes />}
+        {manages && <TwinCategories />}
         {manages && <UnknownCodes />}
       </ProductBrowser>
       {!!lookedUp && <ProductLookup id={lookedUp} onClose={() => setLookedUp(null)} />}
