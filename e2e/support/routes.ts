@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { CALENDAR_QUARTERS } from '@point-sale/core/filing/rhythm';
 import { addDays } from '@point-sale/core/time/days';
+import { saveStoreSettings } from '@point-sale/till/business/stores';
 import { saveCategory } from '@point-sale/till/catalog/categories';
+import { closeDrawer, openDrawer } from '@point-sale/till/drawer/open-and-close';
 import { saveExpense } from '@point-sale/till/expenses/expenses';
 import { readNextReturn } from '@point-sale/till/filing/next-return';
 import { readWorkplace } from '@point-sale/till/operations/operator';
@@ -47,7 +49,10 @@ export async function furnish(shop) {
   const productId = await addTea(shop, { categoryId, reorderLevel: 20_000 });
   await addOats(shop);
   const userId = await addCashier(shop);
+  await saveStoreSettings(owner, { usesDrawer: true });
+  const drawerId = await openDrawer(owner, 5000);
   const saleId = await ringUp({ ...owner, userId }, [{ productId }]);
+  await closeDrawer(owner, { drawerId, counted: 15_950 });
   const vendorId = await saveVendor(owner, { name: 'Wholesaler' });
   const line = { id: newId(), productId, packs: 10_000, packSize: 1000, packCost: 50_000 };
   const orderId = await saveOrder(owner, { vendorId, lines: [line], send: true });
@@ -70,6 +75,7 @@ export async function furnish(shop) {
     bills: deliveryId,
     checkout: saleId,
     deliveries: deliveryId,
+    drawer: drawerId,
     expenses: expenseId,
     invoices: invoiceId,
     orders: orderId,

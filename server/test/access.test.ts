@@ -23,9 +23,10 @@ const OWNERS_ONLY = [
 // A sign-out depends on whose tablet it is: see accounts.test.ts and sign-outs.test.ts.
 const TESTED_ELSEWHERE = ['ledgerDigest', 'tabletSignOut', 'taxReturn', 'taxReturnWithdrawal'];
 const IN_NO_STORE = ['vendor', 'keptApart'];
+const AT_THE_TILL = ['sale', 'taxInvoice', 'drawerOpening', 'cashMovement', 'drawerClosing'];
 function allowed(role, kind, inOwnStore) {
   if (role === 'owner' || kind === 'buyer') return true;
-  if (role === 'cashier') return ['sale', 'taxInvoice'].includes(kind) && inOwnStore;
+  if (role === 'cashier') return AT_THE_TILL.includes(kind) && inOwnStore;
   return !OWNERS_ONLY.includes(kind) && (inOwnStore || IN_NO_STORE.includes(kind));
 }
 

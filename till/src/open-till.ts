@@ -7,6 +7,7 @@ import { connect, connectAsItIs } from './database/connect';
 import { countRepairs, databaseName, deleteDamagedFile, saveRepairCount } from './database/files';
 import { localValue } from './database/local-values';
 import { migrate } from './database/migrate';
+import { drawerProjection } from './drawer/projection';
 import { expensesProjection } from './expenses/projection';
 import { filingProjection } from './filing/projection';
 import { createNews } from './log/news';
@@ -32,6 +33,7 @@ const projections = [
   salesProjection,
   purchasingProjection,
   expensesProjection,
+  drawerProjection,
   reportsProjection,
   filingProjection,
   alertsProjection,

@@ -7,14 +7,20 @@ import { issueTaxInvoice } from '../src/buyers/tax-invoices';
 import { saveCategory } from '../src/catalog/categories';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
+import { moveCash } from '../src/drawer/move-cash';
+import { closeDrawer, openDrawer } from '../src/drawer/open-and-close';
 import { saveExpense } from '../src/expenses/expenses';
 import { listVendors, saveVendor } from '../src/purchasing/vendors';
 import { readDashboard } from '../src/reports/dashboard';
+import { readProfit } from '../src/reports/profit';
+import { readStockValue } from '../src/reports/stock-value';
 import { sell } from '../src/sales/sell';
 import { unknownItem } from '../src/sales/offers';
 import { refundSale, voidSale } from '../src/sales/undo';
 import { listUnknownCodes } from '../src/sales/unknown-codes';
 import { adjustStock } from '../src/stock/adjust';
+import { reviewCount } from '../src/stock/count-queries';
+import { applyCount, startCount } from '../src/stock/count-sheet';
 import { createRate } from '../src/tax/rates';
 import { realServer } from './support/server';
 import { branch, withStaff } from './support/staffed-shop';
@@ -67,6 +73,21 @@ describe.each([
     managers,
     (who, { productId }) => adjustStock(who, { productId, delta: 1, reason: 'count', note: '' }),
   ],
+  [
+    'open, fill and close the drawer',
+    everyone,
+    async (who, { owner }) => {
+      await saveStoreSettings(owner, { usesDrawer: true });
+      const drawerId = await openDrawer(who, 100);
+      await moveCash(who, { id: 'm', amount: 50, reason: 'More change' });
+      await closeDrawer(who, { drawerId, counted: 150 });
+    },
+  ],
+  ['start a count', managers, (who) => startCount(who, null)],
+  ['review a count', managers, (who) => reviewCount(who)],
+  ['apply a count', managers, (who) => applyCount(who)],
+  ['read profit', managers, (who) => readProfit(who, { storeId: null, range: { from: day, to: day } })],
+  ['read stock value', managers, (who) => readStockValue(who, null)],
   ['add a vendor', managers, (who) => saveVendor(who, { name: 'Wholesaler' })],
   ['read vendors', managers, (who) => listVendors(who)],
   [

@@ -5,6 +5,7 @@ import { refundSale, voidSale } from '@point-sale/till/sales/undo';
 import { ringUp, type WantedLine } from '../harness/selling';
 import type { Random } from '../simulate/random';
 import type { DemoProduct } from './catalog';
+import { closeDay, openDay } from './closing';
 import { buyStock } from './purchasing';
 
 const OPENS = 8 * 60 * MINUTE;
@@ -47,7 +48,9 @@ export async function tradeDay(
 
   clock.now = opens;
   const productIds = products.map(({ id }) => id);
-  await buyStock(manager, productIds, Math.floor((until - midnight) / DAY_LENGTH), random);
+  const daysAgo = Math.floor((until - midnight) / DAY_LENGTH);
+  await buyStock(manager, productIds, daysAgo, random);
+  const drawerId = await openDay(manager, daysAgo);
 
   for (let index = 0; index < count; index++) {
     clock.now = Math.floor(opens + ((index + random.next()) / count) * (closes - opens));
@@ -72,4 +75,6 @@ export async function tradeDay(
       });
     }
   }
+  clock.now = closes;
+  if (drawerId) await closeDay(manager, drawerId, daysAgo);
 }

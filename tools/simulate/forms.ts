@@ -86,6 +86,7 @@ export const forms: Record<FormName, Form<Shown>> = {
       maxCashierDiscountPct: upTo(20, 10_000),
       cashStep: ({ random }) => random.pick([0, 5, 100]) ?? 0,
       sellsUnknownCodes: (_, { sellsUnknownCodes }) => !sellsUnknownCodes,
+      usesDrawer: (_, { usesDrawer }) => !usesDrawer,
       scaleLabels: ({ random }) => random.pick(['weight', 'price'] as const) ?? 'off',
     },
     save: ({ operator }, edit) => saveStoreSettings(operator, edit),

@@ -11,6 +11,7 @@ import { approveFailed, retryFailed } from '@point-sale/till/syncing/failed';
 import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { changePercent, createRate, listRates } from '@point-sale/till/tax/rates';
 import { randomPurchasingStep } from '../random-purchasing';
+import { applySheet, countALine, workDrawer } from './closing';
 import { addBuyer, addCategory, addExpense, addProduct, addUser, addVendor } from './creating';
 import { saveForm } from './editing';
 import { anyPin, anyText, forms } from './forms';
@@ -83,7 +84,10 @@ const resendFailed: Operation = async ({ operator, random }) => {
   );
 };
 
-export const cashierOperations = [[1, { name: 'sale', run: sell }]] as const;
+export const cashierOperations = [
+  [5, { name: 'sale', run: sell }],
+  [1, { name: 'drawer', run: workDrawer }],
+] as const;
 
 const byWeight = {
   sale: [10, sell],
@@ -91,6 +95,9 @@ const byWeight = {
   'tax invoice': [3, invoiceRecentSale],
   void: [4, voidRecentSale],
   count: [8, count],
+  'line on a count sheet': [5, countALine],
+  'count sheet applied': [4, applySheet],
+  drawer: [14, workDrawer],
   'stock adjustment': [2, adjust],
   'typed cost': [1, typeCost],
   purchasing: [30, purchase],

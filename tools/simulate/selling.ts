@@ -10,6 +10,7 @@ import { readSale } from '@point-sale/till/sales/history';
 import { sell as sellCart } from '@point-sale/till/sales/sell';
 import { refundSale, voidSale } from '@point-sale/till/sales/undo';
 import { fillCart } from '../harness/selling';
+import { openDrawerId } from './closing';
 import { anyText } from './forms';
 import type { Operation, Scene } from './scene';
 
@@ -60,7 +61,7 @@ export const sell: Operation = async (scene) => {
   const cart = withOddLines(await fillCart(operator, lines), scene);
   const payments = await tendersFor(cart, scene);
   const paid = { storeId: operator.storeId, cashierId: operator.userId, payments };
-  intend('sale', { did: 'sell', goods: lines, paid });
+  intend('sale', { did: 'sell', goods: lines, paid, drawerId: await openDrawerId(operator) });
   const id = await sellCart(operator, cart, payments);
   for (const [index, { productId, qty }] of lines.entries()) {
     if ((await readProduct(operator, productId))?.stockQty !== (products[index]?.stockQty ?? 0) - qty) {
@@ -74,12 +75,13 @@ export const refund: Operation = async (scene) => {
   const [id, saleId] = [operator.till.newId(), await recentSaleId(scene)];
   const method = random.chance(0.5) ? random.pick(paymentMethods) : null;
   const writtenOff = random.chance(0.25);
+  const drawerId = await openDrawerId(operator);
   intend('refund', async (till) => {
     const { sale, refunds } = await readSaved({ ...operator, till }, saleId);
     const { lines = [], payments = [] } = refunds.find((made) => made.id === id)?.data ?? {};
     const goods = lines.flatMap(({ productId, qty }) => (productId ? { productId, qty } : []));
     const paid = { storeId: operator.storeId, cashierId: sale.actorId, payments };
-    return { did: 'refund', goods, writtenOff, paid };
+    return { did: 'refund', goods, writtenOff, paid, drawerId };
   });
   const lines = [{ line: 0, qty: random.pick([ONE_UNIT, 500]) ?? 0 }];
   return refundSale(operator, { id, saleId, lines, method, writtenOff, reason: '' });
@@ -94,6 +96,6 @@ export const invoiceRecentSale: Operation = async (scene) => {
 
 export const voidRecentSale: Operation = async (scene) => {
   const saleId = await recentSaleId(scene);
-  scene.intend('saleVoid', { did: 'void', saleId });
+  scene.intend('saleVoid', { did: 'void', saleId, drawerId: await openDrawerId(scene.operator) });
   return voidSale(scene.operator, saleId);
 };

@@ -49,6 +49,8 @@ export const storeSettings = z.object({
   sellsUnknownCodes: z.boolean(),
   /** What the barcodes of the store's scales hold. A `wholePrice` has no decimals. */
   scaleLabels: z.enum(['off', 'weight', 'price', 'wholePrice']),
+  /** Each tablet's cash is counted in and out. */
+  usesDrawer: z.boolean(),
 });
 export type StoreSettings = z.infer<typeof storeSettings>;
 
@@ -61,4 +63,5 @@ export const defaultStoreSettings = (storeId: string): StoreSettings => ({
   cashStep: 0,
   sellsUnknownCodes: true,
   scaleLabels: 'off',
+  usesDrawer: false,
 });

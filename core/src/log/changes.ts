@@ -3,6 +3,7 @@ import type { Business, Store, StoreSettings } from '../business/schemas';
 import type { Buyer, TaxInvoice } from '../buyers/schemas';
 import type { Category, Product } from '../catalog/schemas';
 import { compareText } from '../collections';
+import type { CashMovement, DrawerClosing, DrawerOpening } from '../drawer/schemas';
 import type { Expense } from '../expenses/schemas';
 import type * as filing from '../filing/schemas';
 import type * as purchasing from '../purchasing/schemas';
@@ -41,6 +42,10 @@ interface Facts {
   refund: Refund;
   taxInvoice: TaxInvoice;
   saleVoid: SaleVoid;
+
+  drawerOpening: DrawerOpening;
+  cashMovement: CashMovement;
+  drawerClosing: DrawerClosing;
 
   taxReturn: filing.TaxReturn;
   taxReturnWithdrawal: filing.TaxReturnWithdrawal;

@@ -2,6 +2,7 @@ import { accessKinds } from '../access/kinds';
 import { businessKinds } from '../business/kinds';
 import { buyerKinds } from '../buyers/kinds';
 import { catalogKinds } from '../catalog/kinds';
+import { drawerKinds } from '../drawer/kinds';
 import { expenseKinds } from '../expenses/kinds';
 import { filingKinds } from '../filing/kinds';
 import { purchasingKinds } from '../purchasing/kinds';
@@ -23,6 +24,7 @@ export const kinds: KindTable = {
   ...catalogKinds,
   ...stockKinds,
   ...salesKinds,
+  ...drawerKinds,
   ...purchasingKinds,
   ...expenseKinds,
   ...syncKinds,

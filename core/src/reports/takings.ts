@@ -44,6 +44,19 @@ export const takingsOfColleagues = ({ payments }: Sale) =>
     takenBy ? [{ cashierId: takenBy, ...noTakings, [method]: amount }] : [],
   );
 
+/** A sale's money alone, whoever took it. A void moves this between two drawers. */
+export function moneyOfSale(sale: Sale, sign: 1 | -1): Takings {
+  const { total, rounding, discountTotal, taxTotal, payments } = sale;
+  const money = {
+    ...noTakings,
+    sold: sign * (total + rounding),
+    discounts: sign * discountTotal,
+    tax: sign * taxTotal,
+  };
+  for (const { method, amount } of payments) money[method] += sign * amount;
+  return money;
+}
+
 export const takingsOfRefund = ({ total, rounding, taxTotal, lines, payments }: Refund): Takings => ({
   ...noTakings,
   refundCount: 1,

@@ -40,6 +40,9 @@ const letterhead = z.object({
 });
 export type Letterhead = z.infer<typeof letterhead>;
 
+/** The drawer that was open on its tablet, if any. */
+const drawerId = field.id.optional();
+
 const receiptFields = {
   number: field.documentNumber,
   day: field.day,
@@ -51,6 +54,7 @@ const receiptFields = {
   total: field.amount,
   cashStep: field.amount,
   rounding: field.signedAmount,
+  drawerId,
 };
 
 const lineFields = {
@@ -119,5 +123,5 @@ export const refund = z.object({
 });
 export type Refund = z.infer<typeof refund>;
 
-export const saleVoid = z.object({ saleId: field.id, day: field.day, reason: field.note });
+export const saleVoid = z.object({ saleId: field.id, day: field.day, reason: field.note, drawerId });
 export type SaleVoid = z.infer<typeof saleVoid>;

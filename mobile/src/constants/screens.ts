@@ -1,6 +1,7 @@
 import type { Permission } from '@point-sale/core/access/permissions';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/components/ui/Icon';
+import type { Shop } from '@/hooks/useShop';
 
 /** What each route needs. The longest matching prefix decides, for menus and typed addresses alike. */
 const routePermissions: Record<string, Permission> = {
@@ -39,6 +40,8 @@ export interface Destination {
   /** `label` and `hint` are translation keys. */
   label: string;
   hint?: string;
+  /** For a feature that a store can do without. */
+  isInUse?: (shop: Shop) => boolean;
 }
 
 export const permissionToOpen = ({ href }: Destination) => permissionForRoute(`${href.slice(1)}/index`);
@@ -60,13 +63,26 @@ export const menuSections: { title: string; destinations: Destination[] }[] = [
       { href: '/vendors', icon: 'truck', label: 'Vendors', hint: 'Balances and payments' },
       { href: '/invoices', icon: 'file-text', label: 'Vendor invoices', hint: 'Match them to deliveries' },
       { href: '/bills', icon: 'calendar', label: 'Bills to pay', hint: 'What is due, and when' },
-      { href: '/stock/adjust', icon: 'sliders', label: 'Adjust stock', hint: 'Counts, damage and theft' },
+      { href: '/stock/count', icon: 'list', label: 'Count stock', hint: 'A category or the whole shop' },
+      {
+        href: '/stock/adjust',
+        icon: 'sliders',
+        label: 'Adjust stock',
+        hint: 'Damage, theft and one-off counts',
+      },
       { href: '/categories', icon: 'grid', label: 'Categories', hint: 'Group and order products' },
     ],
   },
   {
     title: 'Money',
     destinations: [
+      {
+        href: '/drawer',
+        icon: 'inbox',
+        label: 'Cash drawer',
+        hint: 'Float, cash in and out, closing',
+        isInUse: ({ settings, drawer }) => settings.usesDrawer || drawer !== null,
+      },
       { href: '/reports', icon: 'bar-chart-2', label: 'Reports', hint: 'Tax report, Excel and PDF' },
       { href: '/expenses', icon: 'credit-card', label: 'Expenses', hint: 'Rent, power and the rest' },
       {

@@ -5,7 +5,10 @@ import type { SyncEngine, SyncStatus } from '@point-sale/till/syncing/status';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-export interface Shop extends Pick<Workplace, 'business' | 'store' | 'settings' | 'user' | 'users' | 'day'> {
+export interface Shop extends Pick<
+  Workplace,
+  'business' | 'store' | 'settings' | 'user' | 'users' | 'drawer' | 'day'
+> {
   operator: Operator;
   sync: SyncEngine;
   formats: NumberFormats;

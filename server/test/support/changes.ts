@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { drawerTakings } from '@point-sale/core/drawer/schemas';
 import { businessWideKinds } from '@point-sale/core/log/kinds';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invoice-pricing';
 import { priceDelivery, priceReturn } from '@point-sale/core/purchasing/pricing';
+import { noTakings } from '@point-sale/core/reports/takings';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { nextRefund, saleHistory } from '@point-sale/core/sales/refunds';
 
@@ -165,6 +167,13 @@ const samples = {
     seller: { businessName: 'Corner Shop', header: '', taxNumber: 'GB 123', registrations: [] },
   }),
   saleVoid: ({ target }) => ({ saleId: target.id, day, reason: '' }),
+  drawerOpening: ({ id, tabletId }) => ({ id, tabletId, letters: 'A', day, float: 10_000, unfinished: 0 }),
+  cashMovement: ({ target }) => ({ drawerId: target.id, amount: -2000, reason: 'To the safe', source: null }),
+  drawerClosing: ({ target }) => ({
+    ...{ drawerId: target.id, counted: 10_500, expected: 10_550, unfinished: 0, note: '' },
+    takings: drawerTakings.parse({ ...noTakings, saleCount: 1, sold: 550, cash: 550 }),
+    movements: [],
+  }),
   vendor: ({ id }) => ({
     id,
     name: 'Mill',
@@ -275,6 +284,8 @@ const needs = {
   refund: 'sale',
   taxInvoice: 'sale',
   saleVoid: 'sale',
+  cashMovement: 'drawerOpening',
+  drawerClosing: 'drawerOpening',
   orderLine: 'order',
   orderSent: 'order',
   orderCancelled: 'orderSent',

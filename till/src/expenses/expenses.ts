@@ -6,6 +6,7 @@ import { ownSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
 import type { DayRange } from '@point-sale/core/time/days';
 import type { Database } from '../database/tables';
+import { recordCash } from '../drawer/move-cash';
 import { readSubject } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
@@ -19,6 +20,8 @@ export interface ExpenseInput
   extends TaxChoices, Partial<Pick<Expense, 'day' | 'category' | 'amount' | 'note' | 'photo'>> {
   /** Chosen when the form opens, so that a double tap makes one expense. */
   id: string;
+  /** A new expense was paid with cash from this tablet's drawer. */
+  fromDrawer?: boolean;
 }
 
 export const parseExpense = ({ data }: { data: string }) => JSON.parse(data) as Expense;
@@ -32,7 +35,7 @@ const untaxed = { tax: 0, rate: null, typedTaxes: [] };
 const blank = { ...untaxed, category: '', amount: 0, note: '', photo: null, archived: false };
 
 /** Creates an expense, or changes the given fields of one. One that was deleted meanwhile stays deleted. */
-export const saveExpense = (operator: Operator, { rateId, typedTaxes, ...input }: ExpenseInput) =>
+export const saveExpense = (operator: Operator, { rateId, typedTaxes, fromDrawer, ...input }: ExpenseInput) =>
   write(operator, async (writer) => {
     const { db, day: today } = writer;
     const stored = await findExpense(db, input.id);
@@ -54,6 +57,10 @@ export const saveExpense = (operator: Operator, { rateId, typedTaxes, ...input }
     };
     if (stored) writer.edit('expense', before, fields, { storeId });
     else writer.record('expense', { ...entered, ...changedFields(entered, fields) });
+    if (fromDrawer && !stored) {
+      const source = { kind: 'expense', id: input.id } as const;
+      recordCash(writer, { amount: -entered.amount, reason: fields.category, source });
+    }
     return input.id;
   });
 

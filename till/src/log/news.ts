@@ -2,7 +2,8 @@
  * The parts of the data that change apart. Every query reads `setUp` (the business, stores, staff, rates,
  * categories and vendors). `changes` is the log itself, with what is pending or failed.
  */
-export type Topic = 'setUp' | 'changes' | 'catalog' | 'stock' | 'sales' | 'purchasing' | 'expenses';
+export type Topic =
+  'setUp' | 'changes' | 'catalog' | 'stock' | 'sales' | 'purchasing' | 'expenses' | 'drawer' | 'countSheet';
 
 /** For a query's `reads`: what it depends on besides `setUp`. */
 export const topics = (...read: Exclude<Topic, 'setUp'>[]): readonly Topic[] => ['setUp', ...read];

@@ -15,6 +15,8 @@ const recordKinds = [
   'buyer',
   'category',
   'vendor',
+  // Only until its closing follows it, so that a sale learns of the open drawer with the settings.
+  'drawerOpening',
 ] as const;
 type RecordKind = (typeof recordKinds)[number];
 

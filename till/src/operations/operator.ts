@@ -16,7 +16,11 @@ export type Workplace = Awaited<ReturnType<typeof readWorkplace>>;
 
 /** The operator's business, store, settings and rights as they are now. */
 export async function readWorkplace({ till, userId, storeId }: Operator, db = till.db) {
-  const records = await readRecords(db, ['business', 'store', 'storeSettings', 'user'], storeId);
+  const records = await readRecords(
+    db,
+    ['business', 'store', 'storeSettings', 'user', 'drawerOpening'],
+    storeId,
+  );
   const [business] = records.business;
   const [store] = records.store;
   const user = records.user.find(({ id }) => id === userId);
@@ -34,6 +38,8 @@ export async function readWorkplace({ till, userId, storeId }: Operator, db = ti
     /** The user whose account the tablet is signed in with. */
     account,
     users: records.user,
+    /** This tablet's, while it is open. */
+    drawer: records.drawerOpening.find(({ tabletId }) => tabletId === till.session.tabletId) ?? null,
     now,
     day: businessDay(now, store.timeZone),
     can,

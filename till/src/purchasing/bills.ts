@@ -3,7 +3,7 @@ import { sumBy } from '@point-sale/core/money/arithmetic';
 import { urgencyOf, type Urgency } from '@point-sale/core/purchasing/ageing';
 import { earliestDueFirst, settleAccount } from '@point-sale/core/purchasing/settlement';
 import { Refusal } from '@point-sale/core/refusal';
-import type { PaymentMethod } from '@point-sale/core/sales/schemas';
+import type { WayToPay } from '@point-sale/core/drawer/cash';
 import type { Day } from '@point-sale/core/time/days';
 import { anyOf } from '../database/bulk';
 import { hasChange } from '../log/changes';
@@ -66,7 +66,7 @@ export interface PaymentRun {
     amount: number;
     reference?: string;
   }[];
-  method: PaymentMethod;
+  method: WayToPay;
   day?: Day;
 }
 

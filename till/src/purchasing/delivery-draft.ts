@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@point-sale/core/sales/schemas';
+import type { WayToPay } from '@point-sale/core/drawer/cash';
 import { localValue } from '../database/local-values';
 import { hasChange } from '../log/changes';
 import { topics } from '../log/news';
@@ -39,7 +39,7 @@ export interface DeliveryDraft {
   freight: string;
   /** What else the invoice says, and the `count` that its lines were matched against. */
   invoiceDetails: (Partial<InvoiceDetails> & { count: string }) | null;
-  paidBy: PaymentMethod | null;
+  paidBy: WayToPay | null;
   includedInCount: boolean;
 }
 

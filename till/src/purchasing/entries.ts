@@ -1,3 +1,4 @@
+import { methodOf, type WayToPay } from '@point-sale/core/drawer/cash';
 import { amount as amountField, parseOrRefuse } from '@point-sale/core/fields';
 import { targetMissing } from '@point-sale/core/log/check-kit';
 import { postingOf } from '@point-sale/core/log/kinds';
@@ -12,6 +13,7 @@ import { ratePct, taxLine } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { together } from '@point-sale/core/log/by-subject';
 import type { Database } from '../database/tables';
+import { recordCash } from '../drawer/move-cash';
 import { hasChange, readSubjects } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
@@ -29,9 +31,10 @@ import {
 export interface VendorEntryInput
   extends
     Pick<VendorEntry, 'vendorId' | 'type' | 'amount'>,
-    Partial<Pick<VendorEntry, 'day' | 'method' | 'reference' | 'note'>> {
+    Partial<Pick<VendorEntry, 'day' | 'reference' | 'note'>> {
   /** Chosen when the form opens, so that a double tap makes one entry. */
   id: string;
+  method?: WayToPay | null;
   /** For a charge or a credit note, whose amount includes the rate's tax. */
   rateId?: string | null;
   /** That tax as printed, if it is not what the rate gives. */
@@ -42,22 +45,27 @@ export interface VendorEntryInput
   returnIds?: readonly string[];
 }
 
+async function recordDrawerCash(writer: Writer, id: string, { vendorId, type, amount }: VendorEntry) {
+  const { name } = await requireVendor(writer.db, vendorId);
+  const source = { kind: 'vendorEntry', id } as const;
+  recordCash(writer, { amount: type === 'payment' ? -amount : amount, reason: name, source });
+}
+
 /** A payment on the spot. It stands in its delivery's purchase, where a reversal of that finds it. */
-export function recordPaidNow(
-  { record }: Writer,
+export async function recordPaidNow(
+  writer: Writer,
   deliveries: readonly { id: string; data: Pick<VendorEntry, 'vendorId' | 'purchaseId'> }[],
-  payment: Pick<VendorEntry, 'day' | 'amount' | 'method' | 'reference'>,
+  payment: Pick<VendorEntry, 'day' | 'amount' | 'reference'> & { method: WayToPay },
   storeId?: string,
-): void {
+): Promise<void> {
   if (!deliveries[0] || payment.amount === 0) return;
   const { vendorId, purchaseId } = deliveries[0].data;
   const settles = deliveries.map(({ id }) => id);
   const blank = { otherPurchaseIds: [], rate: null, taxes: [], note: '', returns: [], clears: [] };
-  record(
-    'vendorEntry',
-    { ...blank, ...payment, type: 'payment', vendorId, purchaseId, settles },
-    { storeId },
-  );
+  const method = methodOf(payment.method);
+  const entry: VendorEntry = { ...blank, ...payment, method, type: 'payment', vendorId, purchaseId, settles };
+  const id = writer.record('vendorEntry', entry, { storeId });
+  if (payment.method === 'drawer') await recordDrawerCash(writer, id, entry);
 }
 
 async function requireNoOpeningBalance(db: Database, vendorId: string) {
@@ -154,7 +162,7 @@ async function draftEntry(context: QueryContext, input: VendorEntryInput) {
       type,
       day,
       amount,
-      method,
+      method: method && methodOf(method),
       reference,
       note,
     },
@@ -168,7 +176,9 @@ export async function recordEntry(writer: Writer, input: VendorEntryInput) {
   requireNotFuture(input.day ?? writer.day, writer.day);
   if (input.type === 'opening') await requireNoOpeningBalance(writer.db, input.vendorId);
   const { entry, storeId } = await draftEntry(writer, input);
-  return writer.record('vendorEntry', entry, { id: input.id, storeId });
+  const id = writer.record('vendorEntry', entry, { id: input.id, storeId });
+  if (input.method === 'drawer') await recordDrawerCash(writer, id, entry);
+  return id;
 }
 
 /** A payment, a credit note, a charge, money refunded by the vendor, or an opening balance. */

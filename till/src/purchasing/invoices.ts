@@ -1,3 +1,4 @@
+import type { WayToPay } from '@point-sale/core/drawer/cash';
 import { groupBy } from '@point-sale/core/collections';
 import { day as dayField, parseOrRefuse } from '@point-sale/core/fields';
 import { targetMissing } from '@point-sale/core/log/check-kit';
@@ -6,7 +7,7 @@ import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invo
 import { taxesOn } from '@point-sale/core/purchasing/invoice-taxes';
 import { invoiceTerms, type Delivery } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import type { Discount, PaymentMethod } from '@point-sale/core/sales/schemas';
+import type { Discount } from '@point-sale/core/sales/schemas';
 import { standingTax } from '@point-sale/core/tax/taxes';
 import { addDays, type Day } from '@point-sale/core/time/days';
 import type { Database } from '../database/tables';
@@ -57,7 +58,7 @@ export interface InvoiceInput extends InvoiceDetails {
   /** The invoice that this one corrects. */
   replacesId?: string | null;
   /** Pays it in the same step. */
-  paidBy?: PaymentMethod | null;
+  paidBy?: WayToPay | null;
 }
 
 export type Received = { id: string; data: Pick<Delivery, 'vendorId' | 'purchaseId' | 'lines' | 'freight'> };
@@ -151,7 +152,7 @@ export const enterInvoice = (
     const storeId = deliveries[0]?.storeId ?? undefined;
     writer.record('invoice', { ...invoice, purchaseId: id, otherPurchaseIds, replacesId }, { id, storeId });
     if (paidBy)
-      recordPaidNow(
+      await recordPaidNow(
         writer,
         deliveries,
         { day: invoice.day, amount: invoice.total, method: paidBy, reference: invoice.number },

@@ -8,7 +8,7 @@ import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
 import { allUnits, deliveryCostEvents, priceDelivery } from '@point-sale/core/purchasing/pricing';
 import { pack, type Pack } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import type { PaymentMethod } from '@point-sale/core/sales/schemas';
+import type { WayToPay } from '@point-sale/core/drawer/cash';
 import { movingAverageCost } from '@point-sale/core/stock/moving-average';
 import type { Day } from '@point-sale/core/time/days';
 import { hasChange } from '../log/changes';
@@ -47,7 +47,7 @@ export interface DeliveryInput {
   /** Enters the vendor's invoice in the same step. With no number of its own, it takes the delivery's. */
   invoice?: InvoiceDetails | null;
   /** Pays for the delivery in the same step. */
-  paidBy?: PaymentMethod | null;
+  paidBy?: WayToPay | null;
   /** The receiver has confirmed that more came than was outstanding. */
   acceptExcess?: boolean;
   /** A count on the delivery's own day raised stock because these goods were on the shelf already. */
@@ -161,7 +161,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
       writer.record('invoice', { ...invoice, purchaseId: invoiceId, number: reference }, { id: invoiceId });
     }
     if (paidBy)
-      recordPaidNow(writer, received, {
+      await recordPaidNow(writer, received, {
         day,
         amount: (invoice ?? delivery).total,
         method: paidBy,

@@ -1,8 +1,13 @@
 import type { Change, ChangeOf } from '@point-sale/core/log/changes';
 import { monthOf } from '@point-sale/core/reports/periods';
-import { takingsOfColleagues, takingsOfRefund, takingsOfSale } from '@point-sale/core/reports/takings';
+import {
+  moneyOfSale,
+  takingsOfColleagues,
+  takingsOfRefund,
+  takingsOfSale,
+} from '@point-sale/core/reports/takings';
 import { taxClassKey } from '@point-sale/core/reports/tax-class';
-import { saleHistory } from '@point-sale/core/sales/refunds';
+import { saleHistory, type SaleHistory } from '@point-sale/core/sales/refunds';
 import { withoutTax } from '@point-sale/core/tax/line-tax';
 import type { DerivedTables } from '../database/tables';
 import type { Projection, Rows } from '../log/projection';
@@ -36,28 +41,39 @@ function lineRows(storeId: string, { kind, data }: ChangeOf<'sale' | 'refund'>):
   return { dayTaxes, productSales };
 }
 
+function takingsRows({ sale, refunds, voided }: SaleHistory): DerivedTables['dayTakings'][] {
+  const placeOf = ({ data: { day, drawerId = '' } }: ChangeOf<'sale' | 'refund' | 'saleVoid'>) => ({
+    storeId: sale.storeId ?? '',
+    day,
+    cashierId: sale.actorId,
+    drawerId,
+  });
+  const own = { ...placeOf(sale), ...takingsOfSale(sale.data, voided !== null) };
+  // These two cancel out, except where one drawer took the money and another handed it back.
+  if (voided) {
+    return [
+      own,
+      { ...placeOf(sale), ...moneyOfSale(sale.data, 1) },
+      { ...placeOf(voided), ...moneyOfSale(sale.data, -1) },
+    ];
+  }
+  return [
+    own,
+    ...takingsOfColleagues(sale.data).map((taken) => ({ ...placeOf(sale), ...taken })),
+    ...refunds.map((refund) => ({ ...placeOf(refund), ...takingsOfRefund(refund.data) })),
+  ];
+}
+
 function saleRows(changes: readonly Change[]): Rows[] {
   const history = saleHistory(changes);
   if (!history) return [];
   const { sale, refunds, voided } = history;
-  const [storeId, cashierId] = [sale.storeId ?? '', sale.actorId];
+  const storeId = sale.storeId ?? '';
   return [
-    {
-      dayTakings: [{ storeId, day: sale.data.day, cashierId, ...takingsOfSale(sale.data, voided !== null) }],
-    },
+    { dayTakings: takingsRows(history) },
     voided ? {} : lineRows(storeId, sale),
-    voided
-      ? {}
-      : {
-          dayTakings: takingsOfColleagues(sale.data).map((taken) => ({
-            storeId,
-            day: sale.data.day,
-            ...taken,
-          })),
-        },
     ...refunds.map((refund) => ({
       ...lineRows(storeId, refund),
-      dayTakings: [{ storeId, day: refund.data.day, cashierId, ...takingsOfRefund(refund.data) }],
       refundDays: [{ storeId, day: refund.data.day, at: refund.at, id: refund.id }],
     })),
     sale.data.exemption === null ? {} : { exemptReceipts: [sale, ...refunds].map(({ id }) => ({ id })) },

@@ -8,8 +8,8 @@ type PartTaxes = Record<(typeof partColumns)[number], number>;
 
 declare module '../database/tables' {
   interface DerivedTables {
-    /** A refund counts on its own day, against the cashier who made the sale. */
-    dayTakings: { storeId: string; day: string; cashierId: string } & Takings;
+    /** A refund counts on its own day, against the cashier who made the sale. `drawerId` may be empty. */
+    dayTakings: { storeId: string; day: string; cashierId: string; drawerId: string } & Takings;
     dayTaxes: {
       storeId: string;
       day: string;
@@ -35,13 +35,14 @@ declare module '../database/tables' {
 export const reportsTables: Projection['tables'] = {
   dayTakings: {
     topic: 'sales',
-    key: ['storeId', 'day', 'cashierId'],
+    key: ['storeId', 'day', 'cashierId', 'drawerId'],
     sums: takingsFigures,
     create: [
       `create table dayTakings (
         storeId text not null,
         day text not null,
         cashierId text not null,
+        drawerId text not null,
         saleCount integer not null,
         voidCount integer not null,
         refundCount integer not null,
@@ -57,7 +58,7 @@ export const reportsTables: Projection['tables'] = {
         wallet integer not null,
         other integer not null,
         sources integer not null,
-        primary key (storeId, day, cashierId)
+        primary key (storeId, day, cashierId, drawerId)
       ) without rowid`,
     ],
   },

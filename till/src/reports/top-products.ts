@@ -8,6 +8,7 @@ import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { topics } from '../log/news';
 import type { Operator } from '../operations/operator';
+import { joinAcrossStores, readStocked, withNamesakes, type Ranked, type Stocked } from './namesakes';
 import { openScope, type ReportScope } from './scope';
 
 // Adding up every product would take as long as the shop is large. Instead each month's best sellers are
@@ -20,26 +21,32 @@ const DEPTHS = [16, 64, 256, 1024];
 const MOST_LOOK_UPS = 20_000;
 const PRODUCTS_PER_SLICE = 2000;
 
-interface Ranked {
-  productId: string;
-  revenue: number;
-  qty: number;
-}
-
 export interface TopProduct extends Ranked {
   /** Null until the product itself has synced. */
   name: string | null;
   unit: string;
 }
 
-const best = (ranked: Ranked[]) =>
-  ranked.sort((a, b) => b.revenue - a.revenue || compareText(a.productId, b.productId)).slice(0, TOP);
+const idsOf = (products: { productId: string }[]) => products.map(({ productId }) => productId);
 
-async function rank(db: Database, storeId: string, periods: Period[], which: RawBuilder<unknown>) {
+const best = (ranked: Ranked[]) =>
+  ranked
+    .filter(({ revenue }) => revenue > 0)
+    .sort((a, b) => b.revenue - a.revenue || compareText(a.productId, b.productId))
+    .slice(0, TOP);
+
+interface Ranking {
+  db: Database;
+  storeIds: string[];
+  periods: Period[];
+}
+
+/** Over several stores, a product's place is known only once its namesakes are added, so none is left out. */
+async function addUp({ db, storeIds, periods }: Ranking, storeId: string, which: RawBuilder<unknown>) {
   const { rows } = await sql<Ranked>`
     select productId, sum(sold - refunded) as revenue, sum(qty) as qty from productSales
     where storeId = ${storeId} and period in ${anyOf(periods)} and productId ${which}
-    group by productId having revenue > 0 order by revenue desc, productId limit ${TOP}`.execute(db);
+    group by productId order by revenue desc, productId limit ${storeIds.length > 1 ? -1 : TOP}`.execute(db);
   return rows;
 }
 
@@ -60,8 +67,10 @@ async function readLeaders(db: Database, storeId: string, months: Period[], dept
 }
 
 /** For sales so even that no product stands out. Slices let a sale be saved in between. */
-async function rankAll(db: Database, storeId: string, periods: Period[]) {
-  const leaders: Ranked[] = [];
+async function rankAll(ranking: Ranking) {
+  const { db, storeIds } = ranking;
+  const sums: Ranked[] = [];
+  const products: Stocked[] = [];
   for (let after = ''; ;) {
     const last = await db
       .selectFrom('products')
@@ -72,33 +81,46 @@ async function rankAll(db: Database, storeId: string, periods: Period[]) {
       .offset(PRODUCTS_PER_SLICE)
       .executeTakeFirst();
     const slice = last ? sql`> ${after} and productId <= ${last.id}` : sql`> ${after}`;
-    leaders.push(...(await rank(db, storeId, periods, slice)));
-    if (!last) return best(leaders);
+    for (const storeId of storeIds) {
+      const sold = await addUp(ranking, storeId, slice);
+      sums.push(...sold);
+      if (storeIds.length > 1) products.push(...(await readStocked(db, idsOf(sold))));
+    }
+    if (!last) return best(joinAcrossStores(sums, products));
     after = last.id;
   }
 }
 
-async function rankStore(db: Database, storeId: string, range: DayRange): Promise<Ranked[]> {
+async function rank(db: Database, storeIds: string[], range: DayRange): Promise<Ranked[]> {
   const [months, periods] = [periodsOf(range, 'month'), fewestPeriods(range)];
+  const ranking = { db, storeIds, periods };
   for (const depth of DEPTHS) {
-    const { ids, ceiling } = await readLeaders(db, storeId, months, depth);
-    if (ids.size * periods.length > MOST_LOOK_UPS) break;
-    const top = await rank(db, storeId, periods, sql`in ${anyOf(ids)}`);
+    const leaders = await Promise.all(storeIds.map((storeId) => readLeaders(db, storeId, months, depth)));
+    const ids = leaders.flatMap((leading) => [...leading.ids]);
+    const products = storeIds.length > 1 ? await withNamesakes(db, storeIds, ids) : [];
+    if (Math.max(ids.length, products.length) * periods.length > MOST_LOOK_UPS * storeIds.length) break;
+    const sums = await Promise.all(
+      storeIds.map((storeId, index) => {
+        const namesakes = idsOf(products.filter((product) => product.storeId === storeId));
+        return addUp(ranking, storeId, sql`in ${anyOf([...(leaders[index]?.ids ?? []), ...namesakes])}`);
+      }),
+    );
+    const top = best(joinAcrossStores(sums.flat(), products));
+    const ceiling = sumBy(leaders, (leading) => leading.ceiling);
     if (ceiling === 0 || (top[TOP - 1]?.revenue ?? 0) > ceiling) return top;
   }
-  return rankAll(db, storeId, periods);
+  return rankAll(ranking);
 }
 
-/** By revenue with tax, less refunds. Always exact. */
+/** By revenue with tax, less refunds. A product that several stores sell is listed once. */
 export async function readTopProducts(operator: Operator, scope: ReportScope): Promise<TopProduct[]> {
   const { db } = operator.till;
   const { storeIds, range } = await openScope(operator, scope);
-  // A product belongs to one store, so the best of all are among each store's best.
-  const top = best((await Promise.all(storeIds.map((storeId) => rankStore(db, storeId, range)))).flat());
+  const top = await rank(db, storeIds, range);
   const products = await db
     .selectFrom('products')
     .select(['id', sql<string>`data ->> 'name'`.as('name'), sql<string>`data ->> 'unit'`.as('unit')])
-    .where('id', 'in', anyOf(top.map(({ productId }) => productId)))
+    .where('id', 'in', anyOf(idsOf(top)))
     .execute();
   const named = byId(products);
   return top.map((ranked) => {

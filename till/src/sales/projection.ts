@@ -1,7 +1,8 @@
 import type { ChangeOf } from '@point-sale/core/log/changes';
 import { saleHistory } from '@point-sale/core/sales/refunds';
+import type { Sale } from '@point-sale/core/sales/schemas';
 import type { Projection, Rows } from '../log/projection';
-import { movementRows } from '../stock/projection';
+import { adjustmentRows, movementRows } from '../stock/projection';
 import { salesTables } from './tables';
 
 const moves = (lines: { productId: string | null; qty: number }[], sign: 1 | -1) =>
@@ -16,6 +17,15 @@ function refundMovements(refund: ChangeOf<'refund'>, firstLine: number): Rows[] 
     movement.line += firstLine;
   return rows;
 }
+
+const writeOffRows = (refund: ChangeOf<'refund'>, sale: Sale) =>
+  adjustmentRows(
+    refund,
+    'damage',
+    refund.data.lines.flatMap((returned) =>
+      moves([returned], -1).map((move) => ({ ...move, unitCost: sale.lines[returned.line]?.unitCost })),
+    ),
+  );
 
 const listedRow = ({ id, storeId, at, data }: ChangeOf<'sale' | 'refund'>, cashierId: string) => ({
   storeId: storeId ?? '',
@@ -55,6 +65,7 @@ export const salesProjection: Projection = {
       },
       movementRows(sale, id, 'sale', moves(data.lines, -1)),
       ...refunds.flatMap((refund, index) => refundMovements(refund, index * data.lines.length)),
+      ...refunds.flatMap((refund) => (refund.data.writtenOff ? writeOffRows(refund, data) : [])),
       ...(voided ? [movementRows(voided, id, 'void', moves(data.lines, 1))] : []),
     ];
   },

@@ -6,6 +6,7 @@ import type { Cart } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { cashStepFor, settleInFull, type Tender } from '@point-sale/core/sales/settlement';
 import { requireOwnProducts } from '../catalog/own-products';
+import { inDrawer } from '../drawer/move-cash';
 import { hasChange } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
@@ -43,6 +44,7 @@ export const sell = (operator: Operator, cart: Cart, tenders: readonly Tender[],
       cashStep,
       number: await writer.nextNumber(),
       day: writer.day,
+      ...inDrawer(writer),
       letterhead: letterheadOf(writer),
       exemption: cart.exemption,
       discountLimit: settings.maxCashierDiscountPct,

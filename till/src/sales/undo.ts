@@ -4,6 +4,7 @@ import { saleSubject } from '@point-sale/core/log/subjects';
 import { Refusal } from '@point-sale/core/refusal';
 import { nextRefund, saleHistory } from '@point-sale/core/sales/refunds';
 import type { PaymentMethod } from '@point-sale/core/sales/schemas';
+import { inDrawer } from '../drawer/move-cash';
 import { hasChange, readSubject } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
@@ -34,6 +35,7 @@ export const refundSale = (
       ...nextRefund(history, lines, method, writer.settings.cashStep),
       number: await writer.nextNumber('RF-'),
       day: writer.day,
+      ...inDrawer(writer),
       letterhead: letterheadOf(writer),
       saleId,
       saleNumber: history.sale.data.number,
@@ -47,7 +49,7 @@ export const refundSale = (
   });
 
 export const voidSale = (operator: Operator, saleId: string, reason = '') =>
-  write(operator, async ({ db, record, day }) => {
+  write(operator, async ({ db, record, day, drawer }) => {
     const history = saleHistory(await readSubject(db, saleSubject(saleId)));
     if (!history) throw targetMissing();
     if (history.voided) {
@@ -55,7 +57,7 @@ export const voidSale = (operator: Operator, saleId: string, reason = '') =>
     }
     return record(
       'saleVoid',
-      { saleId, day, reason },
+      { saleId, day, reason, ...inDrawer({ drawer }) },
       { after: await afterCounts(db, productsOfLines(history.sale.data)) },
     );
   });

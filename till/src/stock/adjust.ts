@@ -3,6 +3,7 @@ import type { StockAdjustment, StockCount } from '@point-sale/core/stock/schemas
 import { isInStore } from '../catalog/own-products';
 import type { Operator } from '../operations/operator';
 import { write, type Writer } from '../operations/write';
+import { readUnitCosts } from './costs';
 import { afterCounts, afterMovements } from './ordering';
 
 export type CountInput = Pick<StockCount, 'productId' | 'counted'> & Partial<StockCount>;
@@ -14,10 +15,11 @@ async function requireProduct({ db, store }: Writer, productId: string) {
 
 export const adjustStock = (operator: Operator, adjustment: StockAdjustment) =>
   write(operator, async (writer) => {
-    await requireProduct(writer, adjustment.productId);
-    return writer.record('stockAdjustment', adjustment, {
-      after: await afterCounts(writer.db, [adjustment.productId]),
-    });
+    const { productId } = adjustment;
+    await requireProduct(writer, productId);
+    const unitCost = (await readUnitCosts(writer.db, [productId])).get(productId) ?? 0;
+    const after = await afterCounts(writer.db, [productId]);
+    return writer.record('stockAdjustment', { ...adjustment, unitCost }, { after });
   });
 
 /** Returns the counts' ids. */
@@ -25,14 +27,13 @@ export async function recordCounts(
   { db, now, record }: Writer,
   counts: readonly CountInput[],
 ): Promise<string[]> {
-  const latest = await afterMovements(
-    db,
-    counts.map(({ productId }) => productId),
-    now,
-  );
+  const productIds = counts.map(({ productId }) => productId);
+  const latest = await afterMovements(db, productIds, now);
+  const costs = await readUnitCosts(db, productIds);
   return counts.map((count) => {
     const after = new Map([[count.productId, latest.get(count.productId) ?? 0]]);
-    return record('stockCount', { reason: 'count', note: '', ...count }, { after });
+    const unitCost = costs.get(count.productId) ?? 0;
+    return record('stockCount', { reason: 'count', note: '', unitCost, ...count }, { after });
   });
 }
 

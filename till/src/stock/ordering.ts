@@ -5,14 +5,19 @@ import { daysWithMovements, epochDayOf } from './levels';
 
 // Each of these gives a change's `after`: for each product, what this tablet knows to have come before it.
 
-const lastCount = sql`coalesce((select countedAt from stock where productId = value), -1)`;
+/** With a product's id, the key of its line on this tablet's count sheet. */
+export const COUNT_LINE = 'countLine:';
+
+const lastCount = sql`max(
+  coalesce((select countedAt from stock where productId = value), -1),
+  coalesce((select value ->> 'stamp' from localValues where key = ${COUNT_LINE} || wanted.value), -1))`;
 
 const lastCostEvent = (typed: 0 | 1) =>
   sql`coalesce((select max(stamp) from costEvents where productId = value and typed = ${sql.lit(typed)}), -1)`;
 
 async function readFor(db: Database, productIds: readonly string[], stamp: RawBuilder<unknown>) {
   const { rows } = await sql<{ productId: string; stamp: number }>`
-    select value as productId, ${stamp} as stamp from ${anyOf(new Set(productIds))}`.execute(db);
+    select value as productId, ${stamp} as stamp from ${anyOf(new Set(productIds))} as wanted`.execute(db);
   return new Map(rows.map((row) => [row.productId, row.stamp]));
 }
 

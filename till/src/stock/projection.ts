@@ -37,6 +37,23 @@ export const movementRows = (change: Change, refId: string, reason: MovementReas
   }),
 });
 
+/** Goes with the `movementRows` of goods that were neither sold nor bought. */
+export const adjustmentRows = (
+  change: Change,
+  reason: MovementReason,
+  moves: (Move & { unitCost?: number })[],
+): Rows => ({
+  stockAdjustments: moves.map(({ productId, delta, unitCost = null }, line) => ({
+    productId,
+    ...timing(change, { productId }),
+    changeId: change.id,
+    line,
+    reason,
+    delta,
+    costThen: unitCost,
+  })),
+});
+
 export const costRows = (change: Change, events: { productId: string; event: CostEvent }[]): Rows => ({
   costEvents: events.map(({ productId, event }, line) => ({
     productId,
@@ -52,18 +69,24 @@ export const costRows = (change: Change, events: { productId: string; event: Cos
 function rowsOf(change: Change): Rows[] {
   switch (change.kind) {
     case 'stockAdjustment':
-      return [movementRows(change, change.id, change.data.reason, [change.data])];
+      return [
+        movementRows(change, change.id, change.data.reason, [change.data]),
+        adjustmentRows(change, change.data.reason, [change.data]),
+      ];
     case 'stockCount': {
-      const { productId, reason, counted } = change.data;
+      const { productId, reason, counted, unitCost = null } = change.data;
+      const { stamp } = timing(change, change.data);
       return [
         {
           stockCounts: [
             {
               productId,
-              ...timing(change, change.data),
+              stamp,
+              ahead: Math.max(stamp - change.at, 0),
               refId: change.id,
               reason,
               counted,
+              unitCost,
               userId: change.actorId,
             },
           ],

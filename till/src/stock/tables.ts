@@ -35,7 +35,20 @@ declare module '../database/tables' {
       refId: string;
       reason: MovementReason;
       counted: number;
+      /** Null for opening stock. */
+      unitCost: number | null;
       userId: string;
+    };
+    /** Those movements that may be losses, so that a report need not read every sale's. */
+    stockAdjustments: {
+      productId: string;
+      stamp: number;
+      ahead: number;
+      changeId: string;
+      line: number;
+      reason: MovementReason;
+      delta: number;
+      costThen: number | null;
     };
     /** `countedAt` is the stamp of the last count. A product with no stock and no count has no row. */
     stock: { productId: string; qty: number; countedAt: number | null };
@@ -75,8 +88,26 @@ export const stockTables: Projection['tables'] = {
         refId text not null,
         reason text not null,
         counted integer not null,
+        unitCost integer,
         userId text not null,
         primary key (productId, stamp, refId)
+      ) without rowid`,
+    ],
+  },
+  stockAdjustments: {
+    topic: 'stock',
+    key: ['productId', 'stamp', 'changeId', 'line'],
+    create: [
+      `create table stockAdjustments (
+        productId text not null,
+        stamp integer not null,
+        ahead integer not null,
+        changeId text not null,
+        line integer not null,
+        reason text not null,
+        delta integer not null,
+        costThen integer,
+        primary key (productId, stamp, changeId, line)
       ) without rowid`,
     ],
   },

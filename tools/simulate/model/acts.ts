@@ -14,11 +14,15 @@ interface Paid {
 /** Something that a user did, in the terms in which they typed it or saw it on the screen. */
 export type Act =
   | { did: 'create' | 'edit'; form: string; recordId: string; fields: Record<string, unknown> }
-  | { did: 'sell'; goods: Goods[]; paid: Paid }
+  | { did: 'sell'; goods: Goods[]; paid: Paid; drawerId: string | null }
   | { did: 'invoiceBuyer'; saleId: string; buyer: Record<string, string> }
-  | { did: 'refund'; goods: Goods[]; writtenOff: boolean; paid: Paid }
-  | { did: 'void'; saleId: string }
-  | ({ did: 'count' } & Goods)
+  | { did: 'refund'; goods: Goods[]; writtenOff: boolean; paid: Paid; drawerId: string | null }
+  | { did: 'void'; saleId: string; drawerId: string | null }
+  | { did: 'open drawer'; float: number }
+  | { did: 'move cash'; drawerId: string; amount: number }
+  | { did: 'close drawer'; drawerId: string; counted: number }
+  /** A line of a count sheet was counted before it was applied. */
+  | ({ did: 'count'; countedAt?: number } & Goods)
   | ({ did: 'adjust' } & Goods)
   | { did: 'send'; orderId: string }
   | {

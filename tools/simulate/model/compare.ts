@@ -5,12 +5,13 @@ import type { Tablet } from '../tablet';
 import type { SavedAct } from './acts';
 import { balances } from './balances';
 import { definitions } from './definitions';
+import { drawers } from './drawers';
 import { stock } from './stock';
 import type { Figure, Subject } from './subject';
 import { takings } from './takings';
 import { taxInvoices } from './tax-invoices';
 
-const subjects = { definitions, stock, takings, taxInvoices, balances };
+const subjects = { definitions, stock, takings, drawers, taxInvoices, balances };
 
 async function readAllStores({ till }: Tablet, { read }: Subject) {
   const figures: Figure[] = [];

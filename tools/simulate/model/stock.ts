@@ -19,6 +19,7 @@ function movementsOf(act: SavedAct, acts: readonly SavedAct[]): Movement[] {
     }));
   switch (act.did) {
     case 'count':
+      return move([act], 1, (productId) => act.countedAt ?? act.timeFor(productId));
     case 'adjust':
       return move([act], 1);
     case 'sell': {

@@ -35,6 +35,13 @@ const reports = [
 ] as const;
 
 const onScreen: Destination[] = [
+  {
+    href: '/reports/profit',
+    icon: 'trending-up',
+    label: 'Profit and losses',
+    hint: 'After expenses, damage and theft',
+  },
+  { href: '/reports/stock', icon: 'package', label: 'Stock value', hint: 'At cost and at shelf prices' },
   { href: '/reports/tax', icon: 'percent', label: 'Tax report', hint: 'For any dates and stores' },
   {
     href: '/tax-returns',

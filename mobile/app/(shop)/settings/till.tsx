@@ -99,6 +99,12 @@ export default function TillSettings() {
         label={t('Sell unknown barcodes')}
         hint={t('The cashier types a price and picks a category. Managers get a list of the codes.')}
       />
+      <ToggleField
+        form={form}
+        name="usesDrawer"
+        label={t('Count the cash drawer')}
+        hint={t('Each tablet opens with a float, and closes with a count that shows over or short.')}
+      />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import * as field from '@point-sale/core/fields';
-import { paymentMethods } from '@point-sale/core/sales/schemas';
+import { waysToPay } from '@point-sale/core/drawer/cash';
 import { payBills, paymentsFor, type Bill } from '@point-sale/till/purchasing/bills';
 import { remittanceDocument } from '@point-sale/till/purchasing/remittance';
 import { useState } from 'react';
@@ -18,7 +18,7 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { MethodField } from './MethodField';
 
 const schema = z.object({
-  method: z.enum(paymentMethods),
+  method: z.enum(waysToPay),
   day: field.day,
   references: z.array(field.shortText),
 });

@@ -1,23 +1,21 @@
-import { splitEntry } from '@point-sale/core/sales/entry';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCategoryChoices } from '@/components/categories/useCategoryChoices';
+import { DrawerReminder } from '@/components/drawer/DrawerReminder';
 import { switchTo } from '@/components/navigation/TabBar';
 import { ScanButton } from '@/components/scanner/ScanButton';
 import { IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
-import { EntryField, type EntryHandle } from './EntryField';
+import { EntryField } from './EntryField';
 import { HeldCarts, HeldMoney } from './HeldCarts';
 import { inTurn } from './in-turn';
 import { ProductGrid } from './ProductGrid';
 import { useAddedProduct } from './useAddedProduct';
 import { useScanning } from './useScanning';
-
-/** A scanner types a whole code in less time than this per key, and the grid should not chase its digits. */
-const DIGIT_PAUSE = 60;
+import { useSearchText } from './useSearchText';
 
 function Categories({ value, onChange }: { value: string | null; onChange: (id: string | null) => void }) {
   const { t } = useTranslation();
@@ -34,22 +32,14 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
   const { t } = useTranslation();
   const { isFlat } = useLayout();
   const scan = useScanning();
-  const [text, setText] = useState('');
+  const { text, search, entryField } = useSearchText();
   const [categoryId, setCategoryId] = useState<string | null>(null);
-  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const entryField = useRef<EntryHandle>(null);
   const selectEntry = useCallback(() => entryField.current?.select(), []);
   useAddedProduct();
 
   function browse(id: string | null) {
     entryField.current?.clear();
     setCategoryId(id);
-  }
-  function search(entry: string) {
-    const { code } = splitEntry(entry);
-    clearTimeout(pause.current);
-    if (/^\d/.test(code)) pause.current = setTimeout(() => setText(code), DIGIT_PAUSE);
-    else setText(code);
   }
 
   return (
@@ -64,6 +54,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
         <IconButton icon="file-text" label={t('Sales')} onPress={() => switchTo('/sales')} />
         <IconButton icon="menu" label={t('Menu')} onPress={() => switchTo('/menu')} />
       </View>
+      <DrawerReminder />
       <HeldMoney />
       <View className={`px-4 pb-1.5 md:px-6 ${isFlat ? 'gap-2 pt-2' : 'gap-3 pt-4'}`}>
         <View className="flex-row items-center gap-2">

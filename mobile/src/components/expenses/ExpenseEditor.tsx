@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TaxDayField } from '@/components/filing/TaxDayField';
-import { FieldRow, NumberField, TextField, wideHalf } from '@/components/form/Fields';
+import { FieldRow, NumberField, TextField, ToggleField, wideHalf } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/Form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { goBack } from '@/components/shared/Screen';
@@ -44,7 +44,7 @@ function CategoryField({ form }: { form: ExpenseForm }) {
 
 export function ExpenseEditor({ expense }: { expense?: Expense }) {
   const { t } = useTranslation();
-  const { operator, business, formats, day: today } = useShop();
+  const { operator, business, formats, drawer, day: today } = useShop();
   const form = useExpenseForm(expense);
 
   const remove = useAction(async (id: string) => {
@@ -83,6 +83,7 @@ export function ExpenseEditor({ expense }: { expense?: Expense }) {
         <TaxDayField form={form} name="day" label={t('Date')} latest={today} className={wideHalf} />
       </FieldRow>
       <CategoryField form={form} />
+      {drawer && !expense && <ToggleField form={form} name="fromDrawer" label={t('Paid with drawer cash')} />}
       {reclaimsTax(business) && <ExpenseTaxFields form={form} stored={expense} />}
       <TextField form={form} name="note" label={t('Note')} multiline />
       <PhotoField form={form} name="photo" label={t('Receipt photo')} />

@@ -20,6 +20,7 @@ function formSchema(formats: NumberFormats) {
     note,
     photo,
     rate,
+    fromDrawer: z.boolean(),
     amount: typedNumber(formats, 'money', amount),
     typedTaxes: z.array(typedNumber(formats, 'money', tax, null)),
   });
@@ -38,7 +39,7 @@ export function useExpenseForm(expense?: Expense) {
   const { operator, formats, day } = useShop();
   const [id] = useState(() => expense?.id ?? operator.till.newId());
   const record = {
-    ...{ day, category: '', note: '', photo: null, rate: null },
+    ...{ day, category: '', note: '', photo: null, rate: null, fromDrawer: false },
     ...expense,
     amount: expense ? formats.editable('money', expense.amount) : '',
     typedTaxes: taxTexts(formats, expense ? typedTaxesOf(expense) : []),

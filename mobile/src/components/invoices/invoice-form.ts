@@ -1,6 +1,7 @@
+import { waysToPay } from '@point-sale/core/drawer/cash';
 import * as field from '@point-sale/core/fields';
 import type { NumberFormats, NumberKind } from '@point-sale/core/money/formats';
-import { paymentMethods, type Discount } from '@point-sale/core/sales/schemas';
+import type { Discount } from '@point-sale/core/sales/schemas';
 import type { InvoiceDetails, RateChoice } from '@point-sale/till/purchasing/invoices';
 import { z } from 'zod';
 import { discountText, typedDiscount } from '@/components/checkout/DiscountFields';
@@ -46,7 +47,7 @@ function schemaOf(formats: NumberFormats, forgiving: boolean) {
           ),
         ),
       ),
-    paidBy: z.enum(paymentMethods).nullable(),
+    paidBy: z.enum(waysToPay).nullable(),
   });
 }
 

@@ -11,9 +11,9 @@ import { lock, useSession, type OpenTill } from '@/stores/session';
 
 /** Plain data, so that the app redraws only when some of it differs. */
 async function readShop(operator: Operator) {
-  const { business, store, settings, user, users, day, can } = await readWorkplace(operator);
+  const { business, store, settings, user, users, drawer, day, can } = await readWorkplace(operator);
   const allowed = (Object.keys(permissions) as Permission[]).filter((permission) => can(permission));
-  return { business, store, settings, user, users, day, allowed };
+  return { business, store, settings, user, users, drawer, day, allowed };
 }
 
 /** A business day starts on a whole minute. */

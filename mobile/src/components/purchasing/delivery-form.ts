@@ -4,7 +4,7 @@ import type { NumberFormats } from '@point-sale/core/money/formats';
 import type { LineProgress } from '@point-sale/core/purchasing/history';
 import { countOf, unitsIn } from '@point-sale/core/purchasing/packs';
 import { priceDeliveryLine } from '@point-sale/core/purchasing/pricing';
-import { paymentMethods } from '@point-sale/core/sales/schemas';
+import { waysToPay } from '@point-sale/core/drawer/cash';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { DeliveryInput, ReceivedLine } from '@point-sale/till/purchasing/receiving';
 import type { ExtraLine, DeliveryDraft, DraftLine } from '@point-sale/till/purchasing/delivery-draft';
@@ -58,7 +58,7 @@ export function draftReader(formats: NumberFormats) {
     invoiceTotal: typedNumber(formats, 'money', field.amount, null),
     freight: typedNumber(formats, 'money', field.amount, 0),
     invoiceDetails: z.custom<DeliveryDraft['invoiceDetails']>(),
-    paidBy: z.enum(paymentMethods).nullable(),
+    paidBy: z.enum(waysToPay).nullable(),
     includedInCount: z.boolean(),
   });
   const figuresByText = new Map<string, z.output<typeof counted> | undefined>();

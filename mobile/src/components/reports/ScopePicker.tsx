@@ -18,21 +18,20 @@ export function useReportScope(initial: Parameters<typeof useRange>[0], { allSto
   return { scope, picker: { dates, storeId, onStore } };
 }
 
-export function ScopePicker({ dates, storeId, onStore }: ReturnType<typeof useReportScope>['picker']) {
+type Picker = ReturnType<typeof useReportScope>['picker'];
+
+/** Nothing for someone who has one store. */
+export function StorePicker({ storeId, onStore }: Omit<Picker, 'dates'>) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const stores = useTillQuery(listReportStores).data ?? [];
   const all = { value: null, label: t('All stores') };
   const options = [all, ...stores.map(({ id, name }) => ({ value: id, label: name }))];
   const chosen = options.find(({ value }) => value === storeId) ?? all;
+  if (stores.length < 2) return null;
   return (
-    <View className="max-w-full flex-row gap-2">
-      <RangePicker {...dates} />
-      {stores.length > 1 && (
-        <View className="shrink">
-          <Chip icon="map-pin" label={chosen.label} onPress={() => setOpen(true)} />
-        </View>
-      )}
+    <View className="shrink flex-row">
+      <Chip icon="map-pin" label={chosen.label} onPress={() => setOpen(true)} />
       {open && (
         <OptionSheet<string | null>
           title={t('Stores')}
@@ -45,3 +44,10 @@ export function ScopePicker({ dates, storeId, onStore }: ReturnType<typeof useRe
     </View>
   );
 }
+
+export const ScopePicker = ({ dates, ...stores }: Picker) => (
+  <View className="max-w-full flex-row gap-2">
+    <RangePicker {...dates} />
+    <StorePicker {...stores} />
+  </View>
+);

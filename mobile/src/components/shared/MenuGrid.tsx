@@ -48,8 +48,10 @@ export const MenuGrid = ({ destinations }: { destinations: Destination[] }) => (
 /** Those of `destinations` that the user may open, under a title. */
 export function MenuSection({ title, destinations }: { title: string; destinations: Destination[] }) {
   const { t } = useTranslation();
-  const { can } = useShop();
-  const allowed = destinations.filter((destination) => can(permissionToOpen(destination)));
+  const shop = useShop();
+  const allowed = destinations.filter(
+    (destination) => shop.can(permissionToOpen(destination)) && (destination.isInUse?.(shop) ?? true),
+  );
   if (allowed.length === 0) return null;
   return (
     <Section title={t(title)}>

@@ -1,3 +1,4 @@
+import { waysToPay } from '@point-sale/core/drawer/cash';
 import * as field from '@point-sale/core/fields';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { NumberFormats } from '@point-sale/core/money/formats';
@@ -10,11 +11,12 @@ import { topics } from '@point-sale/till/syncing/status';
 import { z } from 'zod';
 import { typedNumber, type ZodForm } from '@/hooks/useZodForm';
 
-const { day, method, reference, note } = vendorEntry.shape;
+const { day, reference, note } = vendorEntry.shape;
 
 export const entrySchema = (formats: NumberFormats, type: VendorEntryType) =>
   z.object({
-    ...{ day, method, reference, note },
+    ...{ day, reference, note },
+    method: z.enum(waysToPay).nullable(),
     amount: typedNumber(formats, 'money', type === 'opening' ? field.signedAmount : field.positiveAmount),
     rateId: field.id.nullable(),
     tax: typedNumber(formats, 'money', field.amount, null),
