@@ -1,11 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { hashOf } from '../accounts/refresh-tokens';
 import { openDatabase, withEngine, type Storage } from '../database/open';
+import { saveSetting } from '../database/settings';
 import type { Database } from '../database/tables';
-import { createAuthority } from '../lan/certificates';
 import { findIdentity } from '../lan/identity';
 import { SetupError } from '../setup-error';
-import { saveSetting } from '../database/settings';
 
 /** Takes the name alone, or the whole address that a tablet shows. */
 function serverNameIn(address: string): string {
@@ -26,6 +25,7 @@ async function takeName(db: Database, name: string) {
       `This server has a business, whose tablets know it as ${identity.name}. Refill an empty DATA_DIR or database.`,
     );
   }
+  const { createAuthority } = await import('../lan/certificates');
   await saveSetting(db, 'identity', JSON.stringify(await createAuthority(name)));
 }
 
