@@ -12,6 +12,6 @@ test.each([1, 4])('seed %i of the simulation loses nothing, and shows what its u
 test('a seed replays exactly', async () => {
   const runs = [[], []];
   for (const events of runs) await simulate(3, (event) => events.push(event));
-  expect(runs[0].join()).toMatch(/restore|server rolled back|server emptied/);
+  expect(runs[0]).toContain('packet dropped');
   expect(runs[1]).toEqual(runs[0]);
 });
