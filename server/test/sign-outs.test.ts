@@ -14,6 +14,7 @@ import { nodeDevice } from '../../tools/harness/node-device';
 import { memoryFiles } from '../../tools/harness/photo-files';
 import { signInTablet, syncAll } from '../../tools/harness/shop';
 import { readCaches } from '../../tools/harness/snapshot';
+import { runCommand } from '../src/operating/commands';
 import { fragileShop, receiptsAt } from './support/fragile-shop';
 import { newEnvironment } from './support/storage';
 
@@ -71,6 +72,21 @@ test('other tablets bring sign-outs back to a server that has lost them, or the 
   await shop.replaceServer(copy);
   await syncAll(shop.manager);
   expect([await outcomeOfSync(before), await outcomeOfSync(since)]).toEqual([401, 'lost']);
+});
+
+test('`restore` keeps a tablet signed out before any other has synced', async () => {
+  const shop = await fragileShop();
+  const { config, close } = shop.server();
+  const [environment, file] = [
+    { PORT: '0', DATA_DIR: config.dataDir, DATABASE_URL: config.databaseUrl },
+    join(config.dataDir, 'backup.db'),
+  ];
+  await runCommand(['backup', file], environment);
+  await signOut(shop, shop.manager, true);
+  await close();
+  await runCommand(['restore', file], environment);
+  await shop.replaceServer(environment);
+  expect(await outcomeOfSync(shop.manager)).toBe('lost');
 });
 
 test('a lost tablet erases all but its unsent changes, which a new sign-in sends', async () => {

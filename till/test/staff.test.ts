@@ -3,11 +3,15 @@ import { expect, test } from 'vitest';
 import { ringUp } from '../../tools/harness/selling';
 import { signInTablet, syncAll } from '../../tools/harness/shop';
 import { giveSignIn } from '../src/access/accounts';
-import { setOwnPin, verifyPin } from '../src/access/pins';
+import { hasPin, setOwnPin, verifyPin } from '../src/access/pins';
+import { logIn } from '../src/access/session';
 import { listStaff, readUserToEdit, saveUser } from '../src/access/users';
 import { saveBusiness } from '../src/business/business';
 import { currentStore, saveStore } from '../src/business/stores';
+import { adoptSession } from '../src/open-till';
+import { hasFinishedFirstSync } from '../src/syncing/status';
 import { realServer } from './support/server';
+import { addSettableTablet } from './support/settable-tablet';
 import { branch, withStaff } from './support/staffed-shop';
 
 const { newShop, url } = realServer();
@@ -92,4 +96,18 @@ test('a colleague’s name is refused, and two that met offline are numbered', a
   await syncAll(owner, other);
   const staff = await listStaff(owner.till, owner.storeId);
   expect(staff.map((user) => distinctName(user, staff))).toEqual(['Owner', 'Sam', 'Sam (2)']);
+});
+
+test('a tablet that signs in as someone whose PIN it lacks stays shut until a sync has brought it', async () => {
+  const shop = await newShop();
+  const tablet = await addSettableTablet(shop);
+  await setOwnPin(shop.owner, '2468');
+  await syncAll(shop.owner);
+  const { db, device } = tablet.till;
+  await db.destroy();
+  const till = await adoptSession(device, await logIn(device, url(), shop.account));
+  const state = async () => [await hasFinishedFirstSync(till), await hasPin(till, tablet.userId)];
+  expect(await state()).toEqual([false, false]);
+  await syncAll({ till });
+  expect(await state()).toEqual([true, true]);
 });

@@ -6,7 +6,7 @@ import { CamelCasePlugin, Kysely, sql, SqliteDialect } from 'kysely';
 import type { Engine } from '../database/engine';
 import { databaseFile, openDatabase, withEngine, type Storage } from '../database/open';
 import { openSqlite } from '../database/sqlite';
-import type { Tables } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 import { copyIdentity, findIdentity, offerIdentity } from '../lan/identity';
 import { explainFailure, SetupError } from '../setup-error';
 import { newLogEpoch } from '../sync/cursor';
@@ -47,14 +47,29 @@ function requireStopped(file: string) {
   }
 }
 
-/** A backup from before the server had a name takes the one that tablets know, if the database can still tell it. */
-async function inheritIdentity(draft: string, file: string) {
+/** Null if the replaced database can no longer tell. */
+async function readReplaced<T>(file: string, read: (db: Database) => Promise<T>) {
   // Read only, because a damaged file is to be kept as it is.
   const dialect = new SqliteDialect({ database: new Sqlite(file, { readonly: true }) });
   const replaced = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
-  const identity = await findIdentity(replaced).catch(() => null);
+  const found = await read(replaced).catch(() => null);
   await replaced.destroy();
+  return found;
+}
+
+/** A backup from before the server had a name takes the one that tablets know. */
+async function inheritIdentity(draft: string, file: string) {
+  const identity = await readReplaced(file, findIdentity);
   if (identity) await withEngine(openSqlite(draft), ({ db }) => offerIdentity(db, identity));
+}
+
+const readSignedOut = (db: Database) =>
+  db.selectFrom('tablets').selectAll().where('signedOut', '=', 1).execute();
+
+/** Tablets bring sign-outs back too, but a stolen one might connect before they do. */
+async function keepSignedOut(db: Database, tablets: { id: string; lost?: 0 | 1 }[]) {
+  for (const { id, lost = 0 } of tablets)
+    await db.updateTable('tablets').set({ signedOut: 1, lost }).where('id', '=', id).execute();
 }
 
 async function replaceSqlite({ dataDir }: Storage, draft: string, keptAs: string) {
@@ -63,6 +78,8 @@ async function replaceSqlite({ dataDir }: Storage, draft: string, keptAs: string
   if (replaces) {
     requireStopped(file);
     await inheritIdentity(draft, file);
+    const signedOut = (await readReplaced(file, readSignedOut)) ?? [];
+    await withEngine(openSqlite(draft), ({ db }) => keepSignedOut(db, signedOut));
   }
   for (const suffix of SQLITE_SUFFIXES) {
     if (existsSync(file + suffix)) await rename(file + suffix, keptAs + suffix);
@@ -76,11 +93,13 @@ async function replacePostgres(storage: Storage, draft: string, keptAs: string) 
   await withEngine(openSqlite(draft), (source) =>
     withEngine(openDatabase(storage), (target) =>
       target.transaction(async (to) => {
+        const signedOut = await readSignedOut(to);
         await sql`truncate businesses cascade`.execute(to);
         await source.transaction(async (from) => {
           await copyIdentity(from, to);
           await copyBusinesses({ engine: source, trx: from }, { engine: target, trx: to });
         });
+        await keepSignedOut(to, signedOut);
       }),
     ),
   );
