@@ -9,7 +9,7 @@ import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { viewInvoice } from '@point-sale/till/purchasing/invoice-queries';
 import { enterInvoice } from '@point-sale/till/purchasing/invoices';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
-import { cancelOrder, saveOrder, sendOrder } from '@point-sale/till/purchasing/orders';
+import { cancelOrder, reopenOrder, saveOrder, sendOrder } from '@point-sale/till/purchasing/orders';
 import { previewDelivery, receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { readStatement } from '@point-sale/till/purchasing/statement';
 import { returnToVendor, reverseDocument } from '@point-sale/till/purchasing/undo';
@@ -65,10 +65,17 @@ const order: Action = ({ operator, id, vendorId, random, below, newLine, intend 
   return saveOrder(operator, { id, vendorId, lines, send });
 };
 
-const sendOrCancel: Action = (buyer) => {
+const sendCancelOrReopen: Action = (buyer) => {
   const { operator, purchase } = buyer;
   if (!purchase) return order(buyer);
-  if (purchase.status !== 'draft') return cancelOrder(operator, purchase.id);
+  if (purchase.cancelled) {
+    buyer.intend('orderReopened', { did: 'reopen', orderId: purchase.id });
+    return reopenOrder(operator, purchase.id);
+  }
+  if (purchase.status !== 'draft') {
+    buyer.intend('orderCancelled', { did: 'cancel', orderId: purchase.id });
+    return cancelOrder(operator, purchase.id);
+  }
   buyer.intend('orderSent', { did: 'send', orderId: purchase.id });
   return sendOrder(operator, purchase.id);
 };
@@ -205,7 +212,8 @@ const enter: Action = async ({ operator, id, vendorId, today, pick, below, somet
 
 const actions = [
   order,
-  sendOrCancel,
+  sendCancelOrReopen,
+  sendCancelOrReopen,
   receive,
   ...[receive, invoice, sendBack, reverse, enter].flatMap((one) => [one, one]),
 ];

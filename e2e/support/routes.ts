@@ -79,6 +79,7 @@ export async function furnish(shop) {
     expenses: expenseId,
     invoices: invoiceId,
     orders: orderId,
+    'price-lists': vendorId,
     products: productId,
     sales: saleId,
     settings: rateId,

@@ -3,8 +3,10 @@ import { costOfQuantity, ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { wholePacksFor } from '@point-sale/core/purchasing/packs';
 import { addDays } from '@point-sale/core/time/days';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
+import { write } from '@point-sale/till/operations/write';
+import { recordListings } from '@point-sale/till/purchasing/listings';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
-import { saveOrder } from '@point-sale/till/purchasing/orders';
+import { cancelOrder, reopenOrder, saveOrder } from '@point-sale/till/purchasing/orders';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { readSupply, type Supply } from '@point-sale/till/purchasing/supply';
 import { returnToVendor } from '@point-sale/till/purchasing/undo';
@@ -17,6 +19,7 @@ const supplier = (id: string, name: string, termsDays: number, packOf: number, c
     id,
     name,
     termsDays,
+    leadDays: 2,
     tax: 'included' as const,
     contactName: 'Trade desk',
     email: `orders@${id}.example.com`,
@@ -38,22 +41,36 @@ const ORDER_UP_TO = 70 * ONE_UNIT;
 /** Routine ordering stops this long before the demo starts, so that the best sellers have run low. */
 const QUIET_DAYS = 8;
 
-async function order(
-  manager: Operator,
-  { vendor, packSize }: Supplier,
-  supplies: Supply[],
-  leadDays: number | null,
-) {
-  const { day } = await readWorkplace(manager);
-  const lines = supplies.map(({ product, everDelivered, packCost }) => ({
+/** Each supplier's price list. The wholesaler has the dairy's goods too, for a tenth more. */
+async function listPrices(manager: Operator, supplies: Supply[]) {
+  const listingOf = (
+    { product, packCost: unitCost }: Supply,
+    index: number,
+    { vendor, packSize }: Supplier,
+    markUp = 1,
+  ) => ({
     productId: product.id,
-    packs: wholePacksFor(Math.max(ORDER_UP_TO - product.stockQty, 24 * ONE_UNIT), packSize),
+    vendorId: vendor.id,
+    code: `${vendor.id.slice(0, 2).toUpperCase()}-${1000 + 7 * index}`,
     packSize,
     // Vendors quote whole pence, and the demo's rates are inclusive.
-    packCost: everDelivered
-      ? packCost
-      : costOfQuantity(packCost, packSize + (product.rate?.kind === 'standard' ? packSize / 5 : 0), 2) * 100,
-    rateId: product.rate?.id,
+    packCost:
+      Math.round(
+        costOfQuantity(unitCost, packSize, 2) * markUp * (product.rate?.kind === 'standard' ? 1.2 : 1),
+      ) * 100,
+  });
+  const listings = supplies.flatMap((supply, index) => [
+    listingOf(supply, index, supplierOf(supply)),
+    ...(supplierOf(supply) === dairy ? [listingOf(supply, index, wholesaler, 1.1)] : []),
+  ]);
+  await write(manager, (writer) => recordListings(writer, listings));
+}
+
+async function order(manager: Operator, { vendor }: Supplier, supplies: Supply[], leadDays: number | null) {
+  const { day } = await readWorkplace(manager);
+  const lines = supplies.map(({ product, productId, packSize, packCost }) => ({
+    ...{ productId, packSize, packCost },
+    packs: wholePacksFor(Math.max(ORDER_UP_TO - product.stockQty, 24 * ONE_UNIT), packSize),
   }));
   const expectedOn = leadDays === null ? null : addDays(day, leadDays);
   return saveOrder(manager, { vendorId: vendor.id, expectedOn, lines, send: leadDays !== null });
@@ -80,6 +97,7 @@ export async function buyStock(manager: Operator, productIds: string[], daysLeft
   if ((await listVendors(manager)).vendors.length === 0) {
     for (const { vendor } of [bakery, dairy, growers]) await saveVendor(manager, vendor);
     await saveVendor(manager, { ...wholesaler.vendor, opening: { amount: 41_250 } });
+    await listPrices(manager, await readSupply(manager, productIds));
   }
   const supplies = await readSupply(manager, productIds);
   const someFrom = (wanted: Supplier) => supplies.filter((supply) => supplierOf(supply) === wanted).slice(-4);
@@ -101,6 +119,10 @@ export async function buyStock(manager: Operator, productIds: string[], daysLeft
   if (daysLeft === 5) await order(manager, growers, someFrom(growers), 2);
   if (daysLeft === 2)
     await receive(manager, await order(manager, wholesaler, someFrom(wholesaler), 5), random, 0.4);
-  if (daysLeft === 1) await order(manager, dairy, someFrom(dairy), 3);
+  if (daysLeft === 1) {
+    const orderId = await order(manager, dairy, someFrom(dairy), 3);
+    await cancelOrder(manager, orderId);
+    await reopenOrder(manager, orderId);
+  }
   if (daysLeft === 0) await order(manager, bakery, someFrom(bakery), null);
 }

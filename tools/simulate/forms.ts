@@ -2,6 +2,7 @@ import type { Product } from '@point-sale/core/catalog/schemas';
 import type { Expense } from '@point-sale/core/expenses/schemas';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { DefinitionKind } from '@point-sale/core/log/changes';
+import type { Listing } from '@point-sale/core/purchasing/schemas';
 import { addDays } from '@point-sale/core/time/days';
 import { saveUser } from '@point-sale/till/access/users';
 import { saveBusiness } from '@point-sale/till/business/business';
@@ -13,6 +14,7 @@ import { saveProduct } from '@point-sale/till/catalog/products';
 import { deleteExpense, listExpenses, readExpense, saveExpense } from '@point-sale/till/expenses/expenses';
 import { listExpenseRates } from '@point-sale/till/expenses/tax';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
+import { saveListing } from '@point-sale/till/purchasing/listings';
 import { listOrders, viewPurchase } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { listVendorChoices, saveVendor } from '@point-sale/till/purchasing/vendors';
@@ -52,7 +54,7 @@ export const listAllProducts = async (operator: Operator) => [
   ...(await listProducts(operator, { limit, archived: true })),
 ];
 
-async function listPurchases(operator: Operator) {
+export async function listPurchases(operator: Operator) {
   const orders = await listOrders(operator, { limit });
   return (await Promise.all(orders.map(({ id }) => viewPurchase(operator, id)))).flatMap(
     (purchase) => purchase ?? [],
@@ -64,6 +66,14 @@ const asEntered = ({ rate, typedTaxes, ...expense }: Expense) => ({
   rateId: rate?.id ?? null,
   firstTax: typedTaxes?.[0] ?? null,
 });
+
+/** Each vendor's code and cost as they were typed, whatever deliveries have taught since. */
+async function listListings({ till, storeId }: Operator) {
+  const rows = await till.db.selectFrom('listings').select('data').where('storeId', '=', storeId).execute();
+  return rows
+    .map(({ data }) => JSON.parse(data) as Listing)
+    .map((listing) => ({ ...listing, code: listing.code ?? '', packCost: listing.quote?.packCost }));
+}
 
 /** A PIN and a day's percentages are each typed whole, so they have no fields to merge. */
 export type FormName = Exclude<DefinitionKind, 'userPin' | 'taxPercent'>;
@@ -146,6 +156,12 @@ export const forms: Record<FormName, Form<Shown>> = {
     list: listVendorChoices,
     fields: { name: anyText, phone: anyText, termsDays: upTo(60) },
     save: ({ operator }, edit) => saveVendor(operator, edit),
+  }),
+  listing: form({
+    list: listListings,
+    fields: { code: anyText, packCost: upTo(10 ** 9) },
+    save: ({ operator }, edit, { productId, vendorId }) =>
+      saveListing(operator, { ...edit, productId, vendorId }),
   }),
   order: form({
     list: async (operator: Operator) =>

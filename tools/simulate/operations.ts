@@ -5,6 +5,7 @@ import { listCategories, moveCategory } from '@point-sale/till/catalog/categorie
 import { listProducts, readProduct } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { readWorkplace } from '@point-sale/till/operations/operator';
+import { saveListing } from '@point-sale/till/purchasing/listings';
 import { listVendors } from '@point-sale/till/purchasing/vendors';
 import { adjustStock, countStock } from '@point-sale/till/stock/adjust';
 import { approveFailed, retryFailed } from '@point-sale/till/syncing/failed';
@@ -45,6 +46,13 @@ const adjust = onAnyProduct(({ operator, random, intend }, productId) => {
 const typeCost = onAnyProduct(({ operator, random }, id) =>
   saveProduct(operator, { id, unitCost: random.below(90_000) }),
 );
+
+const giveVendorCode = onAnyProduct(async (scene, productId) => {
+  const vendorId = scene.random.pick((await listVendors(scene.operator)).vendors)?.id ?? '';
+  const fields = { code: anyText(scene) };
+  scene.intend('listing', { did: 'edit', form: 'listing', recordId: `${productId}:${vendorId}`, fields });
+  return saveListing(scene.operator, { ...fields, productId, vendorId, preferred: scene.random.chance(0.5) });
+});
 
 const purchase: Operation = async ({ operator, random, intend }) =>
   randomPurchasingStep(operator, random.next, {
@@ -101,6 +109,7 @@ const byWeight = {
   'stock adjustment': [2, adjust],
   'typed cost': [1, typeCost],
   purchasing: [30, purchase],
+  'vendor’s code': [3, giveVendorCode],
   'new product': [3, (scene) => addProduct(scene, `SKU-${scene.random.below(6)}`, ONE_UNIT)],
   'new cashier': [2, (scene) => addUser(scene, 'cashier')],
   'new buyer': [1, addBuyer],

@@ -30,6 +30,7 @@ interface Definitions {
   product: Product;
 
   vendor: purchasing.Vendor;
+  listing: purchasing.Listing;
   order: purchasing.Order;
   orderLine: purchasing.OrderLine;
 
@@ -59,6 +60,7 @@ interface Facts {
 
   orderSent: purchasing.OrderSent;
   orderCancelled: purchasing.OrderCancelled;
+  orderReopened: purchasing.OrderReopened;
   delivery: purchasing.Delivery;
   invoice: purchasing.Invoice;
   vendorReturn: purchasing.VendorReturn;

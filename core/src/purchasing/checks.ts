@@ -14,6 +14,7 @@ import {
   standingFigures,
   statedTaxOf,
 } from './documents';
+import { listingId } from './listings';
 import { unitsIn } from './packs';
 import {
   allUnits,
@@ -88,6 +89,15 @@ export const checkOrderSent: Check<'orderSent'> = (_, { earlier }) => requireOrd
 
 export const checkOrderCancelled: Check<'orderCancelled'> = ({ data }, { earlier }) =>
   requireSent(data.vendorId, earlier);
+
+export const checkOrderReopened: Check<'orderReopened'> = ({ data }, { earlier }) => {
+  requireSent(data.vendorId, earlier);
+  if (!ofKind(earlier, 'orderCancelled').some(({ id }) => data.cancelIds.includes(id))) throw targetMissing();
+};
+
+export const checkListing: Check<'listing'> = ({ data }) => {
+  if (data.id !== listingId(data)) throw new Refusal('invalid', 'That is not a valid id.');
+};
 
 export const checkDelivery: Check<'delivery'> = ({ id, data: delivery }, { earlier, currencyDigits }) => {
   if (delivery.purchaseId !== id) requireSent(delivery.vendorId, earlier);

@@ -17,7 +17,10 @@ export interface Purchase extends Documents {
   order: ChangeOf<'order'> | null;
   vendorId: string | null;
   sent: ChangeOf<'orderSent'> | null;
+  /** The first Cancel that no Reopen has undone. */
   cancelled: ChangeOf<'orderCancelled'> | null;
+  cancels: ChangeOf<'orderCancelled'>[];
+  reopenings: ChangeOf<'orderReopened'>[];
   lines: LineProgress[];
   status: OrderStatus;
   /** The remainder was cancelled before every line was complete. */
@@ -55,7 +58,9 @@ function statusOf(sent: boolean, cancelled: boolean, delivered: boolean, complet
 export function purchaseHistory(changes: readonly Change[]): Purchase {
   const order = ofKind(changes, 'order').at(-1) ?? null;
   const [sent = null] = ofKind(changes, 'orderSent');
-  const cancels = ofKind(changes, 'orderCancelled');
+  const reopenings = ofKind(changes, 'orderReopened');
+  const allCancels = ofKind(changes, 'orderCancelled');
+  const cancels = allCancels.filter(({ id }) => !reopenings.some(({ data }) => data.cancelIds.includes(id)));
   const { deliveries, invoices, entries } = readDocuments(changes);
   const standing = deliveries.filter(isNotReversed);
   const arrivals = arrivalsByOrderLine(standing);
@@ -93,6 +98,8 @@ export function purchaseHistory(changes: readonly Change[]): Purchase {
     vendorId: (sent ?? order ?? deliveries[0] ?? entries[0])?.data.vendorId ?? null,
     sent,
     cancelled: cancels[0] ?? null,
+    cancels: allCancels,
+    reopenings,
     lines,
     deliveries,
     invoices,

@@ -2,6 +2,7 @@ import { namedSummary, oneProduct, productsOfLines, type KindTable } from '../lo
 import { keptApartSubject, ownSubject, purchaseSubject } from '../log/subjects';
 import * as checks from './checks';
 import { checkInvoice } from './invoice-checks';
+import { blankListing } from './listings';
 import * as postings from './postings';
 import * as schemas from './schemas';
 
@@ -22,11 +23,26 @@ export const purchasingKinds = {
     scope: 'business',
     subject: 'itself',
     together: [],
-    unset: () => ({ tax: null, taxNumber: '', mergedIntoId: null }),
+    unset: () => ({ tax: null, taxNumber: '', mergedIntoId: null, ...schemas.weeklyOrders }),
     permission: 'purchase',
     check: null,
     products: null,
     summary: namedSummary,
+  },
+  listing: {
+    type: 'definition',
+    label: 'Vendor’s product',
+    schema: schemas.listing,
+    scope: 'store',
+    subject: 'itself',
+    together: [],
+    carried: ['productId', 'vendorId'],
+    unset: blankListing,
+    needsNoCreation: true,
+    permission: 'purchase',
+    check: checks.checkListing,
+    products: oneProduct,
+    summary: ({ productId }) => ({ about: ownSubject('product', productId) }),
   },
   order: {
     type: 'definition',
@@ -77,6 +93,19 @@ export const purchasingKinds = {
     target: null,
     permission: 'purchase',
     check: checks.checkOrderCancelled,
+    products: null,
+    ledger: null,
+    summary: () => ({}),
+  },
+  orderReopened: {
+    type: 'fact',
+    label: 'Order reopened',
+    schema: schemas.orderReopened,
+    scope: 'store',
+    subject: ofItsOrder,
+    target: ({ cancelIds }) => cancelIds.at(-1) ?? null,
+    permission: 'purchase',
+    check: checks.checkOrderReopened,
     products: null,
     ledger: null,
     summary: () => ({}),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import * as field from '../fields';
-import { ONE_UNIT, timesQuantity } from '../money/arithmetic';
+import { ONE_UNIT, scale, timesQuantity } from '../money/arithmetic';
+import type { Pack } from './schemas';
 
 /** Goods as they are counted at the door: packs, loose units, or both. */
 export const count = z.object({ packs: field.quantity.default(0), looseUnits: field.quantity.default(0) });
@@ -14,6 +15,9 @@ export function countOf(units: number, packSize: number): Required<Count> {
   if (packSize === ONE_UNIT) return { packs: 0, looseUnits: units };
   return { packs: Math.floor(units / packSize) * ONE_UNIT, looseUnits: units % packSize };
 }
+
+/** What a pack of another size costs at the same cost for each unit. With no size, that unit cost. */
+export const costOfPack = ({ packSize, packCost }: Pack, size = ONE_UNIT) => scale(packCost, size, packSize);
 
 export const wholePacksFor = (units: number, packSize: number) => Math.ceil(units / packSize) * ONE_UNIT;
 

@@ -8,6 +8,8 @@ import { appliedRate, partTaxes } from '../tax/schemas';
 export const vendorTaxes = ['added', 'included', 'none'] as const;
 export type VendorTax = (typeof vendorTaxes)[number];
 
+const days = z.int().min(0, 'Enter zero or more.').max(365, 'Enter at most 365 days.');
+
 export const vendor = z.object({
   id: field.id,
   name: field.name,
@@ -15,7 +17,10 @@ export const vendor = z.object({
   phone: field.shortText,
   email: field.shortText.regex(/^([^\s@]+@[^\s@]+)?$/, 'Enter an e-mail address.'),
   notes: field.note,
-  termsDays: z.int().min(0, 'Enter zero or more.').max(365, 'Enter at most 365 days.'),
+  termsDays: days,
+  /** From sending an order to its delivery. */
+  leadDays: days,
+  daysBetweenOrders: days,
   /** Null follows its last delivery. */
   tax: z.enum(vendorTaxes).nullable(),
   taxNumber: field.shortText,
@@ -24,6 +29,8 @@ export const vendor = z.object({
   archived: z.boolean(),
 });
 export type Vendor = z.infer<typeof vendor>;
+
+export const weeklyOrders = { leadDays: 0, daysBetweenOrders: 7 };
 
 export const order = z.object({
   id: field.id,
@@ -48,6 +55,20 @@ export type OrderStatus = (typeof orderStatuses)[number];
 /** How a vendor sells a product. `packCost` has four decimals. */
 export const pack = z.object({ packSize: field.positiveQuantity, packCost: field.unitCost });
 export type Pack = z.infer<typeof pack>;
+
+/** What was typed or imported about a product as one vendor sells it. Its instants place it among the deliveries. */
+export const listing = z.object({
+  id: field.id,
+  productId: field.id,
+  vendorId: field.id,
+  /** The vendor's own. Null until one is given. */
+  code: field.shortText.nullable(),
+  quote: pack.extend({ packCost: field.unitCost.nullable(), at: field.instant }).nullable(),
+  listedAt: field.instant,
+  preferredAt: field.instant,
+  removedAt: field.instant,
+});
+export type Listing = z.infer<typeof listing>;
 
 const packedProduct = pack.extend({ productId: field.id, name: field.name, rate: appliedRate.nullable() });
 
@@ -75,6 +96,10 @@ export const orderCancelled = orderEvent.extend({
   deliveryIds: z.array(field.id).max(LIMITS.linesPerDocument),
 });
 export type OrderCancelled = z.infer<typeof orderCancelled>;
+
+/** Undoes the Cancels that this tablet knew of. */
+export const orderReopened = orderEvent.extend({ cancelIds: field.documentLines(field.id) });
+export type OrderReopened = z.infer<typeof orderReopened>;
 
 const ledgerFields = {
   vendorId: field.id,

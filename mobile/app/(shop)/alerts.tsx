@@ -14,6 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
+import { notify } from '@/stores/feedback';
 
 export default function Alerts() {
   const { t } = useTranslation();
@@ -26,8 +27,8 @@ export default function Alerts() {
     router.push(`/orders/${await reorderProduct(operator, id)}/edit`),
   );
   const reorderAll = useAction(async () => {
-    await reorderAlerts(operator);
-    router.push('/orders?status=draft');
+    if ((await reorderAlerts(operator)).length > 0) router.push('/orders?status=draft');
+    else notify(t('Enough of each is on order already.'));
   });
 
   return (

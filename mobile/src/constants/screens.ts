@@ -13,6 +13,7 @@ const routePermissions: Record<string, Permission> = {
   expenses: 'manageExpenses',
   invoices: 'purchase',
   orders: 'purchase',
+  'price-lists': 'purchase',
   products: 'manageCatalog',
   'products/index': 'viewProducts',
   reports: 'viewReports',

@@ -4,6 +4,7 @@ import { drawerTakings } from '@point-sale/core/drawer/schemas';
 import { businessWideKinds } from '@point-sale/core/log/kinds';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
 import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invoice-pricing';
+import { blankListing } from '@point-sale/core/purchasing/listings';
 import { priceDelivery, priceReturn } from '@point-sale/core/purchasing/pricing';
 import { noTakings } from '@point-sale/core/reports/takings';
 import { priceCart } from '@point-sale/core/sales/pricing';
@@ -184,6 +185,7 @@ const samples = {
     termsDays: 30,
     archived: false,
   }),
+  listing: ({ id }) => ({ ...blankListing({ productId, vendorId: id }), code: 'M-1', listedAt: 1 }),
   order: ({ id }) => ({
     id,
     number: 'PO-1',
@@ -206,6 +208,7 @@ const samples = {
   }),
   orderSent: ({ target }) => ({ orderId: target.data.id, vendorId, day, lineChangeIds: [] }),
   orderCancelled: ({ target }) => ({ orderId: target.data.orderId, vendorId, day, deliveryIds: [] }),
+  orderReopened: ({ target }) => ({ orderId: target.data.orderId, vendorId, day, cancelIds: [target.id] }),
   delivery: ({ id }) => ({
     ...{
       vendorId,
@@ -289,6 +292,7 @@ const needs = {
   orderLine: 'order',
   orderSent: 'order',
   orderCancelled: 'orderSent',
+  orderReopened: 'orderCancelled',
   invoice: 'delivery',
   taxAssignment: 'vendorEntry',
   vendorReturn: 'delivery',

@@ -1,15 +1,15 @@
-import { byId } from '@point-sale/core/collections';
 import { sql } from 'kysely';
-import { readProducts, type ProductView } from '../catalog/product-queries';
+import type { ProductView } from '../catalog/product-queries';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
-import { readReorderSuggestions, reorderAll, type ReorderSuggestion } from '../purchasing/reorder';
+import { reorderAll } from '../purchasing/reorder';
+import { readSupply, type Supply } from '../purchasing/supply';
 import { severities } from './projection';
 
 export interface Alert extends ProductView {
   /** When this tablet saw it cross; null for a product that was already short when it arrived. */
   crossedAt: number | null;
-  suggestion: ReorderSuggestion;
+  suggestion: Supply;
 }
 
 const alertsOf = ({ till, storeId }: Operator) =>
@@ -33,19 +33,16 @@ export async function listAlerts(
 ): Promise<Alert[]> {
   await requirePermission(operator, 'purchase');
   const rows = await mostUrgentFirst(operator).limit(limit).execute();
-  const ids = rows.map(({ productId }) => productId);
-  const products = byId(await readProducts(operator, ids));
-  const suggestions = new Map(
-    (await readReorderSuggestions(operator, ids)).map((each) => [each.productId, each]),
-  );
-  return rows.flatMap(({ productId, crossedAt }) => {
-    const [product, suggestion] = [products.get(productId), suggestions.get(productId)];
-    return product && suggestion ? [{ ...product, crossedAt, suggestion }] : [];
-  });
+  const crossedAt = new Map(rows.map((row) => [row.productId, row.crossedAt]));
+  return (await readSupply(operator, [...crossedAt.keys()])).map((suggestion) => ({
+    ...suggestion.product,
+    crossedAt: crossedAt.get(suggestion.productId) ?? null,
+    suggestion,
+  }));
 }
 listAlerts.reads = topics('catalog', 'stock', 'purchasing');
 
-/** Puts every low and out product on its vendor's draft order, and returns the drafts' ids. */
+/** Puts each low and out product that no order covers on its vendor's draft order, and returns the drafts' ids. */
 export async function reorderAlerts(operator: Operator): Promise<string[]> {
   const rows = await mostUrgentFirst(operator).execute();
   return reorderAll(

@@ -1,5 +1,6 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { barcodeKey, searchWords, skuKey } from '@point-sale/core/catalog/search';
+import { vendorCodeKey } from '@point-sale/core/purchasing/listings';
 import { stockState, type StockState } from '@point-sale/core/stock/state';
 import type { RateSource } from '@point-sale/core/tax/lookup';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
@@ -32,6 +33,8 @@ export interface ProductFilter {
 const LAST_CHARACTER = '\u{10FFFF}';
 /** Each word is a condition, and SQLite takes only so many. */
 const MOST_WORDS = 40;
+/** A shorter start of a vendor's code would match products by chance. */
+const SHORTEST_CODE_START = 3;
 const stockQty = sql<number>`coalesce(stock.qty, 0)`;
 
 const selectProducts = (db: Database) =>
@@ -74,18 +77,25 @@ function matchingIds(storeId: string, filter: ProductFilter) {
       sql`archived = ${Number(archived)}`,
       ...(categoryId ? [sql`categoryId = ${categoryId}`] : []),
       ...(stock ? [sql`severity = ${severities[stock]}`] : []),
-      ...otherWords.map((word) => sql`instr(searchText, ${` ${word}`})`),
     ],
     sql` and `,
   );
   if (longest) {
-    return sql<string>`(
-      select distinct products.id from productTerms
-      cross join products on products.id = productTerms.productId
-      ${sql.raw(stock ? 'cross join stockAlerts on stockAlerts.productId = products.id' : '')}
-      where productTerms.storeId = ${storeId} and term >= ${longest} and term < ${longest + LAST_CHARACTER}
-        and ${conditions}
-      order by term limit ${limit})`;
+    const alerts = sql.raw(stock ? 'cross join stockAlerts on stockAlerts.productId = products.id' : '');
+    const hasOtherWords = otherWords.map((word) => sql`and instr(searchText, ${` ${word}`})`);
+    const code = vendorCodeKey(text);
+    const lastCode = code.length < SHORTEST_CODE_START ? code : code + LAST_CHARACTER;
+    return sql<string>`(select distinct id from (
+      select id from (
+        select distinct products.id from productTerms
+        cross join products on products.id = productTerms.productId ${alerts}
+        where productTerms.storeId = ${storeId} and term >= ${longest} and term < ${longest + LAST_CHARACTER}
+          and ${conditions} ${sql.join(hasOtherWords, sql` `)}
+        order by term limit ${limit})
+      union all
+      select products.id from listings cross join products on products.id = listings.productId ${alerts}
+      where listings.storeId = ${storeId} and codeKey >= ${code} and codeKey <= ${lastCode} and ${conditions}
+    ) limit ${limit})`;
   }
   return stock
     ? sql<string>`(

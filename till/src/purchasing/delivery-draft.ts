@@ -1,16 +1,23 @@
 import type { WayToPay } from '@point-sale/core/drawer/cash';
+import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { localValue } from '../database/local-values';
 import { hasChange } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import type { InvoiceDetails } from './invoices';
 import { viewPurchase } from './order-queries';
+import type { ShelfPrices } from './shelf-prices';
 
 /** One line's fields, as they were typed. */
 export interface DraftLine {
   packs: string;
   looseUnits: string;
   packCost: string;
+  free?: number;
+  /** If another was chosen than the one that the line started with. */
+  rate?: AppliedRate | null;
+  /** Its one loose unit is the scan that found the line, so typing packs replaces it. */
+  onlyScanned?: boolean;
 }
 
 /** A product that came without having been ordered. */
@@ -19,9 +26,10 @@ export interface ExtraLine {
   productId: string;
   name: string;
   packSize: string;
-  /** What was last paid, which holds unless another cost is typed. */
+  /** The vendor's cost, which holds unless another cost is typed. */
   packCost: number;
   rateId: string | null;
+  inclusive?: boolean;
 }
 
 /** A delivery that is still being counted. It stays on this tablet, through a lock or a restart. */
@@ -41,6 +49,7 @@ export interface DeliveryDraft {
   invoiceDetails: (Partial<InvoiceDetails> & { count: string }) | null;
   paidBy: WayToPay | null;
   includedInCount: boolean;
+  prices: ShelfPrices;
 }
 
 export const uncounted: DraftLine = { packs: '', looseUnits: '', packCost: '' };
@@ -60,6 +69,7 @@ export const emptyDeliveryDraft = (id: string, lineIds: readonly string[]): Deli
   invoiceDetails: null,
   paidBy: null,
   includedInCount: false,
+  prices: {},
 });
 
 /** The count so far, with the order that it is of. Null if there is no such order. */

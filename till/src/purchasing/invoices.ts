@@ -24,6 +24,7 @@ import {
   requireVendor,
   type QueryContext,
 } from './purchases';
+import { recordShelfPrices, type ShelfPrices } from './shelf-prices';
 
 /** A rate, at the percentages of the invoice's day. `inclusive` is as the rate says unless it is given. */
 export type RateChoice = { id: string; inclusive?: boolean } | null;
@@ -59,6 +60,8 @@ export interface InvoiceInput extends InvoiceDetails {
   replacesId?: string | null;
   /** Pays it in the same step. */
   paidBy?: WayToPay | null;
+  /** Those that were accepted to keep a margin. */
+  prices?: ShelfPrices;
 }
 
 export type Received = { id: string; data: Pick<Delivery, 'vendorId' | 'purchaseId' | 'lines' | 'freight'> };
@@ -134,7 +137,7 @@ export async function requireDeliveries(db: Database, ids: readonly string[]) {
 /** Enters an invoice, or corrects one, in its deliveries' store. Giving the same id again does nothing. */
 export const enterInvoice = (
   operator: Operator,
-  { id, deliveryIds, replacesId = null, paidBy, ...details }: InvoiceInput,
+  { id, deliveryIds, replacesId = null, paidBy, prices, ...details }: InvoiceInput,
 ) =>
   write(operator, async (writer) => {
     writer.require('purchase');
@@ -151,6 +154,7 @@ export const enterInvoice = (
     ];
     const storeId = deliveries[0]?.storeId ?? undefined;
     writer.record('invoice', { ...invoice, purchaseId: id, otherPurchaseIds, replacesId }, { id, storeId });
+    await recordShelfPrices(writer, invoice, prices);
     if (paidBy)
       await recordPaidNow(
         writer,

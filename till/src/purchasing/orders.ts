@@ -102,7 +102,8 @@ export async function recordOrder(writer: Writer, input: OrderInput): Promise<st
   const { db, day } = writer;
   const id = input.id ?? writer.newId();
   const purchase = await readPurchase(db, id);
-  if (purchase.cancelled) throw new Refusal('cancelled', 'A cancelled order cannot be changed.');
+  if (purchase.cancelled)
+    throw new Refusal('cancelled', 'A cancelled order cannot be changed. Reopen it first.');
 
   const stored = purchase.order?.data;
   const {
@@ -178,6 +179,16 @@ export const cancelOrder = (operator: Operator, orderId: string) =>
     }
     const deliveryIds = deliveries.map(({ id }) => id);
     record('orderCancelled', { orderId, vendorId: sent.data.vendorId, day, deliveryIds });
+  });
+
+/** Undoes a Cancel, so that what is outstanding is awaited again. */
+export const reopenOrder = (operator: Operator, orderId: string) =>
+  write(operator, async ({ db, record, day, require }) => {
+    require('purchase');
+    const { cancelled, cancels } = await requireOrder(db, orderId);
+    if (!cancelled) return;
+    const { vendorId } = cancelled.data;
+    record('orderReopened', { orderId, vendorId, day, cancelIds: cancels.map(({ id }) => id) });
   });
 
 /** Clears an order's flag: its deliveries are all real. */

@@ -17,10 +17,12 @@ import {
   priceOrderLine,
 } from '@point-sale/core/purchasing/pricing';
 import { vendorTaxOn } from '@point-sale/core/purchasing/vendor-book';
+import { averageCost } from '@point-sale/core/stock/moving-average';
 import type { Projection, Rows } from '../log/projection';
 import { costRows, movementRows } from '../stock/projection';
 import { accountRows, accountTables } from './account-tables';
 import { likenessRows, likenessTables, refreshLikePairs } from './likeness';
+import { listingRows, listingTables } from './listing-tables';
 import { refreshOpenBills } from './open-bills';
 import { purchasingTables } from './tables';
 import { purchaseTaxRows, purchaseTaxTables } from './tax-rows';
@@ -84,29 +86,24 @@ function shipmentRows(delivery: DeliveryHistory, made?: ReturnHistory): Rows {
   };
 }
 
-function deliveryRows(delivery: DeliveryHistory): Rows[] {
+function deliveryRows(delivery: DeliveryHistory, currencyDigits: number): Rows[] {
   const { id: deliveryId, at, data, lines } = delivery;
   const { purchaseId, vendorId, day } = data;
   const moves = lines.map((line) => ({ ...line, delta: allUnits(line) }));
-  const deliveredLines = lines.map(({ productId, units, packSize, packCost, rate }, line) => {
-    return {
-      productId,
-      at,
-      deliveryId,
-      line,
-      purchaseId,
-      vendorId,
-      day,
-      units,
-      packSize,
-      packCost,
-      rateId: rate?.id ?? null,
-    };
-  });
+  const deliveredLines = lines.map(({ productId, units, free, packSize, packCost, rate, value }, line) => ({
+    ...{ productId, at, deliveryId, line, purchaseId, vendorId, day, units, free, packSize, packCost },
+    taxIncluded: rate && Number(rate.inclusive),
+    unitCost: averageCost(0, 0, { units: units + free, value }, currencyDigits),
+  }));
+  const vendorProducts = lines.map(({ productId }) => ({
+    productId,
+    vendorId,
+    storeId: delivery.storeId ?? '',
+  }));
   return [
     movementRows(delivery, deliveryId, 'receive', moves),
     costRows(delivery, deliveryCostEvents(delivery)),
-    { deliveredLines },
+    { deliveredLines, vendorProducts },
     shipmentRows(delivery),
   ];
 }
@@ -135,9 +132,16 @@ function returnRows(delivery: DeliveryHistory, made: ReturnHistory): Rows[] {
 
 export const purchasingProjection: Projection = {
   version: 2,
-  tables: { ...purchasingTables, ...accountTables, ...purchaseTaxTables, ...likenessTables },
+  tables: {
+    ...purchasingTables,
+    ...accountTables,
+    ...purchaseTaxTables,
+    ...likenessTables,
+    ...listingTables,
+  },
   rowsOf(changes, { currencyDigits }, subject) {
     if (changes[0]?.kind === 'keptApart') return [{ keptApart: [{ subject }] }];
+    if (changes[0]?.kind === 'listing') return [listingRows(changes[0])];
     const purchaseId = purchaseIdIn(subject);
     if (purchaseId === null) return [];
     const purchase = purchaseHistory(changes);
@@ -150,7 +154,7 @@ export const purchasingProjection: Projection = {
       ...purchase.deliveries
         .filter(isNotReversed)
         .flatMap((delivery) => [
-          ...deliveryRows(delivery),
+          ...deliveryRows(delivery, currencyDigits),
           ...delivery.returns.filter(isNotReversed).flatMap((made) => returnRows(delivery, made)),
         ]),
     ];

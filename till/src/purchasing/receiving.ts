@@ -26,6 +26,7 @@ import {
   requireOrder,
   type QueryContext,
 } from './purchases';
+import { recordShelfPrices, type ShelfPrices } from './shelf-prices';
 import { readBalance } from './statement';
 import { readVendorTax } from './vendor-tax';
 import { storedDeliveryDraft } from './delivery-draft';
@@ -52,6 +53,8 @@ export interface DeliveryInput {
   acceptExcess?: boolean;
   /** A count on the delivery's own day raised stock because these goods were on the shelf already. */
   includedInCount?: boolean;
+  /** Those that were accepted to keep a margin. */
+  prices?: ShelfPrices;
 }
 
 async function readSource({ db }: QueryContext, { id, orderId, vendorId = null }: DeliveryInput) {
@@ -167,6 +170,7 @@ export const receiveDelivery = (operator: Operator, input: DeliveryInput) =>
         method: paidBy,
         reference,
       });
+    await recordShelfPrices(writer, delivery, input.prices);
     await storedDeliveryDraft(operator.storeId, input.orderId ?? null).clear(db);
     return id;
   });

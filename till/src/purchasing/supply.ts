@@ -1,103 +1,130 @@
 import { byId, groupBy } from '@point-sale/core/collections';
-import { ONE_UNIT, sumBy } from '@point-sale/core/money/arithmetic';
-import type { Pack } from '@point-sale/core/purchasing/schemas';
-import { currentRate } from '@point-sale/core/tax/lookup';
-import { sql } from 'kysely';
+import { HUNDRED_PERCENT, ONE_UNIT, scale, sumBy } from '@point-sale/core/money/arithmetic';
+import type { ProductVendor } from '@point-sale/core/purchasing/listings';
+import { costOfPack, unitsIn } from '@point-sale/core/purchasing/packs';
+import {
+  daysToCover,
+  SALES_DAYS,
+  suggestPacks,
+  type Demand,
+  type ReorderReason,
+} from '@point-sale/core/purchasing/reorder';
+import type { Pack, VendorTax } from '@point-sale/core/purchasing/schemas';
+import { periodsOf } from '@point-sale/core/reports/periods';
+import { ratePct } from '@point-sale/core/tax/line-tax';
+import type { AppliedRate } from '@point-sale/core/tax/schemas';
+import { addDays } from '@point-sale/core/time/days';
 import { readProducts, type ProductView } from '../catalog/product-queries';
 import { anyOf } from '../database/bulk';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
-import { readStoreRates } from '../tax/rate-book';
-import { readVendors } from './purchases';
+import { readLineRates } from './line-rates';
+import { readProductVendors } from './product-vendors';
+import { readVendorBook, type QueryContext } from './purchases';
+import { readVendorTax } from './vendor-tax';
 
-/** A product as the buyer sees it. The pack, cost and rate are its last delivery's, to propose on a new line. */
-export interface Supply extends Pack {
+/** A product as the buyer sees it, with the pack, cost and rate to propose on a new line for one vendor. */
+export interface Supply extends Pack, Pick<Demand, 'onOrder' | 'sold'> {
   product: ProductView;
-  rateId: string | null;
-  /** Of the last delivery; null if there has been none, or its vendor is archived. */
+  productId: string;
+  rate: AppliedRate | null;
+  /** The vendor that was asked about, or else the preferred one. */
   vendorId: string | null;
   vendorName: string | null;
-  everDelivered: boolean;
-  /** Units still to come on sent orders. */
-  onOrder: number;
-  /** A draft that already lists the product. */
-  draftId: string | null;
+  /** Null if that vendor is not one of the product's. */
+  terms: ProductVendor | null;
+  /** The drafts that already list the product. */
+  draftIds: string[];
+  /** What to order now, which may be nothing. */
+  packs: number;
+  units: number;
+  reason: ReorderReason | null;
 }
 
-/** In the order of `productIds`. */
-export async function readSupply(operator: Operator, productIds: readonly string[]): Promise<Supply[]> {
-  const workplace = await requirePermission(operator, 'purchase');
-  const { db } = operator.till;
-  const { book } = await readStoreRates(db, workplace);
-  const vendors = byId((await readVendors(db)).filter(({ archived }) => !archived));
-  const products = byId(await readProducts(operator, productIds));
-  const awaited = groupBy(
-    await db.selectFrom('awaitedLines').selectAll().where('productId', 'in', anyOf(productIds)).execute(),
-    ({ productId }) => productId,
-  );
-  const lastLines = await db
-    .selectFrom('deliveredLines')
-    .select(['productId', 'vendorId', 'packSize', 'packCost', 'rateId'])
-    .where(
-      sql<boolean>`(productId, at) in (
-        select value, (select max(at) from deliveredLines where productId = value)
-        from json_each(${JSON.stringify(productIds)}))`,
-    )
-    .orderBy('deliveryId')
-    .orderBy('line', 'desc')
-    .execute();
-  const lastOf = new Map(lastLines.map((line) => [line.productId, line]));
-
-  return [...new Set(productIds)].flatMap((productId) => {
-    const product = products.get(productId);
-    if (!product) return [];
-    const last = lastOf.get(productId);
-    const vendor = vendors.get(last?.vendorId ?? '');
-    const lines = awaited.get(productId) ?? [];
-    return {
-      product,
-      packSize: last?.packSize ?? ONE_UNIT,
-      packCost: last?.packCost ?? product.unitCost ?? 0,
-      rateId: currentRate(book, last?.rateId ?? '')?.id ?? null,
-      vendorId: vendor?.id ?? null,
-      vendorName: vendor?.name ?? null,
-      everDelivered: last !== undefined,
-      onOrder: sumBy(lines, ({ draft, units }) => (draft ? 0 : units)),
-      draftId: lines.find(({ draft }) => draft)?.orderId ?? null,
-    };
-  });
-}
-readSupply.reads = topics('catalog', 'stock', 'purchasing');
-
-/** What is on order for a product, and its unreversed deliveries, newest first. */
-export async function readProductPurchases(operator: Operator, productId: string, limit = 10) {
-  await requirePermission(operator, 'purchase');
-  const { db } = operator.till;
-  const vendors = byId(await readVendors(db));
-  const named = <Row extends { vendorId: string | null }>(row: Row) => ({
-    ...row,
-    vendorName: vendors.get(row.vendorId ?? '')?.name ?? null,
-  });
+/** Gives each product's recent sales, and the orders that it is on. */
+export async function readDemand({ db, store, day }: QueryContext, productIds: readonly string[]) {
   const awaited = await db
     .selectFrom('awaitedLines')
-    .crossJoin('purchases')
-    .whereRef('purchases.id', '=', 'orderId')
-    .select(['orderId', 'lineId', 'units', 'number', 'vendorId', 'expectedOn'])
-    .where((row) => row.and({ productId, draft: 0, storeId: operator.storeId }))
+    .selectAll()
+    .where('productId', 'in', anyOf(productIds))
     .execute();
-  const delivered = await db
-    .selectFrom('deliveredLines')
-    .crossJoin('purchases')
-    .whereRef('purchases.id', '=', 'purchaseId')
-    .selectAll('deliveredLines')
-    .where((row) => row.and({ productId, storeId: operator.storeId }))
-    .orderBy('at', 'desc')
-    .limit(limit)
+  const sales = await db
+    .selectFrom('productSales')
+    .select(({ fn }) => ['productId', fn.sum<number>('qty').as('qty')])
+    .where('storeId', '=', store.id)
+    .where('period', 'in', anyOf(periodsOf({ from: addDays(day, 1 - SALES_DAYS), to: day }, 'day')))
+    .where('productId', 'in', anyOf(productIds))
+    .groupBy('productId')
     .execute();
-  return {
-    onOrder: sumBy(awaited, ({ units }) => units),
-    awaited: awaited.map(named),
-    delivered: delivered.map(named),
+  const awaitedOf = groupBy(awaited, ({ productId }) => productId);
+  const soldOf = new Map(sales.map(({ productId, qty }) => [productId, qty]));
+  return (productId: string) => {
+    const lines = awaitedOf.get(productId) ?? [];
+    return {
+      sold: soldOf.get(productId) ?? 0,
+      onOrder: sumBy(lines, ({ draft, units }) => (draft ? 0 : units)),
+      draftIds: lines.flatMap(({ draft, orderId }) => (draft ? orderId : [])),
+    };
   };
 }
-readProductPurchases.reads = topics('purchasing');
+
+/** The vendor's pack and cost, or else the product's own cost, with or without tax as the line will have it. */
+function proposedPack(product: ProductView, terms: ProductVendor | null, rate: AppliedRate | null): Pack {
+  const packSize = terms?.packSize ?? ONE_UNIT;
+  const [packCost, taxIncluded] =
+    terms && terms.packCost !== null
+      ? [terms.packCost, terms.taxIncluded]
+      : [costOfPack({ packSize: ONE_UNIT, packCost: product.unitCost ?? 0 }, packSize), false];
+  if (!rate || (taxIncluded ?? rate.inclusive) === rate.inclusive) return { packSize, packCost };
+  const withTax = HUNDRED_PERCENT + ratePct(rate);
+  return {
+    packSize,
+    packCost: rate.inclusive
+      ? scale(packCost, withTax, HUNDRED_PERCENT)
+      : scale(packCost, HUNDRED_PERCENT, withTax),
+  };
+}
+
+/** In the order of `productIds`. With no `vendorId`, each product is from its preferred vendor. */
+export async function readSupply(
+  operator: Operator,
+  productIds: readonly string[],
+  vendorId: string | null = null,
+): Promise<Supply[]> {
+  const { db } = operator.till;
+  const context = { ...(await requirePermission(operator, 'purchase')), db };
+  const asked = (await readVendorBook(db)).vendorOf(vendorId);
+  const { startingRate } = await readLineRates(context);
+  const products = byId(await readProducts(operator, productIds));
+  const knownOf = await readProductVendors(db, productIds);
+  const demandOf = await readDemand(context, productIds);
+  const taxes = new Map<string | null, VendorTax>();
+
+  const supplies: Supply[] = [];
+  for (const product of [...new Set(productIds)].flatMap((id) => products.get(id) ?? [])) {
+    const { vendors } = knownOf(product.id);
+    const terms = vendors.find((other) => (asked ? other.vendorId === asked.id : other.preferred)) ?? null;
+    const vendor = asked ?? terms?.vendor ?? null;
+    const from = { vendorId: vendor?.id ?? null, vendorName: vendor?.name ?? null, terms };
+    const tax = taxes.get(from.vendorId) ?? (await readVendorTax(context, from.vendorId));
+    taxes.set(from.vendorId, tax);
+
+    const rate = startingRate(product, tax, context.day);
+    const pack = proposedPack(product, terms, rate);
+    const demand = demandOf(product.id);
+    const suggestion = suggestPacks({ ...product, ...demand }, daysToCover(vendor), pack.packSize);
+    const units = unitsIn(suggestion, pack.packSize);
+    supplies.push({
+      product,
+      productId: product.id,
+      rate,
+      ...from,
+      ...pack,
+      ...demand,
+      ...suggestion,
+      units,
+    });
+  }
+  return supplies;
+}
+readSupply.reads = topics('catalog', 'stock', 'purchasing');

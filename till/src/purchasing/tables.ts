@@ -35,7 +35,11 @@ declare module '../database/tables' {
       units: number;
       packSize: number;
       packCost: number;
-      rateId: string | null;
+      /** Null for a line with no rate. */
+      taxIncluded: number | null;
+      free: number;
+      /** After discounts, free units and freight, and without tax. */
+      unitCost: number;
     };
     /** Unreversed deliveries and returns, with their totals as they now stand. */
     shipments: {
@@ -111,7 +115,9 @@ export const purchasingTables: Projection['tables'] = {
         units integer not null,
         packSize integer not null,
         packCost integer not null,
-        rateId text,
+        taxIncluded integer,
+        free integer not null,
+        unitCost integer not null,
         primary key (productId, at, deliveryId, line)
       ) without rowid`,
     ],

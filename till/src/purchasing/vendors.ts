@@ -3,7 +3,7 @@ import { groupBy } from '@point-sale/core/collections';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import { ageBills, overdueOf, type Ageing } from '@point-sale/core/purchasing/ageing';
-import { vendor as vendorSchema, type Vendor } from '@point-sale/core/purchasing/schemas';
+import { vendor as vendorSchema, weeklyOrders, type Vendor } from '@point-sale/core/purchasing/schemas';
 import type { VendorBook } from '@point-sale/core/purchasing/vendor-book';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Day } from '@point-sale/core/time/days';
@@ -34,6 +34,7 @@ export const blankVendor = {
   email: '',
   notes: '',
   termsDays: 0,
+  ...weeklyOrders,
   taxNumber: '',
   mergedIntoId: null,
   archived: false,
@@ -66,7 +67,7 @@ export const mergeVendors = (operator: Operator, { id, intoId }: { id: string; i
     require('purchase');
     const [duplicate, kept] = [await requireVendor(db, id), await requireVendor(db, intoId)];
     if (duplicate.id === kept.id) return;
-    const details = ['contactName', 'phone', 'email', 'notes', 'taxNumber', 'termsDays'] as const;
+    const details = ['contactName', 'phone', 'email', 'notes', 'taxNumber', 'termsDays', 'leadDays'] as const;
     const filled = Object.fromEntries(details.map((detail) => [detail, kept[detail] || duplicate[detail]]));
     edit('vendor', kept, { ...filled, archived: kept.archived && duplicate.archived });
     edit('vendor', duplicate, { mergedIntoId: kept.id });

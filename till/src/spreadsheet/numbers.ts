@@ -17,8 +17,16 @@ const SIGN = [
 ].join('|');
 const AROUND_A_NUMBER = new RegExp(`^(?:${SIGN})\\s*(?=[-\\d.,])|(?:${SIGN})$`, 'i');
 
-export const withoutCurrency = (text: string) => text.replace(AROUND_A_NUMBER, '').trim();
-export const currencySymbolIn = (text: string) => SYMBOL.exec(text)?.[0];
+const withoutCurrency = (text: string) => text.replace(AROUND_A_NUMBER, '').trim();
+const currencySymbolIn = (text: string) => SYMBOL.exec(text)?.[0];
+
+/** An amount without its currency. Refuses one whose symbol is not the file's first `symbol`. */
+export function withoutSymbol(text: string, symbol: string | undefined, currency: string): string {
+  if ((currencySymbolIn(text) ?? symbol) === symbol) return withoutCurrency(text);
+  throw new Refusal('currencies', 'The file mixes currencies. Give every amount in {{currency}}.', {
+    currency,
+  });
+}
 
 /** Rewrites a spreadsheet's other formats: (5) and 5- are -5, and 8.5E-01 is 0.85. */
 export function plainNumber(text: string): string {

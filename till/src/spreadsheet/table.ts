@@ -27,6 +27,11 @@ export interface Table extends Sheet {
   knownHeadings: number;
 }
 
+export const extraCells = new Refusal(
+  'extraCells',
+  'This row has more cells than the header. Put quotation marks around any value that holds the separator, such as "2,50".',
+);
+
 const shown = (cell?: Cell) => textOf(cell).slice(0, LONGEST_SHOWN).replace(/\s+/g, ' ');
 const lettersOf = (place: number): string =>
   (place < 26 ? '' : lettersOf(Math.floor(place / 26) - 1)) + String.fromCharCode(65 + (place % 26));

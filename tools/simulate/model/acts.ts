@@ -24,7 +24,7 @@ export type Act =
   /** A line of a count sheet was counted before it was applied. */
   | ({ did: 'count'; countedAt?: number } & Goods)
   | ({ did: 'adjust' } & Goods)
-  | { did: 'send'; orderId: string }
+  | { did: 'send' | 'cancel' | 'reopen'; orderId: string }
   | {
       did: 'receive';
       vendorId: string;

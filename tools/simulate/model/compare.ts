@@ -6,12 +6,13 @@ import type { SavedAct } from './acts';
 import { balances } from './balances';
 import { definitions } from './definitions';
 import { drawers } from './drawers';
+import { ordering } from './ordering';
 import { stock } from './stock';
 import type { Figure, Subject } from './subject';
 import { takings } from './takings';
 import { taxInvoices } from './tax-invoices';
 
-const subjects = { definitions, stock, takings, drawers, taxInvoices, balances };
+const subjects = { definitions, stock, takings, drawers, taxInvoices, balances, ordering };
 
 async function readAllStores({ till }: Tablet, { read }: Subject) {
   const figures: Figure[] = [];

@@ -16,9 +16,11 @@ export function AlertRow({ alert, onReorder }: { alert: Alert; onReorder: () => 
   const { formats, store } = useShop();
   const { withUnit } = useStockText();
   const { isTablet } = useLayout();
-  const { units, onOrder, vendorName, draftId } = alert.suggestion;
+  const { units, onOrder, vendorName, draftIds } = alert.suggestion;
   const details = [
-    t('Suggested: {{quantity}}', { quantity: withUnit(units, alert.unit) }),
+    units > 0
+      ? t('Suggested: {{quantity}}', { quantity: withUnit(units, alert.unit) })
+      : t('Enough is on order'),
     vendorName,
     alert.crossedAt && t('since {{time}}', { time: formatDateTime(alert.crossedAt, store.timeZone) }),
   ];
@@ -33,7 +35,7 @@ export function AlertRow({ alert, onReorder }: { alert: Alert; onReorder: () => 
           {onOrder > 0 && (
             <Badge label={t('{{quantity}} on order', { quantity: formats.quantity(onOrder) })} />
           )}
-          {!!draftId && <Badge label={t('On a draft')} />}
+          {draftIds.length > 0 && <Badge label={t('On a draft')} />}
         </>
       }
       trailing={<Button variant="outline" label={t('Reorder')} onPress={onReorder} />}

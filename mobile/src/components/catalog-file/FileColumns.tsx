@@ -1,4 +1,4 @@
-import { headings, requiredFields } from '@point-sale/till/catalog/file/fields';
+import { headings, requiredFields, vendorFields } from '@point-sale/till/catalog/file/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColumnMapping, useColumnName } from '@/components/spreadsheet/ColumnMapping';
@@ -69,6 +69,7 @@ export function FileColumns({ file, onRevise }: FileChoiceProps) {
           <ColumnMapping
             labels={headings}
             required={requiredFields}
+            hidden={mapping.vendor ? [] : vendorFields.filter((field) => field !== 'vendor')}
             columns={table.columns}
             mapping={mapping}
             notes={taxFlags.length + clues.taxable.length > 0 ? { taxRate: t('See Taxes below') } : {}}

@@ -58,7 +58,7 @@ interface ProductRowProps {
 function Changes({ planned, before, overwrites }: ProductRowProps & { before: ProductView }) {
   const { t } = useTranslation();
   const { money, cost, quantity } = useShop().formats;
-  const { row, product, rate, changes } = planned;
+  const { row, product, rate, changes, vendorTerms } = planned;
   const yesOrNo = (isSet: boolean) => (isSet ? t('Yes') : t('No'));
   const values: Record<Field, () => (string | null | undefined)[]> = {
     name: () => [before.name, product.name],
@@ -73,6 +73,10 @@ function Changes({ planned, before, overwrites }: ProductRowProps & { before: Pr
     reorderLevel: () => [quantity(before.reorderLevel), quantity(product.reorderLevel)],
     fractional: () => [before.fractional, product.fractional].map(yesOrNo),
     asksPrice: () => [before.asksPrice, product.asksPrice].map(yesOrNo),
+    vendor: () => [null, row.vendor],
+    vendorCode: () => [vendorTerms?.code || null, row.vendorCode],
+    packSize: () => [vendorTerms?.packSize, row.packSize].map((size) => (size ? quantity(size) : null)),
+    packCost: () => [vendorTerms?.packCost, row.packCost].map((amount) => (amount ? cost(amount) : null)),
   };
   return (
     <View className="w-full">
@@ -99,6 +103,7 @@ export function ProductRow({ planned, overwrites }: ProductRowProps) {
     product.sku,
     product.barcode,
     row.category,
+    row.vendor,
     !before && row.cost && t('cost {{cost}}', { cost: formats.cost(row.cost) }),
     !before && row.stock && held(row.stock, product.unit),
   ];

@@ -22,21 +22,31 @@ export function useField<Values extends FieldValues, Output>({ form, name }: Bou
   return { ...field, error: message && t(message) };
 }
 
+interface TextFieldProps extends Unbound<InputProps> {
+  /** Called at each keystroke, just before the form takes the text. */
+  onTyping?: (text: string) => void;
+}
+
 export function TextField<V extends FieldValues, O>({
   form,
   name,
+  onTyping,
   ...props
-}: Bound<V, O> & Unbound<InputProps>) {
+}: Bound<V, O> & TextFieldProps) {
   const { ref, value, onChange, onBlur, error } = useField({ form, name });
   const onSubmitEditing = props.multiline ? undefined : form.submit;
-  return <Input {...{ ref, value, onBlur, error, onSubmitEditing }} onChangeText={onChange} {...props} />;
+  function onChangeText(text: string) {
+    onTyping?.(text);
+    onChange(text);
+  }
+  return <Input {...{ ref, value, onBlur, error, onSubmitEditing, onChangeText }} {...props} />;
 }
 
 /** Pair it with `typedNumber` in the schema. A decimal keypad has no minus sign, so say when one is needed. */
 export function NumberField<V extends FieldValues, O>({
   signed,
   ...props
-}: Bound<V, O> & Unbound<InputProps> & { signed?: boolean }) {
+}: Bound<V, O> & TextFieldProps & { signed?: boolean }) {
   return (
     <TextField
       keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}

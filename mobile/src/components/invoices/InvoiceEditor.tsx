@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { MethodField } from '@/components/bills/MethodField';
 import { LeaveGuard, Submit } from '@/components/form/Form';
 import { PhotoField } from '@/components/photos/PhotoField';
+import { CostChanges } from '@/components/purchasing/CostChanges';
 import { PurchaseScreen } from '@/components/purchasing/PurchaseScreen';
 import { Body, Footer, Screen } from '@/components/shared/Screen';
 import { FigureLine } from '@/components/ui/Figures';
@@ -124,6 +125,7 @@ function Paper({
         <InvoiceTotals invoice={preview.invoice} />
       </View>
       <DeliveryChoice {...{ form, own }} />
+      <CostChanges form={form} name="prices" products={preview.products} />
       {!correcting && <MethodField form={form} name="paidBy" paidNow />}
       <PhotoField form={form} name="photo" label={t('Photo of the invoice')} />
     </>
@@ -192,7 +194,17 @@ export function InvoiceEditor({ start }: { start: Partial<InvoiceInput> & { deli
     paidBy = null,
   } = start;
   const total = textOf(formats, 'money', start.total);
-  const typed = { ...typedTerms(formats, start), deliveryIds, number, total, day, dueDay, photo, paidBy };
+  const typed = {
+    ...typedTerms(formats, start),
+    deliveryIds,
+    number,
+    total,
+    day,
+    dueDay,
+    photo,
+    paidBy,
+    prices: {},
+  };
 
   const form = useZodForm(schemas.toSave, replacesId ? typed : { ...typed, total: '' }, async (values) => {
     const preview = await previewInvoice(operator, { ...values, replacesId });

@@ -26,12 +26,8 @@ export function usePurchaseRateName() {
         : t('{{name}} added', { name });
 }
 
-/** A field whose value is a `RateChoice`. Each rate can be added to the cost or included in it. */
-export function PurchaseRateField<V extends FieldValues, O>({
-  label,
-  className,
-  ...bound
-}: Bound<V, O> & { label: string; className?: string }) {
+/** A select's props, for a field whose value is a `RateChoice`. Each rate can be added to the cost or included in it. */
+export function usePurchaseRateChoice<V extends FieldValues, O>(bound: Bound<V, O>) {
   const { t } = useTranslation();
   const nameOf = usePurchaseRateName();
   const { value, onChange } = useField(bound);
@@ -39,21 +35,27 @@ export function PurchaseRateField<V extends FieldValues, O>({
   const rates = usePurchaseRates().flatMap((rate) =>
     (ratePct(rate) === 0 ? [false] : [false, true]).map((inclusive) => ({ ...rate, inclusive })),
   );
-  if (rates.length === 0) return null;
   const isChosen = (rate: AppliedRate) =>
     rate.id === chosen?.id && (rate.inclusive === chosen.inclusive || ratePct(rate) === 0);
-  return (
-    <Select<number | null>
-      {...{ label, className }}
-      options={[
-        { value: null, label: t('None') },
-        ...rates.map((rate, value) => ({ value, label: nameOf(rate) })),
-      ]}
-      value={chosen && rates.findIndex(isChosen)}
-      onChange={(index) => {
-        const rate = rates[index ?? -1];
-        onChange(rate ? { id: rate.id, inclusive: rate.inclusive } : null);
-      }}
-    />
-  );
+  return {
+    options: [
+      { value: null, label: t('None') },
+      ...rates.map((rate, value) => ({ value, label: nameOf(rate) })),
+    ],
+    value: chosen && rates.findIndex(isChosen),
+    onChange(index: number | null) {
+      const rate = rates[index ?? -1];
+      onChange(rate ? { id: rate.id, inclusive: rate.inclusive } : null);
+    },
+  };
+}
+
+/** A shop with no rates is not asked. */
+export function PurchaseRateField<V extends FieldValues, O>({
+  label,
+  className,
+  ...bound
+}: Bound<V, O> & { label: string; className?: string }) {
+  const choice = usePurchaseRateChoice(bound);
+  return choice.options.length > 1 && <Select<number | null> {...{ label, className }} {...choice} />;
 }

@@ -48,6 +48,7 @@ function schemaOf(formats: NumberFormats, forgiving: boolean) {
         ),
       ),
     paidBy: z.enum(waysToPay).nullable(),
+    prices: z.record(z.string(), field.amount),
   });
 }
 

@@ -11,6 +11,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber } from '@/hooks/useZodForm';
 import { notify } from '@/stores/feedback';
+import { noteProductCreated } from './created-product';
 
 const formSchema = (formats: NumberFormats) =>
   rules.omit({ id: true, archived: true }).extend({
@@ -55,7 +56,8 @@ export function useProductForm(product?: ProductView, known?: KnownFields) {
 
   return useRecordForm(formSchema(formats), { record, isNew: !product }, async (changed, { values }) => {
     if (product && !(await agreesToPrices({ products: [{ ...changed, id: product.id }] }))) return;
-    await saveProduct(operator, { ...changed, id: product?.id });
+    const id = await saveProduct(operator, { ...changed, id: product?.id });
+    if (!product) noteProductCreated(id);
     notify(t('{{name}} saved.', { name: values.name }));
     goBack('/products');
   });

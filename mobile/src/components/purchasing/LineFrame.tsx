@@ -32,7 +32,7 @@ export function LineText({ name, facts, figure, caption }: LineTextProps) {
   );
 }
 
-interface LineFrameProps extends LineTextProps {
+export interface LineFrameProps extends LineTextProps {
   /** Something to notice about the line. */
   remark?: { text: string; tone: Tone } | false;
   /** A button, after the fields. */
@@ -74,5 +74,4 @@ export const lineFields = {
   count: sized('w-20 grow md:w-24'),
   /** As wide as packs and loose units together, so that lines with and without packs line up. */
   loneCount: sized('w-20 grow md:w-[200px]'),
-  cost: sized('w-28 grow-[4] md:w-36 md:grow'),
 };

@@ -1,7 +1,13 @@
 import { isOpen } from '@point-sale/core/purchasing/history';
 import { orderDocument } from '@point-sale/till/purchasing/order-document';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
-import { cancelOrder, discardDraft, duplicateOrder, sendOrder } from '@point-sale/till/purchasing/orders';
+import {
+  cancelOrder,
+  discardDraft,
+  duplicateOrder,
+  reopenOrder,
+  sendOrder,
+} from '@point-sale/till/purchasing/orders';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +16,7 @@ import { MoreButton } from '@/components/shared/MoreButton';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
-import { confirm } from '@/stores/feedback';
+import { confirm, notify } from '@/stores/feedback';
 
 export function OrderActions({ purchase }: { purchase: PurchaseView }) {
   const { t } = useTranslation();
@@ -25,10 +31,14 @@ export function OrderActions({ purchase }: { purchase: PurchaseView }) {
   async function cancel() {
     const message =
       status === 'ordered'
-        ? t('Nothing more can be received on it. Tell the vendor too.')
+        ? t('Nothing can be received on it unless you reopen it. Tell the vendor too.')
         : t('What has arrived stays. The rest is no longer awaited. Tell the vendor too.');
     if (await confirm({ title: cancelLabel, message, confirmLabel: cancelLabel, danger: true }))
       await cancelOrder(operator, id);
+  }
+  async function reopen() {
+    await reopenOrder(operator, id);
+    notify(t('Order reopened.'));
   }
 
   return (
@@ -48,6 +58,14 @@ export function OrderActions({ purchase }: { purchase: PurchaseView }) {
           label={t('Receive')}
           icon="download"
           onPress={() => router.push(`/orders/${id}/receive`)}
+          className="grow"
+        />
+      ) : cancelled ? (
+        <Button
+          variant="outline"
+          label={t('Reopen')}
+          busy={busy}
+          onPress={() => run(reopen)}
           className="grow"
         />
       ) : (

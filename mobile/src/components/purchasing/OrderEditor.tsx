@@ -1,19 +1,16 @@
 import { byId } from '@point-sale/core/collections';
-import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { priceOrderLine } from '@point-sale/core/purchasing/pricing';
 import type { TaxedLine } from '@point-sale/core/tax/line-tax';
-import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
-import { readSupply } from '@point-sale/till/purchasing/supply';
-import { listRates } from '@point-sale/till/tax/rates';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DayField, FieldRow, half, TextField } from '@/components/form/Fields';
 import { LeaveGuard } from '@/components/form/Form';
+import { usePurchaseRates } from '@/components/invoices/PurchaseRateField';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { RefusalBanner } from '@/components/shared/RefusalBanner';
 import { goBack } from '@/components/shared/Screen';
@@ -22,9 +19,9 @@ import { Button } from '@/components/ui/Button';
 import { VendorField } from '@/components/vendors/VendorField';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { useTillQuery } from '@/hooks/useTillQuery';
-import { notify } from '@/stores/feedback';
+import { FillOrder } from './FillOrder';
 import { LinesLayout } from './LinesLayout';
+import { confirmNoCost } from './no-cost';
 import {
   changedLines,
   orderFormSchema,
@@ -32,16 +29,18 @@ import {
   type OrderForm,
   type TypedOrderLine,
 } from './order-form';
-import { OrderLineEditor } from './OrderLineEditor';
+import { OrderHeading, OrderLineEditor } from './OrderLineEditor';
 import { OrderTotals } from './OrderTotals';
 import { ProductFinder } from './ProductFinder';
+import { useOrderLines } from './useOrderLines';
 
-function Details({ form, sent }: { form: OrderForm; sent: boolean }) {
+function Details({ form, sent, fill }: { form: OrderForm; sent: boolean; fill: ReactNode }) {
   const { t } = useTranslation();
   const { day } = useShop();
   return (
     <FieldRow>
-      {!sent && <VendorField form={form} name="vendorId" className="grow basis-52" />}
+      {!sent && <VendorField form={form} name="vendorId" className={half} />}
+      {fill}
       <DayField
         form={form}
         name="expectedOn"
@@ -53,7 +52,8 @@ function Details({ form, sent }: { form: OrderForm; sent: boolean }) {
       <TextField
         form={form}
         name="note"
-        label={t('Note to the vendor')}
+        label={t('Note')}
+        placeholder={t('To the vendor')}
         onSubmitEditing={undefined}
         className={half}
       />
@@ -115,13 +115,19 @@ export function OrderEditor({
     note: purchase?.order?.data.note ?? '',
     lines: (purchase?.lines ?? [])
       .filter(({ removed }) => !removed)
-      .map((line) => typedOrderLine(formats, line, line.rate?.id ?? null)),
+      .map((line) => typedOrderLine(formats, line)),
   };
   const [search, setSearch] = useState('');
   const sending = useRef(false);
+  const stored = byId(purchase?.lines ?? []);
+  const sent = !!purchase?.sent;
 
   const form = useRecordForm(schema, { record, isNew: !purchase }, async (changed, { values, shown }) => {
     const send = sending.current;
+    const costless = values.lines.filter(
+      ({ id, packCost }) => packCost === 0 && (sent ? !stored.has(id) : send),
+    );
+    if (!(await confirmNoCost(costless, sent ? t('Save anyway') : t('Send anyway')))) return;
     await saveOrder(operator, {
       ...changed,
       ...changedLines(shown.lines ?? [], values.lines),
@@ -131,36 +137,16 @@ export function OrderEditor({
     if (purchase && !send) goBack(`/orders/${id}`);
     else router.dismissTo(`/orders/${id}`);
   });
-  const { fields, prepend, remove } = useFieldArray({ control: form.control, name: 'lines', keyName: 'key' });
-  const { data: rates = [] } = useTillQuery(listRates);
-  const { data: supplies = [] } = useTillQuery(
-    readSupply,
-    fields.map(({ productId }) => productId),
-  );
-  const stored = byId(purchase?.lines ?? []);
-  const sent = !!purchase?.sent;
+  const lines = useOrderLines(form);
+  const rates = usePurchaseRates();
+  const taxed = rates.length > 0;
 
   function priceOf(typed: TypedOrderLine) {
     const line = schema.shape.lines.element.safeParse(typed).data;
     if (!line) return undefined;
-    const rate = [stored.get(line.id)?.rate, ...rates].find((known) => known?.id === line.rateId) ?? null;
-    return { rate, ...priceOrderLine({ ...line, rate }, formats.digits) };
-  }
-
-  async function add({ id: productId, name }: ProductView) {
-    const [supply] = await readSupply(operator, [productId]);
-    if (!supply) return;
-    const lines = form.getValues('lines');
-    const index = lines.findIndex((line) => line.productId === productId);
-    if (index >= 0) {
-      const packs =
-        (schema.shape.lines.element.shape.packs.safeParse(lines[index]?.packs).data ?? 0) + ONE_UNIT;
-      form.setValue(`lines.${index}.packs`, formats.editable('quantity', packs), { shouldDirty: true });
-      return notify(`${name}: ${formats.quantity(packs)}`);
-    }
-    const line = { ...supply, id: operator.till.newId(), productId, name, packs: ONE_UNIT };
-    prepend(typedOrderLine(formats, line, supply.rateId), { shouldFocus: false });
-    if (!form.getValues('vendorId')) form.setValue('vendorId', supply.vendorId);
+    const known = [stored.get(line.id)?.rate, ...rates].find((other) => other && other.id === line.rate?.id);
+    const rated = { ...line, rate: known ? { ...known, ...line.rate } : null };
+    return { ...rated, ...priceOrderLine(rated, formats.digits) };
   }
 
   function save(send: boolean) {
@@ -173,22 +159,28 @@ export function OrderEditor({
       title={sent ? t('Amend order') : purchase ? t('Edit order') : t('New order')}
       subtitle={[purchase?.order?.data.number, sent && purchase.vendor?.name].filter(Boolean).join(' · ')}
       back="/orders"
-      finder={<ProductFinder text={search} onText={setSearch} onProduct={add} />}
-      lines={fields.map((line, index) => ({ ...line, index }))}
-      renderLine={({ id: lineId, productId, name, index }) => (
+      finder={
+        <ProductFinder text={search} onText={setSearch} onProduct={lines.addOne} vendorId={lines.vendorId} />
+      }
+      heading={<OrderHeading {...{ sent, taxed }} />}
+      lines={lines.fields.map((line, index) => ({ ...line, index }))}
+      renderLine={({ id: lineId, key, productId, name, index }) => (
         <OrderLineEditor
-          key={`${lineId}:${index}`}
-          {...{ form, index, name, rates }}
-          supply={supplies.find(({ product }) => product.id === productId)}
+          key={`${key}:${index}`}
+          {...{ form, index, name, taxed, priceOf }}
+          supply={lines.supplyOf(productId)}
           sent={sent ? stored.get(lineId) : undefined}
-          totalOf={(line) => priceOf(line)?.total}
-          onRemove={() => remove(index)}
+          onRemove={() => lines.removeOne(index)}
         />
       )}
       empty={
-        <EmptyState icon="package" title={t('No lines yet')} message={t('Search or scan to add products.')} />
+        <EmptyState
+          icon="package"
+          title={t('No lines yet')}
+          message={t('Choose a vendor and tap Fill order, or search or scan to add products.')}
+        />
       }
-      details={<Details form={form} sent={sent} />}
+      details={<Details form={form} sent={sent} fill={<FillOrder {...{ form, lines }} orderId={id} />} />}
       summary={<Summary form={form} sent={sent} priceOf={priceOf} onSave={save} />}
     />
   );

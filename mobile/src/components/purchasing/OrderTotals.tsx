@@ -6,19 +6,21 @@ import { View } from 'react-native';
 import { FigureLine } from '@/components/ui/Figures';
 import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
+import { SIDE_PANE_FROM } from './LinesLayout';
 
 interface OrderTotalsProps {
   lines: readonly TaxedLine[];
   label?: string;
-  /** It stays in view, so a phone leaves out the taxes to keep room for the lines. */
+  /** It stays in view, so the taxes show only where they take no room from the lines. */
   pinned?: boolean;
 }
 
 export function OrderTotals({ lines, label, pinned }: OrderTotalsProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
-  const { isTablet } = useLayout();
-  const taxes = pinned && !isTablet ? [] : summarizeTax(lines).filter(({ tax }) => tax > 0);
+  const { width, isShort } = useLayout();
+  const taxes =
+    pinned && (width < SIDE_PANE_FROM || isShort) ? [] : summarizeTax(lines).filter(({ tax }) => tax > 0);
   return (
     <View>
       {taxes.length > 0 && <FigureLine label={t('Without tax')} value={money(sumBy(lines, withoutTax))} />}

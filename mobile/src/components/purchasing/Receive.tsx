@@ -22,8 +22,10 @@ import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { useZodForm } from '@/hooks/useZodForm';
 import { notify, notifyError } from '@/stores/feedback';
-import { CountLine } from './CountLine';
+import { CountHeading, CountLine } from './CountLine';
+import { CountLineSheet } from './CountLineSheet';
 import { LinesLayout } from './LinesLayout';
+import { confirmNoCost } from './no-cost';
 import { OrderTotals } from './OrderTotals';
 import { ProductFinder } from './ProductFinder';
 import { PurchaseScreen } from './PurchaseScreen';
@@ -73,9 +75,18 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
   const reader = useMemo(() => draftReader(formats), [formats]);
   const [search, setSearch] = useState('');
   const [reviewing, setReviewing] = useState(false);
+  const [opened, setOpened] = useState<CountRow | null>(null);
   const ordered = purchase?.lines ?? [];
 
   const form = useZodForm(reader.schema, draft, async (values) => {
+    const costless = [...ordered, ...values.extras].filter(({ id, packCost }) => {
+      const line = values.lines[id];
+      return line && line.packs + line.looseUnits > 0 && (line.packCost ?? packCost) === 0;
+    });
+    if (!(await confirmNoCost(costless, t('Receive anyway')))) {
+      setSearch(costless.length === 1 ? (costless[0]?.name ?? '') : '');
+      return setReviewing(false);
+    }
     // The review has shown any excess, and its button says so.
     const id = await receiveDelivery(operator, { ...deliveryOf(values, purchase), acceptExcess: true });
     setReviewing(false);
@@ -84,12 +95,16 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
     notify(t('Delivery received.'));
   });
   const { data: rates = [] } = useTillQuery(listRates);
-  const rows = reader.rowsOf(ordered, useWatch({ control: form.control, name: 'extras' }), rates);
-  const { fill, countOne, removeExtra, startAgain } = useCounting(form, reader, ordered);
+  const { vendorId, extras, focusOf, fill, countOne, removeExtra, startAgain } = useCounting(
+    form,
+    reader,
+    purchase,
+  );
+  const rows = reader.rowsOf(ordered, extras, rates);
 
   async function review() {
     const readable = await form.trigger(['lines', 'extras']);
-    const { lines, vendorId } = form.getValues();
+    const lines = form.getValues('lines');
     if (!readable) {
       const wrong = rows.find((row) => !reader.figuresOf(row, lines[row.id]));
       if (wrong) setSearch(wrong.name);
@@ -97,6 +112,17 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
     }
     if (!rows.some((row) => reader.figuresOf(row, lines[row.id])?.units))
       return notify(t('Count at least one product first.'));
+    const forgotten = rows.find(
+      (row) => (!row.ordered || lines[row.id]?.free) && !reader.figuresOf(row, lines[row.id])?.units,
+    );
+    if (forgotten) {
+      setSearch(forgotten.name);
+      return notify(
+        t('Enter how many of {{name}} came. If all were free, give them a cost of 0.', {
+          name: forgotten.name,
+        }),
+      );
+    }
     if (!purchase && !vendorId) return form.setError('vendorId', { message: 'Choose a vendor.' });
     form.clearErrors();
     setReviewing(true);
@@ -108,7 +134,9 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
       {purchase && !isOpen(purchase.status) && (
         <Banner
           tone="warning"
-          text={t('This order is not awaited any more. Amend it, or make a new delivery with no order.')}
+          text={t(
+            'This order is not awaited any more. Amend or reopen it, or make a new delivery with no order.',
+          )}
         />
       )}
       <View className="flex-row flex-wrap gap-2">
@@ -126,6 +154,7 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
     </>
   );
   const wanted = foldText(search.trim());
+  const shown = wanted ? rows.filter(({ name }) => foldText(name).includes(wanted)) : rows;
   return (
     <>
       <LinesLayout
@@ -141,18 +170,23 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
             text={search}
             onText={setSearch}
             onProduct={countOne}
+            vendorId={vendorId}
             isListed={(id) =>
               rows.some(({ productId, name }) => productId === id && foldText(name).includes(wanted))
             }
           />
         }
-        lines={wanted ? rows.filter(({ name }) => foldText(name).includes(wanted)) : rows}
+        heading={<CountHeading />}
+        lines={shown}
         renderLine={(row) => (
           <CountLine
             key={`${row.id}:${row.extraIndex}`}
-            {...{ form, reader, row, rates }}
+            {...{ form, reader, row }}
+            below={shown.slice(shown.indexOf(row) + 1)}
+            focus={focusOf(row.id)}
+            onMore={() => setOpened(row)}
             onFill={() => fill(ordered.filter(({ id }) => id === row.id))}
-            onRemove={removeExtra}
+            onRemove={() => removeExtra(row.id)}
           />
         )}
         empty={
@@ -165,6 +199,7 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
         details={details}
         summary={<Summary {...{ form, reader, rows }} orderId={purchase?.id ?? null} onReview={review} />}
       />
+      {opened && <CountLineSheet count={form} row={opened} onClose={() => setOpened(null)} />}
       {reviewing && <ReviewSheet {...{ form, reader, purchase }} onClose={() => setReviewing(false)} />}
     </>
   );

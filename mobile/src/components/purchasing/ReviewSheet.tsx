@@ -34,6 +34,7 @@ import { errorText } from '@/lib/errors';
 import { notify } from '@/stores/feedback';
 import { AmountLine } from './AmountLine';
 import { Clipped } from './Clipped';
+import { CostChanges } from './CostChanges';
 import { deliveryOf, type DeliveryForm, type DraftReader } from './delivery-form';
 
 const FIRST_LINES = 6;
@@ -224,6 +225,7 @@ export function ReviewSheet({ form, reader, purchase, onClose }: ReviewSheetProp
         <NumberField form={form} name="freight" label={t('Freight')} {...half} />
       </FieldRow>
       <MethodField form={form} name="paidBy" paidNow />
+      {preview && <CostChanges form={form} name="prices" products={preview.products} />}
       {preview && <StockEffects products={preview.products} />}
     </Sheet>
   );

@@ -11,14 +11,19 @@ import { TimelineEvent } from './TimelineEvent';
 /** What has happened to a purchase, newest first. */
 export function Timeline({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
-  const { sent, cancelled, closedShort } = purchase;
+  const { sent, cancels, reopenings } = purchase;
   const events = new Map<Envelope, ReactNode>(documentEvents(purchase));
   if (sent) events.set(sent, <TimelineEvent icon="send" title={t('Sent')} change={sent} />);
   for (const edit of purchase.lateEdits) events.set(edit.change, <LateEditEvent {...edit} />);
-  if (cancelled) {
-    const title = closedShort ? t('Remainder cancelled') : t('Order cancelled');
-    events.set(cancelled, <TimelineEvent icon="x" title={title} change={cancelled} />);
+  for (const cancel of cancels) {
+    const someCame = purchase.deliveries.some(
+      ({ id, reversal }) => !reversal && cancel.data.deliveryIds.includes(id),
+    );
+    const title = someCame ? t('Remainder cancelled') : t('Order cancelled');
+    events.set(cancel, <TimelineEvent icon="x" title={title} change={cancel} />);
   }
+  for (const change of reopenings)
+    events.set(change, <TimelineEvent icon="rotate-ccw" title={t('Reopened')} change={change} />);
   if (events.size === 0) return null;
 
   return (

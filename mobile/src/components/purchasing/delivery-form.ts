@@ -11,6 +11,7 @@ import type { ExtraLine, DeliveryDraft, DraftLine } from '@point-sale/till/purch
 import { z } from 'zod';
 import { invoiceWithGoods } from '@/components/invoices/with-goods';
 import { typedNumber, type ZodForm } from '@/hooks/useZodForm';
+import { rateInput } from './order-form';
 
 /** Packs and loose units, as typed. Blank is none. */
 export const typedCount = (formats: NumberFormats) =>
@@ -33,10 +34,17 @@ export interface CountRow extends Pick<ExtraLine, 'id' | 'productId' | 'name' | 
   extraIndex?: number;
 }
 
+function startingRateOf({ rateId, inclusive }: ExtraLine, rates: readonly AppliedRate[]) {
+  const rate = rates.find(({ id }) => id === rateId);
+  return rate ? { ...rate, inclusive: inclusive ?? rate.inclusive } : null;
+}
+
 /** Reads what was typed on the Receive screen. */
 export function draftReader(formats: NumberFormats) {
   const counted = typedCount(formats).extend({
     packCost: typedNumber(formats, 'cost', field.unitCost, null),
+    free: field.quantity.optional(),
+    rate: z.custom<AppliedRate | null>().optional(),
   });
   const packSize = typedNumber(formats, 'quantity', field.positiveQuantity);
   const schema = z.object({
@@ -51,6 +59,7 @@ export function draftReader(formats: NumberFormats) {
         packSize,
         packCost: z.number(),
         rateId: field.id.nullable(),
+        inclusive: z.boolean().optional(),
       }),
     ),
     day: field.day.nullable(),
@@ -60,6 +69,7 @@ export function draftReader(formats: NumberFormats) {
     invoiceDetails: z.custom<DeliveryDraft['invoiceDetails']>(),
     paidBy: z.enum(waysToPay).nullable(),
     includedInCount: z.boolean(),
+    prices: z.record(z.string(), field.amount),
   });
   const figuresByText = new Map<string, z.output<typeof counted> | undefined>();
 
@@ -75,7 +85,7 @@ export function draftReader(formats: NumberFormats) {
           ...extra,
           extraIndex,
           packSize: packSize.safeParse(extra.packSize).data ?? ONE_UNIT,
-          rate: rates.find(({ id }) => id === extra.rateId) ?? null,
+          rate: startingRateOf(extra, rates),
         }))
         .reverse(),
       ...ordered.map((line) => ({ ...line, ordered: line })),
@@ -89,7 +99,8 @@ export function draftReader(formats: NumberFormats) {
       if (!count) return undefined;
       const line = {
         packSize: row.packSize,
-        rate: row.rate,
+        rate: count.rate === undefined ? row.rate : count.rate,
+        free: count.free ?? 0,
         units: unitsIn(count, row.packSize),
         packCost: count.packCost ?? row.packCost,
       };
@@ -111,15 +122,22 @@ export function deliveryOf(
     { id, packCost }: { id: string; packCost: number },
     terms: Terms,
   ) => {
-    const count = lines[id];
-    return count && count.packs + count.looseUnits > 0
-      ? [{ ...terms, ...count, packCost: count.packCost ?? packCost }]
-      : [];
+    const typed = lines[id];
+    if (!typed || typed.packs + typed.looseUnits === 0) return [];
+    const { rate, ...count } = typed;
+    return [
+      {
+        ...terms,
+        ...count,
+        packCost: count.packCost ?? packCost,
+        ...(rate !== undefined && rateInput(rate)),
+      },
+    ];
   };
   const received: ReceivedLine[] = [
     ...(order?.lines ?? []).flatMap((line) => withCount(line, { orderLineId: line.id })),
-    ...extras.flatMap(({ productId, packSize, rateId, ...extra }) =>
-      withCount(extra, { productId, packSize, rateId }),
+    ...extras.flatMap(({ productId, packSize, rateId, inclusive, ...extra }) =>
+      withCount(extra, { productId, packSize, rateId, inclusive }),
     ),
   ];
   const invoice = invoiceWithGoods(details, received);

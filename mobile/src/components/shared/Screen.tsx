@@ -21,11 +21,13 @@ export interface HeaderProps {
   /** Where Back leads when there is no history. A tab's own screen has none. */
   back?: Href;
   actions?: ReactNode;
+  /** As small as on a short screen, to leave the height to a table. */
+  compact?: boolean;
 }
 
-export function Header({ title, subtitle, back, actions, width = 'full' }: HeaderProps) {
+export function Header({ title, subtitle, back, actions, compact, width = 'full' }: HeaderProps) {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const isShort = useLayout().isShort || compact;
   const spacing = isShort ? 'min-h-14 flex-row items-start py-1' : `pb-4 ${back ? '' : 'pt-4 md:pt-6'}`;
   return (
     <View className="items-center border-b border-rule">

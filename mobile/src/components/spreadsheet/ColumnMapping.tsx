@@ -11,6 +11,8 @@ interface ColumnMappingProps<Field extends string> {
   /** Each field's English name, in the order to show them. */
   labels: Record<Field, string>;
   required: readonly Field[];
+  /** Fields that mean nothing until another has a column. */
+  hidden?: readonly Field[];
   columns: FileColumn[];
   mapping: Mapping<Field>;
   /** What to say of a field that is filled from no single column. */
@@ -25,7 +27,7 @@ export function useColumnName() {
 
 /** A tile for each field, with the file's column that fills it and some of that column's values. A tap changes it. */
 export function ColumnMapping<Field extends string>(props: ColumnMappingProps<Field>) {
-  const { labels, required, columns, mapping, notes, onChange } = props;
+  const { labels, required, hidden = [], columns, mapping, notes, onChange } = props;
   const { t } = useTranslation();
   const nameOf = useColumnName();
   const [open, setOpen] = useState<Field | null>(null);
@@ -68,7 +70,7 @@ export function ColumnMapping<Field extends string>(props: ColumnMappingProps<Fi
 
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {(Object.keys(labels) as Field[]).map(tile)}
+      {(Object.keys(labels) as Field[]).filter((field) => !hidden.includes(field)).map(tile)}
       {open && (
         <OptionSheet
           title={t('Column for {{field}}', { field: labelOf(open) })}

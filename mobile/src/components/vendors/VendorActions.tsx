@@ -40,6 +40,11 @@ export function VendorActions({ vendor }: { vendor: VendorAccount }) {
             onPress: () => startOrder(id),
           },
           {
+            label: t('Price list'),
+            hint: t('Their codes, packs and costs'),
+            onPress: () => router.push(`/price-lists/${id}`),
+          },
+          {
             label: t('Bills to pay'),
             onPress: () => router.push({ pathname: '/bills', params: { vendorId: id } }),
           },

@@ -15,6 +15,8 @@ import { typedNumber } from '@/hooks/useZodForm';
 const schemaOf = (formats: NumberFormats) =>
   vendorSchema.omit({ id: true, archived: true, mergedIntoId: true }).extend({
     termsDays: typedNumber(formats, 'whole', vendorSchema.shape.termsDays, 0),
+    leadDays: typedNumber(formats, 'whole', vendorSchema.shape.leadDays, 0),
+    daysBetweenOrders: typedNumber(formats, 'whole', vendorSchema.shape.daysBetweenOrders, 0),
     amount: typedNumber(formats, 'money', field.signedAmount, 0),
     day: field.day,
   });
@@ -30,16 +32,22 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
   const { t } = useTranslation();
   const { operator, business, formats, day: today } = useShop();
   const [id] = useState(() => vendor?.id ?? operator.till.newId());
-  const { termsDays, ...texts } = vendor ?? { ...blankVendor, name: '', tax: taxOfNewVendor(business) };
+  const shown = vendor ?? { ...blankVendor, name: '', tax: taxOfNewVendor(business) };
+  const days = {
+    termsDays: String(shown.termsDays),
+    leadDays: String(shown.leadDays),
+    daysBetweenOrders: String(shown.daysBetweenOrders),
+  };
   const form = useRecordForm(
     schemaOf(formats),
-    { record: { ...texts, termsDays: String(termsDays), amount: '', day: today }, isNew: !vendor },
+    { record: { ...shown, ...days, amount: '', day: today }, isNew: !vendor },
     async ({ amount = 0, day, ...changed }) => {
       await saveVendor(operator, { ...changed, id, opening: { amount, day } });
       onClose();
       onSaved?.(id);
     },
   );
+  const daysField = { form, keyboardType: 'number-pad', className: half } as const;
   return (
     <FormSheet form={form} title={vendor ? t('Edit vendor') : t('New vendor')} onClose={onClose}>
       <TextField form={form} name="name" label={t('Name')} autoFocus={!vendor} />
@@ -56,12 +64,20 @@ export function VendorSheet({ vendor, onSaved, onClose }: VendorSheetProps) {
           autoCapitalize="none"
           className={half}
         />
+        <NumberField {...daysField} name="termsDays" label={t('Days to pay')} />
+      </FieldRow>
+      <FieldRow>
         <NumberField
-          form={form}
-          name="termsDays"
-          label={t('Days to pay')}
-          keyboardType="number-pad"
-          className={half}
+          {...daysField}
+          name="leadDays"
+          label={t('Lead days')}
+          hint={t('From order to delivery')}
+        />
+        <NumberField
+          {...daysField}
+          name="daysBetweenOrders"
+          label={t('Days between orders')}
+          className="grow basis-56"
         />
       </FieldRow>
       {reclaimsTax(business) && (

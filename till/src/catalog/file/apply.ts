@@ -15,6 +15,7 @@ import type { Field } from './fields';
 import type { PlannedRow } from './plan';
 import { rowsToSave, type Overwrites } from './selection';
 import { importProgress, tillsImporting } from './unfinished';
+import { recordRowVendors } from './vendors';
 
 /** The products that the rows are about, and any that hold their codes, as they are now. */
 async function readPresent({ db, store }: Writer, rows: PlannedRow[]): Promise<Product[]> {
@@ -62,7 +63,11 @@ const changing = (rows: PlannedRow[], field: Field) =>
 
 async function recordRows(writer: Writer, rows: PlannedRow[], present: Map<string, Product>) {
   const categoryIdOf = await categoryMaker(writer);
-  for (const { row, before, product, newCategory } of rows) {
+  const identified = rows.map((row) => ({
+    ...row,
+    productId: present.get(row.before?.id ?? '')?.id ?? writer.newId(),
+  }));
+  for (const { row, before, product, newCategory, productId: id } of identified) {
     const values = newCategory ? { ...product, categoryId: categoryIdOf(newCategory) } : product;
     const stored = before && present.get(before.id);
     if (stored) {
@@ -70,11 +75,11 @@ async function recordRows(writer: Writer, rows: PlannedRow[], present: Map<strin
       writer.edit('product', stored, changedFields(before, values));
       continue;
     }
-    const id = writer.newId();
     recordOpeningStock(writer, id, row.stock);
     if (row.cost) writer.record('typedCost', { productId: id, unitCost: row.cost });
     writer.record('product', { ...blankProduct, ...values, id });
   }
+  await recordRowVendors(writer, identified);
 
   const counts = changing(rows, 'stock').map(({ row, before }) => ({
     productId: before.id,

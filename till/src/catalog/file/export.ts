@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { requirePermission, type Operator } from '../../operations/operator';
 import { readProducts, type ProductView } from '../product-queries';
 import { guardText } from '../../spreadsheet/cells';
-import { fields, headings, type Field } from './fields';
+import { headings, productFields, type Field } from './fields';
 import { unambiguous } from '../../spreadsheet/numbers';
 import { inTurns, type Progress } from '../../spreadsheet/turns';
 
@@ -20,7 +20,7 @@ export async function exportCatalog(operator: Operator, onProgress?: Progress): 
   const { business } = await requirePermission(operator, 'manageCatalog');
   const { plain } = numberFormats(business.currency, 'en');
   const number = (kind: NumberKind, value: number) => unambiguous(plain(kind, value));
-  const cellsOf = (product: ProductView): Record<Field, string> => ({
+  const cellsOf = (product: ProductView): Partial<Record<Field, string>> => ({
     name: guardText(product.name),
     sku: guardText(product.sku),
     barcode: guardText(product.barcode ?? ''),
@@ -41,11 +41,11 @@ export async function exportCatalog(operator: Operator, onProgress?: Progress): 
     .where((row) => row.and({ storeId: operator.storeId, archived: 0 }))
     .orderBy('sortName')
     .execute();
-  const parts = [BYTE_ORDER_MARK, asLines([Object.values(headings)])];
+  const parts = [BYTE_ORDER_MARK, asLines([productFields.map((field) => headings[field])])];
   async function add(ids: string[]) {
     const products = byId(await readProducts(operator, ids));
     const cells = ids.flatMap((id) => products.get(id) ?? []).map(cellsOf);
-    parts.push(asLines(cells.map((row) => fields.map((field) => row[field]))));
+    parts.push(asLines(cells.map((row) => productFields.map((field) => row[field] ?? ''))));
   }
   await inTurns(
     listed.map(({ id }) => id),

@@ -14,11 +14,18 @@ export const headings = {
   reorderLevel: 'Reorder level',
   fractional: 'Sold by weight',
   asksPrice: 'Ask for price',
+  vendor: 'Vendor',
+  vendorCode: 'Vendor code',
+  packSize: 'Pack of',
+  packCost: 'Cost per pack',
 } as const;
 export type Field = keyof typeof headings;
 export const fields = Object.keys(headings) as Field[];
+/** An export leaves these out, since a product can have several vendors. */
+export const vendorFields: Field[] = ['vendor', 'vendorCode', 'packSize', 'packCost'];
+export const productFields = fields.filter((field) => !vendorFields.includes(field));
 export const requiredFields: Field[] = ['name', 'price'];
-export const numberFields: Field[] = ['cost', 'price', 'stock', 'reorderLevel'];
+export const numberFields: Field[] = ['cost', 'price', 'stock', 'reorderLevel', 'packCost'];
 
 /** Why one row cannot be imported. */
 export interface RowError {

@@ -8,6 +8,7 @@ import {
   type FileColumn,
   type Mapping,
 } from '../../spreadsheet/headings';
+import { isPackSize } from '../../spreadsheet/pack-size';
 import type { Table } from '../../spreadsheet/table';
 import { fields, headings, numberFields, requiredFields, type Field } from './fields';
 import { clueSynonyms, fieldSynonyms, NO, YES, type Clue } from './synonyms';
@@ -80,6 +81,16 @@ function withTradePrice(matches: Matches): Matches {
     : matches;
 }
 
+/** A vendor's code, pack and cost are read only beside its name. A web shop's "Vendor" is the brand. */
+function withVendorColumns(matches: Matches, clues: Layout['clues'], chosen?: FileColumn | null): Matches {
+  const vendor = matches.vendor.filter((column) => clues.handle.length === 0 || !isOwn(column, 'vendor'));
+  const isNamed = chosen === undefined ? vendor.some(({ samples }) => samples.length > 0) : chosen !== null;
+  const packSize = matches.packSize.filter(({ samples }) => samples.every(isPackSize));
+  return isNamed
+    ? { ...matches, vendor, packSize }
+    : { ...matches, vendor: [], vendorCode: [], packSize: [], packCost: [] };
+}
+
 /** One of our own headings is never passed over, even where its column is blank. */
 function withOwnHeadings(matches: Matches): Matches {
   const narrowed = { ...matches };
@@ -143,9 +154,11 @@ export function readLayout(table: Table, currency: string, choices: ColumnChoice
   const literal = isOurs('name') && isOurs('sku') && isOurs('price') && foundClues.handle.length === 0;
   const clues = literal ? matchColumns([], clueSynonyms, wanted) : foundClues;
 
-  const settled = settleMeanings(found, clues);
+  const settled = withVendorColumns(settleMeanings(found, clues), clues, choices.columns?.vendor);
   const matches = literal ? withOwnHeadings(settled) : withTradePrice(settled);
   const guessed = guessMapping(matches);
+  // It can be the SKU as well.
+  guessed.vendorCode ??= matches.vendorCode[0] ?? null;
   const chosen = Object.values(choices.columns ?? {});
   const mapping = { ...guessed };
   for (const field of fields) if (chosen.includes(guessed[field])) mapping[field] = null;

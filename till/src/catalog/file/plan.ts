@@ -3,6 +3,7 @@ import { foldText } from '@point-sale/core/catalog/search';
 import { isMeasure } from '@point-sale/core/catalog/units';
 import { Refusal } from '@point-sale/core/refusal';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
+import type { Terms } from '../../purchasing/listings';
 import { inTurns, type Progress } from '../../spreadsheet/turns';
 import type { ProductView } from '../product-queries';
 import { blankProduct } from '../products';
@@ -36,6 +37,8 @@ export interface PlannedRow {
   /** Where the file differs from `before`. */
   changes: Field[];
   newCategory: string | null;
+  /** How the row's vendor sells it now, if it does. */
+  vendorTerms?: Terms;
   /** The tax that it will sell at. */
   rate: AppliedRate | null;
   /** Why that may not be the tax that the file states. */
@@ -71,9 +74,14 @@ function changesOf({
   before,
   product,
   newCategory,
-}: Pick<PlannedRow, 'row' | 'before' | 'product' | 'newCategory'>): Field[] {
+  vendorTerms,
+}: Pick<PlannedRow, 'row' | 'before' | 'product' | 'newCategory' | 'vendorTerms'>): Field[] {
   if (!before) return [];
+  const differs = (stated: unknown, known: unknown) => !!row.vendor && !!stated && stated !== known;
   return fields.filter((field) => {
+    if (field === 'vendor') return !!row.vendor && !vendorTerms;
+    if (field === 'vendorCode') return differs(row.vendorCode, vendorTerms?.code);
+    if (field === 'packSize' || field === 'packCost') return differs(row[field], vendorTerms?.[field]);
     if (field === 'cost') return row.cost !== undefined && row.cost !== before.unitCost;
     if (field === 'stock') return row.stock !== undefined && row.stock !== before.stockQty;
     return (
@@ -123,7 +131,8 @@ export async function planRows(
       if (match instanceof Refusal) taxDoubt = match;
       else product.taxRateId = match ?? product.taxRateId;
     }
-    const changes = changesOf({ row, before, product, newCategory });
+    const vendorTerms = before && row.vendor ? catalog.termsOf?.(before.id, row.vendor) : undefined;
+    const changes = changesOf({ row, before, product, newCategory, vendorTerms });
     const action = before ? (changes.length > 0 ? 'update' : 'none') : 'create';
     return {
       row,
@@ -132,6 +141,7 @@ export async function planRows(
       product,
       changes,
       newCategory,
+      vendorTerms,
       rate: catalog.rateFor(product),
       taxDoubt,
       barcodeLeftOut,

@@ -6,15 +6,15 @@ import { Refusal } from '@point-sale/core/refusal';
 import type { z } from 'zod';
 import { isGuarded, readCell, readCode, tidyCell } from '../../spreadsheet/cells';
 import {
-  currencySymbolIn,
   plainNumber,
   readNumber,
   readNumberHabits,
   roundNumber,
-  withoutCurrency,
+  withoutSymbol,
 } from '../../spreadsheet/numbers';
+import { readPackSize } from '../../spreadsheet/pack-size';
 import { isFilled, type Cell } from '../../spreadsheet/sheet';
-import type { Table } from '../../spreadsheet/table';
+import { extraCells, type Table } from '../../spreadsheet/table';
 import { inTurns, type Progress } from '../../spreadsheet/turns';
 import { readEntries, type Entry } from './entries';
 import { fields, numberFields, type Field, type RowError } from './fields';
@@ -38,6 +38,10 @@ export interface ImportRow {
   reorderLevel?: number;
   fractional?: boolean;
   asksPrice?: boolean;
+  vendor?: string;
+  vendorCode?: string;
+  packSize?: number;
+  packCost?: number;
   archived?: true;
   skuIsMadeUp?: true;
   /** It was kept as text, so it has lost no zeros. */
@@ -51,11 +55,6 @@ const LONGEST_SHOWN = 200;
 /** 20011 as a spreadsheet can write it: 20011.0 or 20,011. */
 const FORMATTED_NUMBER = /^(?:\d+\.00?|\d{1,3}(?:[,\u00a0\u202f]\d{3})+(?:\.00?)?)$/;
 const OPEN_PRICE = /^(?:|variable|variável|variabile|variabel|poa|tba|tbc)$/i;
-
-const extraCells = new Refusal(
-  'extraCells',
-  'This row has more cells than the header. Put quotation marks around any value that holds the separator, such as "2,50".',
-);
 
 type CellReader = (cell: Cell | undefined, entry: Entry, row: Partial<ImportRow>) => unknown;
 
@@ -93,12 +92,7 @@ async function cellReaders(
       if (rounded !== null) row.rounded = true;
       return rule.parseOrRefuse(schema, rounded ?? readNumber(text, digits, mark));
     };
-  function withoutSign(text: string) {
-    if ((currencySymbolIn(text) ?? symbol) === symbol) return withoutCurrency(text);
-    throw new Refusal('currencies', 'The file mixes currencies. Give every amount in {{currency}}.', {
-      currency,
-    });
-  }
+  const withoutSign = (text: string) => withoutSymbol(text, symbol, currency);
 
   const { name, sku, barcode, unit, salePrice, reorderLevel } = product.shape;
   const skusAreFormatted = !literal && mapping.sku?.samples.every((sample) => FORMATTED_NUMBER.test(sample));
@@ -131,6 +125,10 @@ async function cellReaders(
     reorderLevel: number(reorderLevel, QUANTITY_DIGITS),
     fractional: yesOrNo,
     asksPrice: yesOrNo,
+    vendor: (cell) => optional(rule.name, readCell(cell)),
+    vendorCode: (cell) => optional(rule.shortText, readCode(cell)),
+    packSize: readPackSize,
+    packCost: number(rule.unitCost, COST_DIGITS, withoutSign),
   };
 }
 

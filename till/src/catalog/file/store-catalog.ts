@@ -7,6 +7,8 @@ import { anyOf } from '../../database/bulk';
 import { inTurns } from '../../spreadsheet/turns';
 import { readStoreRates } from '../../tax/rate-book';
 import { readProducts, type ProductView } from '../product-queries';
+import type { Terms } from '../../purchasing/listings';
+import { readKnownTerms } from './vendors';
 import type { ImportRow } from './rows';
 import { withoutZeros, withZerosRestored } from './digits';
 
@@ -16,6 +18,8 @@ export interface StoreCatalog {
   categories: Category[];
   rates: AppliedRate[];
   rateFor: (product: Pick<Product, 'taxRateId' | 'categoryId'>) => AppliedRate | null;
+  /** Left out where no row names a vendor. */
+  termsOf?: (productId: string, vendorName: string) => Terms | undefined;
 }
 
 export async function readStoreCatalog(operator: Operator, rows: ImportRow[]): Promise<StoreCatalog> {
@@ -58,5 +62,6 @@ export async function readStoreCatalog(operator: Operator, rows: ImportRow[]): P
       ({ id, archived }) => (!archived && rateOnDay(book, id, workplace.day)) || [],
     ),
     rateFor: (product) => rateFor(product).rate,
+    termsOf: rows.some(({ vendor }) => vendor) ? await readKnownTerms(db, [...ids]) : undefined,
   };
 }

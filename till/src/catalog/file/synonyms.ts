@@ -14,6 +14,8 @@ const amounts = (endings: string[], text: string) =>
     ['', 'each', 'per item', 'per unit', ...endings].map((ending) => `${heading} ${ending}`),
   );
 
+export const purchaseAmounts = (text: string) => amounts([...WITHOUT_TAX, ...WITH_TAX], text);
+
 /** The fields take their columns in this order. Each list starts with our own heading, or a store's form of it. */
 export const fieldSynonyms: Synonyms<Field> = {
   name: list(`
@@ -51,8 +53,7 @@ export const fieldSynonyms: Synonyms<Field> = {
     category, reporting category, categories, category name, type, product type, custom product type, product category,
     item category, main category, department, dept, product group, item group, group, section, family, collection, range,
     categoria, categorias, categorie, kategorie, warengruppe, kategori`),
-  cost: amounts(
-    [...WITHOUT_TAX, ...WITH_TAX],
+  cost: purchaseAmounts(
     `
     cost, cost price, unit cost, default unit cost, default cost, supply price, variant cost, item cost,
     average cost, avg cost, cost of goods, purchase cost, purchase price, buy price, buying price, trade price,
@@ -79,6 +80,23 @@ export const fieldSynonyms: Synonyms<Field> = {
     minimum stock level, existencias bajas, stock minimo, estoque minimo, stock minimum, mindestbestand, stok minimum`),
   fractional: list(`sold by weight, sell by weight, by weight, weighed, vendido por peso, vendu au poids`),
   asksPrice: list(`ask for price, prompt for price`),
+  vendor: list(`
+    supplier, supplier name, default supplier, preferred supplier, primary supplier, main supplier, default vendor name,
+    default vendor, preferred vendor, primary vendor, vendor name, vendor, distributor, wholesaler,
+    proveedor, fornecedor, fournisseur, fornitore, lieferant, leverancier, pemasok`),
+  vendorCode: list(`
+    vendor code, vendor’s code, default vendor code, vendor sku, vendor item no, vendor item number, vendor part no,
+    vendor part number, supplier code, supplier’s code, supplier sku, supplier ref, supplier reference,
+    supplier item code, supplier product code, supplier part no, supplier part number, codigo proveedor,
+    reference fournisseur, lieferantenartikelnummer`),
+  packSize: list(`
+    pack of, units per case, units per pack, units per box, qty per case, case size, case qty, case quantity, case pack,
+    pack qty, pack quantity, outer qty, outer size, carton qty, box qty, pack size, pack, outer,
+    unidades por caja, colisage, vpe`),
+  packCost: purchaseAmounts(`
+    cost per pack, cost per case, price per pack, price per case, pack cost, case cost, pack price, case price,
+    outer cost, outer price, carton price, box price, purchase cost, default purchase cost, supplier price,
+    supplier cost, vendor cost`),
 };
 
 const numbered = (...patterns: string[]) =>
