@@ -16,15 +16,16 @@ declare module '../database/tables' {
 }
 
 export function accountRows(changes: readonly Change[], purchaseId: string): Rows {
-  const entries = ledgerEntries(changes, purchaseId);
   const isAtHome = (entry: LedgerEntry) =>
     changes.some(({ id, data }) => id === entry.id && 'purchaseId' in data && data.purchaseId === purchaseId);
+  const entries = ledgerEntries(changes, purchaseId).map(({ names, ...entry }) => ({
+    entry,
+    names: isAtHome(entry) ? names : [],
+  }));
   return {
-    vendorLedger: entries.map(({ names: _, ...entry }) => entry),
-    vendorBalances: entries.map(({ vendorId, amount }) => ({ vendorId, balance: amount })),
-    ledgerNames: entries
-      .filter(isAtHome)
-      .flatMap(({ id, names }) => names.map((namedId) => ({ id, namedId }))),
+    vendorLedger: entries.map(({ entry }) => entry),
+    vendorBalances: entries.map(({ entry }) => ({ vendorId: entry.vendorId, balance: entry.amount })),
+    ledgerNames: entries.flatMap(({ entry: { id }, names }) => names.map((namedId) => ({ id, namedId }))),
   };
 }
 

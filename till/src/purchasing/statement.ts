@@ -71,16 +71,16 @@ export async function readStatement(
     .execute();
   const closing = (newestFirst[0] ?? (await total.executeTakeFirst()))?.closing ?? 0;
 
-  let balance = closing;
-  const lines = newestFirst.map(({ closing: _, ...entry }): StatementLine => {
-    const line = { ...shownTo(workplace, entry), balance };
-    balance -= entry.amount;
+  let later = 0;
+  const lines = newestFirst.map(({ closing: last, ...entry }): StatementLine => {
+    const line = { ...shownTo(workplace, entry), balance: last - later };
+    later += entry.amount;
     return line;
   });
   const standing = lines.filter(({ state }) => state === 'standing');
   const billed = sumBy(standing, ({ amount }) => Math.max(amount, 0));
   const paid = sumBy(standing, ({ amount }) => Math.max(-amount, 0));
-  const reversed = closing - balance - billed + paid;
-  return { opening: balance, lines: lines.reverse(), billed, paid, reversed, closing };
+  const reversed = later - billed + paid;
+  return { opening: closing - later, lines: lines.reverse(), billed, paid, reversed, closing };
 }
 readStatement.reads = topics('purchasing');

@@ -102,7 +102,7 @@ function Paper({
           trailing={
             billed.packCost !== deliveredCost && (
               <Text variant="strong" tone="warning" className="pr-2">
-                ≠
+                {'≠'}
               </Text>
             )
           }
