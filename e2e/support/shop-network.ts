@@ -13,7 +13,8 @@ const certutil = (store, ...words) => execFileSync('certutil', ['-d', `sql:${sto
 export function certificateStore(dir) {
   mkdirSync(dir, { recursive: true });
   certutil(dir, '-N', '--empty-password');
-  return { trust: (file) => certutil(dir, '-A', '-n', 'shop', '-t', 'C,,', '-i', file) };
+  let count = 0;
+  return { trust: (file) => certutil(dir, '-A', '-n', `shop-${++count}`, '-t', 'C,,', '-i', file) };
 }
 
 export async function salesOnServer(url, account) {
