@@ -66,6 +66,14 @@ export const withdrawFailed = (operator: Operator, id: string, reason: string) =
       .selectFrom('changes')
       .select('body')
       .where('id', 'in', withDependants(anyOf([id])))
+      // One that went in the same push may have been accepted, and what the server holds stays.
+      .where((row) =>
+        row('state', '!=', 'synced').or(
+          'position',
+          'in',
+          row.selectFrom('unrestored').select('unrestored.position'),
+        ),
+      )
       .orderBy('position')
       .execute();
     const summaries = await summarize(writer.db, writer, rows.map(fromStoredRow));
