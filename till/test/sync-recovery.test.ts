@@ -11,10 +11,12 @@ import { openShop, signInTablet, syncAll } from '../../tools/harness/shop';
 import { readCaches } from '../../tools/harness/snapshot';
 import { startSimulatedServer } from '../../tools/simulate/server';
 import { saveUser } from '../src/access/users';
-import { listStores, saveStore } from '../src/business/stores';
+import { listStores, saveStore, saveStoreSettings } from '../src/business/stores';
 import { listDuplicateCodes } from '../src/catalog/duplicate-codes';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
+import { moveCash } from '../src/drawer/move-cash';
+import { openDrawer } from '../src/drawer/open-and-close';
 import { rebuildCaches } from '../src/log/rebuild';
 import { addVendorEntry } from '../src/purchasing/entries';
 import { readVendor, saveVendor } from '../src/purchasing/vendors';
@@ -180,6 +182,18 @@ test('the second of two full refunds stops counting at once, and stays listed wi
 
   await retryFailed(manager);
   expect(await stockAt(manager)).toBe(10_000);
+});
+
+test('a withdrawal leaves alone what the server accepted behind the failed change', async () => {
+  await saveStoreSettings(manager, { usesDrawer: true });
+  const opening = await openDrawer({ ...manager, userId: staff.cashier.id }, 1000);
+  await moveCash(manager, { id: 'coins', amount: 200, reason: 'More change' });
+  await edit('cashier', { active: false });
+  await syncAll(owner, manager);
+  await withdrawFailed(manager, opening, 'Opened by mistake');
+  await syncAll(manager, owner);
+  const movementsAt = ({ till }) => till.db.selectFrom('cashMovements').select('id').execute();
+  expect(await movementsAt(manager)).toEqual(await movementsAt(owner));
 });
 
 test("a withdrawn edit goes back to the server's version", async () => {
