@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
-import { useShop } from '@/hooks/useShop';
+import { useShop, useSyncStatus } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { confirm, notify } from '@/stores/feedback';
 import { signOutByHand } from '@/stores/session';
@@ -38,6 +38,9 @@ function PasswordSheet({ onClose }: { onClose: () => void }) {
 export function AccountSection() {
   const { t } = useTranslation();
   const { till } = useShop().operator;
+  const isCutOff = useSyncStatus(
+    ({ connection }) => connection === 'offline' || connection === 'unknownTablet',
+  );
   const [changingPassword, setChangingPassword] = useState(false);
 
   const leave = useAction(async () => {
@@ -54,10 +57,11 @@ export function AccountSection() {
             },
           )
         : t('Nobody can sell here until an owner or a manager signs in again.');
+    const refillWarning = t('If the server is lost, stay signed in: only a signed-in tablet can refill it.');
     if (
       !(await confirm({
         title: t('Sign this tablet out?'),
-        message,
+        message: isCutOff ? `${message} ${refillWarning}` : message,
         confirmLabel: t('Sign out'),
         danger: true,
       }))
