@@ -1,14 +1,16 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gateway } from '@/components/auth/Gateway';
 import { SyncState } from '@/components/navigation/SyncState';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
-import { signOutByHand, type OpenTill } from '@/stores/session';
+import { lock, signOutByHand, type OpenTill } from '@/stores/session';
 
 export function StoreClosed({ open: { till, sync } }: { open: OpenTill }) {
   const { t } = useTranslation();
   const { run, busy } = useAction(signOutByHand);
+  useEffect(lock, []);
   return (
     <Gateway
       headline={t('Closed')}

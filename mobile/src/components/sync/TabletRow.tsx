@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { formatDateTime } from '@/lib/dates';
 
@@ -24,9 +25,12 @@ export function TabletRow({ tablet, onRename, onSignOut }: TabletRowProps) {
   return (
     <Row
       title={[t('Tablet {{letters}}', { letters }), name].filter(Boolean).join(' · ')}
-      subtitle={[storeName, accountName, lastSeen].filter(Boolean).join(' · ')}
+      subtitle={[storeName, accountName].filter(Boolean).join(' · ')}
       badges={
         <>
+          <Text variant="small" tone="subtle" className="w-full">
+            {lastSeen}
+          </Text>
           {isThisOne && <Badge label={t('This tablet')} />}
           {failed > 0 && <Badge tone="danger" label={t('{{failed}} failed', { failed })} />}
         </>
