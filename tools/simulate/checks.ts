@@ -73,8 +73,9 @@ export async function checkNothingLost(shop: Shop, { settled = false } = {}): Pr
     }
   }
 
+  // An invoice bears its vendor's number, which can be typed twice.
   const numbered = log.flatMap((change) =>
-    'number' in change.data
+    change.kind !== 'invoice' && 'number' in change.data
       ? { number: change.data.number, id: isDefinition(change) ? change.data.id : change.id }
       : [],
   );
