@@ -16,7 +16,7 @@ import {
 import { previewDelivery, receiveDelivery } from '../src/purchasing/receiving';
 import { openDeliveryDraft, saveDeliveryDraft } from '../src/purchasing/delivery-draft';
 import { returnToVendor, reverseDocument } from '../src/purchasing/undo';
-import { listVendors, saveVendor } from '../src/purchasing/vendors';
+import { listVendors } from '../src/purchasing/vendors';
 import { withVendor } from './support/buying';
 import { realServer } from './support/server';
 

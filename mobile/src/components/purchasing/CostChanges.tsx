@@ -1,5 +1,5 @@
 import * as field from '@point-sale/core/fields';
-import { marginOn } from '@point-sale/core/purchasing/margins';
+import { marginOn, priceBreakdown } from '@point-sale/core/tax/breakdown';
 import {
   readPriceOffers,
   type MovedCost,
@@ -21,17 +21,15 @@ import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { parsedOrNull, typedNumber, useZodForm } from '@/hooks/useZodForm';
 import { Clipped } from './Clipped';
-import { useGoodsText } from './useGoodsText';
 
 const FIRST_OFFERS = 4;
 
 /** Gives the margin at a price, on the new cost unless another is given. */
 function useMargin({ rate, cost }: PriceOffer) {
-  const { digits } = useShop().formats;
-  const { roughPercent } = useGoodsText();
+  const { digits, percent } = useShop().formats;
   return (price: number, unitCost = cost.after) => {
-    const margin = marginOn({ price, rate }, unitCost, digits);
-    return margin === null ? '—' : roughPercent(margin);
+    const margin = marginOn(priceBreakdown(price, rate).withoutTax, unitCost, digits);
+    return margin === null ? '—' : percent(margin);
   };
 }
 

@@ -10,7 +10,6 @@ export function useGoodsText() {
   const { cost, quantity, percent } = useShop().formats;
   const roughPercent = (value: number) => percent(roundToStep(value, HUNDRED_PERCENT / 1000));
   return {
-    roughPercent,
     /** "+4.2%". Nothing for a cost that has not moved, or was none. */
     rise: (from: number, to: number) =>
       from > 0 && to !== from
