@@ -49,4 +49,5 @@ test('acceptance 11', async ({ page, shop }) => {
   await button(page, 'Print').click();
   await printed(page).toContainEqual(expect.stringMatching(/^Total USD +100\.00$/));
   await expect(text(page, 'Printer unavailable')).toHaveCount(0);
+  await expect(text(page, 'Printed.')).toBeVisible();
 });

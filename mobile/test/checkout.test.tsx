@@ -1,14 +1,18 @@
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listSales } from '@point-sale/till/sales/history';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
 import { sql } from 'kysely';
 import { Dimensions } from 'react-native';
 import { StockBadge } from '@/components/stock/StockBadge';
 import { useSession } from '@/stores/session';
-import { openApp, patiently, seedTablet, shows } from './support/app';
+import { openApp, patiently, seedTablet, shows, type } from './support/app';
 
 // Drawn once by every tile, so its calls count the grid's redraws.
 jest.mock('@/components/stock/StockBadge', () => ({ StockBadge: jest.fn(() => null) }));
+
+jest.mock('../assets/hit.wav', () => 'hit');
+jest.mock('../assets/miss.wav', () => 'miss');
 
 async function openCheckout() {
   Dimensions.set({ window: { width: 1280, height: 800, scale: 1, fontScale: 1 } });
@@ -38,6 +42,27 @@ test('scans stay apart when the field is cleared too late, and do not redraw the
   await press('One more Green tea');
   await shows('Charge $29.98');
   expect(StockBadge).not.toHaveBeenCalled();
+});
+
+test('a scan that ends with Tab counts, and a miss sounds different and can be sold at a typed price', async () => {
+  await openCheckout();
+  function scanWithTab(code) {
+    const search = screen.getByLabelText('Search or scan');
+    // The keys come at a scanner's pace, however slowly they are drawn here.
+    const [{ now }, instant] = [performance, performance.now()];
+    performance.now = () => instant;
+    for (let length = 1; length <= code.length; length++) fireEvent.changeText(search, code.slice(0, length));
+    fireEvent(search, 'endEditing');
+    performance.now = now;
+  }
+  scanWithTab('96385074');
+  await shows('Charge $2.49');
+  scanWithTab('50001080');
+  await type('Price', '1.50');
+  await press('Add to cart');
+  await shows('Charge $3.99');
+  expect(createAudioPlayer.mock.calls).toEqual([['hit'], ['miss']]);
+  expect(createAudioPlayer.mock.results[1].value.play).toHaveBeenCalledTimes(1);
 });
 
 test('a sale that cannot be saved says so and keeps the cart, and is saved once on the next try', async () => {

@@ -25,6 +25,17 @@ const addRate = (owner, name, pct) =>
 describe('importing', () => {
   const header = 'Name,SKU,Barcode,Category,Cost,Price,Tax rate,Stock';
 
+  test('sells by weight what the file says is, and with no word on it a new product in kg', async () => {
+    const { owner } = await newShop();
+    const rows = ['Ham,H,12,kg,,', 'Olives,O,9,tub,Y,no', 'Rice,R,3,kg,no,yes'];
+    await importFile(owner, csv('Name,SKU,Price,Unit,Sold by weight,Ask for price', ...rows));
+    expect(await listProducts(owner)).toMatchObject([
+      { fractional: true, asksPrice: false },
+      { fractional: true, asksPrice: false },
+      { fractional: false, asksPrice: true },
+    ]);
+  });
+
   test('twice changes nothing, and known products keep their stock and cost', async () => {
     const { owner } = await newShop();
     const vat = await addRate(owner, 'VAT', 20);

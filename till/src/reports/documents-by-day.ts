@@ -6,7 +6,7 @@ import type { Database } from '../database/tables';
 import { within, type Covered } from './scope';
 
 const PAGE = 100;
-const tables = { sale: 'sales', refund: 'refundDays' } as const;
+const tables = { sale: 'sales', refund: 'refunds' } as const;
 
 export interface StoreDay {
   storeId: string;

@@ -74,7 +74,6 @@ function saleRows(changes: readonly Change[]): Rows[] {
     voided ? {} : lineRows(storeId, sale),
     ...refunds.map((refund) => ({
       ...lineRows(storeId, refund),
-      refundDays: [{ storeId, day: refund.data.day, at: refund.at, id: refund.id }],
     })),
     sale.data.exemption === null ? {} : { exemptReceipts: [sale, ...refunds].map(({ id }) => ({ id })) },
   ];

@@ -26,7 +26,6 @@ declare module '../database/tables' {
       refunded: number;
       qty: number;
     };
-    refundDays: { storeId: string; day: string; at: number; id: string };
     /** Exempt sales and their refunds, so that listing them does not read every sale. */
     exemptReceipts: { id: string };
   }
@@ -99,16 +98,6 @@ export const reportsTables: Projection['tables'] = {
         primary key (storeId, period, productId)
       ) without rowid`,
       `create index monthsBestSellers on productSales (storeId, period, sold) where length(period) = 7`,
-    ],
-  },
-  refundDays: {
-    topic: 'sales',
-    key: ['storeId', 'day', 'at', 'id'],
-    create: [
-      `create table refundDays (
-        storeId text not null, day text not null, at integer not null, id text not null,
-        primary key (storeId, day, at, id)
-      ) without rowid`,
     ],
   },
   exemptReceipts: {

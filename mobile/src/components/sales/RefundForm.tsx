@@ -124,13 +124,6 @@ export function RefundForm({ history, fractional }: { history: SaleHistory; frac
           ...paymentMethods.map((value) => ({ value, label: t(methodLabels[value]) })),
         ]}
       />
-      <ToggleField
-        form={form}
-        name="writtenOff"
-        label={t('Damaged: write off')}
-        hint={t('The goods do not go back into stock.')}
-      />
-      <TextField form={form} name="reason" label={t('Reason (optional)')} />
       <View className="gap-1">
         {taxTotal > 0 && <FigureLine label={t('Of which tax')} value={formats.money(taxTotal)} />}
         {rounding !== 0 && <FigureLine label={t('Cash rounding')} value={formats.money(rounding)} />}
@@ -143,6 +136,13 @@ export function RefundForm({ history, fractional }: { history: SaleHistory; frac
           />
         ))}
       </View>
+      <ToggleField
+        form={form}
+        name="writtenOff"
+        label={t('Damaged: write off')}
+        hint={t('The goods do not go back into stock.')}
+      />
+      <TextField form={form} name="reason" label={t('Reason (optional)')} />
     </FormScreen>
   );
 }

@@ -12,6 +12,7 @@ import { ChipGroup } from '@/components/ui/Chips';
 import { FigureLine } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Row';
 import { SearchInput } from '@/components/ui/SearchInput';
+import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 
 /** An archived vendor stays in view until its balance is settled. */
@@ -35,6 +36,7 @@ interface VendorListProps {
 export function VendorList({ vendors, owed, overdue, selectedId, onOpen }: VendorListProps) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
+  const { isFlat } = useLayout();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<FilterName>('All');
   const shown = vendors
@@ -59,23 +61,27 @@ export function VendorList({ vendors, owed, overdue, selectedId, onOpen }: Vendo
       onPress={() => onOpen(vendor.id)}
     />
   );
+  const overview = (
+    <View className="gap-3 border-b border-rule p-4">
+      <View>
+        <FigureLine total label={t('Total owed')} value={money(owed)} />
+        {overdue > 0 && <FigureLine label={t('Overdue')} value={money(overdue)} tone="danger" />}
+      </View>
+      <SearchInput label={t('Search vendors')} value={search} onChangeText={setSearch} />
+      <ChipGroup
+        scroll
+        label={t('Show')}
+        options={(Object.keys(filters) as FilterName[]).map((value) => ({ value, label: t(value) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </View>
+  );
   return (
     <>
-      <View className="gap-3 border-b border-rule p-4">
-        <View>
-          <FigureLine total label={t('Total owed')} value={money(owed)} />
-          {overdue > 0 && <FigureLine label={t('Overdue')} value={money(overdue)} tone="danger" />}
-        </View>
-        <SearchInput label={t('Search vendors')} value={search} onChangeText={setSearch} />
-        <ChipGroup
-          scroll
-          label={t('Show')}
-          options={(Object.keys(filters) as FilterName[]).map((value) => ({ value, label: t(value) }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      </View>
+      {!isFlat && overview}
       <List
+        header={isFlat ? overview : undefined}
         query={inMemory(shown)}
         extraData={selectedId}
         renderRow={renderRow}
