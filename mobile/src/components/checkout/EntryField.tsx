@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { useKeystrokes } from '@/components/scanner/useKeystrokes';
+import { useKeystrokes, useScannersTab } from '@/components/scanner/useKeystrokes';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useStandingFocus } from '@/hooks/useStandingFocus';
 import { clearsAtOnce } from '@/platform/keyboard';
@@ -69,7 +69,7 @@ export function EntryField({ ref, onText, onEntry, onEmptyEnter, ...input }: Ent
       {...input}
       {...focus}
       {...{ value, selection }}
-      {...keys.onScannersTab(submitAndStay)}
+      {...useScannersTab(keys, submitAndStay)}
       onTouchEnd={() => setSelection(undefined)}
       onChangeText={type}
       onSubmitEditing={submit}

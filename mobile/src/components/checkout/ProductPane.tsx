@@ -34,7 +34,7 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
   const scan = useScanning();
   const { text, search, entryField } = useSearchText();
   const [categoryId, setCategoryId] = useState<string | null>(null);
-  const selectEntry = useCallback(() => entryField.current?.select(), []);
+  const selectEntry = useCallback(() => entryField.current?.select(), [entryField]);
   useAddedProduct();
 
   function browse(id: string | null) {

@@ -3,7 +3,7 @@ import { listReceipts } from '@point-sale/till/sales/history';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScanButton } from '@/components/scanner/ScanButton';
-import { useKeystrokes } from '@/components/scanner/useKeystrokes';
+import { useKeystrokes, useScannersTab } from '@/components/scanner/useKeystrokes';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
@@ -39,7 +39,7 @@ export function ReceiptSearchField({ text, onChangeText, onFound }: ReceiptSearc
     <View className="flex-row gap-2 border-b border-rule px-3 py-2">
       <SearchInput
         {...focus}
-        {...keys.onScannersTab(enter)}
+        {...useScannersTab(keys, enter)}
         className="flex-1"
         label={t('Number, total or product')}
         value={text}

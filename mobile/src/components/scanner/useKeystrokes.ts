@@ -11,17 +11,21 @@ export function useKeystrokes() {
     /** What has just come at a scanner's pace, if anything has. */
     burst,
     textBeforeBurst: () => run.current.before,
-    /** A field's props that call `end` for the Tab that ends a scan. Any other Tab moves the focus. */
-    onScannersTab: (end: () => void) => ({
-      onKeyPress(event: TextInputKeyPressEvent) {
-        if (event.nativeEvent.key !== 'Tab' || !(burst() ?? /^\d{8,}$/.test(run.current.text))) return;
-        event.preventDefault();
-        end();
-      },
-      // A tablet does not report a hardware Tab. It only moves the focus on.
-      onEndEditing() {
-        if (Platform.OS !== 'web' && burst()) end();
-      },
-    }),
+    isLongNumber: () => /^\d{8,}$/.test(run.current.text),
+  };
+}
+
+/** A field's props that call `end` for the Tab that ends a scan. Any other Tab moves the focus. */
+export function useScannersTab({ burst, isLongNumber }: ReturnType<typeof useKeystrokes>, end: () => void) {
+  return {
+    onKeyPress(event: TextInputKeyPressEvent) {
+      if (event.nativeEvent.key !== 'Tab' || !(burst() ?? isLongNumber())) return;
+      event.preventDefault();
+      end();
+    },
+    // A tablet does not report a hardware Tab. It only moves the focus on.
+    onEndEditing() {
+      if (Platform.OS !== 'web' && burst()) end();
+    },
   };
 }

@@ -3,7 +3,7 @@ import { findByCode } from '@point-sale/till/catalog/product-queries';
 import { useOneAtATime } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { notifyError } from '@/stores/feedback';
-import { useKeystrokes } from './useKeystrokes';
+import { useKeystrokes, useScannersTab } from './useKeystrokes';
 
 interface GuardedField {
   value: string;
@@ -38,7 +38,7 @@ export function useScanGuard({ value, onChangeText, onSubmit, onScan, isSuspect 
   return {
     onChangeText: type,
     onSubmitEditing: () => void end(onSubmit).catch(notifyError),
-    ...keys.onScannersTab(() => void end().catch(notifyError)),
+    ...useScannersTab(keys, () => void end().catch(notifyError)),
     submitBehavior: 'submit',
     blurOnSubmit: false,
   } as const;

@@ -3,7 +3,7 @@ import { asciiNumerals } from '@point-sale/core/money/numerals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeystrokes } from '@/components/scanner/useKeystrokes';
+import { useKeystrokes, useScannersTab } from '@/components/scanner/useKeystrokes';
 import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
@@ -53,6 +53,7 @@ export function PinPad({ label, submitLabel, onSubmit, onScan }: PinPadProps) {
     setPin('');
     onScan(code);
   }
+  const scannersTab = useScannersTab(keystrokes, enter);
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
@@ -87,7 +88,7 @@ export function PinPad({ label, submitLabel, onSubmit, onScan }: PinPadProps) {
         value={pin}
         onChangeText={typeOnKeyboard}
         onSubmitEditing={enter}
-        {...(onScan && keystrokes.onScannersTab(enter))}
+        {...(onScan && scannersTab)}
         autoFocus
         secureTextEntry
         autoComplete="off"
