@@ -2,7 +2,7 @@ import { saveProduct } from '@point-sale/till/catalog/products';
 import { createRate } from '@point-sale/till/tax/rates';
 import { expect, test } from './support/fixtures';
 import { pay, receipt, saleRows, scan } from './support/selling';
-import { button, field, openTill, text } from './support/steps';
+import { button, field, openTill, text, visit } from './support/steps';
 
 test('a buyer gets a tax invoice at the sale, is remembered for a later one, and gets a credit note', async ({
   page,
@@ -34,9 +34,8 @@ test('a buyer gets a tax invoice at the sale, is remembered for a later one, and
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
   await pay(page);
-  await button(page, 'New sale').click();
 
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await visit(page, '/sales');
   await saleRows(page).first().click();
   await button(page, 'Tax invoice').click();
   await button(page, 'Quayside Café, GB 123').click();
@@ -47,5 +46,5 @@ test('a buyer gets a tax invoice at the sale, is remembered for a later one, and
   await button(page, 'Refund').click();
   await field(page, 'Quantity of Mug').fill('1');
   await button(page, /^Refund \D*\d[\d.,]*$/).click();
-  await expect(receipt(page)).toContainText(/Credit noteFor tax invoice\S+A0002.*Quayside Café/);
+  await expect(receipt(page)).toContainText(/Credit noteFor tax invoice\S+B0002.*Quayside Café/);
 });

@@ -150,6 +150,7 @@ test("a product's new category, and deleting one that holds archived products, s
   await button(page, /^Winter/).click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('group', { name: 'Sledge, Archived, Now $60.00, After $50.00' })).toBeVisible();
+  await expect(text(page, /^1 archived product would be restored at another tax/)).toBeVisible();
   await button(page, 'Delete it').click();
   await expect(button(page, /^Winter/)).toHaveCount(0);
 });

@@ -2,6 +2,7 @@ import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { rateLabel } from '@point-sale/till/receipts/wording';
 import { previewPrices, type PricePreview } from '@point-sale/till/tax/price-preview';
 import type { Proposal } from '@point-sale/till/tax/proposal';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureTable } from '@/components/reports/FigureTable';
 import { Text } from '@/components/ui/Text';
@@ -20,9 +21,9 @@ interface Asking {
 
 /** Call its result before saving anything that could change a product's tax. It resolves to whether to go ahead. */
 export function usePricePreview() {
+  const { t } = useTranslation();
   const wording = useWording();
-  const { t, formats } = wording;
-  const { operator, day: today } = useShop();
+  const { operator, formats, day: today } = useShop();
   const { reach } = useRateText();
   const nameOf = (rate: AppliedRate | null) => (rate ? rateLabel(rate, wording) : t('No tax'));
 

@@ -16,6 +16,7 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAction } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
 import { notify } from '@/stores/feedback';
@@ -23,6 +24,7 @@ import { notify } from '@/stores/feedback';
 export default function AssignRate() {
   const { t } = useTranslation();
   const { operator } = useShop();
+  const { isFlat } = useLayout();
   const text = useRateText();
   const [filter, setFilter] = useState<ProductFilter>({});
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
@@ -81,6 +83,7 @@ export default function AssignRate() {
           )}
           <View className="gap-3 md:flex-row md:items-end">
             <RateSelect
+              hideLabel={isFlat}
               className="md:flex-1"
               label={t('Tax rate')}
               noneLabel={t('Use the default')}
