@@ -2,7 +2,7 @@ import { saveStoreSettings } from '@point-sale/till/business/stores';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { expect, test } from './support/fixtures';
-import { pay, receipt, refundNewestSale, scan } from './support/selling';
+import { pay, receipt, refundNewestSale, scan, searchBox } from './support/selling';
 import { button, field, openTill, text, unlock, visit } from './support/steps';
 import { addCashier, addOats, addSalesTax, addTea, cashier } from './support/stocked-shop';
 
@@ -16,15 +16,14 @@ for (const [device, size] of Object.entries(sizes)) {
     const { owner } = shop;
     const sheet = page.getByRole('dialog');
     async function sell(entry, payment) {
+      await expect(searchBox(page)).toBeFocused();
       await scan(page, entry);
       if (device === 'phone') await button(page, /^View cart/).click();
       await pay(page, payment);
       await button(page, 'New sale').click();
     }
     async function openFromMenu(screen) {
-      await button(page, 'Menu')
-        .or(page.getByRole('tab', { name: 'Menu' }))
-        .click();
+      await button(page, 'Menu').or(page.getByRole('tab', { name: 'Menu' })).click();
       await button(page, screen).click();
     }
     await addSalesTax(shop);
@@ -64,6 +63,7 @@ for (const [device, size] of Object.entries(sizes)) {
       await expect(sheet).toContainText('Rolled oats');
       await expect(field(page, 'Quantity counted')).toBeFocused();
       await button(sheet, 'Close').click();
+      await expect(searchBox(page)).toBeFocused();
       for (const entry of [`44*${OATS}`, OATS]) await scan(page, entry);
       await expect(button(page, 'Rolled oats, OAT, 45')).toBeVisible();
 
