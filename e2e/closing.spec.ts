@@ -23,7 +23,9 @@ for (const [device, size] of Object.entries(sizes)) {
       await button(page, 'New sale').click();
     }
     async function openFromMenu(screen) {
-      await button(page, 'Menu').or(page.getByRole('tab', { name: 'Menu' })).click();
+      await button(page, 'Menu')
+        .or(page.getByRole('tab', { name: 'Menu' }))
+        .click();
       await button(page, screen).click();
     }
     await addSalesTax(shop);
@@ -65,7 +67,7 @@ for (const [device, size] of Object.entries(sizes)) {
       await button(sheet, 'Close').click();
       await expect(searchBox(page)).toBeFocused();
       for (const entry of [`44*${OATS}`, OATS]) await scan(page, entry);
-      await expect(button(page, 'Rolled oats, OAT, 45')).toBeVisible();
+      await expect(button(page, 'Rolled oats, OAT, 45, Last scanned')).toBeVisible();
 
       await visit(page, '/sales');
       await refundNewestSale(page, { 'Rolled oats': 1 });

@@ -3,7 +3,6 @@ import { daySummary, differenceName, type ClosedDrawer } from '@point-sale/till/
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CloseDrawer } from '@/components/drawer/CloseDrawer';
 import { OpenDrawerView } from '@/components/drawer/OpenDrawerView';
 import { ReceiptActions } from '@/components/receipt/ReceiptActions';
 import { ReceiptPreview } from '@/components/receipt/ReceiptPreview';
@@ -49,7 +48,6 @@ export default function DaySummary() {
       title={stillOpen ? t('Tablet {{letters}}', { letters: stillOpen.opening.letters }) : t('Day’s summary')}
       back="/drawer"
       width="list"
-      footer={stillOpen && <CloseDrawer drawer={stillOpen} />}
     >
       <Loaded query={query}>
         {(drawer) =>

@@ -1,7 +1,6 @@
 import { readDrawer } from '@point-sale/till/drawer/drawers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CloseDrawer } from '@/components/drawer/CloseDrawer';
 import { OpenDrawerSheet } from '@/components/drawer/OpenDrawerSheet';
 import { OpenDrawerView } from '@/components/drawer/OpenDrawerView';
 import { OtherDrawers } from '@/components/drawer/OtherDrawers';
@@ -18,7 +17,7 @@ export default function CashDrawer() {
   const query = useTillQuery(readDrawer, drawer?.id ?? '');
   const open = (drawer && query.data?.id === drawer.id && query.data) || undefined;
   const [opening, setOpening] = useState(false);
-  const opener = settings.usesDrawer && !drawer && (
+  const opener = settings.usesDrawer && (
     <Button large label={t('Open drawer')} onPress={() => setOpening(true)} />
   );
   return (
@@ -26,7 +25,6 @@ export default function CashDrawer() {
       title={t('Cash drawer')}
       subtitle={t('Tablet {{letters}}', { letters: operator.till.session.letters })}
       back="/menu"
-      footer={open ? <CloseDrawer drawer={open} /> : opener}
     >
       {drawer ? (
         <Loaded query={{ ...query, data: open }}>{(found) => <OpenDrawerView drawer={found} />}</Loaded>
@@ -39,7 +37,9 @@ export default function CashDrawer() {
               ? t('Open it with its float before the first sale.')
               : t('A manager can turn the drawer on in Settings, under Till & receipts.')
           }
-        />
+        >
+          {opener}
+        </EmptyState>
       )}
       <OtherDrawers />
       {opening && <OpenDrawerSheet onClose={() => setOpening(false)} />}

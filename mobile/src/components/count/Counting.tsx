@@ -99,12 +99,13 @@ export function Counting({ progress: { sheet, counted, left } }: { progress: Cou
     entryField.current?.clear();
     setAsked({ row, next: place < 0 ? undefined : queue[place + 1] });
   }
-  const rowOf = (row: SheetRow, selected = false) => (
+  const rowOf = (row: SheetRow, isLatest = false) => (
     <Row
       title={row.name}
       subtitle={row.sku}
       figure={row.line ? withUnit(row.line.counted, row.unit) : undefined}
-      selected={selected}
+      caption={isLatest ? t('Last scanned') : undefined}
+      selected={isLatest}
       onPress={() => ask(row)}
     />
   );

@@ -8,9 +8,11 @@ import { Row } from '@/components/ui/Row';
 import { useShop } from '@/hooks/useShop';
 import { useWording } from '@/hooks/useWording';
 import { formatDateTime, formatTime } from '@/lib/dates';
+import { CloseDrawer } from './CloseDrawer';
 import { MoveCashSheet } from './MoveCashSheet';
 
-export function OpenDrawerView({ drawer: { opening, movements, isHere } }: { drawer: Drawer }) {
+export function OpenDrawerView({ drawer }: { drawer: Drawer }) {
+  const { opening, movements, isHere } = drawer;
   const { t, formats } = useWording();
   const { timeZone } = useShop().store;
   const [way, setWay] = useState<'in' | 'out' | null>(null);
@@ -28,6 +30,7 @@ export function OpenDrawerView({ drawer: { opening, movements, isHere } }: { dra
           <Button {...look} icon="minus" label={t('Cash out')} onPress={() => setWay('out')} />
         </View>
       )}
+      <CloseDrawer drawer={drawer} />
       {movements.length > 0 && (
         <View>
           {movements.map((movement) => (
