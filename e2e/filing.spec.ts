@@ -5,6 +5,7 @@ import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { syncOnce } from '@point-sale/till/sync/engine';
 import { ringUp } from '../tools/harness/selling';
+import { backdate } from '../tools/harness/shop';
 import { exportWorkbook } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { button, field, openTill, text } from './support/steps';
@@ -50,14 +51,14 @@ const shops = [
 
 /** Two quarters of trade on the shop's other tablet, which is left holding a sale of each. */
 async function trade({ owner }) {
-  const { device, newId } = owner.till;
+  const { newId } = owner.till;
   await syncOnce(owner.till);
   const productId = await saveProduct(owner, { name: 'Mug', sku: 'MUG', salePrice: 12000 });
   const vendorId = await saveVendor(owner, { name: 'Pottery' });
   async function on(day, work = () => ringUp(owner, [{ productId }])) {
-    device.now = () => Date.parse(`${day}T12:00:00Z`);
+    backdate(owner, () => Date.parse(`${day}T12:00:00Z`));
     await work();
-    device.now = Date.now;
+    backdate(owner, Date.now);
   }
   const lines = [{ productId, packs: 2000, packSize: 1000, packCost: 50_0000 }];
   await on(first.from, () => receiveDelivery(owner, { id: newId(), vendorId, lines }));
