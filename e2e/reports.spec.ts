@@ -3,6 +3,7 @@ import { syncOnce } from '@point-sale/till/sync/engine';
 import { createRate } from '@point-sale/till/tax/rates';
 import { DAY_LENGTH, utcDay } from '@point-sale/core/time/days';
 import { ringUp } from '../tools/harness/selling';
+import { backdate } from '../tools/harness/shop';
 import { expect, test } from './support/fixtures';
 import { exportWorkbook } from './support/exports';
 import { button, choose, field, openTill, text } from './support/steps';
@@ -11,11 +12,9 @@ const tea = { name: 'Green tea', sku: 'TEA', salePrice: 1250, unitCost: 50000 };
 const vat = { name: 'VAT', kind: 'standard', inclusive: true, parts: [{ name: 'VAT', pct: 200000 }] };
 
 async function daysAgo({ owner }, days, work) {
-  const { device } = owner.till;
-  const { now } = device;
-  device.now = () => now() - days * DAY_LENGTH;
+  backdate(owner, () => Date.now() - days * DAY_LENGTH);
   await work();
-  device.now = now;
+  backdate(owner, Date.now);
 }
 
 test('acceptance 9: the sales log of the last 7 days is an .xlsx with one row per sale line', async ({
