@@ -101,13 +101,16 @@ export default function AssignRate() {
       }
     >
       <View className="flex-1 gap-3 px-4 pt-4 md:px-6">
-        <SearchInput
-          label={t('Search products')}
-          value={filter.text ?? ''}
-          onChangeText={(typed) => narrow({ text: typed })}
-        />
-        <View>
-          <ProductFilters filter={filter} onChange={narrow} />
+        <View className={isFlat ? 'flex-row gap-3' : 'gap-3'}>
+          <SearchInput
+            className={isFlat ? 'w-64' : ''}
+            label={t('Search products')}
+            value={filter.text ?? ''}
+            onChangeText={(typed) => narrow({ text: typed })}
+          />
+          <View className={isFlat ? 'flex-1' : ''}>
+            <ProductFilters filter={filter} onChange={narrow} />
+          </View>
         </View>
         <List
           query={products}
