@@ -46,6 +46,8 @@ function dataFrom1(kind: unknown, data: Loose): Loose {
       const lines = withEach(data.lines, { since: null, happenedAt: null, free: 0 });
       return { ...delivery, lines, invoiceNote: { number, total, freightTax } };
     }
+    case 'vendorReturn':
+      return { ...data, keepsShare: true };
     case 'vendorEntry': {
       const { tax, ...entry } = data;
       return { ...entry, ...namingNothing, rate: null, taxes: tax === 0 ? [] : [tax], clears: [] };

@@ -149,7 +149,8 @@ function priceReturns(
   const returnedUnits = lines.map(() => 0);
   const returns = made.map((one): ReturnHistory => {
     const returned = one.data.lines.map(({ line, units, before }) => {
-      return { line, units, before: Math.min(before, returnedUnits[line] ?? 0) };
+      const standing = one.data.keepsShare ? before : (returnedUnits[line] ?? 0);
+      return { line, units, before: Math.min(before, standing) };
     });
     if (isNotReversed(one))
       for (const { line, units } of returned) returnedUnits[line] = (returnedUnits[line] ?? 0) + units;

@@ -215,6 +215,8 @@ export const vendorReturn = z.object({
   reason: field.note,
   lines: field.documentLines(returnedUnits.extend(movedGoods)),
   total: field.amount,
+  /** Its lines keep their `before` even if an earlier return is reversed. */
+  keepsShare: z.literal(true).optional(),
 });
 
 export type VendorReturn = z.infer<typeof vendorReturn>;
