@@ -1,5 +1,5 @@
-import { spread, sum, sumBy } from '../money/arithmetic';
-import { ratePct, taxLine } from '../tax/line-tax';
+import { sum, sumBy } from '../money/arithmetic';
+import { amongParts, ratePct, taxLine } from '../tax/line-tax';
 import { taxIdOf } from '../tax/names';
 import type { AppliedRate, TaxPart } from '../tax/schemas';
 import type { Expense, TypedTaxes } from './schemas';
@@ -13,12 +13,6 @@ export const taxesPaid = (amount: number, rate: AppliedRate | null, typed: Typed
   taxLine(amount, rate && { ...rate, inclusive: true }).taxes.map((tax, part) => typed[part] ?? tax);
 
 export const typedTotal = (typed: TypedTaxes) => sumBy(typed, (tax) => tax ?? 0);
-
-const amongParts = (tax: number, { parts }: AppliedRate) =>
-  spread(
-    tax,
-    parts.map(({ pct }) => pct),
-  );
 
 /** An expense's tax for each part of its rate. With no rate that could hold it, it stays whole. */
 export function splitExpenseTax({ amount, tax, rate, typedTaxes }: Taxed) {

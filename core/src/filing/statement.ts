@@ -8,8 +8,6 @@ export function restateAsFiled({ classes }: FiledFigures, otherwise: Restate = (
   return (classKey) => asFiled.get(classKey) ?? otherwise(classKey);
 }
 
-export type ReturnStatement = ReturnType<typeof statementOf>;
-
 /** A return's figures, adjustments included, and the adjustments on their own if it has any. */
 export function statementOf(figures: FiledFigures) {
   const named = (entries: TaxEntry[]) => addEntries(restated(entries, restateAsFiled(figures)));

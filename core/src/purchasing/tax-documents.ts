@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
-import { spread, sumBy } from '../money/arithmetic';
-import { taxLine, withoutTax, type TaxedLine } from '../tax/line-tax';
+import { sumBy } from '../money/arithmetic';
+import { amongParts, taxLine, withoutTax, type TaxedLine } from '../tax/line-tax';
 import type { AppliedRate } from '../tax/schemas';
 import type { Day } from '../time/days';
 import {
@@ -52,14 +52,7 @@ function byRate(lines: readonly TaxedLine[], sign: number): TaxedPurchase[] {
 function stated(document: DeliveryHistory | EntryHistory, total: number): TaxedLine {
   const [tax, rate] = [statedTaxOf(document), document.assignedRate];
   if (!rate || tax === 0) return { rate: null, taxes: tax === 0 ? [] : [tax], total };
-  return {
-    rate,
-    total,
-    taxes: spread(
-      tax,
-      rate.parts.map(({ pct }) => pct),
-    ),
-  };
+  return { rate, total, taxes: amongParts(tax, rate) };
 }
 
 const unlessZero = (line: TaxedLine) => (line.total === 0 ? [] : [line]);

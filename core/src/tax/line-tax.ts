@@ -1,4 +1,4 @@
-import { HUNDRED_PERCENT, scale, sum, sumBy } from '../money/arithmetic';
+import { HUNDRED_PERCENT, scale, spread, sum, sumBy } from '../money/arithmetic';
 import type { AppliedRate } from './schemas';
 
 export const ratePct = (rate: Pick<AppliedRate, 'parts'>) => sumBy(rate.parts, (part) => part.pct);
@@ -10,6 +10,13 @@ export function taxLine(net: number, rate: AppliedRate | null): { taxes: number[
   const taxes = rate.parts.map((part) => scale(net, part.pct, divisor));
   return { taxes, total: rate.inclusive ? net : net + sum(taxes) };
 }
+
+/** Divides a tax that was given as one sum. */
+export const amongParts = (tax: number, { parts }: AppliedRate) =>
+  spread(
+    tax,
+    parts.map(({ pct }) => pct),
+  );
 
 export interface TaxedLine {
   rate: AppliedRate | null;

@@ -3,13 +3,13 @@ import { amount as amountField, parseOrRefuse } from '@point-sale/core/fields';
 import { targetMissing } from '@point-sale/core/log/check-kit';
 import { postingOf } from '@point-sale/core/log/kinds';
 import { purchaseSubject } from '@point-sale/core/log/subjects';
-import { spread, sum, sumBy } from '@point-sale/core/money/arithmetic';
+import { sum, sumBy } from '@point-sale/core/money/arithmetic';
 import { isNotReversed, readDocuments, type InvoiceHistory } from '@point-sale/core/purchasing/documents';
 import { deliveryIdsOf } from '@point-sale/core/purchasing/invoice-pricing';
 import { taxableAmount } from '@point-sale/core/purchasing/pricing';
 import { statesTax, type VendorEntry } from '@point-sale/core/purchasing/schemas';
 import { Refusal } from '@point-sale/core/refusal';
-import { ratePct, taxLine } from '@point-sale/core/tax/line-tax';
+import { amongParts, ratePct, taxLine } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { together } from '@point-sale/core/log/by-subject';
 import type { Database } from '../database/tables';
@@ -121,11 +121,7 @@ function taxesIn(taxable: number, rate: AppliedRate | null, printed: number | nu
   if (printed === null || printed === Math.abs(sum(computed))) return computed;
   if (!rate || ratePct(rate) === 0)
     throw new Refusal('invalid', 'Choose the rate that this tax is at.').at('rateId');
-  const shares = spread(
-    printed,
-    rate.parts.map(({ pct }) => pct),
-  );
-  return shares.map((share) => (taxable < 0 ? 0 - share : share));
+  return amongParts(printed, rate).map((share) => (taxable < 0 ? 0 - share : share));
 }
 
 async function draftEntry(context: QueryContext, input: VendorEntryInput) {

@@ -112,8 +112,6 @@ export async function previewInvoice(
 }
 previewInvoice.reads = topics('stock', 'purchasing');
 
-export type InvoiceSummary = Awaited<ReturnType<typeof listInvoices>>[number];
-
 /** The store's standing invoices, newest first. `text` matches a number or a vendor. */
 export async function listInvoices(
   operator: Operator,

@@ -54,8 +54,6 @@ export async function listCostHistory(
 }
 listCostHistory.reads = topics('purchasing');
 
-export type VendorProduct = Awaited<ReturnType<typeof listVendorProducts>>[number];
-
 /** What a vendor sells this store, by name. `text` matches a product or the vendor's code for it. */
 export async function listVendorProducts(
   operator: Operator,
