@@ -85,7 +85,9 @@ async function createProducts(
 /** A new business on the server, with the owner signed in on two tablets that both hold the story's set-up. */
 export async function setUp(url: string, story: Story, now: () => number): Promise<Stage> {
   const { currency, timeZone, termsDays, vendorTax } = story;
-  const { owner, addTablet } = await openShop(url, { currency, timeZone }, nodeDevice({ now }));
+  // Steps never overlap, so nothing needs a turn of the event loop between statements.
+  const tablet = () => nodeDevice({ now, instant: true });
+  const { owner, addTablet } = await openShop(url, { currency, timeZone }, tablet());
   const formats = numberFormats(currency, 'en-US');
   const rate = await createRates(owner, story, formats);
   const product = await createProducts(owner, story, formats, rate);
@@ -97,5 +99,5 @@ export async function setUp(url: string, story: Story, now: () => number): Promi
     made.set(kind, ofKind);
     return ofKind;
   }
-  return { tablets: { A: owner, B: await addTablet() }, formats, vendorId, labels };
+  return { tablets: { A: owner, B: await addTablet(tablet()) }, formats, vendorId, labels };
 }
