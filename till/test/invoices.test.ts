@@ -1,4 +1,6 @@
+import { fromStored } from '@point-sale/core/log/stored';
 import { numberFormats } from '@point-sale/core/money/formats';
+import { ledgerEntries } from '@point-sale/core/purchasing/ledger';
 import { describe, expect, test } from 'vitest';
 import { nodeDevice } from '../../tools/harness/node-device';
 import { signInTablet, syncAll } from '../../tools/harness/shop';
@@ -10,6 +12,7 @@ import { listAwaitingCredit, listAwaitingInvoice } from '../src/purchasing/await
 import { listBills, payBills, paymentsFor, readSettlements } from '../src/purchasing/bills';
 import { previewInvoice, viewInvoice } from '../src/purchasing/invoice-queries';
 import { listOrders, viewPurchase } from '../src/purchasing/order-queries';
+import { readChangesAround } from '../src/purchasing/purchases';
 import { receiveDelivery } from '../src/purchasing/receiving';
 import { remittanceDocument } from '../src/purchasing/remittance';
 import { readStatement } from '../src/purchasing/statement';
@@ -50,6 +53,19 @@ async function newBuyer() {
 }
 
 describe('an invoice', () => {
+  test('that is paid now is paid today, less what was paid for its deliveries', async () => {
+    const { owner, clock, vendorId, deliver, invoice, balance } = await newBuyer();
+    await deliver();
+    const deliveryIds = [await deliver({ paidBy: 'cash' }), await deliver()];
+    clock.now = Date.parse('2027-03-20T10:00:00Z');
+    await invoice(deliveryIds, { day: '2027-03-02', freight: 100, paidBy: 'card' });
+
+    const { lines } = await readStatement(owner, vendorId);
+    expect(lines.at(-1)).toMatchObject({ type: 'payment', day: '2027-03-20', amount: -3100 });
+    await invoice([await deliver({ paidBy: 'cash' })], { number: 'HA-2', paidBy: 'cash' });
+    expect(await balance()).toBe(3000);
+  });
+
   test('that shares a delivery with another tablet’s is refused whole', async () => {
     const { owner, addTablet, deliver, invoice, balance } = await newBuyer();
     const [first, second] = [await deliver(), await deliver()];
@@ -142,6 +158,21 @@ describe('an invoice', () => {
     for (const { details } of fixes)
       expect((await previewInvoice(owner, { ...typed, ...details })).invoice.remainder).toBe(0);
   });
+});
+
+test('a return moves up when an earlier one is reversed, unless release 0.1.0 made it', async () => {
+  const { owner, clock, line, order, receive, sendBack } = await newBuyer();
+  const orderId = await order({ lines: [{ ...line, packSize: 3000, packCost: 10_000 }] });
+  const deliveryId = await receive(orderId, 3000);
+  const first = await sendBack(deliveryId, 1000);
+  clock.now += 60_000;
+  const second = await sendBack(deliveryId, 1000);
+  await reverseDocument(owner, { targetId: first, reason: 'Kept after all' });
+
+  const changes = await readChangesAround(owner.till.db, [deliveryId]);
+  const released = changes.map((change) => (change.id === second ? fromStored({ ...change, v: 1 }) : change));
+  const credited = (log) => ledgerEntries(log, orderId).find(({ id }) => id === second).amount;
+  expect([credited(changes), credited(released)]).toEqual([-33, -34]);
 });
 
 describe('a credit note', () => {

@@ -16,6 +16,7 @@ import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { recordPaidNow } from './entries';
 import { readLineRates } from './line-rates';
+import { readUnpaid } from './open-bills';
 import {
   readChangesAround,
   requireDocument,
@@ -58,8 +59,10 @@ export interface InvoiceInput extends InvoiceDetails {
   deliveryIds: readonly string[];
   /** The invoice that this one corrects. */
   replacesId?: string | null;
-  /** Pays it in the same step. */
+  /** Pays in the same step what payments for its deliveries have left of it. */
   paidBy?: WayToPay | null;
+  /** Today, unless it is given. */
+  paidOn?: Day;
   /** Those that were accepted to keep a margin. */
   prices?: ShelfPrices;
 }
@@ -137,7 +140,7 @@ export async function requireDeliveries(db: Database, ids: readonly string[]) {
 /** Enters an invoice, or corrects one, in its deliveries' store. Giving the same id again does nothing. */
 export const enterInvoice = (
   operator: Operator,
-  { id, deliveryIds, replacesId = null, paidBy, prices, ...details }: InvoiceInput,
+  { id, deliveryIds, replacesId = null, paidBy, paidOn, prices, ...details }: InvoiceInput,
 ) =>
   write(operator, async (writer) => {
     writer.require('purchase');
@@ -155,12 +158,17 @@ export const enterInvoice = (
     const storeId = deliveries[0]?.storeId ?? undefined;
     writer.record('invoice', { ...invoice, purchaseId: id, otherPurchaseIds, replacesId }, { id, storeId });
     await recordShelfPrices(writer, invoice, prices);
-    if (paidBy)
-      await recordPaidNow(
-        writer,
-        deliveries,
-        { day: invoice.day, amount: invoice.total, method: paidBy, reference: invoice.number },
-        storeId,
-      );
+    if (paidBy) {
+      const amount = await readUnpaid(db, {
+        id,
+        amount: invoice.total,
+        dueDay: invoice.dueDay,
+        stamp: writer.now,
+        holdsDeliveries: true,
+        names: deliveryIds,
+      });
+      const payment = { day: paidOn ?? writer.day, amount, method: paidBy, reference: invoice.number };
+      await recordPaidNow(writer, deliveries, payment, storeId);
+    }
     return id;
   });

@@ -2,7 +2,7 @@ import { groupBy } from '@point-sale/core/collections';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { LedgerEntry } from '@point-sale/core/purchasing/ledger';
 import type { Vendor } from '@point-sale/core/purchasing/schemas';
-import { settleNamed } from '@point-sale/core/purchasing/settlement';
+import { settleNamed, type AccountEntry } from '@point-sale/core/purchasing/settlement';
 import type { VendorBook } from '@point-sale/core/purchasing/vendor-book';
 import { addDays } from '@point-sale/core/time/days';
 import { sql, type Expression } from 'kysely';
@@ -54,6 +54,15 @@ const withAllTied = (ids: Iterable<string>) => sql<string>`(
     union select ledgerNames.namedId from tied join ledgerNames on ledgerNames.id = tied.id
     union select ledgerNames.id from tied join ledgerNames on ledgerNames.namedId = tied.id
   ) select id from tied)`;
+
+/** What the payments that name its deliveries will leave of an invoice that is about to replace them. */
+export async function readUnpaid(db: Database, invoice: AccountEntry): Promise<number> {
+  const tied = await readAccountEntries(db, await readVendorBook(db), 'id', withAllTied(invoice.names));
+  const others = tied.filter(({ id, type, amount }) =>
+    amount > 0 ? !invoice.names.includes(id) : type === 'payment',
+  );
+  return settleNamed([...others, invoice]).debts.find(({ entry }) => entry === invoice)?.left ?? 0;
+}
 
 async function settleByNames(
   db: Database,

@@ -1,4 +1,4 @@
-import { paymentMethods } from '@point-sale/core/sales/schemas';
+import { waysToPay } from '@point-sale/core/drawer/cash';
 import * as field from '@point-sale/core/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ const address = z.object({
   number: z.string().optional(),
   total: z.coerce.number().pipe(field.amount).optional(),
   day: field.day.optional(),
-  paidBy: z.enum(paymentMethods).optional(),
+  paidBy: z.enum(waysToPay).optional(),
 });
 
 export default function NewInvoiceScreen() {

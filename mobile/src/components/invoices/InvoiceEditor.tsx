@@ -214,7 +214,9 @@ export function InvoiceEditor({ start }: { start: Partial<InvoiceInput> & { deli
       !(await confirm({ title: t('Save it as it is?'), message, confirmLabel: t('Save anyway') }))
     )
       return;
-    await enterInvoice(operator, { ...values, ...preview.stillTyped, id, replacesId });
+    // A payment that Review handed over was made when the goods came.
+    const paidOn = paidBy ? day : undefined;
+    await enterInvoice(operator, { ...values, ...preview.stillTyped, id, replacesId, paidOn });
     if (replacesId) router.dismissTo(`/invoices/${id}`);
     else router.replace(`/invoices/${id}`);
     notify(t('Invoice saved.'));

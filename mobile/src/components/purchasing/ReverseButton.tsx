@@ -34,9 +34,10 @@ function ReverseSheet({
   const { operator, formats } = useShop();
   const isInvoice = document.kind === 'invoice';
   const { invoice, paidNow } = document.kind === 'delivery' && !differenceOnly ? document : {};
+  const paidForOthers = (paidNow?.data.settles?.length ?? 0) > 1;
   const form = useZodForm(
     schema,
-    { reason, withInvoice: !!invoice, withPayment: !!paidNow },
+    { reason, withInvoice: !!invoice, withPayment: !!paidNow && !paidForOthers },
     async (values) => {
       await reverseDocument(operator, { ...values, targetId: document.id, differenceOnly });
       onClose();
@@ -77,7 +78,11 @@ function ReverseSheet({
           form={form}
           name="withPayment"
           label={t('Reverse its payment of {{amount}} too', { amount: formats.money(paidNow.data.amount) })}
-          hint={t('Untick this if the money was really paid.')}
+          hint={
+            paidForOthers
+              ? t('It paid for other deliveries too.')
+              : t('Untick this if the money was really paid.')
+          }
         />
       )}
     </FormSheet>
