@@ -73,7 +73,7 @@ export async function readStatement(
 
   let later = 0;
   const lines = newestFirst.map(({ closing: last, ...entry }): StatementLine => {
-    const line = { ...shownTo(workplace, entry), balance: last - later };
+    const line = { ...shownTo(workplace, entry), balance: (last ?? 0) - later };
     later += entry.amount;
     return line;
   });
