@@ -121,6 +121,41 @@ test('money counts in the drawer that it crossed, also when the server refuses a
   expect(await readDrawerTotals(a, { range: { from: day, to: day } })).toMatchObject({ revenue: 0, cash: 0 });
 });
 
+test('a void shows on the summary of the drawer that handed the money back', async () => {
+  const { manager, sellTea } = await shopWithDrawers();
+  const morning = await openDrawer(manager, 0);
+  const saleId = await sellTea(manager, 2);
+  await close(manager, morning);
+  const evening = await openDrawer(manager, 5000);
+  await voidSale(manager, saleId);
+  expect(await close(manager, evening)).toMatchObject({ expected: 3000, takings: { voidCount: 1 } });
+});
+
+test('a void that the server refuses has still paid out of its drawer', async () => {
+  const { owner: a, addTablet, sellTea } = await shopWithDrawers();
+  const saleId = await sellTea(a, 2);
+  await syncAll(a);
+  const b = { ...a, till: (await addTablet()).till };
+  const drawerId = await openDrawer(b, 5000);
+  await refundOne(a, saleId);
+  await voidSale(b, saleId);
+  await syncAll(a, b);
+
+  expect((await close(b, drawerId)).expected).toBe(3000);
+  const { day } = await readWorkplace(b);
+  const totals = await readDrawerTotals(b, { range: { from: day, to: day } });
+  expect(totals).toMatchObject({ revenue: 1000, cash: -1000, refused: 2000 });
+});
+
+test('a cashier’s history reaches their own drawers, however many others came since', async () => {
+  const { cashier, manager, clock } = await shopWithDrawers();
+  const own = await openDrawer(cashier, 0);
+  await close(cashier, own);
+  clock.now += MINUTE;
+  await close(manager, await openDrawer(manager, 0));
+  expect(await listDrawers(cashier, 1)).toMatchObject([{ id: own }]);
+});
+
 test('cash on an unfinished sale counts once, in the drawer that took it', async () => {
   const { cashier, productId } = await shopWithDrawers();
   const first = await openDrawer(cashier, 1000);

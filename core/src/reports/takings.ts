@@ -44,11 +44,12 @@ export const takingsOfColleagues = ({ payments }: Sale) =>
     takenBy ? [{ cashierId: takenBy, ...noTakings, [method]: amount }] : [],
   );
 
-/** A sale's money alone, whoever took it. A void moves this between two drawers. */
+/** A sale's money alone, whoever took it. A void moves this between two drawers, and counts in the second. */
 export function moneyOfSale(sale: Sale, sign: 1 | -1): Takings {
   const { total, rounding, discountTotal, taxTotal, payments } = sale;
   const money = {
     ...noTakings,
+    voidCount: -sign,
     sold: sign * (total + rounding),
     discounts: sign * discountTotal,
     tax: sign * taxTotal,

@@ -1,18 +1,18 @@
-import { addTakings, takingsFigures, takingsOfRefund } from '@point-sale/core/reports/takings';
+import { addTakings, takingsFigures } from '@point-sale/core/reports/takings';
 import { sql } from 'kysely';
 import type { Operator } from '../operations/operator';
 import { sumOf } from '../reports/scope';
-import { readRefusedRefunds } from '../sales/refused-refunds';
+import { readRefusedPayouts } from '../sales/refused-payouts';
 
-/** With the refunds that the server refused, since their money left the drawer all the same. */
+/** With the refunds and voids that the server refused, since their money left the drawer all the same. */
 export async function takenInto(operator: Operator, drawerId: string) {
   const counting = await operator.till.db
     .selectFrom('dayTakings')
     .select(takingsFigures.map(sumOf))
     .where((row) => row.and({ storeId: operator.storeId, drawerId }))
     .execute();
-  const refused = (await readRefusedRefunds(operator)).filter(({ data }) => data.drawerId === drawerId);
-  return addTakings([...counting, ...refused.map(({ data }) => takingsOfRefund(data))]);
+  const refused = (await readRefusedPayouts(operator)).filter((payout) => payout.drawerId === drawerId);
+  return addTakings([...counting, ...refused]);
 }
 
 /** Cash follows its document, so that a mistyped expense or payment is corrected in one place. */
@@ -20,8 +20,6 @@ const standingAmount = sql<number>`case sourceKind
   when 'expense' then -coalesce((select amount from expenses where id = sourceId), 0)
   when 'vendorEntry' then amount * exists (select 1 from vendorLedger where id = sourceId and state = 'standing')
   else amount end`;
-
-export type CashMoved = Awaited<ReturnType<typeof movedThrough>>[number];
 
 /** Oldest first. */
 export const movedThrough = ({ till, storeId }: Operator, drawerId: string) =>

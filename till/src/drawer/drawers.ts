@@ -34,7 +34,7 @@ function viewDrawer({ till, storeId }: Operator, workplace: Workplace, changes: 
 
 export type ListedDrawer = NonNullable<ReturnType<typeof viewDrawer>>;
 
-/** Those of the store's latest drawers that the operator may see, newest first. */
+/** The store's latest drawers, newest first. A cashier gets those that they counted. */
 export async function listDrawers(operator: Operator, limit = 10): Promise<ListedDrawer[]> {
   const { db } = operator.till;
   const workplace = await requirePermission(operator, 'sell');
@@ -42,14 +42,13 @@ export async function listDrawers(operator: Operator, limit = 10): Promise<Liste
     .selectFrom('drawers')
     .select('id')
     .where('storeId', '=', operator.storeId)
+    .$if(!workplace.can('viewAllSales'), (query) => query.where('closedBy', '=', operator.userId))
     .orderBy('at', 'desc')
     .limit(limit)
     .execute();
   const subjects = rows.map(({ id }) => drawerSubject(id));
   const changes = await readSubjects(db, subjects);
-  return subjects
-    .flatMap((subject) => viewDrawer(operator, workplace, changes.get(subject)) ?? [])
-    .filter(({ isVisible }) => isVisible);
+  return subjects.flatMap((subject) => viewDrawer(operator, workplace, changes.get(subject)) ?? []);
 }
 listDrawers.reads = topics('drawer');
 

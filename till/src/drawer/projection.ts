@@ -1,11 +1,18 @@
 import type { CashMovement } from '@point-sale/core/drawer/schemas';
-import type { Change } from '@point-sale/core/log/changes';
+import { ofKind, type Change } from '@point-sale/core/log/changes';
 import type { Projection, Rows } from '../log/projection';
 
 declare module '../database/tables' {
   interface DerivedTables {
     /** For lists. What a drawer took is in `dayTakings`, and one that is open is also in `records`. */
-    drawers: { storeId: string; at: number; id: string; tabletId: string; float: number };
+    drawers: {
+      storeId: string;
+      at: number;
+      id: string;
+      tabletId: string;
+      float: number;
+      closedBy: string | null;
+    };
     cashMovements: {
       storeId: string;
       drawerId: string;
@@ -20,11 +27,14 @@ declare module '../database/tables' {
   }
 }
 
-function rowsOf(change: Change): Rows[] {
+function rowsOf(change: Change, subject: readonly Change[]): Rows[] {
   if (change.kind !== 'drawerOpening' && change.kind !== 'cashMovement') return [];
   const place = { storeId: change.storeId ?? '', at: change.at, id: change.id };
-  if (change.kind === 'drawerOpening')
-    return [{ drawers: [{ ...place, tabletId: change.data.tabletId, float: change.data.float }] }];
+  if (change.kind === 'drawerOpening') {
+    const { tabletId, float } = change.data;
+    const closedBy = ofKind(subject, 'drawerClosing')[0]?.actorId ?? null;
+    return [{ drawers: [{ ...place, tabletId, float, closedBy }] }];
+  }
   const { source, ...movement } = change.data;
   const paidFor = { sourceKind: source?.kind ?? null, sourceId: source?.id ?? null };
   return [{ cashMovements: [{ ...place, ...movement, ...paidFor, userId: change.actorId }] }];
@@ -39,6 +49,7 @@ export const drawerProjection: Projection = {
       create: [
         `create table drawers (
           storeId text not null, at integer not null, id text not null, tabletId text not null, float integer not null,
+          closedBy text,
           primary key (storeId, at, id)
         ) without rowid`,
       ],
@@ -62,5 +73,5 @@ export const drawerProjection: Projection = {
       ],
     },
   },
-  rowsOf: (changes) => changes.flatMap(rowsOf),
+  rowsOf: (changes) => changes.flatMap((change) => rowsOf(change, changes)),
 };

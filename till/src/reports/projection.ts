@@ -72,9 +72,7 @@ function saleRows(changes: readonly Change[]): Rows[] {
   return [
     { dayTakings: takingsRows(history) },
     voided ? {} : lineRows(storeId, sale),
-    ...refunds.map((refund) => ({
-      ...lineRows(storeId, refund),
-    })),
+    ...refunds.map((refund) => lineRows(storeId, refund)),
     sale.data.exemption === null ? {} : { exemptReceipts: [sale, ...refunds].map(({ id }) => ({ id })) },
   ];
 }

@@ -1,10 +1,17 @@
-import { noTakings, performanceOf, takingsFigures, type Performance } from '@point-sale/core/reports/takings';
-import { amountPaid } from '@point-sale/core/sales/settlement';
+import { sumBy } from '@point-sale/core/money/arithmetic';
+import {
+  addTakings,
+  noTakings,
+  performanceOf,
+  takingsFigures,
+  type Performance,
+} from '@point-sale/core/reports/takings';
+import { paymentMethods } from '@point-sale/core/sales/schemas';
 import type { DayRange } from '@point-sale/core/time/days';
 import type { Database } from '../database/tables';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
-import { readRefusedRefunds } from '../sales/refused-refunds';
+import { readRefusedPayouts } from '../sales/refused-payouts';
 import { requireRange, sumOf, within, type Covered } from './scope';
 
 export const selectTakings = (db: Database, covered: Covered) =>
@@ -14,7 +21,7 @@ export const sumTakings = async (db: Database, covered: Covered) =>
   (await selectTakings(db, covered).executeTakeFirst()) ?? noTakings;
 
 export type DrawerTotals = Omit<Performance, 'cost' | 'grossProfit' | 'margin'> & {
-  /** Paid out by refunds that the server refused. It is taken off each method, and is in no other figure. */
+  /** Paid out by refunds and voids that the server refused. It is taken off each method, and is in no other figure. */
   refused: number;
 };
 
@@ -28,11 +35,10 @@ export async function readDrawerTotals(
   const only = can('viewAllSales') ? cashierId : operator.userId;
   const all = selectTakings(operator.till.db, { storeIds: [operator.storeId], range });
   const takings = await (only ? all.where('cashierId', '=', only) : all).executeTakeFirstOrThrow();
-  const refusedRefunds = await readRefusedRefunds(operator, { range, cashierId: only });
-  const paidOut = refusedRefunds.flatMap(({ data }) => data.payments);
-  for (const { method, amount } of paidOut) takings[method] -= amount;
+  const refused = addTakings(await readRefusedPayouts(operator, { range, cashierId: only }));
+  for (const method of paymentMethods) takings[method] += refused[method];
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
   const { cost, grossProfit, margin, ...totals } = performanceOf(takings);
-  return { ...totals, refused: amountPaid(paidOut) };
+  return { ...totals, refused: 0 - sumBy(paymentMethods, (method) => refused[method]) };
 }
 readDrawerTotals.reads = topics('sales', 'changes');

@@ -15,8 +15,8 @@ import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { daysWithMovements } from '../stock/levels';
 import { listedRefund } from './projection';
-import { readRefusedRefunds } from './refused-refunds';
-import { byNumberOrAmount, productsNamed, type ReceiptSearch } from './search';
+import { readRefusedRefunds } from './refused-payouts';
+import { byNumberOrAmount, productsNamed, unknownCodesNamed, type ReceiptSearch } from './search';
 
 export interface SaleFilter {
   range?: DayRange;
@@ -35,6 +35,7 @@ async function narrow(operator: Operator, { limit = 50, ...filter }: SaleFilter)
     limit,
     cashierId,
     productIds: filter.search ? await productsNamed(operator, filter.search) : [],
+    unknownCodes: filter.search ? await unknownCodesNamed(operator, filter.search) : [],
   };
 }
 
@@ -53,7 +54,7 @@ const daysAroundMovement = sql.join(
 async function listRows<Table extends 'sales' | 'refunds'>(
   { till, storeId }: Operator,
   table: Table,
-  { range, cashierId, method, search, productIds, limit }: Awaited<ReturnType<typeof narrow>>,
+  { range, cashierId, method, search, productIds, unknownCodes, limit }: Awaited<ReturnType<typeof narrow>>,
 ) {
   const listed = sql`${sql.table(table)} as listed`;
   const conditions = sql.join(
@@ -81,6 +82,12 @@ async function listRows<Table extends 'sales' | 'refunds'>(
         and at = stamp - ahead and ${sql.ref(table === 'sales' ? 'id' : 'saleId')} = refId
       order by epochDay desc, stamp desc`);
   }
+  if (unknownCodes.length > 0 && table === 'sales') {
+    queries.push(sql`
+      select * from ${listed} where ${conditions} and (day, at, id) in (
+        select day, at, saleId from unknownCodes where code in ${anyOf(unknownCodes)})
+      order by day desc, at desc`);
+  }
   const found: (DerivedTables[Table] & { syncState: SyncState })[] = [];
   for (const query of queries) {
     // A sale is synced only once its refunds and its void are. The states sort from failed to synced.
@@ -95,7 +102,7 @@ async function listRows<Table extends 'sales' | 'refunds'>(
 /** Newest first. */
 export const listSales = async (operator: Operator, filter: SaleFilter = {}) =>
   (await listRows(operator, 'sales', await narrow(operator, filter))).map(withMethods);
-listSales.reads = topics('sales', 'changes');
+listSales.reads = topics('sales', 'changes', 'catalog');
 
 export type SaleSummary = Awaited<ReturnType<typeof listSales>>[number];
 

@@ -1,4 +1,5 @@
-import { isPartOfName } from '@point-sale/core/sales/entry';
+import { barcodeKey } from '@point-sale/core/catalog/barcodes';
+import { isPartOfName, mayBeBarcode } from '@point-sale/core/sales/entry';
 import { sql, type RawBuilder } from 'kysely';
 import { findByCode, listProducts } from '../catalog/product-queries';
 import type { Operator } from '../operations/operator';
@@ -41,4 +42,17 @@ export async function productsNamed(operator: Operator, { text }: ReceiptSearch)
     ids.push(...(coded ? [coded] : named.filter(({ name }) => isPartOfName(text, name))).map(({ id }) => id));
   }
   return ids;
+}
+
+/** The forms in which this barcode was sold with no product. */
+export async function unknownCodesNamed({ till, storeId }: Operator, { text }: ReceiptSearch) {
+  if (!mayBeBarcode(text) || WHOLE_NUMBER.test(text.toUpperCase())) return [];
+  const key = barcodeKey(text);
+  const sold = await till.db
+    .selectFrom('unknownCodes')
+    .select('code')
+    .distinct()
+    .where('storeId', '=', storeId)
+    .execute();
+  return sold.map(({ code }) => code).filter((code) => barcodeKey(code) === key);
 }
