@@ -1,3 +1,4 @@
+import { numberFormats } from '@point-sale/core/money/formats';
 import { missingApproval } from '@point-sale/core/sales/approval';
 import { addToCart, repriceCart } from '@point-sale/core/sales/cart';
 import { holdCart, recallCart } from '@point-sale/core/sales/holding';
@@ -10,9 +11,9 @@ import { syncAll } from '../../tools/harness/shop';
 import { saveStoreSettings } from '../src/business/stores';
 import { saveCategory } from '../src/catalog/categories';
 import { saveProduct } from '../src/catalog/products';
-import { readSaleDetail } from '../src/sales/history';
-import { identify } from '../src/sales/lookup';
-import { cartItemOf, readOffers, unknownItem } from '../src/sales/offers';
+import { listReceipts, readSaleDetail } from '../src/sales/history';
+import { identify, readEntry } from '../src/sales/lookup';
+import { cartItemOf, pickProduct, readOffers, unknownItem } from '../src/sales/offers';
 import { loadCart, loadCarts, newCart, saveCarts, storedCart } from '../src/sales/open-cart';
 import { sell } from '../src/sales/sell';
 import { refundSale } from '../src/sales/undo';
@@ -54,6 +55,21 @@ test('a scale’s label adds its weight, or is charged exactly its price', async
   expect(await lineFor('2100427003757')).toMatchObject({ qty: 94, total: 375 });
 });
 
+test('a label that holds no price leaves it to be asked, and no label takes a typed quantity', async () => {
+  const { owner, cashier } = await staffedShop();
+  const fish = { name: 'Fish', sku: 'FISH', barcode: '2100427000008', unit: 'kg', fractional: true };
+  await saveProduct(owner, { ...fish, salePrice: 0, asksPrice: true });
+  async function scan(entry) {
+    const { products, qty, label } = await readEntry(cashier, entry, numberFormats('USD', 'en'));
+    return pickProduct(products[0], qty, label);
+  }
+  await saveStoreSettings(owner, { scaleLabels: 'weight' });
+  expect(await scan('2100427003757')).toMatchObject({ qty: 375, asksPrice: true });
+  await expect(scan('3*2100427003757')).rejects.toMatchObject({ code: 'labelled' });
+  await saveStoreSettings(owner, { scaleLabels: 'price' });
+  expect(await scan('2100427003757')).toMatchObject({ item: { unitPrice: 375 }, asksPrice: false });
+});
+
 test('an unknown barcode sells at its category’s tax, and is listed for managers until it is a product', async () => {
   const { owner, manager, cashier } = await staffedShop();
   const categoryId = await saveCategory(owner, {
@@ -74,6 +90,9 @@ test('an unknown barcode sells at its category’s tax, and is listed for manage
   ]);
   await saveProduct(manager, { name: 'Fudge', sku: 'F', barcode: goods.code, salePrice: 200 });
   expect(await listUnknownCodes(manager)).toEqual([]);
+  const search = { text: `]E4${goods.code}`, amount: null };
+  expect(await listReceipts(manager, { search })).toMatchObject([{ id: cart.id }]);
+  expect(await listReceipts(manager, { search, cashierId: manager.userId })).toEqual([]);
 
   await saveStoreSettings(manager, { sellsUnknownCodes: false });
   await expect(unknownItem(cashier, goods)).rejects.toMatchObject({ code: 'forbidden' });

@@ -1,4 +1,7 @@
-import { isPartOfName } from '@point-sale/core/sales/entry';
+import { parseOrRefuse, positiveQuantity } from '@point-sale/core/fields';
+import type { NumberFormats } from '@point-sale/core/money/formats';
+import { Refusal } from '@point-sale/core/refusal';
+import { isPartOfName, splitEntry } from '@point-sale/core/sales/entry';
 import { readScaleLabel, type ScaleLabel } from '@point-sale/core/sales/scale-labels';
 import { findByCode, listProducts, type ProductView } from '../catalog/product-queries';
 import { readWorkplace, type Operator } from '../operations/operator';
@@ -27,4 +30,13 @@ export async function identify(operator: Operator, entry: string): Promise<Ident
     (label && (await findByCode(operator, label.barcode))) ??
     (await findByCode(operator, label?.barcode ?? entry, true));
   return { products: product ? [product] : [], label: label?.value ? label : null };
+}
+
+/** The same for an entry that may start with a quantity, as `3*milk` does. */
+export async function readEntry(operator: Operator, entry: string, formats: NumberFormats) {
+  const { qtyText, code } = splitEntry(entry);
+  const qty = qtyText ? parseOrRefuse(positiveQuantity, formats.parse('quantity', qtyText)) : undefined;
+  const { products, label } = await identify(operator, code);
+  if (label && qty) throw new Refusal('labelled', 'The label sets the quantity. Scan each pack.');
+  return { code, qty, products, label };
 }

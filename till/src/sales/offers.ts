@@ -2,6 +2,7 @@ import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
 import { productsOfLines } from '@point-sale/core/log/kind';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Cart, CartItem, Offer } from '@point-sale/core/sales/cart';
+import { labelledPack, type ScaleLabel } from '@point-sale/core/sales/scale-labels';
 import { businessDay } from '@point-sale/core/time/days';
 import { readProducts, type ProductView } from '../catalog/product-queries';
 import { anyOf } from '../database/bulk';
@@ -20,6 +21,20 @@ export const cartItemOf = ({ id, name, sku, unit, salePrice, rate, fractional, a
   fractional,
   archived,
 });
+
+/** A product on its way to the cart, whose weight or price may be yet to be typed. */
+export interface Picked {
+  item: CartItem;
+  asksPrice: boolean;
+  qty?: number;
+}
+
+export function pickProduct(product: ProductView, qty?: number, label?: ScaleLabel | null): Picked {
+  const { asksPrice } = product;
+  if (!label) return { item: cartItemOf(product), asksPrice, qty };
+  const [item, packed] = labelledPack(cartItemOf(product), label);
+  return { item, asksPrice: asksPrice && label.holds === 'weight', qty: packed };
+}
 
 interface UnknownGoods {
   code: string;

@@ -1,20 +1,15 @@
 import * as field from '@point-sale/core/fields';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
+import type { Picked } from '@point-sale/till/sales/offers';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '@/components/form/Form';
 import { useShop } from '@/hooks/useShop';
 import { typedNumber, useZodForm } from '@/hooks/useZodForm';
 import { addItem } from '@/stores/cart';
-import type { ProductQuestion } from './asking';
 import { TillNumberField } from './TillNumberField';
 
-export function ProductQuestionSheet({
-  item,
-  asksPrice,
-  qty,
-  onClose,
-}: ProductQuestion & { onClose: () => void }) {
+export function ProductQuestionSheet({ item, asksPrice, qty, onClose }: Picked & { onClose: () => void }) {
   const { t } = useTranslation();
   const { formats } = useShop();
   const asksQty = !!item.fractional && qty === undefined;

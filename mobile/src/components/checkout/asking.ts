@@ -1,15 +1,8 @@
-import type { CartItem } from '@point-sale/core/sales/cart';
+import type { ScaleLabel } from '@point-sale/core/sales/scale-labels';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { cartItemOf } from '@point-sale/till/sales/offers';
+import { pickProduct, type Picked } from '@point-sale/till/sales/offers';
 import { create } from 'zustand';
 import { addItem } from '@/stores/cart';
-
-/** A product whose weight or price is yet to be typed. */
-export interface ProductQuestion {
-  item: CartItem;
-  asksPrice: boolean;
-  qty?: number;
-}
 
 export interface UnknownCodeQuestion {
   code: string;
@@ -23,17 +16,17 @@ export interface UnknownCodeQuestion {
 let asked = 0;
 
 /** What must be asked before goods go in the cart, in the order of their scans. */
-export const useQuestions = create<((ProductQuestion | UnknownCodeQuestion) & { id: number })[]>(() => []);
+export const useQuestions = create<((Picked | UnknownCodeQuestion) & { id: number })[]>(() => []);
 
-export const ask = (question: ProductQuestion | UnknownCodeQuestion) =>
+export const ask = (question: Picked | UnknownCodeQuestion) =>
   useQuestions.setState((waiting) => [...waiting, { ...question, id: ++asked }], true);
 
 export const closeQuestion = (id: number) =>
   useQuestions.setState((waiting) => waiting.filter((question) => question.id !== id), true);
 
 /** Every way of adding a product ends here, so that none skips its weight or price. */
-export function addProduct(product: ProductView, qty?: number): void {
-  const [item, { asksPrice, fractional }] = [cartItemOf(product), product];
-  if (asksPrice || (fractional && qty === undefined)) ask({ item, asksPrice, qty });
-  else addItem(item, qty);
+export function addProduct(product: ProductView, qty?: number, label?: ScaleLabel | null): void {
+  const picked = pickProduct(product, qty, label);
+  if (picked.asksPrice || (product.fractional && picked.qty === undefined)) ask(picked);
+  else addItem(picked.item, picked.qty);
 }

@@ -1,15 +1,12 @@
-import { parseOrRefuse, positiveQuantity, shortText } from '@point-sale/core/fields';
-import { Refusal } from '@point-sale/core/refusal';
-import { mayBeBarcode, splitEntry } from '@point-sale/core/sales/entry';
-import { labelledPack } from '@point-sale/core/sales/scale-labels';
+import { shortText } from '@point-sale/core/fields';
+import { mayBeBarcode } from '@point-sale/core/sales/entry';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
-import { identify } from '@point-sale/till/sales/lookup';
-import { cartItemOf } from '@point-sale/till/sales/offers';
+import { readEntry } from '@point-sale/till/sales/lookup';
 import { useTranslation } from 'react-i18next';
 import { beep } from '@/components/scanner/beep';
 import { useShop } from '@/hooks/useShop';
-import { addItem, useCart } from '@/stores/cart';
+import { useCart } from '@/stores/cart';
 import { notify, notifyError } from '@/stores/feedback';
 import { addProduct, ask, type UnknownCodeQuestion } from './asking';
 import { inTurn } from './in-turn';
@@ -48,12 +45,8 @@ export function useScanning() {
 
   async function take(entry: string, options: ScanOptions): Promise<'hit' | 'miss' | null> {
     const { announce, onSeveral, onLeave } = options;
-    const { qtyText, code } = splitEntry(entry);
-    const qty = qtyText ? parseOrRefuse(positiveQuantity, formats.parse('quantity', qtyText)) : undefined;
-    const {
-      products: [product, another],
-      label,
-    } = await identify(operator, code);
+    const { code, qty, products, label } = await readEntry(operator, entry, formats);
+    const [product, another] = products;
     if (another && onSeveral) {
       onSeveral();
       return null;
@@ -67,10 +60,8 @@ export function useScanning() {
       offerToRestore(product, () => scan(entry, options));
       return 'miss';
     }
-    if (label && qty) throw new Refusal('labelled', 'The label sets the quantity. Scan each pack.');
     const { cart } = useCart.getState();
-    if (label) addItem(...labelledPack(cartItemOf(product), label));
-    else addProduct(product, qty);
+    addProduct(product, qty, label);
     if (announce && cart !== useCart.getState().cart) notify(t('Added {{name}}', { name: product.name }));
     return 'hit';
   }

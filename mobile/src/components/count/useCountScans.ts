@@ -1,10 +1,8 @@
-import { parseOrRefuse, positiveQuantity } from '@point-sale/core/fields';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { Refusal } from '@point-sale/core/refusal';
-import { isPartOfName, splitEntry } from '@point-sale/core/sales/entry';
-import { labelledPack } from '@point-sale/core/sales/scale-labels';
-import { identify } from '@point-sale/till/sales/lookup';
-import { cartItemOf } from '@point-sale/till/sales/offers';
+import { isPartOfName } from '@point-sale/core/sales/entry';
+import { readEntry } from '@point-sale/till/sales/lookup';
+import { pickProduct } from '@point-sale/till/sales/offers';
 import { countOnSheet } from '@point-sale/till/stock/count-sheet';
 import { useTranslation } from 'react-i18next';
 import { inTurn } from '@/components/checkout/in-turn';
@@ -29,15 +27,14 @@ export function useCountScans({ onCounted, onAsk }: ScanHandlers) {
     entry: string,
     { announce, onSeveral }: { announce?: boolean; onSeveral?: () => void },
   ) {
-    const { qtyText, code } = splitEntry(entry);
-    const { products, label } = await identify(operator, code);
+    const { code, qty: typed, products, label } = await readEntry(operator, entry, formats);
     const [product, another] = products;
     if (another && onSeveral) return onSeveral();
     if (!product || another) throw new Refusal('notFound', 'Not found: {{code}}', { code });
 
-    const typed = qtyText ? parseOrRefuse(positiveQuantity, formats.parse('quantity', qtyText)) : null;
-    const qty = label ? labelledPack(cartItemOf(product), label)[1] : typed;
-    if (qty === null && (product.fractional || isPartOfName(code, product.name))) return onAsk(product.id);
+    const { qty } = pickProduct(product, typed, label);
+    if (qty === undefined && (product.fractional || isPartOfName(code, product.name)))
+      return onAsk(product.id);
     const line = await countOnSheet(operator, { productId: product.id, qty: qty ?? ONE_UNIT, adding: true });
     beep('hit');
     onCounted(product.id);
