@@ -17,8 +17,10 @@ import type { Round } from './round';
 const DROPS_PER_READ = 2000;
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+/** A cross join fixes SQLite's order of tables. Left to choose, it reads the whole log, even for an empty list. */
 const unrestoredChanges = (db: Database) =>
-  db.selectFrom('unrestored').innerJoin('changes', 'changes.position', 'unrestored.position');
+  db.selectFrom('unrestored').crossJoin('changes').whereRef('changes.position', '=', 'unrestored.position');
 
 export const hasUnrestored = async (db: Database) =>
   (await db.selectFrom('unrestored').selectAll().limit(1).execute()).length > 0;
