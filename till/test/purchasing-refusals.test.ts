@@ -7,6 +7,9 @@ import { saveUser } from '../src/access/users';
 import { readSubject } from '../src/log/changes';
 import { returnToVendor } from '../src/purchasing/undo';
 import { serverOf } from '../src/sync/client';
+import { countUnsynced } from '../src/sync/outbox';
+import { withdrawFailed } from '../src/syncing/failed';
+import { listUnsynced } from '../src/syncing/unsynced';
 import { withVendor } from './support/buying';
 import { realServer } from './support/server';
 
@@ -56,4 +59,25 @@ test('the server refuses what the till would have, with the reason', async () =>
   const reasons = new Map(answer.rejected.map(({ id, reason }) => [id, reason]));
   expect(attempts.map(([{ id }]) => reasons.get(id))).toEqual(attempts.map(([, reason]) => reason));
   expect(answer.accepted).toHaveLength(1);
+});
+
+test.each([0, 1])('a credit note does not wait for ever when its return %i was refused', async (refused) => {
+  const { owner, addTablet, clock, order, receive, enter, balance } = await withVendor(await newShop());
+  const deliveryIds = [await receive(await order(), 6000)];
+  clock.now += 1000;
+  deliveryIds.push(await receive(await order(), 6000));
+  await syncAll(owner);
+  const other = await addTablet();
+  const sendBack = (tablet, id, deliveryId) =>
+    returnToVendor(tablet, { id, deliveryId, lines: [{ line: 0, looseUnits: 4000 }] });
+  await sendBack(other, 'elsewhere', deliveryIds[refused]);
+  await sendBack(owner, 'first', deliveryIds[0]);
+  await sendBack(owner, 'second', deliveryIds[1]);
+  await enter('creditNote', 1900, { returnIds: ['first', 'second'] });
+  await syncAll(other, owner);
+
+  for (const { id } of await listUnsynced(owner, 'failed')) await withdrawFailed(owner, id, 'Entered twice');
+  await syncAll(owner, other);
+  expect(await countUnsynced(owner.till.db)).toEqual({ pending: 0, failed: 0 });
+  expect([await balance(), await balance(other)]).toEqual([1000, 1000]);
 });

@@ -16,10 +16,7 @@ export const checkInvoice: Check<'invoice'> = ({ id, data: invoice }, { earlier,
   const documents = readDocuments(earlier);
   const deliveryIds = deliveryIdsOf(invoice);
   const deliveries = documents.deliveries.filter((delivery) => deliveryIds.includes(delivery.id));
-  // The outbox holds an invoice back behind its last delivery only. For any other it must fail, and be listed.
-  if (!deliveries.some((delivery) => delivery.id === deliveryIds.at(-1))) throw targetMissing();
-  if (deliveries.length < deliveryIds.length)
-    throw new Refusal('deliveryMissing', 'A delivery of this invoice is not here yet.');
+  if (deliveries.length < deliveryIds.length) throw targetMissing();
 
   for (const { data, reversal, invoice: held } of deliveries) {
     const { number } = data;

@@ -4,7 +4,7 @@ import { CHARACTERS_PER_PUSH } from '@point-sale/core/sync/size';
 import { sql, type Expression } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { applyChanges, backOutChanges, hasChange } from '../log/changes';
+import { applyChanges, backOutChanges } from '../log/changes';
 import type { Till } from '../till';
 import { readPullProgress, writePullProgress } from './pull-progress';
 
@@ -29,6 +29,18 @@ const isUnsynced = sql<boolean>`state != 'synced'`;
 
 export const changesIn = (db: Database, state: 'pending' | 'failed') =>
   db.selectFrom('changes').where(isUnsynced).where('state', '=', state);
+
+/** What the server has yet to accept, or has lost since. */
+export const changesNotOnServer = (db: Database) =>
+  db
+    .selectFrom('changes')
+    .where((row) =>
+      row('state', '!=', 'synced').or(
+        'position',
+        'in',
+        row.selectFrom('unrestored').select('unrestored.position'),
+      ),
+    );
 
 /** The ids of the given changes, of those that undo or edit them, and so on. */
 export const withDependants = (ids: Expression<unknown>) => sql<string>`(
@@ -89,6 +101,11 @@ async function noteLostStores(trx: Database, accepted: Outgoing[]): Promise<void
   if (stray) await writePullProgress(trx, { ...progress, recovering: true });
 }
 
+/** A change that lacks anything but its target must fail: no withdrawal would take it out of the outbox. */
+const waitsForTarget = async (trx: Database, { targetId }: Outgoing) =>
+  targetId !== null &&
+  (await changesNotOnServer(trx).select('id').where('id', '=', targetId).execute()).length > 0;
+
 export async function recordPushResults(trx: Database, results: PushResult[], till: Till): Promise<void> {
   const accepted = results.filter(({ rejection }) => !rejection).map(({ change }) => change);
   await trx
@@ -102,8 +119,8 @@ export async function recordPushResults(trx: Database, results: PushResult[], ti
 
   for (const { change, rejection } of results) {
     if (!rejection) continue;
-    const { id, targetId } = change;
-    if (rejection.code === 'targetMissing' && targetId && (await hasChange(trx, targetId))) continue;
+    const { id } = change;
+    if (rejection.code === 'targetMissing' && (await waitsForTarget(trx, change))) continue;
     await trx
       .updateTable('changes')
       .set({ state: 'failed', failure: rejection.reason })

@@ -65,7 +65,8 @@ export async function pushInBatches(round: Round, { restoring, next, record }: P
       await inSlices(round.till, results, (trx, slice) =>
         writeLastCursor(trx, cursor).then(() => record(trx, slice)),
       );
-      if (results.some(({ rejection }) => rejection?.code !== 'targetMissing')) round.noteChanges();
+      // A change that waits is answered so in every round, which must not reset the backoff.
+      round.noteChanges({ isProgress: results.some(({ rejection }) => rejection?.code !== 'targetMissing') });
     } catch (error) {
       if (!(error instanceof StorageFull)) throw error;
       isFull = true;

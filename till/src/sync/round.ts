@@ -42,9 +42,9 @@ export function startRound(till: Till, { signal, onPage, onProgress }: RoundOpti
     callSize: (calls: number, most: number) =>
       Math.min(CALL.first * CALL.growth ** calls, Math.max(sliceSize(till), CALL.first), most),
     /** `quietly` leaves the announcement to the end of the round. */
-    noteChanges({ quietly = false } = {}) {
+    noteChanges({ quietly = false, isProgress = true } = {}) {
       unannounced = true;
-      onProgress?.();
+      if (isProgress) onProgress?.();
       if (!quietly && performance.now() - announcedAt > ANNOUNCE_EVERY) announce();
     },
   };

@@ -10,7 +10,7 @@ import { applyChanges, dropChanges } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { write, type Writer } from '../operations/write';
-import { changesIn, requeueFailed, withDependants } from '../sync/outbox';
+import { changesIn, changesNotOnServer, requeueFailed, withDependants } from '../sync/outbox';
 import type { Till } from '../till';
 import { summarize, type ChangeSummary } from './unsynced';
 
@@ -62,18 +62,10 @@ function inWords({ session, currencyDigits }: Till, { kind, title, amount, madeB
 export const withdrawFailed = (operator: Operator, id: string, reason: string) =>
   write(operator, async (writer) => {
     const { change } = await readFailed(writer, id);
-    const rows = await writer.db
-      .selectFrom('changes')
+    // One that went in the same push may have been accepted, and what the server holds stays.
+    const rows = await changesNotOnServer(writer.db)
       .select('body')
       .where('id', 'in', withDependants(anyOf([id])))
-      // One that went in the same push may have been accepted, and what the server holds stays.
-      .where((row) =>
-        row('state', '!=', 'synced').or(
-          'position',
-          'in',
-          row.selectFrom('unrestored').select('unrestored.position'),
-        ),
-      )
       .orderBy('position')
       .execute();
     const summaries = await summarize(writer.db, writer, rows.map(fromStoredRow));
