@@ -117,12 +117,18 @@ export async function repairTill(device: Device, onProgress?: (share: number) =>
 
   const damaged = connectAsItIs(await device.openDatabase(databaseName(businessId, repairs)));
   let till: Till | undefined;
+  let isHalfMade = false;
   try {
     till = await openFile(device, session, repairs + 1);
+    // If secure storage has lost count of the repairs, this file was in use and may hold unsent sales.
+    isHalfMade = (await signedInAs.read(till.db)) === null;
     await salvage(damaged, till, onProgress);
     await signedInAs.write(till.db, tabletId);
+    isHalfMade = false;
     await saveRepairCount(device, businessId, repairs + 1);
   } finally {
     await Promise.allSettled([damaged.destroy(), till?.db.destroy()]);
+    // A copy that ran out of room would leave none for sales.
+    if (isHalfMade) await device.deleteDatabase(databaseName(businessId, repairs + 1)).catch(() => {});
   }
 }

@@ -138,6 +138,21 @@ describe('a corrupt database', () => {
     );
   });
 
+  test('gives back the room that its repair took, if that was not enough', async () => {
+    await closeAnd();
+    const { openDatabase } = device;
+    vi.spyOn(device, 'openDatabase').mockImplementation(async (name) => {
+      const sqlite = await openDatabase(name);
+      const query = (text, parameters) =>
+        text.startsWith('insert into "sales"')
+          ? Promise.reject(new Error('database or disk is full'))
+          : sqlite.query(text, parameters);
+      return { ...sqlite, query };
+    });
+    await expect(repair()).rejects.toMatchObject({ code: 'storageFull' });
+    expect(readdirSync(dir).map((name) => join(dir, name))).toEqual([file]);
+  });
+
   test('that cannot be opened, even by a sign-in, is downloaded again', async () => {
     await spoil({ pageno: 1 });
     await expect(start()).rejects.toMatchObject({ code: 'damaged' });

@@ -9,7 +9,7 @@ import { errorText } from '@/lib/errors';
 import { useRepair } from '@/stores/repair';
 import { useSession, type OpenTill } from '@/stores/session';
 import { useRepairReport } from './RepairReport';
-import { runRepair } from './run-repair';
+import { leaveRepair, runRepair } from './run-repair';
 
 function Repaired({ open }: { open: OpenTill }) {
   const { t } = useTranslation();
@@ -51,6 +51,7 @@ export function RepairScreen() {
       ) : (
         <Button large label={t('Repair')} onPress={runRepair} />
       )}
+      {!!error && <Button variant="outline" label={t('Open the till as it is')} onPress={leaveRepair} />}
     </Gateway>
   );
 }

@@ -19,3 +19,11 @@ export async function runRepair(): Promise<void> {
     useRepair.setState({ stage: 'needed', error });
   }
 }
+
+/** After a repair that failed, the data is as it was and may still be good enough to sell. */
+export async function leaveRepair(): Promise<void> {
+  if (useRepair.getState().stage !== 'needed') return;
+  useRepair.setState({ stage: 'running', progress: 0, error: null });
+  await startApp();
+  useRepair.setState({ stage: null });
+}
