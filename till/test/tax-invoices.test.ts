@@ -232,3 +232,18 @@ describe('a buyer', () => {
     expect(paper).toContain('Tax exempt: EX-7 | Café Nord');
   });
 });
+
+test('an invoice changes only those details of its buyer that were typed for it', async () => {
+  const { owner, saleId, lines } = await mixedSale();
+  await issueTaxInvoice(owner, saleId, cafe);
+  const [{ id }] = await listBuyers(owner);
+  await editBuyer(owner, id, { address: '9 New Road' });
+
+  const { buyer: shown } = await readInvoiceDraft(owner, saleId);
+  await issueTaxInvoice(owner, saleId, { ...shown, taxNumber: '111' }, shown);
+  const edited = [{ name: cafe.name, address: '9 New Road', taxNumber: '111' }];
+  expect(await listBuyers(owner)).toMatchObject(edited);
+
+  await issueTaxInvoice(owner, await ringUp(owner, lines), { name: cafe.name, address: '', taxNumber: '' });
+  expect(await listBuyers(owner)).toMatchObject(edited);
+});

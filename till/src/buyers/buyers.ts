@@ -43,9 +43,14 @@ export function findBuyer(buyers: readonly Buyer[], { name, taxNumber = '' }: Kn
   return numbered.find((buyer) => named.includes(buyer)) ?? numbered[0] ?? named[0];
 }
 
-export async function recordBuyer({ db, edit, record, newId }: Writer, { id = newId(), ...known }: Known) {
+/** Details that are as the form had `shown` them may be blank or out of date, so a saved buyer keeps their own. */
+export async function recordBuyer(
+  { db, edit, record, newId }: Writer,
+  { id = newId(), ...known }: Known,
+  shown: Partial<Known> = {},
+) {
   const stored = findBuyer(await readBuyers(db), known);
-  if (stored) edit('buyer', stored, known);
+  if (stored) edit('buyer', stored, changedFields(shown, known));
   else record('buyer', { ...blank, ...changedFields(blank, known), name: known.name, id });
 }
 

@@ -52,8 +52,16 @@ readInvoiceDraft.reads = topics('sales');
 
 export type InvoiceDraft = Awaited<ReturnType<typeof readInvoiceDraft>>;
 
-/** Issuing another corrects the last. The buyer is remembered, with the certificate of an exempt sale. */
-export const issueTaxInvoice = (operator: Operator, saleId: string, details: BuyerDetails) =>
+/**
+ * Issuing another corrects the last. The buyer is remembered, with the certificate of an exempt sale.
+ * `shown` is the draft that the form started from.
+ */
+export const issueTaxInvoice = (
+  operator: Operator,
+  saleId: string,
+  details: BuyerDetails,
+  shown: BuyerDetails = { name: '', address: '', taxNumber: '' },
+) =>
   write(operator, async (writer) => {
     const { sale, voided, taxInvoice, storeId, seller, exempted } = await readSaleAndSeller(
       writer.db,
@@ -68,5 +76,5 @@ export const issueTaxInvoice = (operator: Operator, saleId: string, details: Buy
 
     // A certificate that was given with a name is that buyer's already.
     const certificate = exempted.name ? '' : rules.shape.certificate.safeParse(exempted.certificate).data;
-    await recordBuyer(writer, certificate ? { ...buyer, certificate } : buyer);
+    await recordBuyer(writer, certificate ? { ...buyer, certificate } : buyer, shown);
   });

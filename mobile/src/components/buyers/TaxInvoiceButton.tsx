@@ -23,7 +23,7 @@ function TaxInvoiceSheet({ saleId, buyer, seller, isIssued, onIssued, onClose }:
   const { t } = useTranslation();
   const { operator } = useShop();
   const form = useZodForm(buyerDetails, buyer, async (details) => {
-    await issueTaxInvoice(operator, saleId, details);
+    await issueTaxInvoice(operator, saleId, details, buyer);
     onClose();
     onIssued?.();
   });
