@@ -10,19 +10,16 @@ import type { User } from '@point-sale/core/access/schemas';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { serverOf } from '../sync/client';
-import { ServerRefusal } from '../sync/http';
+import { atFieldByStatus } from '../sync/http';
 import type { Till } from '../till';
 
 // Sign-ins live on the server, so all of this needs a connection.
 
-const fieldByStatus: Record<number, string> = { 403: 'password', 409: 'email' };
-
 /** A call that repeats the password of the account that this tablet is signed in with. */
 export async function postWithPassword(till: Till, url: string, data: { password: string }): Promise<void> {
-  await serverOf(till)({ method: 'POST', url, data }, doneAnswer).catch((error: unknown) => {
-    const field = error instanceof ServerRefusal && fieldByStatus[error.status];
-    throw field ? error.at(field) : error;
-  });
+  await serverOf(till)({ method: 'POST', url, data }, doneAnswer).catch(
+    atFieldByStatus({ 403: 'password', 409: 'email' }),
+  );
 }
 
 const listSignIns = async (till: Till) =>

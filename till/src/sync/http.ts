@@ -36,6 +36,12 @@ export class ServerRefusal extends Refusal {
   }
 }
 
+/** For `catch`: puts a refusal beside the form's field that its status is about. */
+export const atFieldByStatus = (fields: Record<number, string>) => (error: unknown) => {
+  const field = error instanceof ServerRefusal && fields[error.status];
+  throw field ? error.at(field) : error;
+};
+
 /** Such an answer says nothing of the records sent. Our server has every route, so 404 and 405 are a proxy's. */
 export const isAboutTheCall = ({ status }: ServerRefusal) => [401, 404, 405, 408, 426, 429].includes(status);
 

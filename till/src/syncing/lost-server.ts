@@ -7,13 +7,11 @@ import { Refusal } from '@point-sale/core/refusal';
 import type { RefillForm } from '@point-sale/core/sync/refill';
 import { logIn } from '../access/session';
 import { readWorkplace, type Operator } from '../operations/operator';
-import { callServer, createHttp, ServerRefusal } from '../sync/http';
+import { atFieldByStatus, callServer, createHttp } from '../sync/http';
 import type { Session, Till } from '../till';
 
 // The ways back for a tablet that its server does not know. Each gives a new session for the same database,
 // whose first sync sends all that the server lacks.
-
-const fieldByStatus: Record<number, string> = { 403: 'code', 409: 'email' };
 
 /** Any tablet can do this, once an owner has unlocked it. It is then signed in as that owner. */
 export async function refillServer(operator: Operator, form: RefillForm): Promise<Session> {
@@ -33,10 +31,9 @@ export async function refillServer(operator: Operator, form: RefillForm): Promis
     url: '/auth/refill',
     data: { ...form, businessId, currency, pinKey, owner },
   };
-  const answer = await callServer(createHttp(serverUrl), request, signInAnswer).catch((error: unknown) => {
-    const field = error instanceof ServerRefusal && fieldByStatus[error.status];
-    throw field ? error.at(field) : error;
-  });
+  const answer = await callServer(createHttp(serverUrl), request, signInAnswer).catch(
+    atFieldByStatus({ 403: 'code', 409: 'email' }),
+  );
   return { ...answer, serverUrl, email: form.email };
 }
 
