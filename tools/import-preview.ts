@@ -5,7 +5,7 @@ import { numberFormats } from '@point-sale/core/money/formats';
 import { Refusal } from '@point-sale/core/refusal';
 import { fields, headings, type RowError } from '@point-sale/till/catalog/file/fields';
 import { readLayout } from '@point-sale/till/catalog/file/layout';
-import type { PlannedRow } from '@point-sale/till/catalog/file/plan';
+import type { PlannedRow } from '@point-sale/till/catalog/file/planned-row';
 import { previewTable, readCatalogFile } from '@point-sale/till/catalog/file/preview';
 import { requireImportableSize } from '@point-sale/till/spreadsheet/sheet';
 

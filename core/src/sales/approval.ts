@@ -1,5 +1,5 @@
 import { divideHalfAwayFromZero, HUNDRED_PERCENT, sumBy } from '../money/arithmetic';
-import type { Cart } from './cart';
+import type { Cart, CombinedDiscount } from './cart';
 import { priceCart, type Priced } from './pricing';
 import type { Discount, Sale } from './schemas';
 
@@ -12,20 +12,7 @@ function keptAfter(discount: Discount | null, amount: number): Fraction {
     : [BigInt(Math.max(amount - discount.amount, 0)), BigInt(amount)];
 }
 
-interface CombinedDiscount {
-  /** As a percentage, rounded up so that comparing with a limit is exact. */
-  level: number;
-  amount: number;
-}
-
 const NO_DISCOUNT: CombinedDiscount = { level: 0, amount: 0 };
-
-export interface Approval {
-  approverId: string;
-  /** What the manager saw, by each line's key. */
-  discounts: Record<string, CombinedDiscount>;
-  exemption: string | null;
-}
 
 /** What the line's and the cart's discounts together take off each line, before any rounding between them. */
 function combinedDiscounts({ lines, discount }: Priced): CombinedDiscount[] {

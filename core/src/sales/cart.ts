@@ -1,7 +1,6 @@
 import { LIMITS } from '../limits';
 import { ONE_UNIT } from '../money/arithmetic';
 import { Refusal } from '../refusal';
-import type { Approval } from './approval';
 import type { Discount, SaleLine } from './schemas';
 import type { Tender } from './settlement';
 
@@ -21,6 +20,19 @@ export interface CartItem extends Pick<
 export interface CartLine extends CartItem, Pick<SaleLine, 'qty' | 'discount'> {
   /** Unique in its cart. For a product at its shelf price, the product's id. */
   key: string;
+}
+
+export interface CombinedDiscount {
+  /** As a percentage, rounded up so that comparing with a limit is exact. */
+  level: number;
+  amount: number;
+}
+
+export interface Approval {
+  approverId: string;
+  /** What the manager saw, by each line's key. */
+  discounts: Record<string, CombinedDiscount>;
+  exemption: string | null;
 }
 
 export interface Cart {

@@ -50,7 +50,6 @@ export const backupAnswer = z.object({
   /** The server's disk has no room for another. */
   lacksRoom: z.boolean(),
 });
-export type BackupAnswer = z.infer<typeof backupAnswer>;
 
 export const photoAddress = z.object({ sha256: field.photoHash });
 

@@ -5,11 +5,12 @@ import { Refusal } from '@point-sale/core/refusal';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { Day } from '@point-sale/core/time/days';
+import type { Database } from '../database/tables';
+import type { Workplace } from '../operations/operator';
 import { readStoreRates } from '../tax/rate-book';
-import type { QueryContext } from './purchases';
 
 /** The rates of purchase lines. */
-export async function readLineRates(context: QueryContext) {
+export async function readLineRates(context: Workplace & { db: Database }) {
   const { book, rateFor } = await readStoreRates(context.db, context);
 
   /** At that day's percentages. `inclusive` is whether the cost includes it, if not as the rate itself says. */

@@ -1,6 +1,6 @@
 import type { SkippedRow } from '@point-sale/till/catalog/file/entries';
 import type { RowError } from '@point-sale/till/catalog/file/fields';
-import type { PlannedRow } from '@point-sale/till/catalog/file/plan';
+import type { PlannedRow } from '@point-sale/till/catalog/file/planned-row';
 import type { ImportPreview } from '@point-sale/till/catalog/file/preview';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';

@@ -1,6 +1,6 @@
 import type { SkippedRow, SkipReason } from '@point-sale/till/catalog/file/entries';
 import { headings, type Field, type RowError } from '@point-sale/till/catalog/file/fields';
-import type { PlannedRow } from '@point-sale/till/catalog/file/plan';
+import type { PlannedRow } from '@point-sale/till/catalog/file/planned-row';
 import { isApplied, type Overwrites } from '@point-sale/till/catalog/file/selection';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { useTranslation } from 'react-i18next';

@@ -12,7 +12,7 @@ import { afterCosts } from '../../stock/ordering';
 import { readStoreRates } from '../../tax/rate-book';
 import { blankProduct, recordOpeningStock } from '../products';
 import type { Field } from './fields';
-import type { PlannedRow } from './plan';
+import type { PlannedRow } from './planned-row';
 import { rowsToSave, type Overwrites } from './selection';
 import { importProgress, tillsImporting } from './unfinished';
 import { recordRowVendors } from './vendors';

@@ -2,7 +2,7 @@ import { barcodeKey, foldText, skuKey } from '@point-sale/core/catalog/search';
 import { groupBy } from '@point-sale/core/collections';
 import { Refusal } from '@point-sale/core/refusal';
 import type { ProductView } from '../product-queries';
-import type { PlannedRow } from './plan';
+import type { PlannedRow } from './planned-row';
 import type { ImportRow } from './rows';
 import { lostZeros, withoutZeros, withZerosRestored } from './digits';
 

@@ -1,5 +1,5 @@
 import type { Field } from './fields';
-import type { PlannedRow } from './plan';
+import type { PlannedRow } from './planned-row';
 
 /** Whether the file's costs and stock replace those of products that the store already has. */
 export interface Overwrites {

@@ -1,7 +1,6 @@
-import type { Category, Product } from '@point-sale/core/catalog/schemas';
+import type { Category } from '@point-sale/core/catalog/schemas';
 import { barcodeKey, skuKey } from '@point-sale/core/catalog/search';
 import { rateOnDay } from '@point-sale/core/tax/lookup';
-import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { requirePermission, type Operator } from '../../operations/operator';
 import { anyOf } from '../../database/bulk';
 import { inTurns } from '../../spreadsheet/turns';
@@ -10,14 +9,13 @@ import { readProducts, type ProductView } from '../product-queries';
 import type { Terms } from '../../purchasing/listings';
 import { readKnownTerms } from './vendors';
 import type { ImportRow } from './rows';
+import type { RatesOnOffer } from './taxes';
 import { withoutZeros, withZerosRestored } from './digits';
 
 /** What a store already has that a file's rows could meet. */
-export interface StoreCatalog {
+export interface StoreCatalog extends RatesOnOffer {
   products: ProductView[];
   categories: Category[];
-  rates: AppliedRate[];
-  rateFor: (product: Pick<Product, 'taxRateId' | 'categoryId'>) => AppliedRate | null;
   /** Left out where no row names a vendor. */
   termsOf?: (productId: string, vendorName: string) => Terms | undefined;
 }

@@ -8,8 +8,12 @@ import { tidyCell } from '../../spreadsheet/cells';
 import type { FileColumn } from '../../spreadsheet/headings';
 import type { SheetRow } from '../../spreadsheet/sheet';
 import type { Layout } from './layout';
-import type { StoreCatalog } from './store-catalog';
 import { NO, YES } from './synonyms';
+
+export interface RatesOnOffer {
+  rates: AppliedRate[];
+  rateFor: (product: Pick<Product, 'taxRateId' | 'categoryId'>) => AppliedRate | null;
+}
 
 const NO_TAX = 'No tax';
 const UNTAXED = /^(?:no tax|n|no|false|(?:tax[ -])?(?:exempt|free)|non[ -]?taxable|zero(?:[ -]rated?)?)$/i;
@@ -59,7 +63,7 @@ const severalRates = new Refusal(
 export function matchRate(
   text: string,
   product: Pick<Product, 'taxRateId' | 'categoryId'>,
-  { rates, rateFor }: StoreCatalog,
+  { rates, rateFor }: RatesOnOffer,
 ): string | null | Refusal {
   const present = rateFor(product);
   const isNamed = (name: string) => (rate: AppliedRate) => foldText(rate.name) === foldText(name);

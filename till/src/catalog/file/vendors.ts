@@ -13,7 +13,7 @@ import { taxOfNewVendor } from '../../purchasing/vendor-tax';
 import { blankVendor } from '../../purchasing/vendors';
 import { inTurns } from '../../spreadsheet/turns';
 import { vendorFields } from './fields';
-import type { PlannedRow } from './plan';
+import type { PlannedRow } from './planned-row';
 
 /** The name of a vendor that was merged leads to the one that stayed. */
 async function readVendorsByName(db: Database) {
