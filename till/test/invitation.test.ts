@@ -7,6 +7,7 @@ const { newShop, url } = realServer();
 const ADDRESS = 'http://192.168.1.20:8080';
 const NAME = 'http://point-sale-3fa91c.local:8080';
 const TILL = 'https://point-sale-3fa91c.local:8443';
+const SECURE_ADDRESS = 'https://192.168.1.20:8443';
 const PROXY = 'https://shop.example.com';
 
 const details = (fingerprint = 'AA') => ({ networkUrl: ADDRESS, https: { tillUrl: TILL, fingerprint } });
@@ -42,12 +43,16 @@ test.each([
 
 test.each([
   ['trusts the authority', { [TILL]: details(), [NAME]: details() }, TILL],
-  ['finds the name', { [NAME]: details() }, NAME],
-  ['finds another server at the name', { [NAME]: details('BB') }, ADDRESS],
-  ['finds no .local names', {}, ADDRESS],
+  ['finds another server at the name', { [TILL]: details('BB') }, SECURE_ADDRESS],
+  ['finds no .local names', {}, SECURE_ADDRESS],
 ])('a tablet that scans the code and %s takes the most lasting address', async (_, answers, taken) => {
-  onNetwork({ [ADDRESS]: details(), ...answers });
+  onNetwork({ [ADDRESS]: details(), [SECURE_ADDRESS]: details(), ...answers });
   expect(await followInvitation(`${ADDRESS}/setup`)).toBe(taken);
+});
+
+test('a tablet that does not trust the authority yet is sent to the setup page, and not to plain HTTP', async () => {
+  onNetwork({ [ADDRESS]: details(), [NAME]: details() });
+  await expect(followInvitation(`${ADDRESS}/setup`)).rejects.toThrow(`First open ${ADDRESS}/setup`);
 });
 
 test('another kind of code is refused, and a server that is out of reach is named as that', async () => {

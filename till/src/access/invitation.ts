@@ -28,7 +28,7 @@ readInvitation.reads = topics();
 
 /**
  * The server address for a scanned setup code. The server's name outlasts the address in the code, so it is taken
- * where this tablet can find it, and over HTTPS where the tablet trusts the server's authority.
+ * where this tablet can find it. A server that has HTTPS is never taken without it, since passwords follow.
  */
 export async function followInvitation(code: string): Promise<string> {
   const { data: scanned } = serverAddress.safeParse(SETUP_CODE.test(code) && code);
@@ -37,7 +37,16 @@ export async function followInvitation(code: string): Promise<string> {
   const { https } = await readDetails(scanned);
   if (!https || scanned.startsWith('https:')) return scanned;
 
-  const byName = [https.tillUrl, scanned.replace(new URL(scanned).hostname, new URL(https.tillUrl).hostname)];
-  const answers = await Promise.all(byName.map((url) => readDetails(url).catch(() => null)));
-  return byName.find((_, index) => answers[index]?.https?.fingerprint === https.fingerprint) ?? scanned;
+  const secure = [
+    https.tillUrl,
+    https.tillUrl.replace(new URL(https.tillUrl).hostname, new URL(scanned).hostname),
+  ];
+  const answers = await Promise.all(secure.map((url) => readDetails(url).catch(() => null)));
+  const trusted = secure.find((_, index) => answers[index]?.https?.fingerprint === https.fingerprint);
+  if (trusted) return trusted;
+  throw new Refusal(
+    'untrusted',
+    "First open {{page}} in this tablet's browser and install the shop's certificate. Then scan the code again.",
+    { page: code },
+  );
 }
