@@ -10,6 +10,7 @@ import { ringUp } from '../../tools/harness/selling';
 import { openShop, signInTablet, syncAll } from '../../tools/harness/shop';
 import { readCaches } from '../../tools/harness/snapshot';
 import { startSimulatedServer } from '../../tools/simulate/server';
+import { hasPin } from '../src/access/pins';
 import { saveUser } from '../src/access/users';
 import { listStores, saveStore, saveStoreSettings } from '../src/business/stores';
 import { listDuplicateCodes } from '../src/catalog/duplicate-codes';
@@ -232,6 +233,18 @@ describe("when the account's stores change", () => {
     await syncAll(owner, manager);
     expect(await countUnsynced(manager.till.db)).toEqual(nothingUnsynced);
     expect(await readCaches(manager.till)).toEqual(await readCaches(owner.till));
+  });
+
+  test("the tablet holds the PINs of its stores' staff only", async () => {
+    await saveUser(owner, { id: staff.cashier.id, pin: '1357' });
+    const holdsPinIn = async (storeIds) => {
+      await edit('manager', { storeIds });
+      await syncAll(owner, manager);
+      return hasPin(manager.till, staff.cashier.id);
+    };
+    expect(await holdsPinIn([owner.storeId])).toBe(true);
+    expect(await holdsPinIn([south])).toBe(false);
+    expect(await holdsPinIn([owner.storeId, south])).toBe(true);
   });
 
   test('a sale of the lost store is dropped once it is accepted, however late', async () => {

@@ -1,10 +1,13 @@
+import { worksIn } from '@point-sale/core/access/permissions';
 import { compareChanges } from '@point-sale/core/log/changes';
 import { ownersOnlyKinds } from '@point-sale/core/log/kinds';
 import { fromStoredRow } from '@point-sale/core/log/stored';
+import { ownSubject } from '@point-sale/core/log/subjects';
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { backOutChanges, dropChanges, markRestored } from '../log/changes';
+import { readRecords } from '../log/records';
 import { inSlices } from '../log/slices';
 import type { Till } from '../till';
 import { writePullProgress, type PullProgress } from './pull-progress';
@@ -48,9 +51,14 @@ export async function beginRecovery(trx: Database, restart: NonNullable<PullAnsw
     .execute();
 }
 
-/** With them goes what only owners receive. Unsynced changes stay. So does, out of sight, what may be the only copy since a restore. */
+/**
+ * With them go their staff's PINs and what only owners receive. Unsynced changes stay. So does, out of sight,
+ * what may be the only copy since a restore.
+ */
 export async function dropLostStores(round: Round, storeIds: string[] | null): Promise<void> {
   if (storeIds === null) return;
+  const { user: users } = await readRecords(round.db, ['user']);
+  const strangers = users.filter((user) => !storeIds.some((storeId) => worksIn(user, storeId)));
   for (let position = 0; ;) {
     const rows = await round.db
       .selectFrom('changes')
@@ -62,6 +70,7 @@ export async function dropLostStores(round: Round, storeIds: string[] | null): P
         row.or([
           row('storeId', 'is not', null).and('storeId', 'not in', anyOf(storeIds)),
           row('kind', 'in', ownersOnlyKinds),
+          row('subject', 'in', anyOf(strangers.map(({ id }) => ownSubject('userPin', id)))),
         ]),
       )
       .orderBy('changes.position')
