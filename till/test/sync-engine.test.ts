@@ -184,6 +184,13 @@ test('an older server is sent nothing until it is updated, and selling goes on',
   expect(salesOnServer()).toHaveLength(1);
 });
 
+test('a change is pending from the moment that it is saved', async () => {
+  let pending;
+  owner.till.subscribe(() => (pending ??= status().pending));
+  await sell();
+  expect(pending).toBe(1);
+});
+
 describe('a 401', () => {
   test('refreshes once, repeats the call and keeps the new tokens', async () => {
     server.expireToken();

@@ -51,7 +51,12 @@ export function startSync(till: Till) {
   async function readStatus() {
     const progress = await readPullProgress(db);
     const unrestored = progress.recovering ? 0 : await countUnrestored(db);
-    status.setState({ unrestored, ...statusAt(progress), ...(await countUnsynced(db)), ...till.clock.status() });
+    status.setState({
+      unrestored,
+      ...statusAt(progress),
+      ...(await countUnsynced(db)),
+      ...till.clock.status(),
+    });
   }
   const refreshStatus = () =>
     readStatus().catch((error: unknown) => status.setState({ connection: 'error', error }));
@@ -70,7 +75,12 @@ export function startSync(till: Till) {
           status.setState({ connection: 'online' });
         },
         onPage: ({ failedElsewhere }, progress) =>
-          status.setState({ connection: 'online', failedElsewhere, ...statusAt(progress), ...till.clock.status() }),
+          status.setState({
+            connection: 'online',
+            failedElsewhere,
+            ...statusAt(progress),
+            ...till.clock.status(),
+          }),
       });
       failures = 0;
       live.serverAnswered(wasFailing);
@@ -101,7 +111,10 @@ export function startSync(till: Till) {
   const syncUnlessBackingOff = () => void (failures === 0 && syncNow());
 
   const live = watchServer(till, { onConnect: () => void syncNow(), onNews: syncUnlessBackingOff });
-  const unsubscribe = till.subscribe(({ source }) => {
+  const unsubscribe = till.subscribe(({ source, changed }) => {
+    // Counting takes a moment, in which the screen must not say "Synced".
+    if (source === 'local' && changed.includes('changes'))
+      status.setState(({ pending }) => ({ pending: pending || 1 }));
     void refreshStatus();
     if (source === 'local') syncUnlessBackingOff();
   });
