@@ -116,9 +116,9 @@ test('an edit keeps a cost and a name that changed elsewhere while the editor wa
   await openTill(page, shop, { path: `/products/${id}` });
   await field(page, 'Price').fill('1.49');
   await saveProduct(shop.owner, { id, name: 'Whole milk', unitCost: 9000 });
-  await adjustStock(shop.owner, { productId: id, delta: 1000, reason: 'return', note: 'Synced' });
+  await adjustStock(shop.owner, { productId: id, delta: 1000, reason: 'return', note: 'Unopened' });
   await syncOnce(shop.owner.till);
-  await expect(text(page, 'Return: Synced')).toBeVisible();
+  await expect(text(page, 'Unopened')).toBeVisible();
   await button(page, 'Save').click();
   await expect
     .poll(() => syncOnce(shop.owner.till).then(() => findByCode(shop.owner, 'MILK')))

@@ -32,7 +32,7 @@ test('when events are merged, one still follows the last push', async () => {
   await expect.poll(stream.news, { timeout: 30_000 }).toBe(2);
 });
 
-test('a push that fills the disk is a 500 that stores nothing, and succeeds once there is room', async () => {
+test('a push that fills the disk is a 507 that stores nothing, and succeeds once there is room', async () => {
   const config = configOf(await newEnvironment(), { logLevel: 'silent' });
   const [app, engine] = [await createApp(config), await openSqlite(join(config.dataDir, 'small.db'))];
   atEnd(() => app.close().then(engine.close));
@@ -42,7 +42,7 @@ test('a push that fills the disk is a 500 that stores nothing, and succeeds once
   const changes = [make('user'), ...Array.from({ length: 900 }, () => make('sale'))];
 
   await sql`pragma max_page_count = 100`.execute(engine.db);
-  expect((await owner.send('POST', '/sync/push', { changes })).status).toBe(500);
+  expect((await owner.send('POST', '/sync/push', { changes })).status).toBe(507);
   expect(await owner.pull()).toMatchObject({ changes: before.changes, cursor: before.cursor });
   await sql`pragma max_page_count = 100000`.execute(engine.db);
   await owner.save(...changes);

@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { nodeDevice } from '../../tools/harness/node-device';
 import { openShop, startScratchServer, syncAll } from '../../tools/harness/shop';
 import { checkEveryCentFiledOnce, checkEveryCentTraced } from '../../tools/harness/tax-returns';
+import { giveSignIn } from '../src/access/accounts';
 import { saveUser } from '../src/access/users';
 import { saveBusiness } from '../src/business/business';
 import { deleteExpense, saveExpense } from '../src/expenses/expenses';
@@ -127,12 +128,16 @@ describe('a filed return', () => {
   });
 
   test('leaves a tablet whose account is no longer an owner’s, all but its days', async () => {
-    const { owner, sell, moveTo } = await quebec();
+    const shop = await newShop({ currency: 'CAD' });
+    const { owner, sell, moveTo } = await inQuebec(shop);
     await sell(owner);
     moveTo('2027-04-02');
     await fileReturn(owner, MARCH);
     const partner = { displayName: 'Partner', role: 'owner', storeIds: [], active: true, pin: '739154' };
     const userId = await saveUser(owner, partner);
+    await syncOnce(owner.till);
+    const { password } = shop.account;
+    await giveSignIn(owner, { userId, email: 'partner@example.com', newPassword: password, password });
     await saveUser(
       { ...owner, userId },
       { id: owner.userId, role: 'manager', storeIds: [owner.storeId], pin: '482617' },

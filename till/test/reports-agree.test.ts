@@ -1,7 +1,7 @@
 import { sum, sumBy } from '@point-sale/core/money/arithmetic';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { paymentMethods } from '@point-sale/core/sales/schemas';
-import { dueBy } from '@point-sale/core/sales/settlement';
+import { cashStepFor, dueBy } from '@point-sale/core/sales/settlement';
 import { summarizeTax } from '@point-sale/core/tax/summary';
 import { MINUTE } from '@point-sale/core/time/days';
 import fc from 'fast-check';
@@ -73,7 +73,12 @@ async function ringUpSplit(operator, products, cashStep, step) {
   const tenders = [
     ...(first > 0 ? [{ method: step.methods[0], amount: first }] : []),
     ...(total > 0
-      ? [{ method: step.methods[1], amount: dueBy(step.methods[1], total - first, cashStep) }]
+      ? [
+          {
+            method: step.methods[1],
+            amount: dueBy(step.methods[1], total - first, cashStepFor(total, cashStep)),
+          },
+        ]
       : []),
   ];
   return sell(operator, cart, tenders);

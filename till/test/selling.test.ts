@@ -62,7 +62,7 @@ describe('a sale', () => {
     const pragma = (sql) => owner.till.db.executeQuery({ sql, parameters: [], query: { kind: 'RawNode' } });
     await pragma('pragma max_page_count = 1');
     const tenders = [{ method: 'cash', amount: 2000000 }];
-    await expect(sell(owner, cart, tenders)).rejects.toThrow(/full/);
+    await expect(sell(owner, cart, tenders)).rejects.toThrow(/out of storage/);
     expect(await loadCart(owner)).toEqual(cart);
 
     await pragma('pragma max_page_count = 100000');

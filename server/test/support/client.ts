@@ -60,7 +60,7 @@ export function tabletAt(url, session) {
         status: response.status,
         text: '',
         ended: false,
-        news: () => stream.text.split('event: changes').length - 1,
+        news: () => stream.text.split('data: changes available').length - 1,
       };
       const collect = new WritableStream({ write: (text) => void (stream.text += text) });
       void response.body

@@ -5,7 +5,6 @@ import { stampAfter } from '@point-sale/core/time/clocks';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
 import { localValue } from '../database/local-values';
-import type { Database } from '../database/tables';
 import { requirePermission, type Operator } from '../operations/operator';
 import { write, writeInSlices, type Writer } from '../operations/write';
 import { readUnitCosts } from './costs';

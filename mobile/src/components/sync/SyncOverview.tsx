@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { FigureLine, Stat } from '@/components/ui/Figures';
 import { useAction } from '@/hooks/useAction';
 import { useShop, useSyncStatus } from '@/hooks/useShop';
-import { useTillQuery } from '@/hooks/useTillQuery';
 import { formatDateTime } from '@/lib/dates';
 import { SyncWarnings } from './SyncWarnings';
 
