@@ -67,12 +67,9 @@ async function trade(owner: Operator, elsewhere: Operator) {
 }
 
 const dir = mkdtempSync(join(tmpdir(), 'point-sale-'));
-const server = await startScratchServer();
-const { owner, addTablet } = await openShop(
-  server.url,
-  {},
-  nodeDevice({ now: () => Date.parse(`${day}T10:00Z`) }),
-);
+const now = () => Date.parse(`${day}T10:00Z`);
+const server = await startScratchServer({ now });
+const { owner, addTablet } = await openShop(server.url, {}, nodeDevice({ now }));
 await trade(owner, await addTablet());
 await sql`vacuum into ${join(dir, 'till.db')}`.execute(owner.till.db);
 await server.close();

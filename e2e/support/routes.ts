@@ -52,7 +52,7 @@ export async function furnish(shop) {
   await saveStoreSettings(owner, { usesDrawer: true });
   const drawerId = await openDrawer(owner, 5000);
   const saleId = await ringUp({ ...owner, userId }, [{ productId }]);
-  await closeDrawer(owner, { drawerId, counted: 15_950 });
+  await closeDrawer({ ...owner, userId }, { drawerId, counted: 15_950 });
   const vendorId = await saveVendor(owner, { name: 'Wholesaler' });
   const line = { id: newId(), productId, packs: 10_000, packSize: 1000, packCost: 50_000 };
   const orderId = await saveOrder(owner, { vendorId, lines: [line], send: true });

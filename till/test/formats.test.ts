@@ -31,6 +31,8 @@ async function openFixture(format) {
   return till;
 }
 
+test("today's format has a fixture", () => expect(formats).toContain(`format-${FORMAT_VERSION}`));
+
 test.each(formats)('a database in %s opens whole and goes on selling', async (format) => {
   const till = await openFixture(format);
   // A released migration was edited if this fails. Before a release, run tools/till-fixture.ts again.

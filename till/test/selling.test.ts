@@ -63,7 +63,7 @@ describe('a sale', () => {
     await pragma('pragma max_page_count = 1');
     const tenders = [{ method: 'cash', amount: 2000000 }];
     await expect(sell(owner, cart, tenders)).rejects.toThrow(/out of storage/);
-    expect(await loadCart(owner)).toEqual(cart);
+    expect(await loadCart(owner)).toEqual({ ...cart, id: expect.any(String) });
 
     await pragma('pragma max_page_count = 100000');
     await sell(owner, cart, tenders);
