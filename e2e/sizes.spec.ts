@@ -48,6 +48,10 @@ for (const size of sizes) {
     await radio(page, cashier.name).click();
     await expectInView(radio(page, cashier.name), button(page, '1'), button(page, 'Unlock'));
     await unlock(page, cashier);
+    await button(page, 'Open drawer').click();
+    await field(page, 'Opening float').fill('80');
+    await button(page.getByRole('dialog'), 'Open drawer').click();
+    await expect(button(page, 'Open drawer')).toHaveCount(0);
 
     await scan(page, 'TEA');
     await scan(page, 'rolled');
