@@ -50,7 +50,7 @@ for (const size of sizes) {
     await unlock(page, cashier);
     await button(page, 'Open drawer').click();
     await field(page, 'Opening float').fill('80');
-    await button(page.getByRole('dialog'), 'Open drawer').click();
+    await button(page.getByRole('dialog'), 'Open').click();
     await expect(button(page, 'Open drawer')).toHaveCount(0);
 
     await scan(page, 'TEA');
