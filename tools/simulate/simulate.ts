@@ -16,7 +16,6 @@ import { Tablet } from './tablet';
 import type { World } from './world';
 
 const STEPS = 400;
-const RESTORES_BY_SEED = [0, 1, 1, 2];
 
 async function run(world: World, tablets: Tablet[]) {
   const shop = await openSimulatedShop(tablets, world.random);
