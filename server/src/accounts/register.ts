@@ -4,7 +4,6 @@ import type { User } from '@point-sale/core/access/schemas';
 import { suggestStoreCode } from '@point-sale/core/business/numbering';
 import type { Change } from '@point-sale/core/log/changes';
 import type { Config } from '../config';
-import { inScope } from '../database/engine';
 import type { Database } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
@@ -66,9 +65,10 @@ export async function registerBusiness({ engine, config }: Services, request: Re
     active: true,
   };
 
-  return inScope(engine, { businessId, accountId: null }, async (trx) => {
+  return engine.transaction(async (trx) => {
     await awaitOtherSignUps(trx);
     await requireSignUpOpen(trx, config);
+    await engine.enter(trx, { businessId, accountId: null });
     await trx
       .insertInto('businesses')
       .values({
