@@ -102,19 +102,25 @@ test.each([
 });
 
 describe('when the server’s clock jumps', () => {
-  test.each([-20_000, -3, 3, 26_000])('by %i days, the tablet keeps its own time and says so', async (days) => {
-    const { tablet, clock } = await twoTablets();
-    clock.serverError = days * DAY_LENGTH;
-    for (let night = 0; night < 4; night++) {
+  test.each([-20_000, -3, 3, 26_000])(
+    'by %i days, the tablet keeps its own time and says so',
+    async (days) => {
+      const { tablet, clock } = await twoTablets();
+      clock.serverError = days * DAY_LENGTH;
+      for (let night = 0; night < 4; night++) {
+        await syncAll(tablet);
+        expect(tablet.till.clock.status()).toEqual({
+          clockWarning: 'server',
+          serverClockError: clock.serverError,
+        });
+        expect(tablet.till.clock.now()).toBe(clock.now);
+        await tablet.restart(() => (clock.now += DAY_LENGTH));
+      }
+      clock.serverError = 0;
       await syncAll(tablet);
-      expect(tablet.till.clock.status()).toEqual({ clockWarning: 'server', serverClockError: clock.serverError });
-      expect(tablet.till.clock.now()).toBe(clock.now);
-      await tablet.restart(() => (clock.now += DAY_LENGTH));
-    }
-    clock.serverError = 0;
-    await syncAll(tablet);
-    expect(warningOf(tablet)).toBeNull();
-  });
+      expect(warningOf(tablet)).toBeNull();
+    },
+  );
 
   test('a manager can say that it is right', async () => {
     const { tablet, clock } = await twoTablets();
@@ -154,10 +160,16 @@ describe('after a stamp of 2099 from a tablet that did not correct its clock', (
     await count(8);
     await sell(tablet);
     await syncAll(owner, tablet);
-    expect(await listMovements(owner, { productId, limit: 1 })).toMatchObject([{ at: clock.now, stockAfter: 7000 }]);
+    expect(await listMovements(owner, { productId, limit: 1 })).toMatchObject([
+      { at: clock.now, stockAfter: 7000 },
+    ]);
 
     await saveProduct(owner, { name: 'Jam', sku: 'JAM', salePrice: 100, openingStock: 1000 });
-    const counts = await owner.till.db.selectFrom('stock').select('countedAt').where('productId', '!=', productId).execute();
+    const counts = await owner.till.db
+      .selectFrom('stock')
+      .select('countedAt')
+      .where('productId', '!=', productId)
+      .execute();
     expect(counts).toEqual([{ countedAt: clock.now }]);
   });
 });

@@ -50,7 +50,8 @@ export async function openShop(url: string, details: Partial<RegisterRequest> = 
   return {
     account,
     owner: await operate(device, await registerBusiness(url, request)),
-    addTablet: (other = nodeDevice({ now: device.now, elapsed: device.elapsed })) => signInTablet(url, account, other),
+    addTablet: (other = nodeDevice({ now: device.now, elapsed: device.elapsed })) =>
+      signInTablet(url, account, other),
   };
 }
 

@@ -26,7 +26,11 @@ function asWhole(change: LoggedChange, earlier: readonly Change[]): Change {
 export function checkChange(change: LoggedChange, context: CheckContext): Change {
   const { earlier } = context;
   if (!isInItsStore(change, earlier)) throw inAnotherStore();
-  if (isDefinition(change) && change.stamp > LATEST_CLOCK && change.stamp > stampFollowed(change, earlier) + 1)
+  if (
+    isDefinition(change) &&
+    change.stamp > LATEST_CLOCK &&
+    change.stamp > stampFollowed(change, earlier) + 1
+  )
     throw new Refusal('invalid', 'That change is dated too far ahead.');
   const whole = asWhole(change, earlier);
   rulesOf(change.kind).check?.(whole, context);

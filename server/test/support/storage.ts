@@ -37,7 +37,12 @@ async function createDatabase(superuser) {
 export async function newEnvironment({ superuser = false } = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'point-sale-'));
   atEnd(() => rmSync(DATA_DIR, { recursive: true }));
-  return { PORT: '0', SIGN_UP: 'open', DATA_DIR, DATABASE_URL: onPostgres ? await createDatabase(superuser) : '' };
+  return {
+    PORT: '0',
+    SIGN_UP: 'open',
+    DATA_DIR,
+    DATABASE_URL: onPostgres ? await createDatabase(superuser) : '',
+  };
 }
 
 export const configOf = (environment, overrides = {}) => ({

@@ -60,8 +60,7 @@ export async function answerTime(operator: Operator, answer: TimeAnswer): Promis
     const earliest = wallClock(from, timeZone);
     throw new Refusal('tooEarly', 'It cannot be earlier than {{earliest}}.', { earliest }).at('day');
   }
-  if (time > to)
-    throw new Refusal('tooLate', 'That is over a year after this till was last used.').at('day');
+  if (time > to) throw new Refusal('tooLate', 'That is over a year after this till was last used.').at('day');
   till.clock.answer(Math.max(time, from));
   await keepTime(till);
 }

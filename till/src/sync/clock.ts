@@ -64,7 +64,9 @@ export async function openClock(db: Database, device: Device): Promise<Clock> {
     if (!heard || withinADay(serverTime, time) || (!doubted && withinADay(serverTime, onDevice))) return true;
     if (serverError !== null && withinADay(serverTime, time + serverError)) return false;
     if (serverTime < time) return serverTime >= earliestPossible(reading) - DAY_LENGTH;
-    return withinADay(serverTime, onDevice + offset) || ((doubted || typed) && serverTime <= time + LONGEST_GAP);
+    return (
+      withinADay(serverTime, onDevice + offset) || ((doubted || typed) && serverTime <= time + LONGEST_GAP)
+    );
   }
 
   function setTo(time: number, { onDevice }: Reading) {

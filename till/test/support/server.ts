@@ -8,7 +8,9 @@ const START = Date.parse('2027-03-01T10:00:00Z');
 export function realServer() {
   let server;
   const clock = { now: START, serverError: 0 };
-  beforeAll(async () => void (server = await startScratchServer({ now: () => clock.now + clock.serverError })));
+  beforeAll(
+    async () => void (server = await startScratchServer({ now: () => clock.now + clock.serverError })),
+  );
   afterAll(() => server.close());
   return {
     url: () => server.url,

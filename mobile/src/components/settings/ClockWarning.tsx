@@ -32,7 +32,8 @@ export function ServerClockWarning() {
 const warnings = {
   ahead: "This tablet's clock is ahead. The till allows for that, but correct it in the tablet's settings.",
   behind: "This tablet's clock is behind. The till allows for that, but correct it in the tablet's settings.",
-  doubted: "This tablet's clock has jumped. The till keeps its own time, and will ask for the right one at the next unlock.",
+  doubted:
+    "This tablet's clock has jumped. The till keeps its own time, and will ask for the right one at the next unlock.",
 };
 
 export function ClockWarning() {
