@@ -46,7 +46,7 @@ export const profitLines = (report: Profit, t: Translate): [label: string, amoun
   [t('Cost of goods sold'), 0 - report.cost],
   [t('Gross profit'), report.grossProfit],
   [t('Expenses'), 0 - report.expenses],
-  [t('Stock losses'), 0 - report.lost],
+  [report.lost < 0 ? t('Stock found, less losses') : t('Stock losses'), 0 - report.lost],
 ];
 
 export async function profitDocument(
