@@ -42,9 +42,8 @@ function withEndings(word: string): string[] {
 
 /** A search matches the start of these. Word endings are included so that "bread" finds shortbread. */
 export function productSearchTerms({ name, sku, barcode }: Product): string[] {
-  const barcodes = barcode
-    ? [barcode, barcodeKey(barcode), barcodeKey(barcode).replace(/^0(?=\d{12}$)/, '')]
-    : [];
+  const key = barcode && barcodeKey(barcode);
+  const barcodes = barcode && key ? new Set([barcode, key, key.replace(/^0(?=\d{12}$)/, '')]) : [];
   return [
     ...new Set([...searchWords(name).flatMap(withEndings), ...[sku, ...barcodes].flatMap(searchWords)]),
   ];

@@ -4,6 +4,7 @@ import {
   type Change,
   type DataOf,
   type DefinitionKind,
+  type Envelope,
   type LoggedChange,
   type LoggedChangeOf,
 } from './changes';
@@ -40,7 +41,14 @@ function mergeVersions(changes: readonly Version[]): Change | null {
   for (const version of all) Object.assign(data, version.data);
   // A record that is part of a document, such as an order's line, keeps its whole past for the timeline.
   const versions = subject === 'itself' && all.length > 1 ? stillInEffect(all) : all;
-  return { ...latest, edit: undefined, data: { ...unset?.(data), ...data }, versions } as Change;
+  // V8 is many times slower to add to a spread copy, and a sync merges a record twice for each edit.
+  const whole = Object.assign({}, unset?.(data), data);
+  return Object.assign({}, latest as Envelope, {
+    kind: latest.kind,
+    edit: undefined,
+    data: whole,
+    versions,
+  }) as Change;
 }
 
 const keyOf = (change: LoggedChange) => ownSubject(change.kind, recordIdOf(change));

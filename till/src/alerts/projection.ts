@@ -45,7 +45,7 @@ export const alertsProjection: Projection = {
   tables: {},
   rowsOf: () => [],
   async afterWrite(db, changed) {
-    const edited = touched(changed, 'products').map(({ id }) => id);
+    const edited = [...new Set(touched(changed, 'products').map(({ id }) => id))];
     const ids = [...edited, ...productsMoved(changed)];
     if (edited.length > 0) await noteProducts(db, edited);
     if (ids.length === 0) return;

@@ -1,5 +1,6 @@
 import type { Subjects } from '@point-sale/core/log/by-subject';
 import { subjectOf } from '@point-sale/core/log/kinds';
+import { dequal } from 'dequal';
 import { deleteRows, insertRows, type Row } from '../database/bulk';
 import type { Database } from '../database/tables';
 import type { Log } from './log';
@@ -10,17 +11,34 @@ type RowsByTable = Record<string, Row[]>;
 export const derivedTablesOf = ({ projections }: Pick<Log, 'projections'>) =>
   projections.flatMap(({ tables }) => Object.entries(tables) as [string, TableShape<Row>][]);
 
-function project(log: Log, subjects: Subjects): RowsByTable {
+function project(log: Log, subjects: Subjects, subject: string): RowsByTable {
   const rows: RowsByTable = {};
-  for (const [subject, changes] of subjects) {
-    if (!changes.some((change) => subjectOf(change) === subject)) continue;
-    for (const part of log.projections.flatMap(
-      ({ rowsOf }) => rowsOf(changes, log, subject) as RowsByTable[],
-    )) {
-      for (const table in part) (rows[table] ??= []).push(...(part[table] ?? []));
-    }
+  const changes = subjects.get(subject) ?? [];
+  if (!changes.some((change) => subjectOf(change) === subject)) return rows;
+  for (const part of log.projections.flatMap(
+    ({ rowsOf }) => rowsOf(changes, log, subject) as RowsByTable[],
+  )) {
+    for (const table in part) (rows[table] ??= []).push(...(part[table] ?? []));
   }
   return rows;
+}
+
+/** For each table that the subjects have rows in, those rows before and after, where they differ. */
+function compareSubjects(log: Log, { before, after }: { before: Subjects; after: Subjects }) {
+  const tables = new Map<string, { was: Row[]; is: Row[] }>();
+  for (const subject of new Set([...before.keys(), ...after.keys()])) {
+    const [earlier, later] = [project(log, before, subject), project(log, after, subject)];
+    for (const table of new Set([...Object.keys(earlier), ...Object.keys(later)])) {
+      const [was, is] = [earlier[table] ?? [], later[table] ?? []];
+      if (was.length + is.length === 0) continue;
+      const rows = tables.get(table) ?? { was: [], is: [] };
+      tables.set(table, rows);
+      if (dequal(was, is)) continue;
+      rows.was.push(...was);
+      rows.is.push(...is);
+    }
+  }
+  return tables;
 }
 
 function without(rows: Row[], others: Row[]): Row[] {
@@ -77,13 +95,13 @@ export async function rederive(
   subjects: { before: Subjects; after: Subjects },
   log: Log,
 ): Promise<void> {
-  const [before, after] = [project(log, subjects.before), project(log, subjects.after)];
+  const compared = compareSubjects(log, subjects);
   const [removed, added]: [RowsByTable, RowsByTable] = [{}, {}];
 
   for (const [table, shape] of derivedTablesOf(log)) {
-    const [was, is] = [before[table] ?? [], after[table] ?? []];
-    if (was.length + is.length === 0) continue;
-    const changed = await (shape.sums ? moveTotals : replaceRows)(db, table, shape, was, is);
+    const rows = compared.get(table);
+    if (!rows) continue;
+    const changed = await (shape.sums ? moveTotals : replaceRows)(db, table, shape, rows.was, rows.is);
     [removed[table], added[table]] = [changed.removed, changed.added];
     // Also when its rows are the same, since a document's screen shows more than they hold.
     log.noteChanged(shape.topic);
