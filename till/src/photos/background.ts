@@ -58,7 +58,7 @@ export function startPhotoTransfer(
   const subscriptions = [
     sync.status.subscribe((status, before) => {
       if (status.recovering && !before.recovering) void showUnsent();
-      if (status.lastSyncAt !== before.lastSyncAt) enqueue();
+      if (status.lastSyncAt !== before.lastSyncAt || status.pending < before.pending) enqueue();
     }),
     till.subscribe(
       ({ source, changed }) => source === 'local' && changed.includes('catalog') && void showUnsent(),
