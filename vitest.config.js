@@ -7,5 +7,6 @@ export default defineConfig({
     setupFiles: ['zod/compile'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 10_000 } },
   },
 });

@@ -33,7 +33,14 @@ async function trade(owner: Operator, elsewhere: Operator) {
   const productId = await saveProduct(owner, { name: 'Green tea', sku: 'TEA', salePrice: 500, categoryId });
 
   const vendorId = await saveVendor(owner, { name: 'Wholesaler' });
-  const line = { id: newId(), productId, packs: 10 * ONE_UNIT, packSize: ONE_UNIT, packCost: 20_000 };
+  const line = {
+    id: newId(),
+    productId,
+    packs: 10 * ONE_UNIT,
+    packSize: ONE_UNIT,
+    packCost: 20_000,
+    rateId: null,
+  };
   const orderId = await saveOrder(owner, { vendorId, lines: [line], send: true });
   await receiveDelivery(owner, {
     id: newId(),

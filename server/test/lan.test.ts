@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { renderUnicodeCompact } from 'uqr';
-import { describe, expect, test } from 'vitest';
+import { describe, test } from 'vitest';
 import { serveInChild } from './support/process';
 import { atEnd, newEnvironment, onPostgres } from './support/storage';
 
@@ -46,7 +46,9 @@ const nameIn = (greeting) => /https:\/\/(\S+\.local):8443/.exec(greeting)[1];
 
 // The tests' PostgreSQL cluster is out of such a network's reach.
 describe.runIf(canIsolate && !onPostgres).concurrent('on a network of its own', { timeout: 180_000 }, () => {
-  test('--lan shows a code for the setup page, and a tablet finds the server by name at a new address too', async () => {
+  test('--lan shows a code for the setup page, and a tablet finds the server by name at a new address too', async ({
+    expect,
+  }) => {
     const { computer, start, visit } = await shopNetwork();
     const { greeting, stop } = await start({}, '--lan');
     const setupUrl = 'http://192.168.77.20:8080/setup';
@@ -66,7 +68,7 @@ describe.runIf(canIsolate && !onPostgres).concurrent('on a network of its own', 
     expect((await stop('SIGTERM')).code).toBe(0);
   });
 
-  test('an instance that finds 8443 taken runs without it', async () => {
+  test('an instance that finds 8443 taken runs without it', async ({ expect }) => {
     const { start } = await shopNetwork();
     const first = await start({ PORT: '8443', HOST: '0.0.0.0', HTTPS_PORT: 'off' });
     expect(first.greeting).toMatch(/Tablets can use http:\/\/192\.168\.77\.20:8443\n$/);
@@ -75,7 +77,7 @@ describe.runIf(canIsolate && !onPostgres).concurrent('on a network of its own', 
     expect((await second.stop('SIGTERM')).code).toBe(0);
   });
 
-  test('a server that starts before its network is announced once it has one', async () => {
+  test('a server that starts before its network is announced once it has one', async ({ expect }) => {
     const { computer, start, visit } = await shopNetwork();
     await computer.ip('address del 192.168.77.20/24 dev eth0');
     const { greeting } = await start({}, '--lan');

@@ -89,7 +89,7 @@ test('a first sync gives one summary', async () => {
     await adjust(owner, await stocked(owner, name, 3000), name === 'A' ? -3000 : -1000);
   await syncAll(owner);
   const { told } = watch(await addTablet());
-  await vi.waitFor(() => expect(told).toEqual([{ low: 2, out: 1, crossings: null }]));
+  await vi.waitFor(() => expect(told).toEqual([{ low: 2, out: 1, crossings: null }]), 10_000);
 });
 
 test('a pull that is under way is waited for, and one that was cut off is not', async () => {
@@ -101,5 +101,8 @@ test('a pull that is under way is waited for, and one that was cut off is not', 
   await adjust(owner, productId, -3000);
   await adjust(owner, productId, 1000);
   status.setState({ connection: 'offline' });
-  await vi.waitFor(() => expect(told).toMatchObject([{ crossings: [{ state: 'low', stockQty: 1000 }] }]));
+  await vi.waitFor(
+    () => expect(told).toMatchObject([{ crossings: [{ state: 'low', stockQty: 1000 }] }]),
+    10_000,
+  );
 });
