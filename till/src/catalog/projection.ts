@@ -1,3 +1,4 @@
+import type { Product } from '@point-sale/core/catalog/schemas';
 import { barcodeKey, foldText, productSearchTerms, skuKey } from '@point-sale/core/catalog/search';
 import type { Projection } from '../log/projection';
 import { catalogTables } from './tables';
