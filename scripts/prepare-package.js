@@ -10,17 +10,6 @@ const env = Object.fromEntries(
 );
 execSync('npm run -s build', { env, stdio: ['ignore', 2, 2] });
 
-const { build } = await import('esbuild');
-await build({
-  entryPoints: ['server/src/main.ts'],
-  outfile: 'server/dist/point-sale.js',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
-  legalComments: 'linked',
-  banner: {
-    js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",
-  },
-});
+// Only now is esbuild sure to be installed.
+const { bundleServer } = await import('./bundle-server.js');
+await bundleServer('server/dist/point-sale.js');

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base } from '@playwright/test';
 import { listSales } from '@point-sale/till/sales/history';
+import { packagedCommand } from '../../tools/harness/command';
 import { signInTablet } from '../../tools/harness/shop';
 
 const certutil = (store, ...words) => execFileSync('certutil', ['-d', `sql:${store}`, ...words]);
@@ -36,7 +37,7 @@ export const test = base.extend({
     let child;
     /** Returns what the terminal tells. A later start takes the same ports. */
     async function start() {
-      child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+      child = spawn(process.execPath, [await packagedCommand()], {
         env: { ...process.env, ...settings },
         stdio: ['ignore', 'pipe', 'inherit'],
       });

@@ -4,9 +4,10 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { inScope } from '../src/database/engine';
 import { openDatabase } from '../src/database/open';
 import { lockLog } from '../src/sync/log';
+import { atEnd } from './support/clean-ups';
 import { saleOf } from './support/changes';
 import { idsOf, newBusiness } from './support/client';
-import { atEnd, configOf, newEnvironment, onPostgres, serve } from './support/storage';
+import { configOf, newEnvironment, onPostgres, serve } from './support/storage';
 
 // Written out from the product's rules, and not read from the table that is under test.
 const OWNERS_ONLY = [

@@ -1,4 +1,6 @@
 import { readdirSync, statSync } from 'node:fs';
+import files from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { syncOnce } from '@point-sale/till/sync/engine';
@@ -6,7 +8,7 @@ import { countUnsynced } from '@point-sale/till/sync/outbox';
 import { readLastBackup } from '@point-sale/till/syncing/backup';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { syncAll } from '../../tools/harness/shop';
 import { databaseFile } from '../src/database/open';
 import { backUp } from '../src/operating/backup';
@@ -15,12 +17,15 @@ import { call } from './support/client';
 import { fragileShop, receiptsAt } from './support/fragile-shop';
 import { onPostgres } from './support/storage';
 
-const disk = vi.hoisted(() => ({ free: () => Infinity }));
-vi.mock('node:fs/promises', async (original) => ({
-  ...(await original()),
-  statfs: async () => ({ bavail: disk.free(), bsize: 1 }),
-}));
-afterEach(() => void (disk.free = () => Infinity));
+/** Until the test ends, the disk has as many bytes left as `free` says. */
+function setFreeBytes(free) {
+  const statfs = vi.spyOn(files, 'statfs').mockImplementation(async () => ({ bavail: free(), bsize: 1 }));
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    statfs.mockRestore();
+    syncBuiltinESMExports();
+  });
+}
 
 const pragma = vi.spyOn(Sqlite.prototype, 'pragma');
 
@@ -92,7 +97,7 @@ test.skipIf(onPostgres)(
       .find(({ name }) => name === databaseFile(config.dataDir))
       .pragma('wal_checkpoint(truncate)');
     const [reserve, roomForThree] = [200 * 2 ** 20, 3.5 * used()];
-    disk.free = () => reserve + roomForThree - used();
+    setFreeBytes(() => reserve + roomForThree - used());
     for (let day = 2; day <= 6; day++) {
       now += DAY_LENGTH;
       await backUpDaily(config);
@@ -100,7 +105,7 @@ test.skipIf(onPostgres)(
     const kept = [4, 5, 6].map((day) => `daily-2027-03-0${day}.db`);
     expect(readdirSync(dir).sort()).toEqual(kept);
 
-    disk.free = () => 0;
+    setFreeBytes(() => 0);
     now += DAY_LENGTH;
     await expect(backUpDaily(config)).rejects.toThrow("would fill the server's disk");
     expect(readdirSync(dir).sort()).toEqual(kept);

@@ -4,8 +4,9 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { renderUnicodeCompact } from 'uqr';
 import { describe, test } from 'vitest';
+import { atEnd } from './support/clean-ups';
 import { serveInChild } from './support/process';
-import { atEnd, newEnvironment, onPostgres } from './support/storage';
+import { newEnvironment, onPostgres } from './support/storage';
 
 const TABLET = fileURLToPath(new URL('support/lan-tablet.js', import.meta.url));
 const canIsolate = spawnSync('unshare', ['-rn', 'ip', 'link', 'add', 'type', 'veth']).status === 0;

@@ -6,8 +6,9 @@ import { expect, test } from 'vitest';
 import { withEngine } from '../src/database/open';
 import { openSqlite } from '../src/database/sqlite';
 import { addRoutes, createApp } from '../src/http/app';
+import { atEnd } from './support/clean-ups';
 import { newBusiness, signIn } from './support/client';
-import { atEnd, configOf, newEnvironment, newServer } from './support/storage';
+import { configOf, newEnvironment, newServer } from './support/storage';
 
 test('tablets that stall in the middle of a push do not hold up the rest', async () => {
   const { url } = await newServer();

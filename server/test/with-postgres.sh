@@ -30,7 +30,8 @@ echo "$password" >"$dir/password"
 if [ "$(id -u)" = 0 ]; then chown -R postgres "$dir"; fi
 
 pg initdb -U postgres --auth=scram-sha-256 --pwfile="$dir/password" --encoding=UTF8 --no-locale --no-sync
-pg pg_ctl start --wait -l "$dir/log" -o "-h 127.0.0.1 -p $port -k $dir -c max_connections=300" || {
+# The tests kill Point Sale, never the cluster, so its own fsync would only be waited for.
+pg pg_ctl start --wait -l "$dir/log" -o "-h 127.0.0.1 -p $port -k $dir -c max_connections=300 -c fsync=off" || {
   cat "$dir/log" >&2
   exit 1
 }

@@ -1,12 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { atEnd } from './storage';
+import { packagedCommand } from '../../../tools/harness/command';
+import { atEnd } from './clean-ups';
 
-const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
-
-function launch(environment, args, within = []) {
-  const [program, ...words] = [...within, process.execPath, '--import', 'tsx', MAIN, ...args];
+async function launch(environment, args, within = []) {
+  const [program, ...words] = [...within, process.execPath, await packagedCommand(), ...args];
   const child = spawn(program, words, {
     env: { ...process.env, ...environment },
   });
@@ -17,11 +15,11 @@ function launch(environment, args, within = []) {
 }
 
 /** Runs the `point-sale` command to its end. */
-export const command = (environment, ...args) => launch(environment, args).ended;
+export const command = async (environment, ...args) => (await launch(environment, args)).ended;
 
 /** `within` is a command that runs it, such as one that enters another network. */
 export async function serveInChild(environment, { args = [], within = [] } = {}) {
-  const { child, output, ended } = launch(environment, args, within);
+  const { child, output, ended } = await launch(environment, args, within);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', () => {
       const [, printed] = /Open (\S+)\n/.exec(output()) ?? [];

@@ -3,19 +3,13 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { afterAll } from 'vitest';
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/start';
+import { atEnd } from './clean-ups';
 
 /** Set by with-postgres.sh. Without it the tests run on SQLite. */
 const clusterUrl = process.env.TEST_POSTGRES_URL;
 export const onPostgres = Boolean(clusterUrl);
-
-const cleanUps = [];
-export const atEnd = (cleanUp) => cleanUps.unshift(cleanUp);
-afterAll(async () => {
-  for (const cleanUp of cleanUps) await cleanUp();
-});
 
 export async function asSuperuser(...statements) {
   const client = new pg.Client(clusterUrl);
