@@ -1,8 +1,11 @@
 import { topics, type Topic } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 const SYNC_REFRESH_INTERVAL = 400;
+
+// By default an answer reaches its screen on a timer, which often costs a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Queries read the local database: they never wait for a network, and go stale only when the till says so. */
 export const queryClient = new QueryClient({

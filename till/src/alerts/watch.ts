@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { currentStore } from '../business/stores';
+import { subscribeInBackground } from '../log/background';
 import { topics } from '../log/news';
 import { readPullProgress } from '../sync/pull-progress';
 import type { SyncEngine } from '../sync/engine';
@@ -57,7 +58,8 @@ export function watchStock(
   }
 
   const subscriptions = [
-    till.subscribe(
+    subscribeInBackground(
+      till,
       ({ changed }) => changed.some((topic) => topics('catalog', 'stock').includes(topic)) && enqueue(),
     ),
     status.subscribe((now, before) => {

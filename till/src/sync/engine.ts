@@ -1,5 +1,6 @@
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { createStore } from 'zustand/vanilla';
+import { subscribeInBackground } from '../log/background';
 import type { Till } from '../till';
 import { backoffDelay } from './backoff';
 import { requireCurrentServer } from './protocol';
@@ -111,13 +112,17 @@ export function startSync(till: Till) {
   const syncUnlessBackingOff = () => void (failures === 0 && syncNow());
 
   const live = watchServer(till, { onConnect: () => void syncNow(), onNews: syncUnlessBackingOff });
-  const unsubscribe = till.subscribe(({ source, changed }) => {
+  const subscriptions = [
     // Counting takes a moment, in which the screen must not say "Synced".
-    if (source === 'local' && changed.includes('changes'))
-      status.setState(({ pending }) => ({ pending: pending || 1 }));
-    void refreshStatus();
-    if (source === 'local') syncUnlessBackingOff();
-  });
+    till.subscribe(({ source, changed }) => {
+      if (source === 'local' && changed.includes('changes'))
+        status.setState(({ pending }) => ({ pending: pending || 1 }));
+    }),
+    subscribeInBackground(till, ({ source }) => {
+      void refreshStatus();
+      if (source === 'local') syncUnlessBackingOff();
+    }),
+  ];
   void refreshStatus();
   void syncNow();
 
@@ -129,7 +134,7 @@ export function startSync(till: Till) {
       stopping.abort();
       clearTimeout(retry);
       live.stop();
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       await running;
     },
   };
