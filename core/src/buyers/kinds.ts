@@ -22,6 +22,7 @@ export const buyerKinds = {
     label: 'Tax invoice',
     schema: taxInvoice,
     scope: 'store',
+    history: true,
     subject: ({ saleId }) => saleSubject(saleId),
     target: ({ saleId }) => saleId,
     permission: 'sell',

@@ -43,6 +43,7 @@ export const filingKinds = {
     label: 'Documents of a tax return',
     schema: filedPage,
     ownersOnly: true,
+    history: true,
     subject: ({ returnId }) => pagesSubject(returnId),
   },
 } satisfies Partial<KindTable>;

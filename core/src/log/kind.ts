@@ -28,6 +28,8 @@ interface Rules<Kind extends ChangeKind> {
   scope: 'business' | 'store';
   /** Only tablets that are signed in with an owner's account receive it. */
   ownersOnly?: true;
+  /** There are more with every sale, and selling needs none of them, so a new tablet opens before they arrive. */
+  history?: true;
   /** Changes with one subject are read together: a sale with its refunds, an order with all that followed it. */
   subject: 'itself' | ((data: DataOf<Kind>) => string);
   permission: Permission;

@@ -33,6 +33,7 @@ export const kinds: KindTable = {
 export const changeKinds = Object.keys(kinds) as ChangeKind[];
 export const businessWideKinds = changeKinds.filter((kind) => kinds[kind].scope === 'business');
 export const ownersOnlyKinds = changeKinds.filter((kind) => kinds[kind].ownersOnly);
+export const historyKinds = changeKinds.filter((kind) => kinds[kind].history);
 
 /** For code that treats all kinds alike. TypeScript cannot see that a change's data fits its own kind's rules. */
 export const rulesOf = (kind: ChangeKind) =>

@@ -81,6 +81,8 @@ export const pullRequest = z.object({
   failed: z.coerce.number().int().min(0).max(1e9).default(0),
   /** Send what this tablet pushed whole, and not only as ids. */
   own: z.stringbool().default(false),
+  /** When a pull from the start gets past sales: in their place, in some `later` call, or now if all else has come. */
+  history: z.enum(['inOrder', 'later', 'now']).default('inOrder'),
 });
 export type PullRequest = z.infer<typeof pullRequest>;
 
@@ -90,8 +92,10 @@ export const pullAnswer = z.object({
   /** The changes in this stretch of the log that this tablet pushed itself. */
   ownIds: z.array(z.string()),
   cursor: z.string(),
-  /** How far this page ends from the end of the log. */
+  /** About how many changes are still to come, apart from history that was put off. 0 only if none are. */
   remaining: z.int(),
+  /** The same for that history. */
+  history: z.int(),
   /** Why this page starts from the beginning, although a cursor was given. */
   restart: z.enum(['storesChanged', 'restored']).nullable(),
   /** The stores that the account receives; null for all. */

@@ -1,5 +1,6 @@
 import { Migrator, type ColumnDataType, type Migration } from 'kysely';
 import { SetupError } from '../setup-error';
+import { addHistoryIndex } from './history-index';
 import { addLogMarks } from './log-marks';
 import type { Database } from './tables';
 import { addTabletDetails } from './tablet-details';
@@ -102,6 +103,7 @@ export async function migrate(db: Database, bytesType: ColumnDataType): Promise<
     '003-change-links': addChangeLinks,
     '004-log-marks': addLogMarks,
     '005-tablet-details': addTabletDetails,
+    '007-history-index': addHistoryIndex,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();

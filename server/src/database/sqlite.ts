@@ -36,7 +36,8 @@ const rules = () =>
 const PLANNER_STATISTICS = `analyze sqlite_schema;
   delete from sqlite_stat1;
   insert into sqlite_stat1
-    select 'changes', name, '1000000 500000 1' from pragma_index_list('changes');
+    select 'changes', name, iif(name = 'changes_but_sales', '100000 50000 1', '1000000 500000 1')
+    from pragma_index_list('changes');
   analyze sqlite_schema`;
 
 const STATEMENTS_KEPT = 128;

@@ -16,6 +16,8 @@ export interface Cursor extends LogEnd {
   /** The end of the log when this tablet last started over. It holds what it pushed after that. */
   startedAt: number;
   seq: number;
+  /** While the history up to `startedAt` is owed: how far that has got, and how many other changes up to there are owed. */
+  putOff?: { historySeq: number; othersLeft: number };
 }
 
 export const newLogEpoch = () => randomBytes(6).toString('hex');
@@ -26,15 +28,19 @@ export const storesDigest = (account: Member) =>
     .digest('hex')
     .slice(0, 12);
 
-export const writeCursor = ({ epoch, stores, startedAt, seq, end, mark }: Cursor) =>
-  [epoch, stores, startedAt, seq, end, mark].join('.');
+export const writeCursor = ({ epoch, stores, startedAt, seq, end, mark, putOff }: Cursor) =>
+  [epoch, stores, startedAt, seq, end, mark, ...(putOff ? [putOff.historySeq, putOff.othersLeft] : [])].join(
+    '.',
+  );
 
 /** A cursor of version 0.1 stops after `seq`. */
 export function readCursor(text: string): Cursor | null {
-  if (!/^\w+\.\w+(\.\d{1,15}){2,4}$/.test(text)) return null;
+  if (!/^\w+\.\w+(\.\d{1,15}){2,6}$/.test(text)) return null;
   const [epoch = '', stores = '', ...numbers] = text.split('.');
-  const [startedAt = 0, seq = 0, end = Math.max(startedAt, seq), mark = 0] = numbers.map(Number);
-  return { epoch, stores, startedAt, seq, end, mark };
+  const [startedAt = 0, seq = 0, end = Math.max(startedAt, seq), mark = 0, historySeq, othersLeft = 0] =
+    numbers.map(Number);
+  const putOff = historySeq === undefined ? undefined : { historySeq, othersLeft };
+  return { epoch, stores, startedAt, seq, end, mark, putOff };
 }
 
 /**

@@ -1,5 +1,4 @@
 import { shareAStore } from '@point-sale/core/access/permissions';
-import { LIMITS } from '@point-sale/core/limits';
 import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
 import { mayHaveAccount, signedInTablets, type Caller } from '../accounts/caller';
 import { receivedStoreIds, toMember } from '../accounts/members';
@@ -8,12 +7,7 @@ import type { Database } from '../database/tables';
 import { signedOut } from '../http/errors';
 import type { Services } from '../http/services';
 import { compareWithLog, readCursor, readSeen, storesDigest, writeCursor, type Cursor } from './cursor';
-
-/** How much of the log one page looks through, however little of it is for this tablet. */
-const LONGEST_SCAN = 20_000;
-
-const visibleTo = (trx: Database, { businessId }: Caller) =>
-  trx.selectFrom('visibleChanges').where('businessId', '=', businessId);
+import { owedAfter, putOffHistory, readPage, visibleTo } from './pages';
 
 /** A PIN is held back while its user shares no store with the account, so an edit of the user brings it along. */
 async function readSkippedPins(trx: Database, caller: Caller, page: { subject: string }[], before: number) {
@@ -26,24 +20,6 @@ async function readSkippedPins(trx: Database, caller: Caller, page: { subject: s
     .where('subject', 'in', subjects)
     .execute();
   return pins.filter(({ seq }) => seq <= before);
-}
-
-async function readPage(trx: Database, caller: Caller, from: Cursor, lastSeq: number, limit: number) {
-  const upTo = (end: number) =>
-    visibleTo(trx, caller)
-      .where('seq', '>', from.seq)
-      .where('seq', '<=', end)
-      .where((row) => row('sentBy', '!=', caller.tabletId).or('seq', '<=', from.startedAt))
-      .orderBy('seq');
-
-  const scanEnd = Math.min(lastSeq, from.seq + LONGEST_SCAN);
-  const sizes = scanEnd > from.seq ? await upTo(scanEnd).select(['seq', 'size']).limit(limit).execute() : [];
-  let characters = 0;
-  const filled = sizes.find(
-    ({ size }, index) => (characters += size) >= LIMITS.pageCharacters || index + 1 === limit,
-  );
-  const seq = filled?.seq ?? scanEnd;
-  return { seq, rows: sizes.length > 0 ? await upTo(seq).select(['subject', 'body']).execute() : [] };
 }
 
 /** What `readPage` leaves out because the tablet sent it. */
@@ -70,11 +46,8 @@ async function countFailedElsewhere(trx: Database, { businessId, tabletId, accou
 }
 
 /** The answer is JSON text: the stored changes are spliced in without being parsed. */
-export function pullChanges(
-  { engine, config }: Services,
-  caller: Caller,
-  { since, seen, limit, own }: PullRequest,
-) {
+export function pullChanges({ engine, config }: Services, caller: Caller, request: PullRequest) {
+  const { since, seen, own, history } = request;
   async function answer(trx: Database) {
     // The account is read again, so that the cursor describes the very rules that filtered the page.
     const { lastSeq, logEpoch, ...member } = await trx
@@ -93,21 +66,17 @@ export function pullChanges(
 
     const start: Cursor = { ...logEnd, stores: storesDigest(account), startedAt: lastSeq, seq: 0 };
     const restart = hasLost ? 'restored' : given && given.stores !== start.stores ? 'storesChanged' : null;
-    const from = given && !restart ? given : start;
+    const visible = visibleTo(trx, caller);
+    const begin = () => (history === 'inOrder' ? start : putOffHistory(visible, start));
+    const from = given && !restart ? { ...given, ...logEnd } : await begin();
     const storeIds = receivedStoreIds(account);
 
-    const { seq, rows } = await readPage(
-      trx,
-      caller,
-      own ? { ...from, startedAt: lastSeq } : from,
-      lastSeq,
-      limit,
-    );
+    const { rows, next } = await readPage(visible, caller, from, request);
     const pins = storeIds ? await readSkippedPins(trx, caller, rows, from.seq) : [];
     const page: Omit<PullAnswer, 'changes'> = {
-      cursor: writeCursor({ ...from, ...logEnd, seq }),
-      remaining: lastSeq - seq,
-      ownIds: own ? [] : await readOwnIds(trx, caller, Math.max(from.seq, from.startedAt), seq),
+      cursor: writeCursor(next),
+      ...owedAfter(next),
+      ownIds: own ? [] : await readOwnIds(trx, caller, Math.max(from.seq, from.startedAt), next.seq),
       restart,
       storeIds,
       failedElsewhere: await countFailedElsewhere(trx, caller),

@@ -39,9 +39,10 @@ export function watchStock(
 
   async function look() {
     queued = false;
-    const { syncedAt, remaining } = await readPullProgress(db);
-    // In the middle of a pull, stock is history. A pull that was cut off must not silence this tablet's own sales.
-    if (syncedAt === null || (remaining > 0 && status.getState().connection === 'online')) return;
+    const { syncedAt, remaining, lacksHistory } = await readPullProgress(db);
+    if (syncedAt === null || lacksHistory) return;
+    // In the middle of a pull, stock is out of date. A pull that was cut off must not silence this tablet's own sales.
+    if (remaining > 0 && status.getState().connection === 'online') return;
     const store = await currentStore(till);
     if (!store) return;
     const tell = (news: StockNews | null) => news && report(news);

@@ -18,6 +18,7 @@ import { topics } from '../log/news';
 import { readRecord } from '../log/records';
 import { requirePermission, type Operator, type Workplace } from '../operations/operator';
 import { write } from '../operations/write';
+import { requireHistoryOf } from '../sync/history';
 import { readRegistrations } from '../tax/taxes';
 import { findBuyer, readBuyers, recordBuyer } from './buyers';
 
@@ -68,6 +69,7 @@ export const issueTaxInvoice = (
       writer,
       saleId,
     );
+    await requireHistoryOf(writer.db, operator.till, sale);
     if (voided) throw new Refusal('voided', 'A voided sale cannot have a tax invoice.');
     const buyer = parseOrRefuse(buyerDetails, details);
     const invoice = { saleId, saleNumber: sale.data.number, day: sale.data.day, buyer, seller };

@@ -3,6 +3,7 @@ import { targetMissing } from '@point-sale/core/log/check-kit';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
+import { requireHistoryOf } from '../sync/history';
 import { takenInto } from './contents';
 import { readCashOnCarts, readDrawer } from './drawers';
 
@@ -30,6 +31,7 @@ export interface ClosingInput {
 export async function closeDrawer(operator: Operator, { drawerId, counted, note = '' }: ClosingInput) {
   const drawer = await readDrawer(operator, drawerId);
   if (!drawer) throw targetMissing();
+  await requireHistoryOf(operator.till.db, operator.till, drawer.opening);
   const contents = {
     takings: await takenInto(operator, drawerId),
     movements: drawer.movements,

@@ -12,6 +12,7 @@ import { requirePermission, type Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { requireSync, writeOnline } from '../operations/write-online';
 import type { SyncEngine } from '../sync/engine';
+import { requireHistory } from '../sync/history';
 import { readNextContents } from './contents';
 import { readNextReturn } from './next-return';
 
@@ -47,6 +48,7 @@ export async function fileReturn(operator: Operator, filing: Filing, engine?: Sy
   const through = field.parseOrRefuse(field.day, filing.through);
   await requirePermission(operator, 'manageTaxes');
   await requireSync(operator.till, engine);
+  await requireHistory(db);
 
   const workplace = await requirePermission(operator, 'manageTaxes');
   const next = await db.transaction().execute((trx) => readNextReturn(trx, workplace, through));

@@ -7,6 +7,7 @@ import { openScope } from '../reports/scope';
 import { adjustmentTables, registerTables } from '../reports/tax-registers';
 import { balancesTable, statementTables } from '../reports/tax-tables';
 import { gapWarnings, howTaxIsCounted, registrationDetails } from '../reports/wording';
+import { requireHistory } from '../sync/history';
 import { readTaxReturn, type ReturnView, type WhichReturn } from './returns';
 import { readReturnTrail } from './trail';
 
@@ -27,6 +28,7 @@ export async function taxReturnDocument(
   which: WhichReturn,
   job: ExportJob,
 ): Promise<ExportDocument> {
+  await requireHistory(operator.till.db);
   const { db } = operator.till;
   const { t } = job;
   const view = await readTaxReturn(operator, which);

@@ -13,6 +13,12 @@ export const setAttention = (log: Log, attention: Attention) => void (log.attent
 
 export const sliceSize = ({ attention }: Log) => paces[attention].size;
 
+/** For between two steps of a long job. */
+export async function giveWay({ attention }: Log): Promise<void> {
+  const { pause } = paces[attention];
+  if (pause > 0) await sleep(pause);
+}
+
 /** Runs a long job in slices, each a transaction of its own. `work` is called once even with no items. */
 export async function inSlices<Item>(
   log: Log,
@@ -21,9 +27,8 @@ export async function inSlices<Item>(
 ): Promise<void> {
   let done = 0;
   do {
-    const { size, pause } = paces[log.attention];
-    if (done > 0 && pause > 0) await sleep(pause);
-    const slice = items.slice(done, done + size);
+    if (done > 0) await giveWay(log);
+    const slice = items.slice(done, done + sliceSize(log));
     done += slice.length;
     await log.db.transaction().execute((trx) => work(trx, slice, done === items.length));
   } while (done < items.length);

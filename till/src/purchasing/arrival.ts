@@ -3,6 +3,7 @@ import { endOfDay, startOfDay, type Day } from '@point-sale/core/time/days';
 import { anyOf } from '../database/bulk';
 import { readCostEvents } from '../stock/costs';
 import { stockBefore } from '../stock/levels';
+import { requireHistory } from '../sync/history';
 import type { QueryContext } from './purchases';
 
 interface Arrival {
@@ -31,6 +32,7 @@ export async function placeGoods(
   goods: { productId: string; units: number; stockQty: number; countedAt: number | null }[],
   { day, includedInCount }: Arrival,
 ) {
+  await requireHistory(context.db);
   const productIds = goods.map(({ productId }) => productId);
   const raised = await countsThatRaised(context, productIds, day);
   const costEvents = await readCostEvents(context.db, productIds);

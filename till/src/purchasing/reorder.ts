@@ -10,6 +10,7 @@ import { anyOf } from '../database/bulk';
 import { requirePermission, type Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { inTurns } from '../spreadsheet/turns';
+import { requireHistory } from '../sync/history';
 import { recordOrder } from './orders';
 import { productsOfVendor } from './product-vendors';
 import { readVendorBook, requireActiveVendor } from './purchases';
@@ -24,6 +25,7 @@ export async function suggestOrder(
   const { db } = operator.till;
   const context = { ...(await requirePermission(operator, 'purchase')), db };
   const vendor = await requireActiveVendor(db, vendorId);
+  await requireHistory(db);
   const theirs = await productsOfVendor(db, operator.storeId, (await readVendorBook(db)).idsOf(vendor.id))
     .leftJoin('stock', 'stock.productId', 'products.id')
     .select(['id', 'reorderLevel', sql<number>`coalesce(qty, 0)`.as('stockQty')])
@@ -59,6 +61,7 @@ export async function suggestOrder(
 
 /** For a vendor's very first order: the low and out products that have never had a vendor, on this one's terms. */
 export async function suggestWithoutVendor(operator: Operator, vendorId: string | null): Promise<Supply[]> {
+  await requireHistory(operator.till.db);
   const low = await operator.till.db
     .selectFrom('stockAlerts')
     .select('productId')
@@ -100,6 +103,7 @@ const addToDrafts = (operator: Operator, supplies: readonly Supply[]) =>
  * that is already on a draft stays there. Returns the ids of the drafts that hold the products.
  */
 export async function reorderAll(operator: Operator, productIds: readonly string[]): Promise<string[]> {
+  await requireHistory(operator.till.db);
   const supplies = await readSupply(operator, productIds);
   return addToDrafts(
     operator,
@@ -109,6 +113,7 @@ export async function reorderAll(operator: Operator, productIds: readonly string
 
 /** Returns the id of a draft that holds at least a pack of the product, to open at `/orders/[id]/edit`. */
 export async function reorderProduct(operator: Operator, productId: string): Promise<string> {
+  await requireHistory(operator.till.db);
   const supplies = await readSupply(operator, [productId]);
   const [orderId] = await addToDrafts(
     operator,

@@ -12,6 +12,7 @@ import {
 } from '../exports/document';
 import { topics } from '../log/news';
 import type { Operator } from '../operations/operator';
+import { requireHistory } from '../sync/history';
 import { headingOf } from './heading';
 import { readLosses } from './losses';
 import { openScope, sumOf, within, type ReportScope } from './scope';
@@ -54,6 +55,7 @@ export async function profitDocument(
   scope: ReportScope,
   { t, format }: ExportJob,
 ): Promise<ExportDocument> {
+  await requireHistory(operator.till.db);
   const report = await readProfit(operator, scope);
   const lost = report.losses.flatMap(({ reason, products }) =>
     products.map((product) => ({ ...product, reason })),

@@ -21,6 +21,7 @@ import {
 } from '../exports/document';
 import { pacer } from '../exports/pacing';
 import type { Operator } from '../operations/operator';
+import { requireHistory } from '../sync/history';
 import { documentsOn } from './documents-by-day';
 import { headingOf } from './heading';
 import { adjustmentColumns, lineColumns } from './sales-log-columns';
@@ -49,6 +50,7 @@ export async function salesLogDocument(
   scope: ReportScope,
   job: ExportJob,
 ): Promise<ExportDocument> {
+  await requireHistory(operator.till.db);
   const { db } = operator.till;
   const { t } = job;
   const covered = await openScope(operator, scope);

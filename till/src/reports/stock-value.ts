@@ -13,6 +13,7 @@ import {
 import { topics } from '../log/news';
 import { readRecords } from '../log/records';
 import { readWorkplace, type Operator } from '../operations/operator';
+import { requireHistory } from '../sync/history';
 import { headingOf } from './heading';
 import { openScope } from './scope';
 
@@ -76,6 +77,7 @@ export async function stockValueDocument(
   storeId: string | null,
   { t, format }: ExportJob,
 ): Promise<ExportDocument> {
+  await requireHistory(operator.till.db);
   const { covered, products, summary } = await valueStock(operator, storeId, true);
   requireRoom(products.length, format);
   const stores = byId(covered.stores);

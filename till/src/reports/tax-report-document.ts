@@ -8,6 +8,7 @@ import {
 } from '../exports/document';
 import { listReturnsOver } from '../filing/filed-days';
 import type { Operator } from '../operations/operator';
+import { requireHistory } from '../sync/history';
 import { readRegistrations } from '../tax/taxes';
 import { headingOf } from './heading';
 import { readGaps } from './late-tablets';
@@ -59,6 +60,7 @@ export async function taxReportDocument(
   scope: TaxReportScope,
   job: ExportJob,
 ): Promise<ExportDocument> {
+  await requireHistory(operator.till.db);
   const { db } = operator.till;
   const { t } = job;
   const covered = await openScope(operator, scope);

@@ -9,6 +9,7 @@ import { hasChange, readSubject } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
 import { afterCounts } from '../stock/ordering';
+import { requireHistoryOf } from '../sync/history';
 import { letterheadOf } from './letterhead';
 
 export interface RefundInput {
@@ -30,6 +31,7 @@ export const refundSale = (
     if (await hasChange(writer.db, id)) return id;
     const history = saleHistory(await readSubject(writer.db, saleSubject(saleId)));
     if (!history) throw targetMissing();
+    await requireHistoryOf(writer.db, operator.till, history.sale);
     if (lines.length === 0) throw new Refusal('invalid', 'Enter a quantity for at least one item.');
     const refund = {
       ...nextRefund(history, lines, method, writer.settings.cashStep),
@@ -52,6 +54,7 @@ export const voidSale = (operator: Operator, saleId: string, reason = '') =>
   write(operator, async ({ db, record, day, drawer }) => {
     const history = saleHistory(await readSubject(db, saleSubject(saleId)));
     if (!history) throw targetMissing();
+    await requireHistoryOf(db, operator.till, history.sale);
     if (history.voided) {
       throw new Refusal('alreadyVoided', 'This sale is already voided.');
     }

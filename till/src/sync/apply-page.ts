@@ -11,15 +11,23 @@ import { writeLastCursor, writePullProgress, type PullProgress } from './pull-pr
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import type { Round } from './round';
 
+const gainsAStore = ({ storeIds: had }: PullProgress, { storeIds }: PullAnswer) =>
+  had !== null && (storeIds === null || storeIds.some((id) => !had.includes(id)));
+
 function progressAfter(before: PullProgress, page: PullAnswer, now: number): PullProgress {
-  const { cursor, storeIds, remaining, restart, changes } = page;
+  const { cursor, storeIds, remaining, history, restart, changes } = page;
   const continues = before.remaining > 0 && !restart;
+  const isHistory = history < before.history && !restart;
+  const lacked = before.lacksHistory || before.syncedAt === null || gainsAStore(before, page);
   return {
     cursor,
     storeIds,
     remaining,
     total: Math.max(continues ? before.total : 0, remaining + changes.length),
-    syncedAt: remaining === 0 ? now : before.syncedAt,
+    history,
+    historyTotal: Math.max(restart ? 0 : before.historyTotal, history),
+    lacksHistory: lacked && remaining + history > 0,
+    syncedAt: remaining === 0 && !isHistory ? now : before.syncedAt,
     recovering: before.recovering || restart !== null,
   };
 }
@@ -66,7 +74,12 @@ export async function applyPage(round: Round, before: PullProgress, page: PullAn
   } else {
     await inSlices(till, arrived, applySlice);
   }
-  if (restart || page.changes.length > 0 || before.remaining > 0)
+  // What was waiting for history reads again, even if the last page was empty.
+  if (before.lacksHistory && !progress.lacksHistory) {
+    till.noteChanged('sales');
+    till.noteChanged('stock');
+  }
+  if (restart || page.changes.length > 0 || before.remaining > 0 || page.history < before.history)
     round.noteChanges({ quietly: before.syncedAt === null });
   round.onPage?.(page, progress);
   return progress;

@@ -1,5 +1,6 @@
 import { Refusal } from '@point-sale/core/refusal';
-import { healthAnswer, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
+import { healthAnswer, PROTOCOL_VERSION, pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
+import { z } from 'zod';
 import { passOver } from './http';
 import type { Round } from './round';
 
@@ -14,4 +15,12 @@ export async function requireCurrentServer(round: Round): Promise<void> {
   // A server that can say that its disk is full refuses a newer tablet by itself, and can still be read.
   const health = await round.call({ url: '/health' }, healthAnswer).catch(passOver('serverFull'));
   if (health && (health.protocol ?? 1) < PROTOCOL_VERSION) throw new ServerOutdated();
+}
+
+/** A pull needs no such check first, since the page of an older server gives it away. */
+export const anyPullAnswer = pullAnswer.or(z.object({ cursor: z.string(), serverTime: z.int() }));
+
+export function requireCurrentPage(page: z.output<typeof anyPullAnswer>): PullAnswer {
+  if ('history' in page) return page;
+  throw new ServerOutdated();
 }

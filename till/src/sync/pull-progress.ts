@@ -10,7 +10,12 @@ export interface PullProgress {
   /** Of the stretch of log that is being pulled, how much is still to come. */
   remaining: number;
   total: number;
-  /** When a pull last reached the end of the log. */
+  /** The same for the history that a pull from the start has put off. */
+  history: number;
+  historyTotal: number;
+  /** The tablet may never have had some past sales, so stock and totals can be wrong. */
+  lacksHistory: boolean;
+  /** When a pull last reached the end of the log, history apart. */
   syncedAt: number | null;
   /** The server made the pull start over, and the tablet has not finished acting on that. */
   recovering: boolean;
@@ -22,11 +27,17 @@ const start: PullProgress = {
   storeIds: null,
   remaining: 0,
   total: 0,
+  history: 0,
+  historyTotal: 0,
+  lacksHistory: false,
   syncedAt: null,
   recovering: false,
 };
 
-export const readPullProgress = async (db: Database) => (await stored.read(db)) ?? start;
+export const readPullProgress = async (db: Database): Promise<PullProgress> => ({
+  ...start,
+  ...(await stored.read(db)),
+});
 export const writePullProgress = stored.write;
 
 /**
@@ -41,9 +52,9 @@ export const writeLastCursor = lastCursor.write;
 
 /** Makes the next sync pull everything again, and offer whatever the server lacks. */
 export async function startSyncOver(db: Database, syncedAt: number | null): Promise<void> {
-  await writePullProgress(db, { ...start, syncedAt, recovering: true });
+  await writePullProgress(db, { ...start, syncedAt, lacksHistory: true, recovering: true });
   await writeLastCursor(db, 'unknown');
 }
 
-/** Until then the tablet holds only the oldest part of the shop's records, and should not open for selling. */
+/** Until then the tablet holds only the oldest part of what selling needs, and should not open. */
 export const hasFinishedFirstSync = async (till: Till) => (await readPullProgress(till.db)).syncedAt !== null;

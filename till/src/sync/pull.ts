@@ -1,10 +1,12 @@
 import { LIMITS } from '@point-sale/core/limits';
-import { pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
+import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
+import { giveWay } from '../log/slices';
 import { applyPage } from './apply-page';
 import { countUnsynced } from './outbox';
-import { readLastCursor, readPullProgress, type PullProgress } from './pull-progress';
+import { anyPullAnswer, requireCurrentPage } from './protocol';
+import { readLastCursor, readPullProgress } from './pull-progress';
 import { together, type Round } from './round';
 
 /**
@@ -22,25 +24,47 @@ async function holdsAsSynced(db: Database, ids: string[]): Promise<boolean> {
   return count === ids.length;
 }
 
-/** Pulls to the end of the log, fetching each page while the one before is applied. */
-export async function pullChanges(round: Round): Promise<PullProgress> {
+type Wanted = Exclude<PullRequest['history'], 'inOrder'>;
+
+/** Fetches each page while the one before is applied, for as long as `goesOn` says after one. */
+async function pullPages(round: Round, history: Wanted, goesOn: (page: PullAnswer) => boolean) {
   const { till } = round;
   const { failed } = await countUnsynced(round.db);
   let calls = 0;
+  const nextLimit = () => round.callSize(calls, LIMITS.changesPerPull);
 
-  async function fetchPage(since: string, seen = '', own = false): Promise<PullAnswer> {
-    const params = { since, seen, limit: round.callSize(calls++, LIMITS.changesPerPull), failed, own };
+  async function fetchPage(
+    since: string,
+    seen = '',
+    own = false,
+  ): Promise<{ page: PullAnswer; limit: number }> {
+    const limit = nextLimit();
+    calls++;
     const askedAt = till.clock.now();
-    const page = await round.call({ url: '/sync/pull', params }, pullAnswer);
+    const params = { since, seen, limit, failed, own, history };
+    const page = requireCurrentPage(await round.call({ url: '/sync/pull', params }, anyPullAnswer));
     if (till.clock.hear(page.serverTime, askedAt)) till.announce('sync', 'setUp');
-    return own || (await holdsAsSynced(round.db, page.ownIds)) ? page : fetchPage(since, seen, true);
+    const isWhole = own || (await holdsAsSynced(round.db, page.ownIds));
+    return isWhole ? { page, limit } : fetchPage(since, seen, true);
   }
 
   let progress = await readPullProgress(round.db);
-  let next: PullAnswer | null = await fetchPage(progress.cursor, await readLastCursor(round.db));
+  const fetchFromCursor = async () => fetchPage(progress.cursor, await readLastCursor(round.db));
+  let next: Awaited<ReturnType<typeof fetchPage>> | null = await fetchFromCursor();
   while (next) {
-    const fetching: Promise<PullAnswer> | null = next.remaining > 0 ? fetchPage(next.cursor) : null;
-    [progress, next] = await together(applyPage(round, progress, next), fetching);
+    // Someone has come to the till. At their pace a large page would hold up the push of their sales.
+    if (next.limit > nextLimit()) next = await fetchFromCursor();
+    const page: PullAnswer = next.page;
+    const fetching = goesOn(page) ? fetchPage(page.cursor) : null;
+    [progress, next] = await together(applyPage(round, progress, page), fetching);
+    if (next) await giveWay(till);
   }
   return progress;
 }
+
+/** Pulls to the end of the log. From the start, it leaves history for `pullHistory`. */
+export const pullChanges = (round: Round) => pullPages(round, 'later', ({ remaining }) => remaining > 0);
+
+/** Pulls what `pullChanges` left, and whatever is new meanwhile. It stops early, after a page, once `mustStop`. */
+export const pullHistory = (round: Round, mustStop = () => false) =>
+  pullPages(round, 'now', ({ remaining, history }) => remaining + history > 0 && !mustStop());

@@ -26,6 +26,8 @@ export interface SyncStatus extends ClockStatus {
   remaining: number;
   /** How much of the current pull is done, from 0 to 1. It carries on after a restart. */
   progress: number;
+  /** While stock and reports lack past sales, how much of those has come, from 0 to 1. */
+  history: number | null;
   /** The tablet is comparing all its records with the server's. */
   recovering: boolean;
   /** Records that the server has lost, and that this tablet's account may not send. */
@@ -45,6 +47,7 @@ export const statusAtStart: SyncStatus = {
   failedElsewhere: 0,
   remaining: 0,
   progress: 0,
+  history: null,
   recovering: false,
   unrestored: 0,
   unsentPhotos: 0,
@@ -63,9 +66,13 @@ export function connectionAfter(error: unknown): SyncStatus['connection'] {
   return status === 401 ? 'signedOut' : status === 426 ? 'appOutdated' : 'error';
 }
 
-export const statusAt = ({ remaining, total, syncedAt, recovering }: PullProgress) => ({
-  remaining,
-  progress: remaining > 0 ? 1 - remaining / total : Number(syncedAt !== null),
-  recovering,
-  lastSyncAt: syncedAt,
-});
+export function statusAt(pull: PullProgress) {
+  const { remaining, total, history, historyTotal, lacksHistory, syncedAt, recovering } = pull;
+  return {
+    remaining: remaining + (lacksHistory ? 0 : history),
+    progress: remaining > 0 ? 1 - remaining / total : Number(syncedAt !== null),
+    history: lacksHistory ? (historyTotal - history) / Math.max(historyTotal, 1) : null,
+    recovering,
+    lastSyncAt: syncedAt,
+  };
+}

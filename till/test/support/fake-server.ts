@@ -80,6 +80,7 @@ export function fakeServer() {
       status: 200,
       data: {
         ...page,
+        history: 0,
         ownIds: [],
         failedElsewhere: 0,
         restart: null,

@@ -36,6 +36,9 @@ export function SyncState({ sync, id }: Pick<OpenTill, 'sync'> & { id?: string }
     pending > 0 && t('{{pending}} pending', { pending }),
     failed > 0 && t('{{failed}} failed', { failed }),
     remaining > 0 && t('{{remaining}} to download', { remaining }),
+    status.history !== null &&
+      remaining === 0 &&
+      t('Past sales {{percent}}%', { percent: Math.floor(100 * status.history) }),
     unsentPhotos > 0 &&
       t('{{count}} photos to send', { count: unsentPhotos, defaultValue_one: '1 photo to send' }),
     ...warnings,

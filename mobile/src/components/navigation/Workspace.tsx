@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { permissionForRoute, stackOptions } from '@/constants/screens';
 import { useShop } from '@/hooks/useShop';
+import { HistoryNotice } from './HistoryNotice';
 import { StatusStrip } from './StatusStrip';
 import { switchTo, TabBar } from './TabBar';
 
@@ -29,6 +30,7 @@ export function Workspace() {
   return (
     <>
       <StatusStrip />
+      <HistoryNotice />
       <Stack
         screenOptions={stackOptions}
         screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}

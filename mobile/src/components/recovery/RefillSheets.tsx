@@ -6,8 +6,9 @@ import { z } from 'zod';
 import { accountDefaults, AccountFields } from '@/components/auth/AccountFields';
 import { TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
+import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import { useShop } from '@/hooks/useShop';
+import { useShop, useSyncStatus } from '@/hooks/useShop';
 import { useZodForm } from '@/hooks/useZodForm';
 import { signIn } from '@/stores/session';
 
@@ -19,10 +20,19 @@ export function RefillSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { operator, user } = useShop();
   const { accountId, email } = operator.till.session;
+  const lacksHistory = useSyncStatus(({ history }) => history !== null);
   const blank = { ...accountDefaults(), code: '', email: accountId === user.id ? email : '' };
   const form = useZodForm(refillSchema, blank, async (typed) => signIn(await refillServer(operator, typed)));
   return (
     <FormSheet title={t('Refill the server')} form={form} submitLabel={t('Refill')} onClose={onClose}>
+      {lacksHistory && (
+        <Banner
+          tone="warning"
+          text={t(
+            'This tablet may lack some past sales. Refill from another if you can, or they will be missing until one signs in again.',
+          )}
+        />
+      )}
       <TextField form={form} name="code" label={t('Refill code')} inputMode="numeric" />
       <Text variant="small" tone="subtle">
         {t(

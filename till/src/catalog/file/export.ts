@@ -7,6 +7,7 @@ import { guardText } from '../../spreadsheet/cells';
 import { headings, productFields, type Field } from './fields';
 import { unambiguous } from '../../spreadsheet/numbers';
 import { inTurns, type Progress } from '../../spreadsheet/turns';
+import { requireHistory } from '../../sync/history';
 
 /** It tells Excel that the file is UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -18,6 +19,7 @@ const asLines = (rows: string[][]) =>
 /** The store's active products, in the columns that an import reads. */
 export async function exportCatalog(operator: Operator, onProgress?: Progress): Promise<string> {
   const { business } = await requirePermission(operator, 'manageCatalog');
+  await requireHistory(operator.till.db);
   const { plain } = numberFormats(business.currency, 'en');
   const number = (kind: NumberKind, value: number) => unambiguous(plain(kind, value));
   const cellsOf = (product: ProductView): Partial<Record<Field, string>> => ({

@@ -1,0 +1,18 @@
+import { Refusal } from '@point-sale/core/refusal';
+import type { Database } from '../database/tables';
+import type { Till } from '../till';
+import { readPullProgress } from './pull-progress';
+
+/** For whatever would store or export a figure that past sales are part of, such as stock or a total. */
+export async function requireHistory(db: Database): Promise<void> {
+  if ((await readPullProgress(db)).lacksHistory)
+    throw new Refusal(
+      'lacksHistory',
+      'This needs past sales, which are still downloading. Try again when they are here, or use another tablet.',
+    );
+}
+
+/** The same for acting on one sale or drawer. What this tablet made, and all that followed it, is newer than its history. */
+export async function requireHistoryOf(db: Database, { session }: Till, made: { tabletId: string }) {
+  if (made.tabletId !== session.tabletId) await requireHistory(db);
+}
