@@ -1,6 +1,11 @@
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { isOpen } from '@point-sale/core/purchasing/history';
-import { movesMoney, statesTax, vendorEntryTypes, type Invoice } from '@point-sale/core/purchasing/schemas';
+import {
+  movesMoney,
+  statesTax,
+  vendorEntryTypes,
+  type Invoice,
+} from '@point-sale/core/purchasing/ledger-schemas';
 import { addDays } from '@point-sale/core/time/days';
 import { readWorkplace, type Operator } from '@point-sale/till/operations/operator';
 import { listAwaitingCredit, listAwaitingInvoice } from '@point-sale/till/purchasing/awaiting';

@@ -26,7 +26,7 @@ import {
   taxableAmount,
   type LandedLine,
 } from './pricing';
-import { statesTax, TAX_TOO_HIGH } from './schemas';
+import { statesTax, TAX_TOO_HIGH } from './ledger-schemas';
 
 // These run on the server too, so they hold only what stays true whatever another tablet did meanwhile.
 // That an order is still open, or how much of it has arrived, is for the till's operations to check.

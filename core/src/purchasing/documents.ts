@@ -12,7 +12,7 @@ import {
   priceReturn,
   type LandedLine,
 } from './pricing';
-import type { Delivery, Invoice } from './schemas';
+import type { Delivery, Invoice } from './ledger-schemas';
 
 type Reversal = ChangeOf<'reversal'>;
 

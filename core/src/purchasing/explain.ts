@@ -3,7 +3,7 @@ import { HUNDRED_PERCENT, roundToStep, scale, sumBy } from '../money/arithmetic'
 import { taxLine } from '../tax/line-tax';
 import type { AppliedRate } from '../tax/schemas';
 import { partsNamed, priceInvoice, type PricedInvoice } from './invoice-pricing';
-import type { InvoiceTerms } from './schemas';
+import type { InvoiceTerms } from './ledger-schemas';
 
 /** Why an invoice's printed total might differ from its lines. `product` is set where one line is the cause. */
 export type Explanation =

@@ -5,7 +5,7 @@ import { requireCostsInLimit, requireSameReach, requireVendor } from './checks';
 import { findDocument, readDocuments } from './documents';
 import { deliveryIdsOf, priceInvoice, termsAsDelivered } from './invoice-pricing';
 import { landedCosts } from './pricing';
-import type { InvoiceTerms } from './schemas';
+import type { InvoiceTerms } from './ledger-schemas';
 
 const goodsOf = ({ lines }: InvoiceTerms) =>
   lines.map(({ deliveryId, line, productId, units, free, packSize }) => {

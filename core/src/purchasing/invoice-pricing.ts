@@ -3,7 +3,7 @@ import { Refusal } from '../refusal';
 import { priceCart } from '../sales/pricing';
 import { taxLine, type TaxedLine } from '../tax/line-tax';
 import { valueOfUnits } from './pricing';
-import type { Delivery, Invoice, InvoiceTerms } from './schemas';
+import type { Delivery, Invoice, InvoiceTerms } from './ledger-schemas';
 
 export const deliveryIdsOf = ({ lines }: Pick<InvoiceTerms, 'lines'>) => [
   ...new Set(lines.map(({ deliveryId }) => deliveryId)),

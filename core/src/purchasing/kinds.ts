@@ -2,6 +2,7 @@ import { namedSummary, oneProduct, productsOfLines, type KindTable } from '../lo
 import { keptApartSubject, ownSubject, purchaseSubject } from '../log/subjects';
 import * as checks from './checks';
 import { checkInvoice } from './invoice-checks';
+import * as ledger from './ledger-schemas';
 import { blankListing } from './listings';
 import * as postings from './postings';
 import * as schemas from './schemas';
@@ -113,7 +114,7 @@ export const purchasingKinds = {
   delivery: {
     type: 'fact',
     label: 'Delivery',
-    schema: schemas.delivery,
+    schema: ledger.delivery,
     scope: 'store',
     subject: ofItsPurchase,
     target: null,
@@ -126,7 +127,7 @@ export const purchasingKinds = {
   invoice: {
     type: 'fact',
     label: 'Vendor’s invoice',
-    schema: schemas.invoice,
+    schema: ledger.invoice,
     scope: 'store',
     subject: ofItsPurchase,
     joins: itsOtherPurchases,
@@ -140,7 +141,7 @@ export const purchasingKinds = {
   vendorReturn: {
     type: 'fact',
     label: 'Return to vendor',
-    schema: schemas.vendorReturn,
+    schema: ledger.vendorReturn,
     scope: 'store',
     subject: ofItsPurchase,
     target: ({ deliveryId }) => deliveryId,
@@ -153,7 +154,7 @@ export const purchasingKinds = {
   vendorEntry: {
     type: 'fact',
     label: 'Vendor ledger entry',
-    schema: schemas.vendorEntry,
+    schema: ledger.vendorEntry,
     scope: 'store',
     subject: ofItsPurchase,
     joins: itsOtherPurchases,
@@ -167,7 +168,7 @@ export const purchasingKinds = {
   reversal: {
     type: 'fact',
     label: 'Reversal',
-    schema: schemas.reversal,
+    schema: ledger.reversal,
     scope: 'store',
     subject: ofItsPurchase,
     joins: itsOtherPurchases,
@@ -181,7 +182,7 @@ export const purchasingKinds = {
   taxAssignment: {
     type: 'fact',
     label: 'Rate for a stated tax',
-    schema: schemas.taxAssignment,
+    schema: ledger.taxAssignment,
     scope: 'store',
     subject: ofItsPurchase,
     target: ({ targetId }) => targetId,
@@ -194,7 +195,7 @@ export const purchasingKinds = {
   keptApart: {
     type: 'fact',
     label: 'Not a duplicate',
-    schema: schemas.keptApart,
+    schema: ledger.keptApart,
     scope: 'business',
     subject: ({ ids }) => keptApartSubject(ids),
     target: null,
@@ -207,7 +208,7 @@ export const purchasingKinds = {
   ledgerDigest: {
     type: 'fact',
     label: 'Vendor ledger entry',
-    schema: schemas.ledgerDigest,
+    schema: ledger.ledgerDigest,
     scope: 'store',
     subject: ofItsPurchase,
     joins: itsOtherPurchases,

@@ -9,7 +9,7 @@ import type {
   VendorEntry,
   VendorEntryType,
   VendorReturn,
-} from './schemas';
+} from './ledger-schemas';
 
 export type LedgerType =
   VendorEntryType | 'delivery' | 'invoice' | 'invoiceDifference' | 'vendorReturn' | 'otherStore';

@@ -3,7 +3,8 @@ import { COST_DIGITS, costOfQuantity, nextShare, scale, spread, sum, sumBy } fro
 import { Refusal } from '../refusal';
 import type { CostEvent } from '../stock/moving-average';
 import { taxLine, withoutTax } from '../tax/line-tax';
-import type { Delivery, DeliveryLine, OrderLine, ReturnedUnits, VendorEntry } from './schemas';
+import type { Delivery, DeliveryLine, ReturnedUnits, VendorEntry } from './ledger-schemas';
+import type { OrderLine } from './schemas';
 
 export const priceOrderLine = (
   line: Pick<OrderLine, 'packs' | 'packCost' | 'rate'>,

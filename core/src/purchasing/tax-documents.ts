@@ -14,7 +14,7 @@ import {
 } from './documents';
 import { signOf } from './postings';
 import { deliveredLine, taxableAmount } from './pricing';
-import { statesTax } from './schemas';
+import { statesTax } from './ledger-schemas';
 
 /** What was bought at one rate. Returns and credit notes count as negative. */
 export interface TaxedPurchase {

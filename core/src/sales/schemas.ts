@@ -9,7 +9,7 @@ export type PaymentMethod = (typeof paymentMethods)[number];
 export type SaleStatus = 'completed' | 'voided' | 'refunded' | 'partially_refunded';
 
 /** More than the whole is the whole, as it is for a fixed amount. */
-export const discountPercent = z
+const discountPercent = z
   .number()
   .transform((percent) => Math.min(percent, HUNDRED_PERCENT))
   .pipe(field.percent);

@@ -7,7 +7,7 @@ export const rateKinds = ['standard', 'zero', 'exempt'] as const;
 export type RateKind = (typeof rateKinds)[number];
 
 /** Made from the tax's first name, so that two tablets which add "VAT" apart add one tax. */
-export const taxId = z.string().regex(/^[^\p{C}]{1,100}$/u, 'That is not a valid id.');
+const taxId = z.string().regex(/^[^\p{C}]{1,100}$/u, 'That is not a valid id.');
 
 /** What a return is filed for. */
 export const tax = z

@@ -35,7 +35,7 @@ function numbersFiled(versions: readonly FiledSalesDay[]): Set<string> {
 }
 
 /** The receipts that are not among those `filed`, and the filed ones that no longer count. It reads only days that changed. */
-export async function readUnfiledSales(db: Database, covered: Covered, filed: readonly FiledSalesDay[]) {
+async function readUnfiledSales(db: Database, covered: Covered, filed: readonly FiledSalesDay[]) {
   const before = groupBy(filed, keyOf);
   const emptied = filed.map(({ storeId, day }) => ({ storeId, day, events: 0 }));
   const days = new Map([...emptied, ...(await readSalesDays(db, covered))].map((day) => [keyOf(day), day]));

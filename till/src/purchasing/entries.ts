@@ -7,7 +7,7 @@ import { sum, sumBy } from '@point-sale/core/money/arithmetic';
 import { isNotReversed, readDocuments, type InvoiceHistory } from '@point-sale/core/purchasing/documents';
 import { deliveryIdsOf } from '@point-sale/core/purchasing/invoice-pricing';
 import { taxableAmount } from '@point-sale/core/purchasing/pricing';
-import { statesTax, type VendorEntry } from '@point-sale/core/purchasing/schemas';
+import { statesTax, type VendorEntry } from '@point-sale/core/purchasing/ledger-schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import { amongParts, ratePct, taxLine } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';

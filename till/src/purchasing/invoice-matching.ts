@@ -3,7 +3,7 @@ import { sumBy } from '@point-sale/core/money/arithmetic';
 import { explainRemainder } from '@point-sale/core/purchasing/explain';
 import { partsNamed, termsAsDelivered } from '@point-sale/core/purchasing/invoice-pricing';
 import { taxesOn } from '@point-sale/core/purchasing/invoice-taxes';
-import type { InvoiceTerms } from '@point-sale/core/purchasing/schemas';
+import type { InvoiceTerms } from '@point-sale/core/purchasing/ledger-schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import type { TaxList } from '@point-sale/core/tax/taxes';
 import { draftInvoice, type InvoiceDetails, type RateChoice, type Received } from './invoices';

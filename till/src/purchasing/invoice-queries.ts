@@ -5,7 +5,7 @@ import { purchaseSubject } from '@point-sale/core/log/subjects';
 import { purchaseHistory } from '@point-sale/core/purchasing/history';
 import { deliveryIdsOf } from '@point-sale/core/purchasing/invoice-pricing';
 import { landedCosts } from '@point-sale/core/purchasing/pricing';
-import type { Invoice } from '@point-sale/core/purchasing/schemas';
+import type { Invoice } from '@point-sale/core/purchasing/ledger-schemas';
 import { movingAverageCost } from '@point-sale/core/stock/moving-average';
 import { withoutTax } from '@point-sale/core/tax/line-tax';
 import { addDays } from '@point-sale/core/time/days';

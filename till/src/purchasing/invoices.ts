@@ -5,7 +5,7 @@ import { targetMissing } from '@point-sale/core/log/check-kit';
 import { purchaseIdsOf, readDocuments } from '@point-sale/core/purchasing/documents';
 import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invoice-pricing';
 import { taxesOn } from '@point-sale/core/purchasing/invoice-taxes';
-import { invoiceTerms, type Delivery } from '@point-sale/core/purchasing/schemas';
+import { invoiceTerms, type Delivery } from '@point-sale/core/purchasing/ledger-schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Discount } from '@point-sale/core/sales/schemas';
 import { standingTax } from '@point-sale/core/tax/taxes';

@@ -9,7 +9,7 @@ import {
 } from '@point-sale/core/purchasing/documents';
 import { count, unitsIn, type Count } from '@point-sale/core/purchasing/packs';
 import { deliveredLine, priceReturn } from '@point-sale/core/purchasing/pricing';
-import { returnedUnits } from '@point-sale/core/purchasing/schemas';
+import { returnedUnits } from '@point-sale/core/purchasing/ledger-schemas';
 import { Refusal } from '@point-sale/core/refusal';
 import { readProducts } from '../catalog/product-queries';
 import { hasChange } from '../log/changes';

@@ -26,7 +26,7 @@ export function findTaxNamed(list: TaxList, name: string) {
 }
 
 /** Only the name travels, so that a number which another tablet gave the same tax meanwhile stays. */
-export function addTaxNamed({ edit }: Writer, list: TaxList, name: string) {
+function addTaxNamed({ edit }: Writer, list: TaxList, name: string) {
   let id = taxIdOf(name);
   // A tax that was renamed keeps the id of its first name.
   while (list.all.has(id)) id += '+';

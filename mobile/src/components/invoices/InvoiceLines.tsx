@@ -1,6 +1,6 @@
 import { byId } from '@point-sale/core/collections';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
-import type { Invoice } from '@point-sale/core/purchasing/schemas';
+import type { Invoice } from '@point-sale/core/purchasing/ledger-schemas';
 import type { MatchedDelivery } from '@point-sale/till/purchasing/invoice-queries';
 import { dequal } from 'dequal';
 import { Fragment, memo, type ReactNode } from 'react';

@@ -4,7 +4,7 @@ import type { NumberFormats } from '@point-sale/core/money/formats';
 import { unitsHeld, type DeliveryHistory } from '@point-sale/core/purchasing/documents';
 import { unitsIn } from '@point-sale/core/purchasing/packs';
 import { deliveredLine } from '@point-sale/core/purchasing/pricing';
-import { vendorReturn } from '@point-sale/core/purchasing/schemas';
+import { vendorReturn } from '@point-sale/core/purchasing/ledger-schemas';
 import { creditFor, findShortOfStock, returnToVendor } from '@point-sale/till/purchasing/undo';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';

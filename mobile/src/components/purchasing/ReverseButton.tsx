@@ -1,6 +1,6 @@
 import type { PurchaseDocument } from '@point-sale/core/purchasing/documents';
 import { deliveryIdsOf } from '@point-sale/core/purchasing/invoice-pricing';
-import { reversal } from '@point-sale/core/purchasing/schemas';
+import { reversal } from '@point-sale/core/purchasing/ledger-schemas';
 import { reverseDocument } from '@point-sale/till/purchasing/undo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

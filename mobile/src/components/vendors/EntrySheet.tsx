@@ -1,4 +1,4 @@
-import { movesMoney, statesTax, type VendorEntryType } from '@point-sale/core/purchasing/schemas';
+import { movesMoney, statesTax, type VendorEntryType } from '@point-sale/core/purchasing/ledger-schemas';
 import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { documentName, ledgerTypeName } from '@point-sale/till/purchasing/wording';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { VendorEntryType } from '@point-sale/core/purchasing/schemas';
+import type { VendorEntryType } from '@point-sale/core/purchasing/ledger-schemas';
 import { saveVendor, type VendorAccount } from '@point-sale/till/purchasing/vendors';
 import { router } from 'expo-router';
 import { useState } from 'react';

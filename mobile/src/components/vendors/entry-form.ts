@@ -2,7 +2,7 @@ import { waysToPay } from '@point-sale/core/drawer/cash';
 import * as field from '@point-sale/core/fields';
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { NumberFormats } from '@point-sale/core/money/formats';
-import { vendorEntry, type VendorEntryType } from '@point-sale/core/purchasing/schemas';
+import { vendorEntry, type VendorEntryType } from '@point-sale/core/purchasing/ledger-schemas';
 import type { Operator } from '@point-sale/till/operations/operator';
 import { listAwaitingCredit } from '@point-sale/till/purchasing/awaiting';
 import { listBills } from '@point-sale/till/purchasing/bills';
