@@ -18,3 +18,9 @@ export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0
 export function* inBatches<T>(items: readonly T[], size: number): Generator<T[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
+
+export function mapValues<K, From, To>(map: ReadonlyMap<K, From>, convert: (value: From, key: K) => To) {
+  const converted = new Map<K, To>();
+  map.forEach((value, key) => converted.set(key, convert(value, key)));
+  return converted;
+}

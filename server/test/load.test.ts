@@ -42,7 +42,7 @@ test('a push that fills the disk is a 507 that stores nothing, and succeeds once
   const before = await owner.pull();
   const changes = [make('user'), ...Array.from({ length: 900 }, () => make('sale'))];
 
-  await sql`pragma max_page_count = 100`.execute(engine.db);
+  await sql`pragma max_page_count = 50`.execute(engine.db);
   expect((await owner.send('POST', '/sync/push', { changes })).status).toBe(507);
   expect(await owner.pull()).toMatchObject({ changes: before.changes, cursor: before.cursor });
   await sql`pragma max_page_count = 100000`.execute(engine.db);

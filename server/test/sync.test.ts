@@ -114,9 +114,12 @@ describe('pull', () => {
 
   test('a page of large documents ends early', async () => {
     const { owner, make } = await newBusiness(url);
-    const sales = Array.from({ length: 24 }, () =>
-      make('sale', saleOf(Array(LIMITS.linesPerDocument).fill(saleLine))),
-    );
+    const lines = Array(LIMITS.linesPerDocument).fill({
+      ...saleLine,
+      name: 'n'.repeat(80),
+      sku: 's'.repeat(80),
+    });
+    const sales = Array.from({ length: 24 }, () => make('sale', saleOf(lines)));
     await owner.save(...sales);
     const { changes, pages } = await owner.pull();
     expect(idsOf(ofKind(changes, 'sale'))).toEqual(idsOf(sales));

@@ -7,6 +7,7 @@ import { connect, connectAsItIs } from './database/connect';
 import { countRepairs, databaseName, deleteDamagedFile, saveRepairCount } from './database/files';
 import { localValue } from './database/local-values';
 import { migrate } from './database/migrate';
+import { giveSpaceBack } from './database/spare-space';
 import { drawerProjection } from './drawer/projection';
 import { expensesProjection } from './expenses/projection';
 import { filingProjection } from './filing/projection';
@@ -71,6 +72,7 @@ async function openFile(
       newId: () => uuid({ msecs: till.clock.now(), random: device.randomBytes(16) }),
     };
     await bringUpToDate(till, onUpgrade);
+    await giveSpaceBack(db, device, () => onUpgrade?.(1));
     return till;
   } catch (error) {
     // It holds the file's lock, which the next try needs.

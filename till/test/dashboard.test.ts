@@ -8,6 +8,8 @@ import { saveUser } from '../src/access/users';
 import { saveStore } from '../src/business/stores';
 import { saveProduct } from '../src/catalog/products';
 import { insertRows } from '../src/database/bulk';
+import { shortenIds } from '../src/log/short-ids';
+import { reportsTables } from '../src/reports/tables';
 import { expensesDocument } from '../src/expenses/expenses-document';
 import { toXlsx } from '../src/exports/xlsx';
 import { readDashboard } from '../src/reports/dashboard';
@@ -148,11 +150,14 @@ test.each([
   const totals = lines.flatMap(({ day, ...line }) =>
     [day, day.slice(0, 7)].map((period) => ({ ...line, storeId, period, qty: 0, sources: 1 })),
   );
+  const shape = reportsTables.productSales;
+  const storedAs = await shortenIds(till.db, [{ shape, rows: totals }]);
   await insertRows(
     till.db,
     'productSales',
     totals,
     'do update set sold = sold + excluded.sold, refunded = refunded + excluded.refunded',
+    { storedAs: storedAs(shape) },
   );
 
   for (const [first, last] of [

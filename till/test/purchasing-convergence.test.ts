@@ -3,6 +3,7 @@ import { Refusal } from '@point-sale/core/refusal';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { readDerived } from '../../tools/harness/snapshot';
 import { ringUp } from '../../tools/harness/selling';
 import { syncAll } from '../../tools/harness/shop';
 import { randomPurchasingStep } from '../../tools/random-purchasing';
@@ -41,7 +42,7 @@ async function stockShop(owner) {
   };
 }
 
-async function cachesOf({ till: { db } }) {
+async function cachesOf({ till }) {
   const tables = [
     ...Object.keys(purchasingProjection.tables),
     'stock',
@@ -49,9 +50,7 @@ async function cachesOf({ till: { db } }) {
     'costEvents',
     'productCosts',
   ];
-  const sorted = async (table) =>
-    (await db.selectFrom(table).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
-  return Promise.all(tables.map(sorted));
+  return Promise.all(tables.map((table) => readDerived(till, table)));
 }
 
 const screensOf = async (tablet, { productIds }) => ({

@@ -3,6 +3,7 @@ import type { Member, Members, Permission } from '../access/permissions';
 import type { Posting } from '../purchasing/postings';
 import type { Change, ChangeKind, ChangeOf, DataOf, DefinitionKind, LoggedChangeOf } from './changes';
 import type { Check } from './check-kit';
+import type { Layout } from './layout';
 
 /** How a list of pending or failed changes shows one. */
 export interface Summary {
@@ -48,6 +49,8 @@ export interface FactRules<Kind extends ChangeKind> extends Rules<Kind> {
   target: ((data: DataOf<Kind>) => string | null) | null;
   /** Further subjects that it is read with, as an invoice is with each of its deliveries' orders. It is checked against them all at once. */
   joins?: (data: DataOf<Kind>) => string[];
+  /** How to pack it, if a shop makes so many that their size matters. */
+  layout?: Layout;
   /** What it does to a vendor's balance. */
   ledger: ((data: DataOf<Kind>) => Posting) | null;
 }

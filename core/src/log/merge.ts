@@ -56,6 +56,7 @@ const keyOf = (change: LoggedChange) => ownSubject(change.kind, recordIdOf(chang
 /** The facts as they are and each definition once, whole, in the order they were made. */
 export function mergeEdits(changes: readonly LoggedChange[]): Change[] {
   const facts = changes.filter((change) => !isDefinition(change)) as Change[];
+  if (facts.length === changes.length) return facts.sort(compareChanges);
   const records = [...groupBy(changes.filter(isDefinition), keyOf).values()];
   return [...facts, ...records.flatMap((versions) => mergeVersions(versions) ?? [])].sort(compareChanges);
 }

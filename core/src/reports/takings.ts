@@ -25,17 +25,19 @@ export const takingsFigures = Object.keys(noTakings) as (keyof Takings)[];
 
 /** Without the payments that others took: see `takingsOfColleagues`. */
 export function takingsOfSale(sale: Sale, voided: boolean): Takings {
-  const takings = { ...noTakings, lineCount: sale.lines.length };
-  if (voided) return { ...takings, voidCount: 1 };
-  for (const { method, amount, takenBy } of sale.payments) if (!takenBy) takings[method] += amount;
-  return Object.assign(takings, {
+  if (voided) return { ...noTakings, lineCount: sale.lines.length, voidCount: 1 };
+  const takings = {
+    ...noTakings,
     saleCount: 1,
+    lineCount: sale.lines.length,
     sold: sale.total + sale.rounding,
     discounts: sale.discountTotal,
     tax: sale.taxTotal,
     cost: sumBy(sale.lines, ({ cost }) => cost),
     rounding: sale.rounding,
-  });
+  };
+  for (const { method, amount, takenBy } of sale.payments) if (!takenBy) takings[method] += amount;
+  return takings;
 }
 
 /** A payment counts under whoever took it, though someone else finished the sale. */

@@ -3,6 +3,7 @@ import { productsOfLines, type KindTable } from '../log/kind';
 import { saleSubject } from '../log/subjects';
 import { saleNeedsApproval } from './approval';
 import { checkRefund, checkSale, checkSaleVoid } from './checks';
+import { saleLayout } from './layout';
 import { refund, sale, saleVoid, type Refund, type Sale } from './schemas';
 
 const receiptSummary = ({ number, total, rounding }: Sale | Refund) => ({
@@ -15,6 +16,7 @@ export const salesKinds = {
     type: 'fact',
     label: 'Sale',
     schema: sale,
+    layout: saleLayout,
     scope: 'store',
     history: true,
     subject: 'itself',

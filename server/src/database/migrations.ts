@@ -2,6 +2,7 @@ import { Migrator, type ColumnDataType, type Migration } from 'kysely';
 import { SetupError } from '../setup-error';
 import { addHistoryIndex } from './history-index';
 import { addLogMarks } from './log-marks';
+import { packLog } from './packed-log';
 import type { Database } from './tables';
 import { addTabletDetails } from './tablet-details';
 
@@ -103,6 +104,7 @@ export async function migrate(db: Database, bytesType: ColumnDataType): Promise<
     '003-change-links': addChangeLinks,
     '004-log-marks': addLogMarks,
     '005-tablet-details': addTabletDetails,
+    '006-packed-log': packLog(bytesType === 'bytea'),
     '007-history-index': addHistoryIndex,
   };
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

@@ -16,10 +16,12 @@ export interface SqlDialect {
   dataField: (body: string, field: string) => string;
 }
 
-const list = (values: readonly string[]) => `(${values.map((value) => `'${value}'`).join(', ')})`;
+/** Not `in`: inside a trigger, SQLite would sort the list into a table again for each row. */
+const isOneOf = (column: string, values: readonly string[]) =>
+  `case ${column} ${values.map((value) => `when '${value}' then true`).join(' ')} else false end`;
 
 const holds = (member: string, permission: Permission) =>
-  `${member}.active = 1 and ${member}.role in ${list(permissions[permission])}`;
+  `${member}.active = 1 and ${isOneOf(`${member}.role`, permissions[permission])}`;
 
 /** Core's permission table, as a condition on a member and a kind of change. */
 const roleAllows = (member: string, kind: string) =>
@@ -28,13 +30,15 @@ const roleAllows = (member: string, kind: string) =>
       const allowed = changeKinds.filter((kind) =>
         permissions[kinds[kind].permission].some((r) => r === role),
       );
-      return `(${member}.role = '${role}' and ${kind} in ${list(allowed)})`;
+      return `(${member}.role = '${role}' and ${isOneOf(kind, allowed)})`;
     })
     .join(' or ');
 
 /** The database's own rules, as SQL conditions on a row. They repeat the server's checks, should those fail. */
 function ruleConditions({ business, account, elements, dataField }: SqlDialect) {
   const storesOf = (array: string) => `(select store.value from ${elements(array)} as store)`;
+  const worksIn = (member: string, storeId: string) =>
+    `exists (select 1 from ${elements(`${member}.store_ids`)} as store where store.value = ${storeId})`;
   const someMember = (alias: string, condition: string) =>
     `exists (select 1 from members ${alias} where ${alias}.business_id = ${business} and ${condition})`;
   const accountIs = (condition: string) => someMember('a', `a.id = ${account} and ${condition}`);
@@ -53,7 +57,7 @@ function ruleConditions({ business, account, elements, dataField }: SqlDialect) 
     someMember(
       'm',
       `m.id = ${userId} and ${standing} and (${roleAllows('m', `${row}.kind`)})
-      and (${row}.store_id is null or m.role = 'owner' or ${row}.store_id in ${storesOf('m.store_ids')})
+      and (${row}.store_id is null or m.role = 'owner' or ${worksIn('m', `${row}.store_id`)})
       and case ${row}.kind
         when 'business' then ${dataField(`${row}.body`, 'id')} = ${business}
         when 'user' then ${mayGrant(row)}
@@ -76,7 +80,7 @@ function ruleConditions({ business, account, elements, dataField }: SqlDialect) 
         row,
         `case
           when ${accountIs(`a.role = 'owner'`)} then ${row}.kind <> 'ledgerDigest'
-          when ${row}.kind in ${list(ownersOnlyKinds)} then false
+          when ${isOneOf(`${row}.kind`, ownersOnlyKinds)} then false
           when ${row}.kind = 'ledgerDigest' then ${row}.store_id not in ${accountStores}
           when ${row}.kind = 'userPin' then ${row}.subject in ${colleaguesPins}
           else ${row}.store_id is null or ${row}.store_id in ${accountStores} end`,
@@ -84,7 +88,7 @@ function ruleConditions({ business, account, elements, dataField }: SqlDialect) 
     addChange: (row: string) =>
       inScope(
         row,
-        `(${row}.store_id is null) = (${row}.kind in ${list(businessWideKinds)})
+        `(${row}.store_id is null) = (${isOneOf(`${row}.kind`, businessWideKinds)})
         and ${mayMake(row, account)}
         and (${mayMake(row, `${row}.actor_id`)} or ${mayMake(row, `${row}.approver_id`, holds('m', 'approve'))})`,
       ),

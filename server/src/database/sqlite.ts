@@ -61,6 +61,17 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
   };
 }
 
+/** A migration that copies a table leaves the old one's pages empty. With no room to do this, the next start does. */
+function giveSpaceBack(database: Sqlite.Database) {
+  const pages = (pragma: string) => database.pragma(pragma, { simple: true }) as number;
+  if (pages('freelist_count') < Math.max(pages('page_count') / 4, 16)) return;
+  try {
+    database.exec('vacuum').pragma('wal_checkpoint(truncate)');
+  } catch (error) {
+    console.error(`The database could not be made smaller: ${(error as Error).message}`);
+  }
+}
+
 export async function openSqlite(file: string): Promise<Engine> {
   closeSync(openSync(file, 'a', 0o600));
   const database = new Sqlite(file);
@@ -74,7 +85,7 @@ export async function openSqlite(file: string): Promise<Engine> {
   });
 
   try {
-    // A sale is about 2 KB, and would have a page of the default size to itself.
+    // A page of the default size would hold only three or four sales, and waste the rest.
     database.pragma('page_size = 16384');
     database.pragma('journal_mode = WAL');
     // In WAL mode SQLite skips the fsync on commit unless told otherwise.
@@ -86,6 +97,7 @@ export async function openSqlite(file: string): Promise<Engine> {
     await migrate(db, 'blob');
     await installRules(db, rules());
     database.exec(PLANNER_STATISTICS).exec('commit');
+    giveSpaceBack(database);
   } catch (error) {
     database.close();
     throw error;

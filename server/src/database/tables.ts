@@ -47,7 +47,8 @@ export interface Tables {
     mark: Generated<number>;
     id: string;
     kind: ChangeKind;
-    subject: string;
+    /** Null where it would only repeat the id: see `firstOfSubject`. */
+    subject: string | null;
     storeId: string | null;
     /** The tablet that pushed it, which need not be the one that made it. */
     sentBy: string;

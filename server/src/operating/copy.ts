@@ -1,6 +1,6 @@
 import type { Engine } from '../database/engine';
+import { insertMany } from '../database/insert-many';
 import type { Database } from '../database/tables';
-import { insertLinks } from '../sync/log';
 
 interface Side {
   engine: Engine;
@@ -17,7 +17,7 @@ async function copyTable(from: Database, to: Database, businessId: string, table
     const rows = await rest.limit(ROWS_AT_ONCE[table]).execute();
     const last = rows.at(-1);
     if (!last) return;
-    await to.insertInto(table).values(rows).execute();
+    await insertMany(to, table, rows);
     rest = all.where(key, '>', last[key]);
   }
 }
@@ -32,6 +32,6 @@ export async function copyBusinesses(from: Side, to: Side): Promise<void> {
       await copyTable(from.trx, to.trx, business.id, table);
     }
     const links = from.trx.selectFrom('changeLinks').selectAll().where('businessId', '=', business.id);
-    await insertLinks(to.trx, await links.execute());
+    await insertMany(to.trx, 'changeLinks', await links.execute());
   }
 }

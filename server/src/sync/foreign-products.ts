@@ -24,7 +24,7 @@ export async function guardForeignProducts(
   const storeIds = account && receivedStoreIds(account);
   if (!storeIds) return () => {};
   const subjects = [...new Set(changes.flatMap(productSubjectsOf))];
-  const foreign = new Set<string>();
+  const foreign = new Set<string | null>();
   for (const batch of inBatches(subjects, VALUES_PER_QUERY)) {
     const rows = await trx
       .selectFrom('visibleChanges')

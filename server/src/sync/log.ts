@@ -2,11 +2,12 @@ import { randomInt } from 'node:crypto';
 import { inBatches } from '@point-sale/core/collections';
 import type { Change, LoggedChange } from '@point-sale/core/log/changes';
 import { subjectOf, subjectsJoinedBy } from '@point-sale/core/log/kinds';
-import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
+import { fromStoredRow, packedKinds, toStoredText } from '@point-sale/core/log/stored';
+import { ownSubject } from '@point-sale/core/log/subjects';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
-import type { Database, Tables } from '../database/tables';
+import { insertMany } from '../database/insert-many';
+import type { Database } from '../database/tables';
 
-const ROWS_PER_INSERT = 100;
 export const VALUES_PER_QUERY = 1000;
 
 export interface Sender {
@@ -31,34 +32,42 @@ export const lockLog = (trx: Database, businessId: string, adding = 0) =>
     .returning(['lastSeq', 'logEpoch', 'currency'])
     .executeTakeFirstOrThrow();
 
-/** A ledger entry is followed by its digest, the row that managers of other stores get in its place. */
-function rowsOf(
-  { change, earlier = [] }: Appended,
-  { businessId, tabletId, vouchedBy }: Sender,
-  mark: number,
-) {
-  const row = (id: string, subject: string, content: LoggedChange) => {
-    const body = toStoredText(content);
-    return {
-      businessId,
-      mark,
-      id,
-      kind: content.kind,
-      subject,
-      storeId: change.storeId,
-      sentBy: tabletId,
-      actorId: vouchedBy ?? change.actorId,
-      approverId: vouchedBy ? null : change.approverId,
-      size: body.length,
-      body,
-    };
+const prefixes = packedKinds.map((kind) => ownSubject(kind, ''));
+
+/** The id of the packed change that a subject is named after. Its row is found by that id, and so stores no subject. */
+export function firstOfSubject(subject: string): string | undefined {
+  const prefix = prefixes.find((each) => subject.startsWith(each));
+  return prefix && subject.slice(prefix.length);
+}
+
+function rowOf(change: LoggedChange, { businessId, tabletId, vouchedBy }: Sender, mark: number) {
+  const { id, kind, storeId } = change;
+  const [subject, body] = [subjectOf(change), toStoredText(change)];
+  return {
+    businessId,
+    seq: 0,
+    mark,
+    id,
+    kind,
+    subject: firstOfSubject(subject) === id ? null : subject,
+    storeId,
+    sentBy: tabletId,
+    actorId: vouchedBy ?? change.actorId,
+    approverId: vouchedBy ? null : change.approverId,
+    size: body.length,
+    body,
   };
-  const itself = row(change.id, subjectOf(change), change);
+}
+
+/** A ledger entry is followed by its digest, the row that managers of other stores get in its place. */
+function rowsOf({ change, earlier = [] }: Appended, sender: Sender, mark: number) {
+  const itself = rowOf(change, sender, mark);
   const digest = toLedgerDigest(change, earlier);
   if (!digest) return [itself];
   // No change can have this id or subject, so a push never meets the digest.
   const name = `digest/${change.id}`;
-  return [itself, row(name, name, digest)];
+  const body = toStoredText(digest);
+  return [itself, { ...itself, id: name, kind: digest.kind, subject: name, size: body.length, body }];
 }
 
 /** Numbers come from the counter row, which leaves no gaps for a pull to skip. Returns the last. */
@@ -66,9 +75,8 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Append
   const mark = randomInt(1, 2 ** 31);
   const rows = changes.flatMap((change) => rowsOf(change, sender, mark));
   const { lastSeq } = await lockLog(trx, sender.businessId, rows.length);
-  const numbered = rows.map((row, index) => Object.assign(row, { seq: lastSeq - rows.length + index + 1 }));
-  for (const batch of inBatches(numbered, ROWS_PER_INSERT))
-    await trx.insertInto('changes').values(batch).execute();
+  rows.forEach((row, index) => (row.seq = lastSeq - rows.length + index + 1));
+  await insertMany(trx, 'changes', rows);
 
   const links = changes.flatMap(({ change }) =>
     subjectsJoinedBy(change).map((subject) => ({
@@ -77,13 +85,8 @@ export async function appendToLog(trx: Database, sender: Sender, changes: Append
       changeId: change.id,
     })),
   );
-  await insertLinks(trx, links);
+  await insertMany(trx, 'changeLinks', links);
   return lastSeq;
-}
-
-export async function insertLinks(trx: Database, links: Tables['changeLinks'][]): Promise<void> {
-  for (const batch of inBatches(links, ROWS_PER_INSERT))
-    await trx.insertInto('changeLinks').values(batch).execute();
 }
 
 /** The ids of the changes that join these subjects from others. */

@@ -10,9 +10,14 @@ import { compareWithLog, readCursor, readSeen, storesDigest, writeCursor, type C
 import { owedAfter, putOffHistory, readPage, visibleTo } from './pages';
 
 /** A PIN is held back while its user shares no store with the account, so an edit of the user brings it along. */
-async function readSkippedPins(trx: Database, caller: Caller, page: { subject: string }[], before: number) {
+async function readSkippedPins(
+  trx: Database,
+  caller: Caller,
+  page: { subject: string | null }[],
+  before: number,
+) {
   const subjects = page.flatMap(({ subject }) =>
-    subject.startsWith('user:') ? [subject.replace('user:', 'userPin:')] : [],
+    subject?.startsWith('user:') ? [subject.replace('user:', 'userPin:')] : [],
   );
   if (subjects.length === 0) return [];
   const pins = await visibleTo(trx, caller)

@@ -5,22 +5,25 @@ import { HttpError } from '../http/errors';
 /** No change holds a longer list. */
 const LONGEST_LIST = LIMITS.editsPerOrder;
 
+const [QUOTE, BACKSLASH, COMMA, OBJECT_START, OBJECT_END, LIST_START, LIST_END] = Buffer.from('"\\,{}[]');
+
 /** Whether JSON text would take far more memory once parsed than any real push of its size. */
-function isTooDense(text: string): boolean {
+function isTooDense(bytes: Buffer): boolean {
   const itemsOutside: number[] = [];
-  let [containers, items, inString] = [0, 1, false];
-  for (let at = 0; at < text.length; at++) {
-    const character = text[at];
-    if (character === '"') inString = !inString;
-    else if (inString) at += Number(character === '\\');
-    else if (character === ',') items++;
-    else if (character === '}' || character === ']') items = itemsOutside.pop() ?? 1;
-    else if (character === '{' || character === '[') {
+  let [containers, items] = [0, 1];
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === QUOTE) {
+      for (at++; at < bytes.length && bytes[at] !== QUOTE; at++) if (bytes[at] === BACKSLASH) at++;
+    } else if (byte === COMMA) {
+      if (++items > LONGEST_LIST) return true;
+    } else if (byte === OBJECT_END || byte === LIST_END) {
+      items = itemsOutside.pop() ?? 1;
+    } else if (byte === OBJECT_START || byte === LIST_START) {
+      if (++containers > LIMITS.containersPerPush) return true;
       itemsOutside.push(items);
       items = 1;
-      containers++;
     }
-    if (items > LONGEST_LIST || containers > LIMITS.containersPerPush) return true;
   }
   return false;
 }
@@ -28,9 +31,9 @@ function isTooDense(text: string): boolean {
 /** Measures each JSON body of `app`'s routes before it is parsed. */
 export function refuseDenseBodies(app: FastifyInstance) {
   const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    isTooDense(text)
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) =>
+    isTooDense(bytes)
       ? done(new HttpError(413, 'That push holds too many lines. Send fewer at once.'))
-      : parse(request, text, done),
+      : parse(request, bytes.toString(), done),
   );
 }

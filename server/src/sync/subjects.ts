@@ -5,9 +5,9 @@ import { isDefinition, rulesOf, subjectOf, subjectsOf } from '@point-sale/core/l
 import { mergeEdits, versionsOf } from '@point-sale/core/log/merge';
 import { namesItsFormat } from '@point-sale/core/log/stored';
 import type { Database } from '../database/tables';
-import { readChangesBy, readJoiningIds } from './log';
+import { firstOfSubject, readChangesBy, readJoiningIds } from './log';
 
-/** The merged subjects of the changes that are about to join them. */
+/** The merged subjects of the changes that are about to join them, and that the log does not hold. */
 export async function readSubjectsOf(
   trx: Database,
   businessId: string,
@@ -25,8 +25,11 @@ export async function readSubjectsOf(
           .where('subject', 'in', records)
           .execute();
   const listed = new Set(edited.map(({ subject }) => subject));
+  const arriving = new Set(changes.map(({ id }) => id));
+  const firstIds = [...wanted].map(firstOfSubject).filter((id): id is string => !!id && !arriving.has(id));
   const logged = [
     ...(await readChangesBy(trx, businessId, 'id', [
+      ...firstIds,
       ...edited.flatMap(({ changeIds }) => JSON.parse(changeIds) as string[]),
       ...(await readJoiningIds(trx, businessId, [...wanted])),
     ])),

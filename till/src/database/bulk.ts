@@ -5,14 +5,21 @@ import type { Database } from './tables';
 
 export type Row = Record<string, unknown>;
 
-function fromJson(columns: readonly string[], rows: readonly Row[]) {
-  const tuples = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+/** For some columns, what to store in place of each value. */
+export type StoredAs = Record<string, ReadonlyMap<unknown, unknown> | undefined>;
+
+function fromJson(columns: readonly string[], rows: readonly Row[], storedAs: StoredAs = {}) {
+  const readers = columns.map((column) => {
+    const stored = storedAs[column];
+    return stored ? (row: Row) => stored.get(row[column]) : (row: Row) => row[column];
+  });
+  const tuples = JSON.stringify(rows.map((row) => readers.map((read) => read(row))));
   // The offset keeps SQLite from merging the two queries, which would make a row's text again for each column.
-  return sql`select ${sql.raw(columns.map((_, index) => `tuple ->> ${index}`).join())}
+  return sql`select ${sql.raw(columns.map((_, index) => `tuple ->> '$[${index}]'`).join())}
     from (select jsonb(value) as tuple from json_each(${tuples}) limit -1 offset 0)`;
 }
 
-const list = (columns: readonly string[]) => sql.join(columns.map((column) => sql.id(column)));
+const list = (columns: readonly string[]) => sql.raw(columns.map((column) => `"${column}"`).join());
 
 /** For `where(column, 'in', anyOf(values))`. */
 export const anyOf = (values: Iterable<string>) =>
@@ -24,13 +31,13 @@ export async function insertRows(
   table: string,
   rows: readonly Row[],
   onConflict = 'do nothing',
-  order: readonly string[] = [],
+  { order = [], storedAs }: { order?: readonly string[]; storedAs?: StoredAs } = {},
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
   const ordering =
     order.length > 0 ? `order by ${order.map((column) => columns.indexOf(column) + 1).join()}` : '';
-  await sql`insert into ${sql.id(table)} (${list(columns)}) ${fromJson(columns, rows)}
+  await sql`insert into ${sql.id(table)} (${list(columns)}) ${fromJson(columns, rows, storedAs)}
     where true ${sql.raw(ordering)} on conflict ${sql.raw(onConflict)}`.execute(db);
 }
 
@@ -39,10 +46,9 @@ export async function deleteRows(
   table: string,
   key: readonly string[],
   rows: readonly Row[],
-  only = 'true',
+  { only = 'true', storedAs }: { only?: string; storedAs?: StoredAs } = {},
 ) {
   if (rows.length === 0) return;
-  await sql`delete from ${sql.id(table)} where (${list(key)}) in (${fromJson(key, rows)}) and ${sql.raw(only)}`.execute(
-    db,
-  );
+  await sql`delete from ${sql.id(table)}
+    where (${list(key)}) in (${fromJson(key, rows, storedAs)}) and ${sql.raw(only)}`.execute(db);
 }

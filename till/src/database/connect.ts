@@ -63,7 +63,7 @@ const databaseOn = (driver: Driver) =>
 export const connectAsItIs = (sqlite: SqlConnection): Database => databaseOn(queuedDriver(sqlite));
 
 async function configure(sqlite: SqlConnection): Promise<void> {
-  // Each page is one call to the file system, which is slow in a browser, and a sale alone is about 2 KB.
+  // Each page is one call to the file system, which is slow in a browser.
   await sqlite.query('pragma page_size = 16384', []);
   await sqlite.query('pragma journal_mode = WAL', []);
   await sqlite.query('pragma synchronous = FULL', []);

@@ -1,9 +1,10 @@
-import { byId, inBatches } from '@point-sale/core/collections';
+import { byId, inBatches, mapValues } from '@point-sale/core/collections';
 import { groupBySubject, groupUnder, type Subjects } from '@point-sale/core/log/by-subject';
 import type { LoggedChange } from '@point-sale/core/log/changes';
 import { subjectOf, subjectsJoinedBy, targetOf } from '@point-sale/core/log/kinds';
 import { mergeEdits, supersededIn } from '@point-sale/core/log/merge';
 import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
+import { CompiledQuery } from 'kysely';
 import { anyOf, insertRows } from '../database/bulk';
 import type { Database, SyncState } from '../database/tables';
 import { rederive } from './derive';
@@ -12,6 +13,14 @@ import type { Log } from './log';
 const CHANGES_PER_INSERT = 100;
 
 type Logged = ReadonlyMap<string, LoggedChange[]>;
+type TextOf = (change: LoggedChange) => string;
+
+/** What the caller has at hand, which would otherwise be made again. */
+interface AtHand {
+  /** What `readLogged` gives for the changes. */
+  held?: Logged;
+  textOf?: TextOf;
+}
 
 /** The changes that count, by subject, without the edits that later ones have replaced. */
 export async function readLogged(
@@ -30,8 +39,7 @@ export async function readLogged(
   return groupUnder(wanted, rows.map(fromStoredRow));
 }
 
-const mergeEach = (subjects: Logged): Subjects =>
-  new Map([...subjects].map(([subject, changes]) => [subject, mergeEdits(changes)]));
+const mergeEach = (subjects: Logged): Subjects => mapValues(subjects, mergeEdits);
 
 /** Each subject's facts and whole records, in the order they were made. */
 export const readSubjects = async (db: Database, subjects: Iterable<string>) =>
@@ -52,34 +60,28 @@ export const linkChanges = (trx: Database, changes: readonly LoggedChange[]) =>
     ),
   );
 
+// A ledger digest has the id of the change that it stands for.
+const insertChanges = (
+  count: number,
+) => `insert into changes (id, subject, kind, storeId, targetId, state, body)
+  values ${Array(count).fill('(?, ?, ?, ?, ?, ?, ?)').join()}
+  on conflict (id) do update set kind = excluded.kind, storeId = excluded.storeId, targetId = excluded.targetId,
+    state = excluded.state, body = excluded.body, counts = 1, failure = null`;
+
 /** A body is bound as a parameter: inside one JSON parameter, SQLite would parse and print it twice over. */
-async function storeChanges(trx: Database, changes: readonly LoggedChange[], state: SyncState) {
+async function storeChanges(
+  trx: Database,
+  changes: readonly LoggedChange[],
+  state: SyncState,
+  textOf: TextOf,
+) {
   for (const batch of inBatches(changes, CHANGES_PER_INSERT)) {
-    const rows = batch.map((change) => ({
-      id: change.id,
-      subject: subjectOf(change),
-      kind: change.kind,
-      storeId: change.storeId,
-      targetId: targetOf(change),
-      state,
-      body: toStoredText(change),
-    }));
-    await trx
-      .insertInto('changes')
-      .values(rows)
-      .onConflict((conflict) =>
-        // A ledger digest has the id of the change that it stands for.
-        conflict.column('id').doUpdateSet(({ ref }) => ({
-          kind: ref('excluded.kind'),
-          storeId: ref('excluded.storeId'),
-          targetId: ref('excluded.targetId'),
-          state: ref('excluded.state'),
-          body: ref('excluded.body'),
-          counts: 1,
-          failure: null,
-        })),
-      )
-      .execute();
+    const values: unknown[] = [];
+    for (const change of batch) {
+      const { id, kind, storeId } = change;
+      values.push(id, subjectOf(change), kind, storeId, targetOf(change), state, textOf(change));
+    }
+    await trx.executeQuery(CompiledQuery.raw(insertChanges(batch.length), values));
   }
   await linkChanges(trx, changes);
 }
@@ -103,21 +105,18 @@ export async function applyChanges(
   changes: readonly LoggedChange[],
   state: Exclude<SyncState, 'failed'>,
   log: Log,
-  /** What `readLogged` gives for these changes, if the caller has just read it. */
-  alreadyRead?: Logged,
+  { held, textOf = toStoredText }: AtHand = {},
 ): Promise<void> {
   if (changes.length === 0) return;
   const arriving = groupBySubject(changes);
-  const held = alreadyRead ?? (await readLogged(trx, arriving.keys()));
-  await storeChanges(trx, changes, state);
+  const before = held ?? (await readLogged(trx, arriving.keys()));
+  await storeChanges(trx, changes, state, textOf);
 
-  const after = new Map(
-    [...arriving].map(([subject, group]) => [
-      subject,
-      [...byId([...(held.get(subject) ?? []), ...group]).values()],
-    ]),
-  );
-  await updateSubjects(trx, held, after, log);
+  const after = mapValues(arriving, (group, subject) => {
+    const all = before.get(subject)?.concat(group) ?? group;
+    return all.length > 1 ? [...byId(all).values()] : all;
+  });
+  await updateSubjects(trx, before, after, log);
 }
 
 /** Undoes the effects of changes, which stay in the log. */

@@ -1,44 +1,44 @@
 import type { Subjects } from '@point-sale/core/log/by-subject';
 import { subjectOf } from '@point-sale/core/log/kinds';
 import { dequal } from 'dequal';
-import { deleteRows, insertRows, type Row } from '../database/bulk';
+import { deleteRows, insertRows, type Row, type StoredAs } from '../database/bulk';
 import type { Database } from '../database/tables';
 import type { Log } from './log';
 import type { TableShape } from './projection';
+import { shortenIds } from './short-ids';
+import { addUpTotals } from './totals';
 
 type RowsByTable = Record<string, Row[]>;
 
 export const derivedTablesOf = ({ projections }: Pick<Log, 'projections'>) =>
   projections.flatMap(({ tables }) => Object.entries(tables) as [string, TableShape<Row>][]);
 
-function project(log: Log, subjects: Subjects, subject: string): RowsByTable {
-  const rows: RowsByTable = {};
-  const changes = subjects.get(subject) ?? [];
-  if (!changes.some((change) => subjectOf(change) === subject)) return rows;
-  for (const part of log.projections.flatMap(
-    ({ rowsOf }) => rowsOf(changes, log, subject) as RowsByTable[],
-  )) {
-    for (const table in part) (rows[table] ??= []).push(...(part[table] ?? []));
-  }
+function addRows(rows: RowsByTable, more: RowsByTable): void {
+  for (const table in more) for (const row of more[table] ?? []) (rows[table] ??= []).push(row);
+}
+
+function project(log: Log, subjects: Subjects, subject: string, rows: RowsByTable = {}): RowsByTable {
+  const changes = subjects.get(subject);
+  if (!changes?.some((change) => subjectOf(change) === subject)) return rows;
+  for (const { rowsOf } of log.projections)
+    for (const part of rowsOf(changes, log, subject)) addRows(rows, part as RowsByTable);
   return rows;
 }
 
-/** For each table that the subjects have rows in, those rows before and after, where they differ. */
+/** The subjects' rows before and after, where they differ. Each table that they have rows in is listed in `is`. */
 function compareSubjects(log: Log, { before, after }: { before: Subjects; after: Subjects }) {
-  const tables = new Map<string, { was: Row[]; is: Row[] }>();
-  for (const subject of new Set([...before.keys(), ...after.keys()])) {
+  const [was, is]: [RowsByTable, RowsByTable] = [{}, {}];
+  for (const subject of after.keys()) if (!before.has(subject)) project(log, after, subject, is);
+  for (const subject of before.keys()) {
     const [earlier, later] = [project(log, before, subject), project(log, after, subject)];
-    for (const table of new Set([...Object.keys(earlier), ...Object.keys(later)])) {
-      const [was, is] = [earlier[table] ?? [], later[table] ?? []];
-      if (was.length + is.length === 0) continue;
-      const rows = tables.get(table) ?? { was: [], is: [] };
-      tables.set(table, rows);
-      if (dequal(was, is)) continue;
-      rows.was.push(...was);
-      rows.is.push(...is);
+    for (const table in { ...earlier, ...later }) {
+      is[table] ??= [];
+      if (dequal(earlier[table], later[table])) earlier[table] = later[table] = [];
     }
+    addRows(was, earlier);
+    addRows(is, later);
   }
-  return tables;
+  return { was, is };
 }
 
 function without(rows: Row[], others: Row[]): Row[] {
@@ -47,46 +47,29 @@ function without(rows: Row[], others: Row[]): Row[] {
   return rows.filter((row) => !unchanged.has(JSON.stringify(row)));
 }
 
-async function replaceRows(
+type Difference = Record<'removed' | 'added', readonly Row[]>;
+
+const differenceIn = (shape: TableShape<Row>, was: Row[], is: Row[]): Difference =>
+  shape.sums
+    ? { removed: [], added: addUpTotals(shape, was, is) }
+    : { removed: without(was, is), added: without(is, was) };
+
+async function writeDifference(
   db: Database,
   table: string,
-  { key }: TableShape<Row>,
-  before: Row[],
-  after: Row[],
+  shape: TableShape<Row>,
+  rows: Difference,
+  storedAs: StoredAs,
 ) {
-  const [removed, added] = [without(before, after), without(after, before)];
-  await deleteRows(db, table, key, removed);
-  await insertRows(db, table, added, 'do nothing', key);
-  return { removed, added };
-}
-
-async function moveTotals(
-  db: Database,
-  table: string,
-  { key, sums = [] }: TableShape<Row>,
-  before: Row[],
-  after: Row[],
-) {
-  const totals = new Map<string, Row>();
-  const columns = [...sums, 'sources'];
-  const zeros = Object.fromEntries(columns.map((column) => [column, 0]));
-
-  function add(row: Row, sign: 1 | -1) {
-    const id = key.map((column) => row[column]).join('\n');
-    const total = (totals.get(id) ?? { ...row, ...zeros }) as Record<string, number>;
-    for (const column of columns)
-      (total[column] as number) += column === 'sources' ? sign : sign * Number(row[column]);
-    totals.set(id, total);
-  }
-  for (const row of before) add(row, -1);
-  for (const row of after) add(row, 1);
-
-  const moved = [...totals.values()].filter((total) => columns.some((column) => total[column] !== 0));
-  const additions = columns.map((column) => `"${column}" = "${column}" + excluded."${column}"`);
-  await insertRows(db, table, moved, `do update set ${additions.join()}`, key);
-  const shrunk = moved.filter(({ sources }) => Number(sources) < 0);
-  await deleteRows(db, table, key, shrunk, 'sources = 0');
-  return { removed: [], added: moved };
+  const { key, sums } = shape;
+  const additions =
+    sums && [...sums, 'sources'].map((column) => `"${column}" = "${column}" + excluded."${column}"`);
+  await deleteRows(db, table, key, rows.removed, { storedAs });
+  const onConflict = additions ? `do update set ${additions.join()}` : 'do nothing';
+  await insertRows(db, table, rows.added, onConflict, { order: key, storedAs });
+  if (!sums) return;
+  const shrunk = rows.added.filter(({ sources }) => Number(sources) < 0);
+  await deleteRows(db, table, key, shrunk, { only: 'sources = 0', storedAs });
 }
 
 /** Moves the derived tables from what some subjects came to `before`, to what they come to `after`. */
@@ -95,16 +78,22 @@ export async function rederive(
   subjects: { before: Subjects; after: Subjects },
   log: Log,
 ): Promise<void> {
-  const compared = compareSubjects(log, subjects);
-  const [removed, added]: [RowsByTable, RowsByTable] = [{}, {}];
+  const { was, is } = compareSubjects(log, subjects);
+  const tables = derivedTablesOf(log)
+    .filter(([table]) => table in is)
+    .map(([table, shape]) => ({ table, shape, ...differenceIn(shape, was[table] ?? [], is[table] ?? []) }));
+  const storedAs = await shortenIds(
+    db,
+    tables.map(({ shape, removed, added }) => ({ shape, rows: removed.concat(added) })),
+  );
 
-  for (const [table, shape] of derivedTablesOf(log)) {
-    const rows = compared.get(table);
-    if (!rows) continue;
-    const changed = await (shape.sums ? moveTotals : replaceRows)(db, table, shape, rows.was, rows.is);
-    [removed[table], added[table]] = [changed.removed, changed.added];
+  for (const { table, shape, removed, added } of tables) {
+    await writeDifference(db, table, shape, { removed, added }, storedAs(shape));
     // Also when its rows are the same, since a document's screen shows more than they hold.
     log.noteChanged(shape.topic);
   }
-  for (const { afterWrite } of log.projections) await afterWrite?.(db, { removed, added }, log);
+  const byTable = (which: keyof Difference) =>
+    Object.fromEntries(tables.map((each) => [each.table, each[which]]));
+  const changed = { removed: byTable('removed'), added: byTable('added') };
+  for (const { afterWrite } of log.projections) await afterWrite?.(db, changed, log);
 }

@@ -16,6 +16,8 @@ export interface TableShape<Row> {
    * has a `sources` column, which counts them so that the total goes when its last source does.
    */
   sums?: (keyof Row & string)[];
+  /** Columns that store a number in place of a record's id or a change's. Queries go through `short-ids.ts`. */
+  shortIds?: { [Column in keyof Row]?: 'record' | 'change' };
 }
 
 /** The rows that left and joined each table. A table of totals lists, as added, by how much each moved. */

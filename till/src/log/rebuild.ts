@@ -3,10 +3,12 @@ import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
 import { CHANGE_FORMAT } from '@point-sale/core/log/upgrade';
 import { sql } from 'kysely';
 import { localValue } from '../database/local-values';
+import { noteSpareSpace } from '../database/spare-space';
 import type { Database } from '../database/tables';
 import { linkChanges, readLogged, updateSubjects } from './changes';
 import { derivedTablesOf } from './derive';
 import type { Log } from './log';
+import { createShortIds } from './short-ids';
 
 const CHANGES_PER_STEP = 2000;
 
@@ -34,8 +36,10 @@ async function emptyTables(trx: Database, log: Log): Promise<Rebuild> {
   for (const table of (await stored.read(trx))?.tables ?? [])
     await sql`drop table ${sql.id(table)}`.execute(trx);
   const tables = derivedTablesOf(log);
-  for (const statement of tables.flatMap(([, { create }]) => create)) await sql.raw(statement).execute(trx);
-  return { version: versionOf(log), tables: tables.map(([table]) => table), stage: 'refiling', position: 0 };
+  for (const statement of [createShortIds, ...tables.flatMap(([, { create }]) => create)])
+    await sql.raw(statement).execute(trx);
+  const names = ['shortIds', ...tables.map(([table]) => table)];
+  return { version: versionOf(log), tables: names, stage: 'refiling', position: 0 };
 }
 
 const changesAfter = (trx: Database, position: number) =>
@@ -47,9 +51,11 @@ const changesAfter = (trx: Database, position: number) =>
 async function refile(trx: Database, position: number): Promise<void> {
   const rows = await changesAfter(trx, position).select(['position', 'body']).execute();
   const changes = rows.map(fromStoredRow);
+  const bodies = changes.map(toStoredText);
   const filed = changes.map((change, index) => {
-    return [rows[index]?.position, change.kind, subjectOf(change), targetOf(change), toStoredText(change)];
+    return [rows[index]?.position, change.kind, subjectOf(change), targetOf(change), bodies[index]];
   });
+  if (rows.some(({ body }, index) => body.length > (bodies[index]?.length ?? 0))) await noteSpareSpace(trx);
   await linkChanges(trx, changes);
   await sql`update changes
     set kind = filed ->> 1, subject = filed ->> 2, targetId = filed ->> 3, body = filed ->> 4, superseded = 0

@@ -36,6 +36,6 @@ export async function commitChanges(
     if (change.kind === 'user') members.set(change.data.id, memberAfter(change.data, members));
     return change;
   });
-  await applyChanges(db, changes, 'pending', till, held);
+  await applyChanges(db, changes, 'pending', till, { held });
   await till.clock.save(db);
 }

@@ -15,7 +15,9 @@ import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { addDays } from '@point-sale/core/time/days';
 import { readProducts, type ProductView } from '../catalog/product-queries';
+import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
+import { anyShortId, longId, shortId } from '../log/short-ids';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { readLineRates } from './line-rates';
@@ -48,14 +50,11 @@ export async function readDemand({ db, store, day }: QueryContext, productIds: r
     .selectAll()
     .where('productId', 'in', anyOf(productIds))
     .execute();
-  const sales = await db
-    .selectFrom('productSales')
-    .select(({ fn }) => ['productId', fn.sum<number>('qty').as('qty')])
-    .where('storeId', '=', store.id)
-    .where('period', 'in', anyOf(periodsOf({ from: addDays(day, 1 - SALES_DAYS), to: day }, 'day')))
-    .where('productId', 'in', anyOf(productIds))
-    .groupBy('productId')
-    .execute();
+  const days = periodsOf({ from: addDays(day, 1 - SALES_DAYS), to: day }, 'day');
+  const { rows: sales } = await sql<{ productId: string; qty: number }>`
+    select ${longId(sql.ref('sales.productId'))} as productId, sum(qty) as qty from productSales as sales
+    where storeId = ${shortId(store.id)} and period in ${anyOf(days)} and sales.productId in ${anyShortId(productIds)}
+    group by sales.productId`.execute(db);
   const awaitedOf = groupBy(awaited, ({ productId }) => productId);
   const soldOf = new Map(sales.map(({ productId, qty }) => [productId, qty]));
   return (productId: string) => {

@@ -5,6 +5,7 @@ import {
   takingsOfColleagues,
   takingsOfRefund,
   takingsOfSale,
+  type Takings,
 } from '@point-sale/core/reports/takings';
 import { taxClassKey } from '@point-sale/core/reports/tax-class';
 import { saleHistory, type SaleHistory } from '@point-sale/core/sales/refunds';
@@ -15,6 +16,7 @@ import { reportsTables } from './tables';
 
 function lineRows(storeId: string, { kind, data }: ChangeOf<'sale' | 'refund'>): Rows {
   const { day, exemption } = data;
+  const periods = [day, monthOf(day)];
   const dayTaxes: DerivedTables['dayTaxes'][] = [];
   const productSales: DerivedTables['productSales'][] = [];
   for (const line of data.lines) {
@@ -34,34 +36,34 @@ function lineRows(storeId: string, { kind, data }: ChangeOf<'sale' | 'refund'>):
       tax4,
     });
     if (productId === null) continue;
-    const [sold, refunded, qty] = kind === 'sale' ? [total, 0, line.qty] : [0, total, -line.qty];
-    for (const period of [day, monthOf(day)])
-      productSales.push({ storeId, period, productId, sold, refunded, qty });
+    const sold = kind === 'sale' ? total : 0;
+    const qty = kind === 'sale' ? line.qty : -line.qty;
+    for (const period of periods)
+      productSales.push({ storeId, period, productId, sold, refunded: total - sold, qty });
   }
   return { dayTaxes, productSales };
 }
 
+/** V8 is many times slower to spread a second object, and a sync does this for each sale. */
+const takingsRow = (
+  sale: ChangeOf<'sale'>,
+  { data: { day, drawerId = '' } }: ChangeOf<'sale' | 'refund' | 'saleVoid'>,
+  takings: Takings,
+) => Object.assign({ storeId: sale.storeId ?? '', day, cashierId: sale.actorId, drawerId }, takings);
+
 function takingsRows({ sale, refunds, voided }: SaleHistory): DerivedTables['dayTakings'][] {
-  const placeOf = ({ data: { day, drawerId = '' } }: ChangeOf<'sale' | 'refund' | 'saleVoid'>) => ({
-    storeId: sale.storeId ?? '',
-    day,
-    cashierId: sale.actorId,
-    drawerId,
-  });
-  const own = { ...placeOf(sale), ...takingsOfSale(sale.data, voided !== null) };
+  const own = takingsRow(sale, sale, takingsOfSale(sale.data, voided !== null));
   // These two cancel out, except where one drawer took the money and another handed it back.
-  if (voided) {
+  if (voided)
     return [
       own,
-      { ...placeOf(sale), ...moneyOfSale(sale.data, 1) },
-      { ...placeOf(voided), ...moneyOfSale(sale.data, -1) },
+      takingsRow(sale, sale, moneyOfSale(sale.data, 1)),
+      takingsRow(sale, voided, moneyOfSale(sale.data, -1)),
     ];
-  }
-  return [
-    own,
-    ...takingsOfColleagues(sale.data).map((taken) => ({ ...placeOf(sale), ...taken })),
-    ...refunds.map((refund) => ({ ...placeOf(refund), ...takingsOfRefund(refund.data) })),
-  ];
+  return [own].concat(
+    takingsOfColleagues(sale.data).map((taken) => takingsRow(sale, sale, taken)),
+    refunds.map((refund) => takingsRow(sale, refund, takingsOfRefund(refund.data))),
+  );
 }
 
 function saleRows(changes: readonly Change[]): Rows[] {

@@ -86,11 +86,12 @@ export const reportsTables: Projection['tables'] = {
     topic: 'sales',
     key: ['storeId', 'period', 'productId'],
     sums: ['sold', 'refunded', 'qty'],
+    shortIds: { storeId: 'record', productId: 'record' },
     create: [
       `create table productSales (
-        storeId text not null,
+        storeId integer not null,
         period text not null,
-        productId text not null,
+        productId integer not null,
         sold integer not null,
         refunded integer not null,
         qty integer not null,

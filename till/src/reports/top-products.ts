@@ -7,6 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { topics } from '../log/news';
+import { anyShortId, longId, shortId } from '../log/short-ids';
 import type { Operator } from '../operations/operator';
 import { joinAcrossStores, readStocked, withNamesakes, type Ranked, type Stocked } from './namesakes';
 import { openScope, type ReportScope } from './scope';
@@ -44,20 +45,21 @@ interface Ranking {
 /** Over several stores, a product's place is known only once its namesakes are added, so none is left out. */
 async function addUp({ db, storeIds, periods }: Ranking, storeId: string, which: RawBuilder<unknown>) {
   const { rows } = await sql<Ranked>`
-    select productId, sum(sold - refunded) as revenue, sum(qty) as qty from productSales
-    where storeId = ${storeId} and period in ${anyOf(periods)} and productId ${which}
-    group by productId order by revenue desc, productId limit ${storeIds.length > 1 ? -1 : TOP}`.execute(db);
+    select ${longId(sql.ref('totals.short'))} as productId, revenue, qty from (
+      select productId as short, sum(sold - refunded) as revenue, sum(qty) as qty from productSales
+      where storeId = ${shortId(storeId)} and period in ${anyOf(periods)} and productId ${which} group by productId
+    ) as totals order by revenue desc, productId limit ${storeIds.length > 1 ? -1 : TOP}`.execute(db);
   return rows;
 }
 
 /** The first `depth` best sellers of each month, and the most that any other product can have sold. */
 async function readLeaders(db: Database, storeId: string, months: Period[], depth: number) {
   const { rows } = await sql<{ ids: string; count: number; least: number }>`
-    select json_group_array(productId) as ids, count(*) as count, min(sold) as least
+    select json_group_array(${longId(sql.ref('productId'))}) as ids, count(*) as count, min(sold) as least
     from json_each(${JSON.stringify(months)}) as month cross join productSales
-    where storeId = ${storeId} and period = month.value and productId in (
+    where storeId = ${shortId(storeId)} and period = month.value and productId in (
       select productId from productSales indexed by monthsBestSellers
-      where storeId = ${storeId} and period = month.value and length(period) = 7
+      where storeId = ${shortId(storeId)} and period = month.value and length(period) = 7
       order by sold desc limit ${depth}
     ) group by month.key`.execute(db);
   return {
@@ -71,24 +73,16 @@ async function rankAll(ranking: Ranking) {
   const { db, storeIds } = ranking;
   const sums: Ranked[] = [];
   const products: Stocked[] = [];
-  for (let after = ''; ;) {
-    const last = await db
-      .selectFrom('products')
-      .select('id')
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(1)
-      .offset(PRODUCTS_PER_SLICE)
-      .executeTakeFirst();
-    const slice = last ? sql`> ${after} and productId <= ${last.id}` : sql`> ${after}`;
+  const { rows } = await sql<{ last: number | null }>`select max(short) as last from shortIds`.execute(db);
+  for (let after = 0; after < (rows[0]?.last ?? 0); after += PRODUCTS_PER_SLICE) {
+    const slice = sql`between ${after + 1} and ${after + PRODUCTS_PER_SLICE}`;
     for (const storeId of storeIds) {
       const sold = await addUp(ranking, storeId, slice);
       sums.push(...sold);
       if (storeIds.length > 1) products.push(...(await readStocked(db, idsOf(sold))));
     }
-    if (!last) return best(joinAcrossStores(sums, products));
-    after = last.id;
   }
+  return best(joinAcrossStores(sums, products));
 }
 
 async function rank(db: Database, storeIds: string[], range: DayRange): Promise<Ranked[]> {
@@ -102,7 +96,7 @@ async function rank(db: Database, storeIds: string[], range: DayRange): Promise<
     const sums = await Promise.all(
       storeIds.map((storeId, index) => {
         const namesakes = idsOf(products.filter((product) => product.storeId === storeId));
-        return addUp(ranking, storeId, sql`in ${anyOf([...(leaders[index]?.ids ?? []), ...namesakes])}`);
+        return addUp(ranking, storeId, sql`in ${anyShortId([...(leaders[index]?.ids ?? []), ...namesakes])}`);
       }),
     );
     const top = best(joinAcrossStores(sums.flat(), products));

@@ -12,6 +12,7 @@ import { anyOf } from '../database/bulk';
 import type { DerivedTables, SyncState } from '../database/tables';
 import { readSubject } from '../log/changes';
 import { topics } from '../log/news';
+import { anyShortId, changeIdAt } from '../log/short-ids';
 import { requirePermission, type Operator } from '../operations/operator';
 import { daysWithMovements } from '../stock/levels';
 import { listedRefund } from './projection';
@@ -77,9 +78,9 @@ async function listRows<Table extends 'sales' | 'refunds'>(
     // Stock movements already lead from a product to its receipts, so that no sale stores another index.
     queries.push(sql`
       select distinct listed.* from stockMovements cross join ${listed}
-      where epochDay in ${daysWithMovements(0)} and productId in ${anyOf(productIds)}
+      where epochDay in ${daysWithMovements(0)} and productId in ${anyShortId(productIds)}
         and reason = ${table === 'sales' ? 'sale' : 'refund'} and ${conditions} and day in (${daysAroundMovement})
-        and at = stamp - ahead and ${sql.ref(table === 'sales' ? 'id' : 'saleId')} = refId
+        and at = stamp - ahead and ${sql.ref(table === 'sales' ? 'id' : 'saleId')} = ${changeIdAt(sql.ref('refId'))}
       order by epochDay desc, stamp desc`);
   }
   if (unknownCodes.length > 0 && table === 'sales') {

@@ -6,7 +6,9 @@ import { adjustmentRows, movementRows } from '../stock/projection';
 import { salesTables } from './tables';
 
 const moves = (lines: { productId: string | null; qty: number }[], sign: 1 | -1) =>
-  lines.flatMap(({ productId, qty }) => (productId ? { productId, delta: sign * qty } : []));
+  lines
+    .filter((line): line is { productId: string; qty: number } => line.productId !== null)
+    .map(({ productId, qty }) => ({ productId, delta: sign * qty }));
 
 /** Two tablets can stamp their refunds alike, so each refund numbers its movements from a `firstLine` of its own. */
 function refundMovements(refund: ChangeOf<'refund'>, firstLine: number): Rows[] {
@@ -59,7 +61,7 @@ export const salesProjection: Projection = {
     const { id, actorId, data } = sale;
     return [
       {
-        sales: [{ ...listedRow(sale, actorId), status }],
+        sales: [Object.assign(listedRow(sale, actorId), { status })],
         refunds: refunds.map((refund) => listedRefund(refund, actorId)),
         unknownCodes: voided ? [] : unknownCodeRows(sale),
       },

@@ -3,6 +3,7 @@ import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { sql, type RawBuilder } from 'kysely';
 import { listProducts } from '../catalog/product-queries';
 import { topics } from '../log/news';
+import { shortId } from '../log/short-ids';
 import { readRecord } from '../log/records';
 import { requirePermission, type Operator } from '../operations/operator';
 import { countLines, storedSheet, type CountLine, type CountSheet } from './count-sheet';
@@ -94,12 +95,13 @@ listSheetRows.reads = topics('countSheet', 'catalog');
 /** Each line with the stock at its own time: today's, less what has moved since. Null if a later count replaces it. */
 async function readCompared({ till, storeId }: Operator) {
   const { rows } = await sql<Named & { counted: number; expected: number | null; unitCost: number }>`
-    with lines as materialized (select id, data, counted, stamp as since from ${countLines(storeId)}),
+    with lines as materialized (
+        select id, ${shortId(sql.ref('id'))} as product, data, counted, stamp as since from ${countLines(storeId)}),
       days as materialized ${daysWithMovements(sql`(select min(since) / ${sql.lit(DAY_LENGTH)} from lines)`)}
     select ${named}, counted, coalesce(unitCost, 0) as unitCost,
       iif(countedAt > since, null, coalesce(qty, 0) - (
         select coalesce(sum(delta), 0) from days cross join stockMovements
-        where epochDay = day and productId = id and stamp > since)) as expected
+        where epochDay = day and productId = product and stamp > since)) as expected
     from lines left join stock on stock.productId = id left join productCosts on productCosts.productId = id
     where expected is not counted`.execute(till.db);
   return rows;

@@ -3,6 +3,7 @@ import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
 import { anyOf, insertRows } from '../database/bulk';
 import type { Database, DerivedTables } from '../database/tables';
+import { shortId } from '../log/short-ids';
 import { touched, type ChangedRows, type Rows } from '../log/projection';
 
 // A product's stock is its last count plus the movements after that, or all its movements if it has had no count.
@@ -31,16 +32,17 @@ export async function stockBefore(
       select key as place, value ->> 0 as id, value ->> 1 as until, value ->> 2 as untilId
       from json_each(${JSON.stringify(places.map(({ productId, stamp, refId }) => [productId, stamp, refId]))})
     ), starts as materialized (
-      select place, id, until, stamp as countedAt, coalesce(stamp, -1) as since, coalesce(counted, 0) as counted
+      select place, id, ${shortId(sql.ref('places.id'))} as product, until,
+        stamp as countedAt, coalesce(stamp, -1) as since, coalesce(counted, 0) as counted
       from places left join stockCounts on productId = id and (stamp, refId) = (
         select stamp, refId from stockCounts where productId = id and (stamp, refId) < (until, untilId)
         order by stamp desc, refId desc limit 1)
     ), days as materialized ${daysWithMovements(sql`(select min(since) / ${sql.lit(DAY_LENGTH)} from starts)`)}
-    select id as productId, countedAt, counted + (
+    select id as productId, countedAt, counted + iif(product is null, 0, (
       select coalesce(sum(delta), 0) from days cross join stockMovements
       where day between since / ${sql.lit(DAY_LENGTH)} and until / ${sql.lit(DAY_LENGTH)}
-        and epochDay = day and productId = id and stamp > since and stamp <= until
-    ) as qty
+        and epochDay = day and productId = product and stamp > since and stamp <= until
+    )) as qty
     from starts order by place`.execute(db);
   return rows;
 }

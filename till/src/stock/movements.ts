@@ -5,6 +5,7 @@ import { isInStore } from '../catalog/own-products';
 import { anyOf } from '../database/bulk';
 import type { Database, DerivedTables } from '../database/tables';
 import { topics } from '../log/news';
+import { changeIdAt, longId, shortId } from '../log/short-ids';
 import { requirePermission, type Operator } from '../operations/operator';
 import { stockBefore } from './levels';
 
@@ -17,12 +18,13 @@ async function readLatest(db: Database, productId: string, limit: number) {
       select max(epochDay), 0 from stockMovements
       union all
       select (select max(epochDay) from stockMovements where epochDay < day),
-        found + (select count(*) from stockMovements where epochDay = day and productId = ${productId})
+        found + (select count(*) from stockMovements where epochDay = day and productId = ${shortId(productId)})
       from walk where day is not null and found < ${limit}
     )
     select *, coalesce((select qty from stock where productId = ${productId}), 0) as qty from (
-      select productId, stamp, ahead, refId, reason, userId, line, delta, null as counted
-      from stockMovements where epochDay in (select day from walk) and productId = ${productId}
+      select ${productId} as productId, stamp, ahead, ${changeIdAt(sql.ref('refId'))} as refId, reason,
+        ${longId(sql.ref('userId'))} as userId, line, delta, null as counted
+      from stockMovements where epochDay in (select day from walk) and productId = ${shortId(productId)}
       union all
       select productId, stamp, ahead, refId, reason, userId, 0, 0, counted from stockCounts where productId = ${productId}
     ) order by stamp desc, counted is null, refId desc, reason desc, line desc limit ${limit}`.execute(db);

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
+import { shortId } from '../log/short-ids';
 import { daysWithMovements, epochDayOf } from './levels';
 
 // Each of these gives a change's `after`: for each product, what this tablet knows to have come before it.
@@ -35,5 +36,5 @@ export const afterMovements = (db: Database, productIds: readonly string[], now:
     db,
     productIds,
     sql`max(${lastCount}, (select coalesce(max(stamp), -1) from stockMovements
-      where epochDay in ${daysWithMovements(epochDayOf(now))} and productId = value))`,
+      where epochDay in ${daysWithMovements(epochDayOf(now))} and productId = ${shortId(sql.ref('value'))}))`,
   );

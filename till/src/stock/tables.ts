@@ -62,17 +62,18 @@ export const stockTables: Projection['tables'] = {
   stockMovements: {
     topic: 'stock',
     key: ['epochDay', 'productId', 'stamp', 'refId', 'reason', 'line'],
+    shortIds: { productId: 'record', refId: 'change', userId: 'record' },
     create: [
       `create table stockMovements (
         epochDay integer not null,
-        productId text not null,
+        productId integer not null,
         stamp integer not null,
         ahead integer not null,
-        refId text not null,
+        refId integer not null,
         reason text not null,
         line integer not null,
         delta integer not null,
-        userId text not null,
+        userId integer not null,
         primary key (epochDay, productId, stamp, refId, reason, line)
       ) without rowid`,
     ],

@@ -1,6 +1,6 @@
 import { byId } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
-import { fromStored, toStoredText } from '@point-sale/core/log/stored';
+import { fromStoredPage, toStoredText } from '@point-sale/core/log/stored';
 import type { PullAnswer } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
@@ -52,11 +52,13 @@ export async function applyPage(round: Round, before: PullProgress, page: PullAn
   const progress = progressAfter(before, page, till.clock.now());
   const mayRepeat = page.changes.length > 0 && (progress.recovering || (await hasUnrestored(db)));
 
-  const arrived = page.changes.map(fromStored);
+  const { changes: arrived, textOf } = fromStoredPage(page.changes);
 
   // The cursor moves with the page's last slice. After a power cut the earlier ones are applied again, which does no harm.
   async function applySlice(trx: Database, changes: LoggedChange[], isLast: boolean) {
-    await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till);
+    await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till, {
+      textOf,
+    });
     await noteNumbersUsed(trx, till, changes);
     await writeLastCursor(trx, page.cursor);
     if (!isLast) return;
