@@ -8,13 +8,14 @@ import { databaseFile } from '../src/database/open';
 import { restore } from '../src/operating/restore';
 import { changeMaker } from './support/changes';
 import { call, sha256, signIn, tabletAt } from './support/client';
+import { copyToPostgres } from './support/older-postgres';
 import { configOf, newEnvironment, onPostgres, serve } from './support/storage';
 
 // Each format that was ever released stays here. support/make-fixture.ts adds the current one.
 const folder = new URL('fixtures/', import.meta.url);
 const read = (name) => readFileSync(new URL(name, folder));
 const formats = readdirSync(folder).flatMap((name) => /^(\w+)\.json$/.exec(name)?.[1] ?? []);
-const ways = onPostgres ? ['restored'] : ['in place', 'restored'];
+const ways = ['in place', 'restored'];
 
 test.each(formats.flatMap((format) => ways.map((way) => [format, way])))(
   'a database of format %s opens whole, %s',
@@ -23,6 +24,7 @@ test.each(formats.flatMap((format) => ways.map((way) => [format, way])))(
     const file = way === 'restored' ? join(config.dataDir, 'backup.db') : databaseFile(config.dataDir);
     writeFileSync(file, gunzipSync(read(`${format}.db.gz`)));
     if (way === 'restored') await restore(config, file);
+    else if (onPostgres) await copyToPostgres(file, config.databaseUrl);
     const { url } = await serve(config);
     const { photo, tablets } = JSON.parse(read(`${format}.json`));
 

@@ -97,7 +97,7 @@ const addChangeLinks: Migration = {
       .execute(),
 };
 
-export async function migrate(db: Database, bytesType: ColumnDataType): Promise<void> {
+export function migratorOf(db: Database, bytesType: ColumnDataType): Migrator {
   const migrations = {
     '001-tables': createTables(bytesType),
     '002-record-versions': addRecordVersions,
@@ -107,8 +107,11 @@ export async function migrate(db: Database, bytesType: ColumnDataType): Promise<
     '006-packed-log': packLog(bytesType === 'bytea'),
     '007-history-index': addHistoryIndex,
   };
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  return new Migrator({ db, provider: { getMigrations: async () => migrations } });
+}
+
+export async function migrate(db: Database, bytesType: ColumnDataType): Promise<void> {
+  const { error } = await migratorOf(db, bytesType).migrateToLatest();
   if (error instanceof Error && error.message.includes('previously executed migration')) {
     throw new SetupError('This database was written by a newer version of Point Sale. Update the server.');
   }

@@ -5,6 +5,7 @@ import { subjectOf, subjectsJoinedBy } from '@point-sale/core/log/kinds';
 import { fromStoredRow, packedKinds, toStoredText } from '@point-sale/core/log/stored';
 import { ownSubject } from '@point-sale/core/log/subjects';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';
+import { isNoSale } from '../database/history-index';
 import { insertMany } from '../database/insert-many';
 import type { Database } from '../database/tables';
 
@@ -104,6 +105,7 @@ export async function readJoiningIds(trx: Database, businessId: string, subjects
   return ids;
 }
 
+/** By kind it finds no sales, which no check can afford to read. */
 export async function readChangesBy(
   trx: Database,
   businessId: string,
@@ -117,6 +119,7 @@ export async function readChangesBy(
       .select('body')
       .where('businessId', '=', businessId)
       .where(column, 'in', batch)
+      .$if(column === 'kind', (query) => query.where(isNoSale))
       .execute();
     changes.push(rows.map(fromStoredRow));
   }

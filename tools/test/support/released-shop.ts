@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -14,14 +14,14 @@ import { memoryFiles } from '../../harness/photo-files';
 import { signInTablet } from '../../harness/shop';
 
 const read = (name) => readFileSync(new URL(`../fixtures/release-0.1.0/${name}`, import.meta.url));
-const unpack = (name, file) => writeFileSync(file, gunzipSync(read(`${name}.db.gz`)));
+export const unpack = (name, file) => writeFileSync(file, gunzipSync(read(`${name}.db.gz`)));
 
 export const shop = JSON.parse(read('shop.json'));
 /** What release 0.1.0 showed: on each tablet, on a new tablet of the server or the backup, and after a sync. */
 export const releasedFigures = JSON.parse(gunzipSync(read('figures.json.gz')));
 const now = () => Date.parse(shop.now);
 
-function scratchFolder() {
+export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'point-sale-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return folder;
@@ -40,11 +40,10 @@ export async function serveReleased(source) {
 }
 
 /** Today's app, started on what the `owner`'s or the `manager`'s tablet stored. */
-export async function openReleasedTablet(name, serverUrl = '') {
+export async function openReleasedTablet(name, serverUrl = '', { dir = scratchFolder(), ...overrides } = {}) {
   const { database, secrets, photos } = shop.tablets[name];
-  const dir = scratchFolder();
-  unpack(name, join(dir, database));
-  const device = nodeDevice({ dir, now });
+  if (!existsSync(join(dir, database))) unpack(name, join(dir, database));
+  const device = { ...nodeDevice({ dir, now }), ...overrides };
   for (const [key, value] of Object.entries(secrets)) {
     await device.secrets.set(key, value.replace('SERVER_URL', serverUrl));
   }
