@@ -112,6 +112,20 @@ describe('pull', () => {
     expect((await owner.pull(mine.cursor)).changes).toEqual([]);
   });
 
+  test('a sale is spelled out, unless the client takes it packed', async () => {
+    const { owner, make, addAccount } = await newBusiness(url);
+    const reader = await addAccount('owner');
+    const { cursor } = await reader.pull();
+    const sale = make('sale');
+    await owner.save(sale);
+    const pulled = async (more) =>
+      (await reader.send('GET', `/sync/pull?since=${cursor}${more}`)).body.changes;
+    expect(await pulled('')).toEqual([{ v: 2, ...sale }]);
+    expect(await pulled('&packed=true')).toEqual([
+      { v: 2, id: sale.id, kind: 'sale', packed: expect.any(Array) },
+    ]);
+  });
+
   test('a page of large documents ends early', async () => {
     const { owner, make } = await newBusiness(url);
     const lines = Array(LIMITS.linesPerDocument).fill({

@@ -66,5 +66,11 @@ export function fromStoredPage(page: readonly object[]) {
 
 export const fromStoredRow = ({ body }: { body: string }) => fromStored(JSON.parse(body) as object);
 
+/** A row's change with its fields by name, for a program that is not a till. */
+export function spelledOut({ body }: { body: string }): string {
+  const stored = JSON.parse(body) as object;
+  return 'packed' in stored ? JSON.stringify({ v: CHANGE_FORMAT, ...fromStored(stored) }) : body;
+}
+
 /** False for a definition that version 0.1 wrote. */
 export const namesItsFormat = ({ body }: { body: string }) => 'v' in (JSON.parse(body) as object);

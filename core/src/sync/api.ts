@@ -81,6 +81,8 @@ export const pullRequest = z.object({
   failed: z.coerce.number().int().min(0).max(1e9).default(0),
   /** Send what this tablet pushed whole, and not only as ids. */
   own: z.stringbool().default(false),
+  /** Send sales as they are stored, in place of spelling out their fields. */
+  packed: z.stringbool().default(false),
   /** When a pull from the start gets past sales: in their place, in some `later` call, or now if all else has come. */
   history: z.enum(['inOrder', 'later', 'now']).default('inOrder'),
 });

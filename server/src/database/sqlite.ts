@@ -64,7 +64,7 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
 /** A migration that copies a table leaves the old one's pages empty. With no room to do this, the next start does. */
 function giveSpaceBack(database: Sqlite.Database) {
   const pages = (pragma: string) => database.pragma(pragma, { simple: true }) as number;
-  if (pages('freelist_count') < Math.max(pages('page_count') / 4, 16)) return;
+  if (pages('freelist_count') < pages('page_count') / 8) return;
   try {
     database.exec('vacuum').pragma('wal_checkpoint(truncate)');
   } catch (error) {

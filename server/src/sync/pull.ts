@@ -1,4 +1,5 @@
 import { shareAStore } from '@point-sale/core/access/permissions';
+import { spelledOut } from '@point-sale/core/log/stored';
 import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
 import { mayHaveAccount, signedInTablets, type Caller } from '../accounts/caller';
 import { receivedStoreIds, toMember } from '../accounts/members';
@@ -52,7 +53,7 @@ async function countFailedElsewhere(trx: Database, { businessId, tabletId, accou
 
 /** The answer is JSON text: the stored changes are spliced in without being parsed. */
 export function pullChanges({ engine, config }: Services, caller: Caller, request: PullRequest) {
-  const { since, seen, own, history } = request;
+  const { since, seen, own, history, packed } = request;
   async function answer(trx: Database) {
     // The account is read again, so that the cursor describes the very rules that filtered the page.
     const { lastSeq, logEpoch, ...member } = await trx
@@ -87,7 +88,7 @@ export function pullChanges({ engine, config }: Services, caller: Caller, reques
       failedElsewhere: await countFailedElsewhere(trx, caller),
       serverTime: config.now(),
     };
-    const changes = [...pins, ...rows].map(({ body }) => body).join();
+    const changes = [...pins, ...rows].map((row) => (packed ? row.body : spelledOut(row))).join();
     return { hasLost, text: `{"changes":[${changes}],${JSON.stringify(page).slice(1)}` };
   }
   return inScope(engine, { businessId: caller.businessId, accountId: null }, answer, { snapshot: true });

@@ -41,7 +41,7 @@ async function pullPages(round: Round, history: Wanted, goesOn: (page: PullAnswe
     const limit = nextLimit();
     calls++;
     const askedAt = till.clock.now();
-    const params = { since, seen, limit, failed, own, history };
+    const params = { since, seen, limit, failed, own, history, packed: true };
     const page = requireCurrentPage(await round.call({ url: '/sync/pull', params }, anyPullAnswer));
     if (till.clock.hear(page.serverTime, askedAt)) till.announce('sync', 'setUp');
     const isWhole = own || (await holdsAsSynced(round.db, page.ownIds));
