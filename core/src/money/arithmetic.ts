@@ -35,8 +35,8 @@ export const nextShare = (amount: number, before: number, qty: number, whole: nu
 
 /** Shares are floored; leftover units go to the largest remainders, ties to the earlier weight. */
 export function spread(amount: number, weights: readonly number[]): number[] {
-  const whole = weights.reduce((total, weight) => total + BigInt(weight), 0n);
-  if (amount === 0 || whole === 0n) return weights.map(() => 0);
+  const whole = amount === 0 ? 0n : weights.reduce((total, weight) => total + BigInt(weight), 0n);
+  if (whole === 0n) return weights.map(() => 0);
   const parts = weights.map((weight) => {
     const exact = BigInt(amount) * BigInt(weight);
     return { share: Number(exact / whole), remainder: exact % whole };
