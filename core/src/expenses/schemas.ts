@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
-import { appliedRate } from '../tax/schemas';
+import { appliedRate, TAX_TOO_HIGH } from '../tax/schemas';
 
 /** For each part of a rate: the figure on the receipt, or null where it is worked out from the amount. */
 const typedTaxes = z.array(field.amount.nullable()).max(LIMITS.partsPerRate);
@@ -28,6 +28,6 @@ export const expense = z
   })
   .refine(({ amount, tax }) => tax <= amount, {
     path: ['tax'],
-    message: 'The tax cannot be more than the amount.',
+    message: TAX_TOO_HIGH,
   });
 export type Expense = z.infer<typeof expense>;

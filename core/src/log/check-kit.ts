@@ -18,6 +18,8 @@ export const conflict = (template: string, params?: RefusalParams) =>
 
 export const inAnotherStore = () => new Refusal('forbidden', 'That record belongs to another store.');
 
+export const foreignProduct = () => new Refusal('forbidden', 'That product belongs to another store.');
+
 export const targetMissing = () =>
   new Refusal('targetMissing', 'The document that this refers to is not here yet.');
 

@@ -5,6 +5,7 @@ import { sum } from '../money/arithmetic';
 import { Refusal } from '../refusal';
 import { averageCost } from '../stock/moving-average';
 import { ratePct } from '../tax/line-tax';
+import { TAX_TOO_HIGH } from '../tax/schemas';
 import { quantityText } from './amending';
 import {
   findDocument,
@@ -26,7 +27,7 @@ import {
   taxableAmount,
   type LandedLine,
 } from './pricing';
-import { statesTax, TAX_TOO_HIGH } from './ledger-schemas';
+import { statesTax } from './ledger-schemas';
 
 // These run on the server too, so they hold only what stays true whatever another tablet did meanwhile.
 // That an order is still open, or how much of it has arrived, is for the till's operations to check.

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
 import { discount, paymentMethods } from '../sales/schemas';
-import { appliedRate, partTaxes } from '../tax/schemas';
+import { appliedRate, partTaxes, TAX_TOO_HIGH } from '../tax/schemas';
 import { packedProduct } from './schemas';
 
 const ledgerFields = {
@@ -19,7 +19,6 @@ const ids = upToALineEach(field.id);
 const joiningFields = { ...ledgerFields, otherPurchaseIds: ids };
 
 const movedGoods = { units: field.positiveQuantity, taxes: partTaxes, total: field.amount };
-export const TAX_TOO_HIGH = 'The tax cannot be more than the amount.';
 
 const deliveryLine = packedProduct.extend({
   ...movedGoods,

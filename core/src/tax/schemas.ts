@@ -86,3 +86,5 @@ export type TaxPercent = z.infer<typeof taxPercent>;
 
 /** One amount for each part of a line's rate. */
 export const partTaxes = z.array(field.amount).max(LIMITS.partsPerRate);
+
+export const TAX_TOO_HIGH = 'The tax cannot be more than the amount.';

@@ -1,9 +1,9 @@
 import type { Member } from '@point-sale/core/access/permissions';
 import { inBatches } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
+import { foreignProduct } from '@point-sale/core/log/check-kit';
 import { productIdsOf } from '@point-sale/core/log/kinds';
 import { ownSubject } from '@point-sale/core/log/subjects';
-import { Refusal } from '@point-sale/core/refusal';
 import { receivedStoreIds } from '../accounts/members';
 import type { Database } from '../database/tables';
 import { VALUES_PER_QUERY } from './log';
@@ -36,7 +36,6 @@ export async function guardForeignProducts(
     for (const { subject } of rows) foreign.add(subject);
   }
   return (change: LoggedChange) => {
-    if (productSubjectsOf(change).some((subject) => foreign.has(subject)))
-      throw new Refusal('forbidden', 'That product belongs to another store.');
+    if (productSubjectsOf(change).some((subject) => foreign.has(subject))) throw foreignProduct();
   };
 }

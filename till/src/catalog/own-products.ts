@@ -1,4 +1,4 @@
-import { Refusal } from '@point-sale/core/refusal';
+import { foreignProduct } from '@point-sale/core/log/check-kit';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import type { Writer } from '../operations/write';
@@ -11,7 +11,7 @@ export async function requireOwnProducts({ db, store }: Writer, productIds: read
     .where('id', 'in', anyOf(productIds))
     .where('storeId', '!=', store.id)
     .executeTakeFirst();
-  if (foreign) throw new Refusal('forbidden', 'That product belongs to another store.');
+  if (foreign) throw foreignProduct();
 }
 
 export async function isInStore(db: Database, storeId: string, productId: string): Promise<boolean> {

@@ -11,6 +11,7 @@ import {
 import { sum } from '@point-sale/core/money/arithmetic';
 import { Refusal } from '@point-sale/core/refusal';
 import { rateOnDay, type RateBook } from '@point-sale/core/tax/lookup';
+import { TAX_TOO_HIGH } from '@point-sale/core/tax/schemas';
 import type { Day } from '@point-sale/core/time/days';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
@@ -66,9 +67,7 @@ export function taxAfter(
 
   if (tax > amount) {
     const place = typedTaxes?.findIndex((figure) => figure !== null) ?? -1;
-    throw new Refusal('invalid', 'The tax cannot be more than the amount.').at(
-      place < 0 ? 'amount' : `typedTaxes.${place}`,
-    );
+    throw new Refusal('invalid', TAX_TOO_HIGH).at(place < 0 ? 'amount' : `typedTaxes.${place}`);
   }
   if (holdsTax(rate)) return { rate, tax, typedTaxes: rate.parts.map((_, part) => typed[part] ?? null) };
   if (tax === 0) return { rate: null, tax, typedTaxes: [] };

@@ -1,6 +1,7 @@
 import { foldText } from '@point-sale/core/catalog/search';
 import { groupBy } from '@point-sale/core/collections';
 import { currencies } from '@point-sale/core/money/currency';
+import { Refusal } from '@point-sale/core/refusal';
 import { MOST_COLUMNS, type Cell } from './sheet';
 
 /**
@@ -132,6 +133,18 @@ export function guessMapping<Field extends string>(matches: Record<Field, FileCo
   return Object.fromEntries(guesses);
 }
 
-/** Whether another column has the same heading, so that only the user can tell which is meant. */
-export const hasTwin = (column: FileColumn, columns: FileColumn[]) =>
-  columns.some((other) => other !== column && headingKey(other.heading) === headingKey(column.heading));
+/** Asks about the first guessed column that shares its heading with another, since only the user can tell which is meant. */
+export function questionAboutTwins<Field extends string>(
+  columns: FileColumn[],
+  mapping: Mapping<Field>,
+  chosen: Partial<Mapping<Field>>,
+): Refusal | null {
+  const hasTwin = (column: FileColumn) =>
+    columns.some((other) => other !== column && headingKey(other.heading) === headingKey(column.heading));
+  for (const [field, column] of Object.entries<FileColumn | null>(mapping)) {
+    if (!column || field in chosen || !hasTwin(column)) continue;
+    const template = 'The file has two {{name}} columns. Choose one, or remove the other.';
+    return new Refusal('header', template, { name: column.heading }, field);
+  }
+  return null;
+}

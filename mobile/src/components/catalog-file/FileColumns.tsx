@@ -2,6 +2,7 @@ import { headings, requiredFields, vendorFields } from '@point-sale/till/catalog
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColumnMapping, useColumnName } from '@/components/spreadsheet/ColumnMapping';
+import { SheetChoice } from '@/components/spreadsheet/SheetChoice';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
@@ -43,18 +44,10 @@ export function FileColumns({ file, onRevise }: FileChoiceProps) {
   const { stores, mapping, ignored, taxFlags, clues, question } = preview.layout;
   return (
     <>
-      {tables.length > 1 && (
-        <Select
-          label={t('Sheet')}
-          options={tables.map(({ name, rows }, value) => ({
-            value,
-            label: name,
-            hint: t('{{count}} rows', { count: rows.length, defaultValue_one: '1 row' }),
-          }))}
-          value={tables.indexOf(table)}
-          onChange={(index) => onRevise({ ...file, table: tables[index] ?? table, choices: {} })}
-        />
-      )}
+      <SheetChoice
+        {...{ tables, table }}
+        onChange={(next) => onRevise({ ...file, table: next, choices: {} })}
+      />
       {question && <Banner tone="warning" text={errorText(question)} />}
       {stores.length > 1 && (
         <Select

@@ -1,9 +1,9 @@
 import { Refusal } from '@point-sale/core/refusal';
 import {
   guessMapping,
-  hasTwin,
   headingKey,
   matchColumns,
+  questionAboutTwins,
   storesIn,
   type FileColumn,
   type Mapping,
@@ -126,19 +126,7 @@ function questionAbout(table: Table, mapping: Layout['mapping'], chosen: ColumnC
       },
     );
   }
-  for (const field of fields) {
-    const column = mapping[field];
-    if (column && !(field in chosen) && hasTwin(column, table.columns)) {
-      const params = { name: column.heading };
-      return new Refusal(
-        'header',
-        'The file has two {{name}} columns. Choose one, or remove the other.',
-        params,
-        field,
-      );
-    }
-  }
-  return null;
+  return questionAboutTwins(table.columns, mapping, chosen);
 }
 
 export function readLayout(table: Table, currency: string, choices: ColumnChoices = {}): Layout {

@@ -1,6 +1,12 @@
 import { Refusal } from '@point-sale/core/refusal';
 import { fieldSynonyms, purchaseAmounts } from '../../catalog/file/synonyms';
-import { guessMapping, hasTwin, matchColumns, type Mapping, type Synonyms } from '../../spreadsheet/headings';
+import {
+  guessMapping,
+  matchColumns,
+  questionAboutTwins,
+  type Mapping,
+  type Synonyms,
+} from '../../spreadsheet/headings';
 import { readTables, type Table } from '../../spreadsheet/table';
 
 /** What a vendor's price list can say of a product. */
@@ -46,14 +52,7 @@ function questionAbout({ columns }: Table, mapping: Mapping<PriceField>, chosen:
     );
   if (!(code ?? packSize ?? packCost ?? unitCost))
     return new Refusal('header', 'Choose a column with the vendor’s costs, packs or codes.');
-  const twin = priceFields
-    .flatMap((field) => (field in chosen ? [] : (mapping[field] ?? [])))
-    .find((column) => hasTwin(column, columns));
-  return twin
-    ? new Refusal('header', 'The file has two {{name}} columns. Choose one, or remove the other.', {
-        name: twin.heading,
-      })
-    : null;
+  return questionAboutTwins(columns, mapping, chosen);
 }
 
 export type PriceColumns = ReturnType<typeof readPriceColumns>;
