@@ -4,7 +4,9 @@ import { demoPins, seedDemoShop } from './shop';
 
 const { port, host, webDir } = readConfig(process.env);
 const server = await startScratchServer({ port, host, webDir });
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+// Without the exit, a shop that is half made would go on trading.
+for (const signal of ['SIGINT', 'SIGTERM'])
+  process.once(signal, () => void server.close().then(() => process.exit()));
 
 console.log('Making the demo shop…');
 const { account } = await seedDemoShop(server.url);
