@@ -1,5 +1,18 @@
+/** Packages that come as ES modules, and need nothing else of Babel. */
+const ES_MODULES = '@point-of-sale|color|uuid|yoga-layout';
+/** Packages that come as TypeScript, Flow or JSX, without their large parts that are compiled already. */
+const NEED_BABEL = [
+  '@?react-native(?!-css-interop|/Libraries/Renderer/implementations)',
+  'react-native-css-interop/dist/doctor',
+  '@?expo(?!-router/build)',
+  '@shopify',
+  'standard-navigation',
+].join('|');
+
 const project = (platform) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, { caller }] = transform['\\.[jt]sx?$'];
+  const configFile = require.resolve('./test/support/babel.config');
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -7,10 +20,12 @@ const project = (platform) => {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
-    transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [
-      '/node_modules/(?!(.*react-native|expo|@expo|@shopify|@point-of-sale|nativewind|standard-navigation|color|uuid|axios|yoga-layout))',
-    ],
+    transform: {
+      [`^(?!.*node_modules).*/(core|till)/src/|/node_modules/(${ES_MODULES})`]:
+        '<rootDir>/test/support/esbuild-transformer.js',
+      '\\.(mjs|[jt]sx?)$': [babel, { caller: { ...caller, engine: 'hermes' }, configFile }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES}|${NEED_BABEL})`],
   };
 };
 
@@ -18,6 +33,6 @@ module.exports = {
   projects: ['android', 'ios'].map(project),
   testTimeout: 180_000,
   maxWorkers: 2,
-  // A worker that holds the whole app would miss the half second that Jest gives it to exit.
-  workerIdleMemoryLimit: '300MB',
+  // Each file that starts the app leaves some of it in its worker's memory.
+  workerIdleMemoryLimit: '1GB',
 };

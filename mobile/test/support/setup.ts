@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Platform } from 'react-native';
+
+// Babel writes this into what it transforms, and expo-router needs no transform.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 // React records a stack for each element that it makes, and Jest would have each 100 calls deep.
 Error.stackTraceLimit = 10;
