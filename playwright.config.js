@@ -1,9 +1,19 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser').toString().trim();
+const find = (...names) =>
+  execSync(names.map((name) => `command -v ${name}`).join(' || '), { encoding: 'utf8' });
+
+/** With no graphics card, Chromium would emulate one, which costs more than drawing without it. */
+const browser = (...preferred) => ({
+  launchOptions: {
+    executablePath: process.env.CHROMIUM_PATH ?? find(...preferred, 'chromium', 'chromium-browser').trim(),
+    args: ['--disable-gpu'],
+  },
+});
+
+/** The headless shell is the same engine at less cost, but has no notifications, permission prompts or installing. */
+const NEED_WHOLE_BROWSER = /(camera|catalog|first-sale|new-computer)\.spec/;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,6 +28,9 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
   },
+  projects: [
+    { name: 'shell', testIgnore: NEED_WHOLE_BROWSER, use: browser('chromium-headless-shell') },
+    { name: 'chromium', testMatch: NEED_WHOLE_BROWSER, use: browser() },
+  ],
 });

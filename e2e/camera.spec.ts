@@ -19,6 +19,7 @@ const test = base.extend({
       const video = join(folder, 'barcode.y4m');
       writeFileSync(video, barcodeVideo(BARCODE));
       const args = [
+        ...launchOptions.args,
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${video}`,
         '--deny-permission-prompts',

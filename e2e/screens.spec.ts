@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { saveUser } from '@point-sale/till/access/users';
 import { expect, test } from './support/fixtures';
 import { furnish, routesIn } from './support/routes';
-import { button, openTill, text, visit } from './support/steps';
+import { button, goTo, openTill, text, visit } from './support/steps';
 import { cashier } from './support/stocked-shop';
 
 const routes = routesIn('mobile/app');
@@ -35,7 +35,8 @@ async function seriousViolations(page, colorScheme) {
   await expect(page.locator('html.dark')).toHaveCount(isDark ? 1 : 0);
   // Colours that are still fading would be measured half way.
   await page.waitForFunction(() => document.getAnimations().every((one) => !(one instanceof CSSTransition)));
-  const axe = new AxeBuilder({ page });
+  // The app has no frames, which are all that axe would open a second page for.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (isDark ? axe.withRules('color-contrast') : axe).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -46,7 +47,7 @@ for (const [user, may] of [
   [cashier, (route) => forCashiers.includes(route)],
   [manager, (route) => !forOwnersOnly.test(route)],
 ]) {
-  test(`a ${user.name} who types an address gets only the screens of their role`, async ({ page, shop }) => {
+  test(`a ${user.name} who opens an address gets only the screens of their role`, async ({ page, shop }) => {
     const addressOf = await furnish(shop);
     await saveUser(shop.owner, {
       displayName: manager.name,
@@ -57,11 +58,13 @@ for (const [user, may] of [
     });
     await openTill(page, shop, user);
     for (const route of routes) {
-      await visit(page, addressOf(route), user);
+      await goTo(page, addressOf(route));
       await expectLoaded(page, route);
       await expect(text(page, 'Not allowed'), route).toHaveCount(may(route) ? 0 : 1);
       await expect(text(page, 'Could not open this'), route).toHaveCount(0);
     }
+    await visit(page, '/stores', user);
+    await expect(text(page, 'Not allowed')).toBeVisible();
   });
 }
 
@@ -86,7 +89,7 @@ for (const viewport of [
     }
     await openTill(page, shop);
     for (const route of routes) {
-      await visit(page, addressOf(route));
+      await goTo(page, addressOf(route));
       await scan(route);
       await expect(text(page, /^(Could not open this|Not found|Not allowed)$/), route).toHaveCount(0);
     }

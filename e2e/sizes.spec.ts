@@ -10,7 +10,7 @@ import {
   searchBox,
   takeByCard,
 } from './support/selling';
-import { button, enterPin, field, openTill, OWNER_PIN, text, unlock } from './support/steps';
+import { button, enterPin, field, goTo, openTill, OWNER_PIN, text, unlock } from './support/steps';
 import { cashier } from './support/stocked-shop';
 
 const sizes = [
@@ -110,10 +110,7 @@ test('at each of those sizes, every screen keeps its fixed controls in view and 
   const addressOf = await furnish(shop);
   await openTill(page, shop);
   for (const route of routesIn('mobile/app')) {
-    await page.evaluate((address) => {
-      history.pushState(null, '', address);
-      return new Promise((done) => setTimeout(() => done(dispatchEvent(new PopStateEvent('popstate')))));
-    }, addressOf(route));
+    await goTo(page, addressOf(route));
     await expect(page.getByRole('heading').first(), route).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
     for (const size of sizes) {

@@ -67,7 +67,7 @@ export const test = base.extend({
       context = await playwright.chromium.launchPersistentContext(join(scratch, 'chromium'), {
         ...launchOptions,
         env: { ...process.env, HOME: scratch },
-        args: [`--host-resolver-rules=${rules}`, '--no-proxy-server'],
+        args: [...launchOptions.args, `--host-resolver-rules=${rules}`, '--no-proxy-server'],
       });
       return context.pages()[0];
     }

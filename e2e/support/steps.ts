@@ -32,13 +32,26 @@ export async function openTill(page, shop, { path, ...user } = {}) {
   await page.goto('/');
   await signIn(page, shop.account);
   await unlock(page, user);
-  if (path) await visit(page, path, user);
+  // From here on, a test may cut the network.
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  if (path) await goTo(page, path);
 }
 
 /** Types an address. That reloads the app, which locks it. */
 export async function visit(page, path, user = {}) {
   await page.goto(path);
   await unlock(page, user);
+}
+
+/** Opens an address as the only screen, as typing it does, but without the reload that takes most of that time. */
+export async function goTo(page, path) {
+  const leaving = await page.getByRole('heading').first().elementHandle();
+  await page.evaluate((address) => {
+    history.replaceState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await leaving.waitForElementState('hidden');
+  await expect(button(page, 'Lock')).toBeVisible();
 }
 
 export async function choose(page, label, option) {
