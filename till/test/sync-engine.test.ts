@@ -184,6 +184,26 @@ test('an older server is sent nothing until it is updated, and selling goes on',
   expect(salesOnServer()).toHaveLength(1);
 });
 
+test('with nothing to send, a sync is one call, whose answer gives an older server away', async () => {
+  await engine.syncNow();
+  expect(server.calls.map(({ url }) => url)).toEqual(['/sync/pull']);
+
+  const changes = [
+    { ...server.records.at(-1), id: 'other', data: { ...server.records.at(-1).data, id: 'other' } },
+  ];
+  refuse('/sync/pull', 200, {
+    changes,
+    cursor: '9',
+    remaining: 0,
+    restart: null,
+    storeIds: null,
+    serverTime: 1,
+  });
+  await engine.syncNow();
+  expect(status().connection).toBe('serverOutdated');
+  expect(await listProducts(owner)).toHaveLength(1);
+});
+
 test('a change is pending from the moment that it is saved', async () => {
   let pending;
   owner.till.subscribe(() => (pending ??= status().pending));

@@ -1,8 +1,10 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { listStores } from '@point-sale/till/business/stores';
 import { repairTill } from '@point-sale/till/open-till';
 import { ServerRefusal } from '@point-sale/till/sync/http';
+import { pullChanges } from '@point-sale/till/sync/pull';
 import { hasFinishedFirstSync } from '@point-sale/till/sync/pull-progress';
+import { startRound } from '@point-sale/till/sync/round';
 import { refillServer } from '@point-sale/till/syncing/lost-server';
 import { giveAccount, type Shop } from './shop';
 import type { Tablet } from './tablet';
@@ -96,6 +98,17 @@ function tabletIsDamaged(shop: Shop, { random, note }: World, tablet: Tablet): S
   ];
 }
 
+/** The new one opens with no past sales. They come in its later syncs, with all that goes wrong meanwhile. */
+function tabletIsReplaced(shop: Shop, { note }: World, tablet: Tablet): Story {
+  async function replace() {
+    if (!(await harmFile(shop, tablet, rmSync))) return;
+    tablet.openForm = null;
+    await tablet.calmly(() => pullChanges(startRound(tablet.till, {})));
+    note('tablet replaced');
+  }
+  return [replace, replace];
+}
+
 /** What befalls the shop's data in this run, and before which of its `steps`. */
 export function planLosses(shop: Shop, world: World, steps: number) {
   const { random } = world;
@@ -113,6 +126,7 @@ export function planLosses(shop: Shop, world: World, steps: number) {
       [20, tabletIsDamaged(shop, world, victim)],
       [40, []],
     ]),
+    tabletIsReplaced(shop, world, random.pick(others) ?? victim),
   ];
   return stories.flatMap((story) => {
     const times = story.map(() => random.below(steps)).sort((a, b) => a - b);

@@ -12,6 +12,9 @@ interface Packet {
   settle: ((answer: Answer | null) => void) | null;
 }
 
+/** A simulated shop has few sales, and they must still take several calls to reach a new tablet. */
+const HISTORY_PER_PAGE = 3;
+
 export type Link = ReturnType<typeof faultyLink>;
 
 /** One tablet's way to the server. Calls wait until the simulation moves them, so the seed decides their fate. */
@@ -21,6 +24,7 @@ export function faultyLink(server: SimulatedServer, random: Random) {
   let protocol = PROTOCOL_VERSION;
   const route = addRoute(async (call) => {
     call.headers.set(PROTOCOL_HEADER, String(protocol));
+    if (state === 'faulty' && call.params?.history === 'now') call.params.limit = HISTORY_PER_PAGE;
     if (state === 'faulty') return new Promise((settle) => packets.push({ call, settle }));
     return state === 'reliable' ? server.receive(call) : null;
   });

@@ -1,6 +1,7 @@
 import { DAY_LENGTH, MINUTE } from '@point-sale/core/time/days';
 import { listStaff } from '@point-sale/till/access/users';
 import { listStores } from '@point-sale/till/business/stores';
+import { readPullProgress } from '@point-sale/till/sync/pull-progress';
 import { setClock, tellTheTime } from './clocks';
 import { openForm, saveForm } from './editing';
 import { fileOrWithdraw } from './filing';
@@ -29,8 +30,10 @@ const work: Step = (tablet, shop, world) =>
     const user = random.chance(0.25) ? staff.find(({ id }) => id === operator.userId) : random.pick(staff);
     if (!user) return;
     const { name, run } = random.weighted(user.role === 'cashier' ? cashierOperations : managerOperations);
+    const { lacksHistory } = await readPullProgress(operator.till.db);
     await run({ ...scene, operator: { ...operator, userId: user.id } });
     world.note(name);
+    if (lacksHistory) world.note(`${name} before history`);
   });
 
 /** Saves the form that is open on the tablet. With none, opens one, and either saves it or leaves it open. */

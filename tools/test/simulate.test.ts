@@ -5,7 +5,14 @@ test.each([1, 4])('seed %i of the simulation loses nothing, and shows what its u
   const events = new Set();
   await simulate(seed, (event) => events.add(event));
   expect([...events]).toEqual(
-    expect.arrayContaining(['sale', 'count', 'stale form', 'packet dropped', 'tablet power cut']),
+    expect.arrayContaining([
+      'sale',
+      'sale before history',
+      'count',
+      'stale form',
+      'packet dropped',
+      'tablet power cut',
+    ]),
   );
 });
 
