@@ -1,11 +1,15 @@
 import { historyKinds } from '@point-sale/core/log/kinds';
 import { fromStored } from '@point-sale/core/log/stored';
+import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
+import { inScope } from '../src/database/engine';
+import { openDatabase, withEngine } from '../src/database/open';
+import { butHistory, visibleTo } from '../src/sync/pages';
 import { idsOf, newBusiness, signIn } from './support/client';
-import { newServer } from './support/storage';
+import { newServer, onPostgres } from './support/storage';
 
-let url;
-beforeAll(async () => void ({ url } = await newServer()));
+let url, config;
+beforeAll(async () => void ({ url, config } = await newServer()));
 
 async function page(tablet, history, since = '', limit = 2) {
   const { body } = await tablet.send('GET', `/sync/pull?history=${history}&since=${since}&limit=${limit}`);
@@ -52,4 +56,21 @@ test('a shop with no sales has no history to put off', async () => {
   const { owner } = await newBusiness(url);
   const { changes, history } = await page(await signIn(url, owner.credentials), 'later', '', 100);
   expect([idsOf(changes), history]).toEqual([idsOf((await owner.pull()).changes), 0]);
+});
+
+test('all else is found without reading past sales', async () => {
+  const { businessId, ownerId, owner, make } = await newBusiness(url);
+  await owner.save(...Array.from({ length: 1000 }, () => make('sale')));
+  const plan = await withEngine(openDatabase(config), async (engine) => {
+    if (onPostgres) await sql`analyze changes`.execute(engine.db);
+    return inScope(engine, { businessId, accountId: ownerId }, (trx) =>
+      butHistory(visibleTo(trx, { businessId }))
+        .select(['seq', 'size'])
+        .where((row) => row('seq', '>', 0).and('seq', '<=', 1000))
+        .orderBy('seq')
+        .limit(100)
+        .explain(undefined, onPostgres ? undefined : sql`query plan`),
+    );
+  });
+  expect(JSON.stringify(plan)).toContain('changes_but_sales');
 });

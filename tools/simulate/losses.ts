@@ -6,7 +6,9 @@ import { pullChanges } from '@point-sale/till/sync/pull';
 import { hasFinishedFirstSync } from '@point-sale/till/sync/pull-progress';
 import { startRound } from '@point-sale/till/sync/round';
 import { refillServer } from '@point-sale/till/syncing/lost-server';
+import { sell } from './selling';
 import { giveAccount, type Shop } from './shop';
+import { operate } from './steps';
 import type { Tablet } from './tablet';
 import type { World } from './world';
 
@@ -98,13 +100,14 @@ function tabletIsDamaged(shop: Shop, { random, note }: World, tablet: Tablet): S
   ];
 }
 
-/** The new one opens with no past sales. They come in its later syncs, with all that goes wrong meanwhile. */
-function tabletIsReplaced(shop: Shop, { note }: World, tablet: Tablet): Story {
+/** The new one sells with no past sales. They come in its later syncs, with all that goes wrong meanwhile. */
+function tabletIsReplaced(shop: Shop, world: World, tablet: Tablet): Story {
   async function replace() {
     if (!(await harmFile(shop, tablet, rmSync))) return;
     tablet.openForm = null;
     await tablet.calmly(() => pullChanges(startRound(tablet.till, {})));
-    note('tablet replaced');
+    world.note('tablet replaced');
+    if (await operate(tablet, shop, world, sell)) world.note('first sale on a new tablet');
   }
   return [replace, replace];
 }

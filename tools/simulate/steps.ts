@@ -16,7 +16,7 @@ import type { World } from './world';
 type Step = (tablet: Tablet, shop: Shop, world: World) => unknown;
 
 /** Runs an operation as the user whose account the tablet is signed in with, in a store that it still has. */
-const operate = (tablet: Tablet, shop: Shop, { random }: World, operation: Operation) =>
+export const operate = (tablet: Tablet, shop: Shop, { random }: World, operation: Operation) =>
   shop.journal.perform(tablet, async (intend) => {
     const stores = await listStores(tablet.till);
     if (!stores.some(({ id }) => id === tablet.storeId)) tablet.storeId = stores[0]?.id ?? tablet.storeId;

@@ -1,15 +1,19 @@
 import { verifyPin } from '@point-sale/till/access/pins';
 import { rebuildCaches } from '@point-sale/till/log/rebuild';
+import { openTill } from '@point-sale/till/open-till';
 import { transferPhotos } from '@point-sale/till/photos/transfer';
 import { openDeliveryDraft } from '@point-sale/till/purchasing/delivery-draft';
 import { loadCart } from '@point-sale/till/sales/open-cart';
 import { syncOnce } from '@point-sale/till/sync/engine';
+import { readPullProgress, writePullProgress } from '@point-sale/till/sync/pull-progress';
 import { approveFailed, withdrawFailed } from '@point-sale/till/syncing/failed';
 import { listUnsynced } from '@point-sale/till/syncing/unsynced';
 import { expect, test } from 'vitest';
 import { readFigures } from '../harness/figures';
+import { nodeDevice } from '../harness/node-device';
 import { memoryFiles } from '../harness/photo-files';
 import { syncAll } from '../harness/shop';
+import { readCaches } from '../harness/snapshot';
 import { corrections } from './support/corrected-figures';
 import { openReleasedTablet, releasedFigures, serveReleased, shop } from './support/released-shop';
 
@@ -68,6 +72,25 @@ test("the tablets' cursors still hold, so neither starts over", async () => {
   for (const name of ['owner', 'manager'])
     await syncOnce((await openReleasedTablet(name, url)).till, ({ restart }) => restarts.add(restart));
   expect([...restarts]).toEqual([null]);
+});
+
+test('a first sync that the release began carries on in order, and the tablet opens at its end', async () => {
+  const { addTablet } = await serveReleased('server');
+  const { till } = await addTablet();
+  const [epoch, stores, end] = (await readPullProgress(till.db)).cursor.split('.');
+  const resumed = await openTill(nodeDevice({ now: till.device.now }), till.session);
+  const begun = { cursor: [epoch, stores, end, 0].join('.'), remaining: Number(end), total: Number(end) };
+  await writePullProgress(resumed.db, { ...begun, storeIds: null, syncedAt: null, recovering: false });
+
+  const pages = [];
+  await syncOnce(resumed, ({ restart, history }) => pages.push({ restart, history }));
+  expect(pages.length).toBeGreaterThan(1);
+  expect(pages).toEqual(pages.map(() => ({ restart: null, history: 0 })));
+  expect(await readPullProgress(resumed.db)).toMatchObject({
+    lacksHistory: false,
+    syncedAt: expect.any(Number),
+  });
+  expect(await readCaches(resumed)).toEqual(await readCaches(till));
 });
 
 test('changes that failed before the upgrade can be approved or withdrawn after it', async () => {

@@ -7,7 +7,7 @@ test.each([1, 4])('seed %i of the simulation loses nothing, and shows what its u
   expect([...events]).toEqual(
     expect.arrayContaining([
       'sale',
-      'sale before history',
+      'first sale on a new tablet',
       'count',
       'stale form',
       'packet dropped',

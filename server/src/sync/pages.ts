@@ -18,7 +18,7 @@ export const visibleTo = (trx: Database, { businessId }: Caller) =>
 type Changes = ReturnType<typeof visibleTo>;
 
 const onlyHistory = (changes: Changes) => changes.where('kind', 'in', historyKinds);
-const butHistory = (changes: Changes) => changes.where(isNoSale).where('kind', 'not in', historyKinds);
+export const butHistory = (changes: Changes) => changes.where(isNoSale).where('kind', 'not in', historyKinds);
 
 /** The first cursor of a pull that takes history last. */
 export async function putOffHistory(visible: Changes, start: Cursor): Promise<Cursor> {
