@@ -25,6 +25,8 @@ export interface Device {
   onDamage?: () => void;
   /** How many more bytes the app may store. */
   freeBytes: () => Promise<number>;
+  /** A browser's page takes some 300 MB before it does anything, and keeps much of what a long download adds. */
+  isShortOfMemory?: boolean;
   secrets: Secrets;
   /** The clock that users can set. All but the till's own `clock` should ask that one. */
   now: () => number;

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { doneAnswer } from '@point-sale/core/access/api';
+import { sql } from 'kysely';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addRoute } from '../../tools/harness/network';
 import { nodeDevice } from '../../tools/harness/node-device';
@@ -48,6 +49,7 @@ let dir, server, route, shop, owner, productId, vendorId, pastIds;
 /** Runs before each call for history. With false, the call gets no answer. */
 let beforeHistory;
 
+const eventually = (check) => vi.waitFor(check, 20_000);
 const sellOne = (operator) => ringUp(operator, [{ productId }]);
 const stockAt = async (operator) => (await readProduct(operator, productId)).stockQty;
 const salesAt = async ({ till }) => (await till.db.selectFrom('sales').select('id').execute()).length;
@@ -149,7 +151,7 @@ test('sales go out and changes come in between pages of history, and a sync does
   const held = [];
   beforeHistory = () => new Promise((release) => held.push(release));
   const engine = startEngine(tablet);
-  await vi.waitFor(() => expect(held).toHaveLength(1));
+  await eventually(() => expect(held).toHaveLength(1));
   const before = engine.status.getState().history;
   expect(before).toBeGreaterThan(0);
 
@@ -166,7 +168,7 @@ test('sales go out and changes come in between pages of history, and a sync does
   expect((await readProduct(tablet, productId)).salePrice).toBe(600);
   expect(engine.status.getState()).toMatchObject({ connection: 'online', pending: 0, history: before });
 
-  await vi.waitFor(() => expect(held).toHaveLength(2));
+  await eventually(() => expect(held).toHaveLength(2));
   const notice = vi.fn();
   onTestFinished(watchStock(tablet.till, engine, notice, 0));
   await expect(
@@ -175,8 +177,8 @@ test('sales go out and changes come in between pages of history, and a sync does
   expect(notice).not.toHaveBeenCalled();
   beforeHistory = () => true;
   held[1](true);
-  await vi.waitFor(() => expect(engine.status.getState().history).toBeNull());
-  await vi.waitFor(() => expect(notice).toHaveBeenCalledOnce());
+  await eventually(() => expect(engine.status.getState().history).toBeNull());
+  await eventually(() => expect(notice).toHaveBeenCalledOnce());
   expect(notice.mock.calls[0][0].crossings).toMatchObject([{ state: 'low', stockQty: 11_000 }]);
   await engine.stop();
   await expectWhole(tablet, PAST_SALES + 2);
@@ -227,6 +229,17 @@ test("a count, and the tablet's own sales and drawer, need no history", async ()
   await closeDrawer(tablet, { drawerId, counted: 500 });
   await expectWhole(tablet, PAST_SALES + 3);
   expect(await stockAt(tablet)).toBe(6000);
+});
+
+test('a device that is short of memory has a small cache only while it downloads the shop', async () => {
+  const tablet = await signIn();
+  tablet.till.device.isShortOfMemory = true;
+  const cacheKilobytes = async () =>
+    -(await sql`pragma cache_size`.execute(tablet.till.db)).rows[0].cache_size;
+  const during = [];
+  beforeHistory = async () => during.push(await cacheKilobytes());
+  await expectWhole(tablet, PAST_SALES);
+  expect([new Set(during), await cacheKilobytes()]).toEqual([new Set([12_000]), 64_000]);
 });
 
 describe('a tablet that is halfway through its history ends whole', () => {

@@ -1,4 +1,4 @@
-import { setAttention } from '@point-sale/till/syncing/status';
+import { setAttention, type Attention } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
@@ -6,28 +6,30 @@ import { idleFor } from '@/lib/activity';
 import { useSession } from '@/stores/session';
 import { useShop } from './useShop';
 
-// These tell the till who is waiting for the screen, so that a sync or an import gives way to a customer.
-
-/** Longer than a pause between the digits of a PIN. */
-const LOCK_LEFT_AFTER = 5000;
+/** Longer than a pause between two scans, or between the digits of a PIN. */
+const LEFT_AFTER = 5000;
 const LOOK_EVERY = 250;
 
-export function useAttention(): void {
-  const { till } = useShop().operator;
-  const locked = useSession((session) => session.locked);
-  const selling = usePathname().startsWith('/checkout');
+const attentionAt = {
+  lock: { inUse: 'selling', left: 'nobody' },
+  checkout: { inUse: 'selling', left: 'betweenSales' },
+  elsewhere: { inUse: 'browsing', left: 'browsing' },
+} satisfies Record<string, Record<'inUse' | 'left', Attention>>;
 
+/** Tells the till who is waiting for the screen, so that a sync or an import gives way to a customer. */
+export function useAttentionAt(till: Till, screen: keyof typeof attentionAt | null): void {
   useEffect(() => {
-    if (!locked) setAttention(till, selling ? 'selling' : 'browsing');
-  }, [till, locked, selling]);
-}
-
-/** Whoever is at the lock screen is about to sell. */
-export function useAttentionAtLock(till: Till): void {
-  useEffect(() => {
-    const look = () => setAttention(till, idleFor() < LOCK_LEFT_AFTER ? 'selling' : 'nobody');
+    if (!screen) return;
+    const look = () => setAttention(till, attentionAt[screen][idleFor() < LEFT_AFTER ? 'inUse' : 'left']);
     look();
     const timer = setInterval(look, LOOK_EVERY);
     return () => clearInterval(timer);
-  }, [till]);
+  }, [till, screen]);
+}
+
+/** For the screens behind the lock. */
+export function useAttention(): void {
+  const locked = useSession((session) => session.locked);
+  const screen = usePathname().startsWith('/checkout') ? 'checkout' : 'elsewhere';
+  useAttentionAt(useShop().operator.till, locked ? null : screen);
 }

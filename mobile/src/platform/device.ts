@@ -2,6 +2,7 @@ import type { Device, StreamRequest } from '@point-sale/till/ports';
 import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-crypto';
 import { deleteDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import EventSource from 'react-native-sse';
 import { askForRepair } from '@/stores/repair';
 import { freeBytes } from './host-storage';
@@ -32,6 +33,7 @@ export const device: Device = {
   deleteDatabase: (name) => deleteDatabaseAsync(name),
   onDamage: askForRepair,
   freeBytes,
+  isShortOfMemory: Platform.OS === 'web',
   openStream,
   secrets,
   now: () => Date.now(),

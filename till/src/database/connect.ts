@@ -62,6 +62,9 @@ const databaseOn = (driver: Driver) =>
 /** For a damaged file, on which any statement may fail. */
 export const connectAsItIs = (sqlite: SqlConnection): Database => databaseOn(queuedDriver(sqlite));
 
+/** 64 MB holds the stock, costs and month's totals of 50,000 products, which every page of a sync touches. */
+export const cacheSize = (megabytes = 64) => `pragma cache_size = -${megabytes * 1000}`;
+
 async function configure(sqlite: SqlConnection): Promise<void> {
   // Each page is one call to the file system, which is slow in a browser.
   await sqlite.query('pragma page_size = 16384', []);
@@ -69,8 +72,7 @@ async function configure(sqlite: SqlConnection): Promise<void> {
   await sqlite.query('pragma synchronous = FULL', []);
   // On Apple's systems an ordinary fsync stops at the drive's cache.
   await sqlite.query('pragma fullfsync = ON', []);
-  // 64 MB holds the stock, costs and month's totals of 50,000 products, which every page of a sync touches.
-  await sqlite.query('pragma cache_size = -64000', []);
+  await sqlite.query(cacheSize(), []);
   // Otherwise each bulk statement copies the pages that it changes to a file, in case it alone must be undone.
   await sqlite.query('pragma temp_store = MEMORY', []);
 }

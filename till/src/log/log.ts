@@ -3,7 +3,7 @@ import type { News } from './news';
 import type { Projection, ProjectionContext } from './projection';
 
 /** Who is waiting for the screen. The app sets it, and long jobs size their slices by it. */
-export type Attention = 'selling' | 'browsing' | 'nobody';
+export type Attention = 'selling' | 'betweenSales' | 'browsing' | 'nobody';
 
 /** One business's changes on this tablet, and all that is derived from them. */
 export interface Log extends ProjectionContext, News {

@@ -5,6 +5,7 @@ import type { Attention, Log } from './log';
 /** There is one connection, so a scan waits for the slice under way. The pause lets all of a screen's queries through. */
 const paces: Record<Attention, { size: number; pause: number }> = {
   selling: { size: 10, pause: 50 },
+  betweenSales: { size: 100, pause: 50 },
   browsing: { size: 500, pause: 50 },
   nobody: { size: 2000, pause: 0 },
 };

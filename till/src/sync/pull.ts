@@ -1,12 +1,12 @@
-import { LIMITS } from '@point-sale/core/limits';
 import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { giveWay } from '../log/slices';
 import { applyPage } from './apply-page';
+import { withinMemory } from './memory';
 import { countUnsynced } from './outbox';
 import { anyPullAnswer, requireCurrentPage } from './protocol';
-import { readLastCursor, readPullProgress } from './pull-progress';
+import { readLastCursor, readPullProgress, type PullProgress } from './pull-progress';
 import { together, type Round } from './round';
 
 /**
@@ -24,20 +24,30 @@ async function holdsAsSynced(db: Database, ids: string[]): Promise<boolean> {
   return count === ids.length;
 }
 
-type Wanted = Exclude<PullRequest['history'], 'inOrder'>;
+interface Plan {
+  history: Exclude<PullRequest['history'], 'inOrder'>;
+  /** Whether to fetch the page after this one. */
+  goesOn: (page: PullAnswer) => boolean;
+}
 
-/** Fetches each page while the one before is applied, for as long as `goesOn` says after one. */
-async function pullPages(round: Round, history: Wanted, goesOn: (page: PullAnswer) => boolean) {
+interface Fetched {
+  page: PullAnswer;
+  limit: number;
+}
+
+/** Fetches each page while the one before is applied. */
+async function pullPages(
+  round: Round,
+  { history, goesOn }: Plan,
+  progress: PullProgress,
+  mostChanges: number,
+) {
   const { till } = round;
   const { failed } = await countUnsynced(round.db);
   let calls = 0;
-  const nextLimit = () => round.callSize(calls, LIMITS.changesPerPull);
+  const nextLimit = () => round.callSize(calls, mostChanges);
 
-  async function fetchPage(
-    since: string,
-    seen = '',
-    own = false,
-  ): Promise<{ page: PullAnswer; limit: number }> {
+  async function fetchPage(since: string, seen = '', own = false): Promise<Fetched> {
     const limit = nextLimit();
     calls++;
     const askedAt = till.clock.now();
@@ -48,9 +58,8 @@ async function pullPages(round: Round, history: Wanted, goesOn: (page: PullAnswe
     return isWhole ? { page, limit } : fetchPage(since, seen, true);
   }
 
-  let progress = await readPullProgress(round.db);
   const fetchFromCursor = async () => fetchPage(progress.cursor, await readLastCursor(round.db));
-  let next: Awaited<ReturnType<typeof fetchPage>> | null = await fetchFromCursor();
+  let next: Fetched | null = await fetchFromCursor();
   while (next) {
     // Someone has come to the till. At their pace a large page would hold up the push of their sales.
     if (next.limit > nextLimit()) next = await fetchFromCursor();
@@ -62,9 +71,15 @@ async function pullPages(round: Round, history: Wanted, goesOn: (page: PullAnswe
   return progress;
 }
 
+async function pull(round: Round, plan: Plan): Promise<PullProgress> {
+  const from = await readPullProgress(round.db);
+  return withinMemory(round.till, from, (mostChanges) => pullPages(round, plan, from, mostChanges));
+}
+
 /** Pulls to the end of the log. From the start, it leaves history for `pullHistory`. */
-export const pullChanges = (round: Round) => pullPages(round, 'later', ({ remaining }) => remaining > 0);
+export const pullChanges = (round: Round) =>
+  pull(round, { history: 'later', goesOn: ({ remaining }) => remaining > 0 });
 
 /** Pulls what `pullChanges` left, and whatever is new meanwhile. It stops early, after a page, once `mustStop`. */
 export const pullHistory = (round: Round, mustStop = () => false) =>
-  pullPages(round, 'now', ({ remaining, history }) => remaining + history > 0 && !mustStop());
+  pull(round, { history: 'now', goesOn: ({ remaining, history }) => remaining + history > 0 && !mustStop() });

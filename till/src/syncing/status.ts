@@ -1,6 +1,7 @@
 // What the app may use of the sync machinery.
 
 export { nameFault } from '../database/faults';
+export type { Attention } from '../log/log';
 export { topics, type Topic } from '../log/news';
 export { setAttention } from '../log/slices';
 export { startSync, type SyncEngine } from '../sync/engine';

@@ -2,7 +2,7 @@ import { resetPin } from '@point-sale/till/access/pin-reset';
 import { setOwnPin } from '@point-sale/till/access/pins';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttentionAtLock } from '@/hooks/useAttention';
+import { useAttentionAt } from '@/hooks/useAttention';
 import { useBackButton } from '@/hooks/useBackButton';
 import { dismissFeedback } from '@/stores/feedback';
 import { lockForIdleness, unlock, useSession, type OpenTill } from '@/stores/session';
@@ -16,7 +16,7 @@ export function Locked({ open, gate }: { open: OpenTill; gate: Gate }) {
   const { accountId } = till.session;
   const { passwordProven, pinReset } = useSession();
   useEffect(dismissFeedback, []);
-  useAttentionAtLock(till);
+  useAttentionAt(till, 'lock');
   // Setting the clock locks the till, and the server can put the time right before anyone unlocks.
   useEffect(() => void sync.syncNow(), [sync]);
   // The router would go back through the screens that the lock hides.
