@@ -1,4 +1,3 @@
-import { Upgrading } from '@/components/lock/Upgrading';
 import '../global.css';
 import '@/lib/i18n';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
@@ -8,7 +7,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
+import { Upgrading } from '@/components/lock/Upgrading';
 import { AppFrame } from '@/components/providers/AppFrame';
 import { Updates } from '@/components/providers/Updates';
 import { RepairScreen } from '@/components/recovery/RepairScreen';
@@ -17,7 +16,7 @@ import { Failure } from '@/components/shared/Loaded';
 import { stackOptions } from '@/constants/screens';
 import { queryClient } from '@/lib/query-client';
 import { useRepair } from '@/stores/repair';
-import { startApp, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 
 const fonts = { PlusJakartaSans_500Medium, PlusJakartaSans_700Bold, SpaceGrotesk_700Bold, ...Feather.font };
 
@@ -31,10 +30,6 @@ export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const { started, startError, open } = useSession();
   const repairing = useRepair(({ stage }) => stage !== null);
-  // The router can mount this again, and a second start would leave two tills syncing one database.
-  useEffect(() => {
-    if (!useSession.getState().started) void startApp();
-  }, []);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -2,6 +2,7 @@ import { listCategoryViews, moveCategory } from '@point-sale/till/catalog/catego
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CategorySheet } from '@/components/categories/CategorySheet';
 import { DraggableRows } from '@/components/categories/DraggableRows';
 import { TwinCategories } from '@/components/categories/TwinCategories';
@@ -25,49 +26,52 @@ export default function Categories() {
   const { run: move } = useAction((id: string, places: number) => moveCategory(operator, id, places));
 
   return (
-    <Screen
-      title={t('Categories')}
-      back="/menu"
-      width="list"
-      actions={<Button icon="plus" label={t('Add category')} onPress={() => setEditing({})} />}
-    >
-      <TwinCategories />
-      <Loaded query={query}>
-        {(categories) =>
-          categories.length === 0 ? (
-            <EmptyState
-              icon="grid"
-              title={t('No categories')}
-              message={t('Add one to group products at checkout, and to give them a tax rate together.')}
-            />
-          ) : (
-            <View className="gap-2">
-              <Text variant="small" tone="subtle">
-                {t('Checkout shows them in this order. Drag a handle to change it.')}
-              </Text>
-              <DraggableRows
-                items={categories}
-                onMove={move}
-                renderRow={({ id, name, rate, productCount }) => (
-                  <Row
-                    title={name}
-                    subtitle={rate ? text.name(rate) : t('No tax')}
-                    caption={text.reach(productCount)}
-                    onPress={() => setEditing({ id })}
-                  />
-                )}
+    // The only screen with gestures, so the app starts without their library.
+    <GestureHandlerRootView>
+      <Screen
+        title={t('Categories')}
+        back="/menu"
+        width="list"
+        actions={<Button icon="plus" label={t('Add category')} onPress={() => setEditing({})} />}
+      >
+        <TwinCategories />
+        <Loaded query={query}>
+          {(categories) =>
+            categories.length === 0 ? (
+              <EmptyState
+                icon="grid"
+                title={t('No categories')}
+                message={t('Add one to group products at checkout, and to give them a tax rate together.')}
               />
-            </View>
-          )
-        }
-      </Loaded>
-      {editing && query.data && (
-        <CategorySheet
-          category={query.data.find(({ id }) => id === editing.id)}
-          categories={query.data}
-          onClose={() => setEditing(null)}
-        />
-      )}
-    </Screen>
+            ) : (
+              <View className="gap-2">
+                <Text variant="small" tone="subtle">
+                  {t('Checkout shows them in this order. Drag a handle to change it.')}
+                </Text>
+                <DraggableRows
+                  items={categories}
+                  onMove={move}
+                  renderRow={({ id, name, rate, productCount }) => (
+                    <Row
+                      title={name}
+                      subtitle={rate ? text.name(rate) : t('No tax')}
+                      caption={text.reach(productCount)}
+                      onPress={() => setEditing({ id })}
+                    />
+                  )}
+                />
+              </View>
+            )
+          }
+        </Loaded>
+        {editing && query.data && (
+          <CategorySheet
+            category={query.data.find(({ id }) => id === editing.id)}
+            categories={query.data}
+            onClose={() => setEditing(null)}
+          />
+        )}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

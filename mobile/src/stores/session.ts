@@ -4,7 +4,7 @@ import { keepLockoutsRunning } from '@point-sale/till/access/attempts';
 import { eraseAllButUnsent, isMarkedLost } from '@point-sale/till/access/erase';
 import { forgetSession } from '@point-sale/till/access/session';
 import { adoptSession, resumeSession } from '@point-sale/till/open-till';
-import { startSync, type SyncEngine } from '@point-sale/till/syncing/status';
+import { createSync, SCREEN_FIRST, type SyncEngine } from '@point-sale/till/syncing/status';
 import { keepTabletDescribed } from '@point-sale/till/syncing/tablets';
 import type { Session, Till } from '@point-sale/till/till';
 import { create } from 'zustand';
@@ -65,11 +65,10 @@ export const useSession = create<SessionState>(() => ({
   ...lockedOut,
 }));
 
-function run(till: Till): OpenTill {
-  const sync = startSync(till);
+function startBackgroundWork(till: Till, sync: SyncEngine) {
   const syncNow = () => void sync.syncNow();
-  const subscriptions = [
-    refreshQueriesWith(till),
+  sync.start();
+  return [
     startPhotos(till, sync),
     startStockNotifications(till, sync),
     onNetworkChange(syncNow),
@@ -81,7 +80,15 @@ function run(till: Till): OpenTill {
         connection === 'signedOut' && void signOut({ expired: true, erase: isMarkedLost(error) }),
     ),
   ];
+}
+
+/** With a `delay`, the first screen has the thread and the database to itself for that long. */
+function run(till: Till, delay?: number): OpenTill {
+  const sync = createSync(till);
+  const subscriptions = [refreshQueriesWith(till)];
+  const waiting = setTimeout(() => subscriptions.push(...startBackgroundWork(till, sync)), delay);
   async function close({ erase } = { erase: false }) {
+    clearTimeout(waiting);
     subscriptions.forEach((unsubscribe) => unsubscribe());
     await sync.stop();
     try {
@@ -103,7 +110,7 @@ export async function startApp(): Promise<void> {
   try {
     await Promise.all([prepareHost(), loadPreferences()]);
     const till = await showingUpgrade((onUpgrade) => resumeSession(device, onUpgrade));
-    useSession.setState({ started: true, startError: null, open: till && run(till) });
+    useSession.setState({ started: true, startError: null, open: till && run(till, SCREEN_FIRST) });
   } catch (startError) {
     useSession.setState({ startError });
   }

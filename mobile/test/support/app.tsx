@@ -8,7 +8,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { device } from '@/platform/device';
-import { signOut, useSession } from '@/stores/session';
+import { signOut, startApp, useSession } from '@/stores/session';
 
 export const PIN = '2468';
 export const patiently = { timeout: 30_000 };
@@ -62,7 +62,10 @@ export async function seedTablet() {
   return owner;
 }
 
-export const launchApp = () => render(<ExpoRoot context={routes} location="/" />);
+export function launchApp() {
+  void startApp();
+  return render(<ExpoRoot context={routes} location="/" />);
+}
 
 export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, patiently));
 

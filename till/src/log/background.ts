@@ -1,7 +1,7 @@
 import type { Log } from './log';
 import type { Announcement } from './news';
 
-/** Long enough for a slow tablet to read and draw what its user has just saved. */
+/** Long enough for a slow tablet to read and draw what its user is waiting for. */
 export const SCREEN_FIRST = 250;
 
 /**

@@ -17,7 +17,7 @@ import { connectionAfter, statusAt, statusAtStart, type SyncStatus } from './sta
 /** Weeks of a busy shop's sales, so that there is time to act. */
 const LOW_ON_SPACE = 100 * 2 ** 20;
 
-export type SyncEngine = ReturnType<typeof startSync>;
+export type SyncEngine = ReturnType<typeof createSync>;
 
 async function pushAny(round: Round): Promise<void> {
   if (!(await changesIn(round.db, 'pending').select('position').limit(1).executeTakeFirst())) return;
@@ -53,13 +53,14 @@ export const syncOnce = (till: Till, onPage?: (page: PullAnswer) => void) =>
     while (await exchange(round)) await pullHistory(round);
   });
 
-/** Keeps the till in step with the server, in the background, until stopped. */
-export function startSync(till: Till) {
+/** Keeps the till in step with the server, in the background, from `start` until `stop`. */
+export function createSync(till: Till) {
   const status = createStore<SyncStatus>(() => statusAtStart);
   const { db } = till;
   const stopping = new AbortController();
   let running: Promise<void> | null = null;
   let fetchingHistory: Promise<void> | undefined;
+  let live: ReturnType<typeof watchServer> | undefined;
   let wanted = false;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -103,7 +104,7 @@ export function startSync(till: Till) {
     try {
       outcome = await inRound(till, options, work);
       failures = 0;
-      live.serverAnswered(wasFailing);
+      live?.serverAnswered(wasFailing);
     } catch (error) {
       if (stopping.signal.aborted) return null;
       wanted = false;
@@ -133,13 +134,12 @@ export function startSync(till: Till) {
 
   /** Also while backing off: for when the network returns, or the user asks. It does not wait for history. */
   function syncNow(): Promise<void> {
-    if (stopping.signal.aborted) return Promise.resolve();
+    if (!live || stopping.signal.aborted) return Promise.resolve();
     wanted = true;
     return (running ??= run());
   }
   const syncUnlessBackingOff = () => void (failures === 0 && syncNow());
 
-  const live = watchServer(till, { onConnect: () => void syncNow(), onNews: syncUnlessBackingOff });
   const subscriptions = [
     // Counting takes a moment, in which the screen must not say "Synced".
     till.subscribe(({ source, changed }) => {
@@ -151,20 +151,30 @@ export function startSync(till: Till) {
       if (source === 'local') syncUnlessBackingOff();
     }),
   ];
-  void refreshStatus();
-  void syncNow();
 
   return {
     status,
     syncNow,
+    start() {
+      if (stopping.signal.aborted) return;
+      live = watchServer(till, { onConnect: () => void syncNow(), onNews: syncUnlessBackingOff });
+      void refreshStatus();
+      void syncNow();
+    },
     /** Cuts short the call in progress. Nothing is lost: the next sync carries on from there. */
     async stop() {
       stopping.abort();
       clearTimeout(retry);
-      live.stop();
+      live?.stop();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await running;
       await fetchingHistory;
     },
   };
+}
+
+export function startSync(till: Till): SyncEngine {
+  const sync = createSync(till);
+  sync.start();
+  return sync;
 }

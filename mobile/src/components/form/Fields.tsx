@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,19 +27,18 @@ interface TextFieldProps extends Unbound<InputProps> {
   onTyping?: (text: string) => void;
 }
 
-export function TextField<V extends FieldValues, O>({
-  form,
-  name,
-  onTyping,
-  ...props
-}: Bound<V, O> & TextFieldProps) {
-  const { ref, value, onChange, onBlur, error } = useField({ form, name });
-  const onSubmitEditing = props.multiline ? undefined : form.submit;
-  function onChangeText(text: string) {
-    onTyping?.(text);
-    onChange(text);
-  }
-  return <Input {...{ ref, value, onBlur, error, onSubmitEditing, onChangeText }} {...props} />;
+export function TextField<V extends FieldValues, O>(given: Bound<V, O> & TextFieldProps) {
+  const { ref, value, onChange, onBlur, error } = useField(given);
+  // A form tells all its fields of each submit, which changes nothing for most of them.
+  return useMemo(() => {
+    const { form, name, onTyping, ...props } = given;
+    const onSubmitEditing = props.multiline ? undefined : form.submit;
+    function onChangeText(text: string) {
+      onTyping?.(text);
+      onChange(text);
+    }
+    return <Input {...{ ref, value, onBlur, error, onSubmitEditing, onChangeText }} {...props} />;
+  }, [given, ref, value, onChange, onBlur, error]);
 }
 
 /** Pair it with `typedNumber` in the schema. A decimal keypad has no minus sign, so say when one is needed. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FeedbackOutlet } from '@/components/shared/FeedbackOutlet';
 import { useColors } from '@/hooks/useTheme';
@@ -14,7 +13,7 @@ const fill = { flex: 1 };
 export function AppFrame({ children }: { children: ReactNode }) {
   const { background } = useColors();
   return (
-    <GestureHandlerRootView style={[fill, { backgroundColor: background }]}>
+    <View style={[fill, { backgroundColor: background }]}>
       <ThemeProvider>
         <LayerHost>
           <KeyboardAvoidingView behavior="padding" style={fill} {...watchTouches}>
@@ -23,6 +22,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
           </KeyboardAvoidingView>
         </LayerHost>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

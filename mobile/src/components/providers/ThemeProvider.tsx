@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { colorScheme } from 'nativewind';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme as paper, PaperProvider } from 'react-native-paper';
 import type { IconName } from '@/components/ui/Icon';
 import theme from '@/constants/theme.json';
 import { useScheme } from '@/hooks/useTheme';
@@ -18,7 +18,8 @@ const paperSettings = {
 
 function themesFor(scheme: 'light' | 'dark') {
   const { background, foreground, primary, inverse, muted, subtle, outline, danger } = theme[scheme];
-  const [paper, navigation] = scheme === 'dark' ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme];
+  const navigation = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  // Every colour that Paper's parts use here is replaced. Importing its dark theme would bundle the whole library.
   const colors = {
     ...paper.colors,
     primary,
@@ -38,6 +39,7 @@ function themesFor(scheme: 'light' | 'dark') {
   return {
     paper: {
       ...paper,
+      dark: scheme === 'dark',
       roundness: 1,
       colors,
       fonts: configureFonts({ config: { fontFamily: theme.fonts.body, fontWeight: 'normal' } }),

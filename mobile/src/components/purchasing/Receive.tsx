@@ -89,7 +89,6 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
     }
     // The review has shown any excess, and its button says so.
     const id = await receiveDelivery(operator, { ...deliveryOf(values, purchase), acceptExcess: true });
-    setReviewing(false);
     if (purchase) goBack(`/orders/${purchase.id}`);
     else router.replace(`/orders/${id}`);
     notify(t('Delivery received.'));

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import theme from '@/constants/theme.json';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { useColors } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -34,18 +35,17 @@ function useSlow(busy = false) {
   return slow;
 }
 
-export function Button({
+const ButtonView = memo(function ButtonView({
   label,
   onPress,
   variant = 'primary',
   large,
   icon,
-  busy,
+  spinning,
   disabled,
   className,
-}: ButtonProps) {
+}: Omit<ButtonProps, 'busy'> & { spinning: boolean }) {
   const colors = useColors();
-  const slow = useSlow(busy);
   const ink = {
     primary: colors.inverse,
     outline: colors.foreground,
@@ -63,9 +63,9 @@ export function Button({
       <PaperButton
         mode={variant === 'primary' ? 'contained' : 'text'}
         accessibilityLabel={label}
-        onPress={() => busy || onPress()}
+        onPress={onPress}
         icon={icon}
-        loading={slow}
+        loading={spinning}
         disabled={disabled}
         textColor={ink}
         uppercase
@@ -82,6 +82,12 @@ export function Button({
       </PaperButton>
     </View>
   );
+});
+
+/** Paper's button is slow to draw, so it is drawn again only when its look changes. */
+export function Button({ onPress, busy, ...look }: ButtonProps) {
+  const press = useStableHandler(() => busy || onPress());
+  return <ButtonView {...look} onPress={press} spinning={useSlow(busy)} />;
 }
 
 const iconButtonStyles = {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const variants = {
@@ -35,7 +36,7 @@ interface StyledTextProps extends Omit<TextProps, 'style'> {
   size?: number;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = variant === 'label' ? 'subtle' : 'foreground',
   size,
@@ -51,4 +52,4 @@ export function Text({
       {...props}
     />
   );
-}
+});
