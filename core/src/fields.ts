@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { HUNDRED_PERCENT } from './money/arithmetic';
+import { isCurrency } from './money/currency';
 import { Refusal } from './refusal';
 
 const TOO_LARGE = 'That number is too large.';
@@ -12,6 +13,7 @@ export const name = z.string().trim().min(1, 'Enter a name.').max(80, 'Use at mo
 export const shortText = z.string().trim().max(80, 'Use at most 80 characters.');
 export const note = z.string().trim().max(500, 'Use at most 500 characters.');
 export const reason = note.min(1, 'Enter a reason.');
+export const currencyCode = z.string().refine((code) => isCurrency(code), 'Choose a currency.');
 export const day = z.iso.date('Enter a date.');
 /** No clock reads later. The instants after it are left for edits of what was stamped then. */
 export const LATEST_CLOCK = Date.UTC(9000, 0);

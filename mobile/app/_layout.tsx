@@ -36,9 +36,10 @@ export default function RootLayout() {
       <AppFrame>
         {repairing ? <RepairScreen /> : !!startError && <StartFailure error={startError} />}
         {(started || !!startError) && <Updates />}
-        {started && !repairing && (fontsLoaded || fontError) && (
+        {/* The navigator is set up while the database opens. Until then its screens are blank. */}
+        {(started || !startError) && !repairing && (fontsLoaded || fontError) && (
           <Stack screenOptions={stackOptions}>
-            <Stack.Protected guard={open !== null}>
+            <Stack.Protected guard={!started || open !== null}>
               <Stack.Screen name="(shop)" />
             </Stack.Protected>
             <Stack.Protected guard={open === null}>

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import * as field from '../fields';
-import { currencyCode } from '../money/currency';
 import { isTimeZone } from '../time/days';
 import { userPin } from './schemas';
 
@@ -14,7 +13,7 @@ export const newPassword = z
 
 export const registerRequest = z.object({
   businessName: field.name,
-  currency: currencyCode,
+  currency: field.currencyCode,
   storeName: field.name,
   email,
   password: newPassword,

@@ -2,7 +2,8 @@ import { inAnotherStore, type Check } from '../log/check-kit';
 import { namedSummary, type KindTable } from '../log/kind';
 import { ownSubject } from '../log/subjects';
 import { Refusal } from '../refusal';
-import { business, defaultStoreSettings, store, storeSettings } from './schemas';
+import { defaultStoreSettings } from './default-settings';
+import { business, store, storeSettings } from './schemas';
 
 const checkBusiness: Check<'business'> = ({ data }, { businessId, currency }) => {
   if (data.id !== businessId) throw new Refusal('forbidden', 'That record belongs to another business.');

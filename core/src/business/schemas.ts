@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import * as field from '../fields';
 import { filingRhythm } from '../filing/rhythm';
-import { HUNDRED_PERCENT } from '../money/arithmetic';
-import { currencyCode } from '../money/currency';
 
 export const business = z.object({
   id: field.id,
   name: field.name,
-  currency: currencyCode,
+  currency: field.currencyCode,
   taxNumber: field.shortText,
   defaultRateId: field.id.nullable(),
   /** Left out until set-up has asked. Read it through `reclaimsTax`. */
@@ -53,15 +51,3 @@ export const storeSettings = z.object({
   usesDrawer: z.boolean(),
 });
 export type StoreSettings = z.infer<typeof storeSettings>;
-
-export const defaultStoreSettings = (storeId: string): StoreSettings => ({
-  id: storeId,
-  receiptHeader: '',
-  receiptFooter: '',
-  idleLockMin: 5,
-  maxCashierDiscountPct: HUNDRED_PERCENT / 10,
-  cashStep: 0,
-  sellsUnknownCodes: true,
-  scaleLabels: 'off',
-  usesDrawer: false,
-});

@@ -1,5 +1,4 @@
 import { data as isoCurrencies } from 'currency-codes';
-import { z } from 'zod';
 
 // Metals, test codes and units of account, which no shop takes.
 const NOT_MONEY = /^X(AG|AU|B.|DR|PD|PT|SU|TS|UA|XX)$/;
@@ -12,7 +11,7 @@ export const currencies = [...isoCurrencies, ...NEWER_THAN_THE_LIST]
 
 const digitsByCode = new Map(currencies.map(({ code, digits }) => [code, digits]));
 
-export const currencyCode = z.string().refine((code) => digitsByCode.has(code), 'Choose a currency.');
+export const isCurrency = (code: string) => digitsByCode.has(code);
 
 /** From ISO 4217. `Intl` gives IDR, HUF and others a different count. */
 export function currencyDigits(code: string): number {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { email, newPassword } from '../access/api';
 import * as field from '../fields';
-import { currencyCode } from '../money/currency';
 import { asciiNumerals } from '../money/numerals';
 import { pushRequest } from './api';
 
@@ -22,7 +21,7 @@ export type RefillForm = z.infer<typeof refillForm>;
 /** What a server needs to take a business back. Its records then come in ordinary pushes. */
 export const refillRequest = refillForm.extend({
   businessId: field.id,
-  currency: currencyCode,
+  currency: field.currencyCode,
   pinKey: field.id,
   /** The changes that make up the owner's user. */
   owner: pushRequest.shape.changes,

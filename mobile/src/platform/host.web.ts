@@ -13,7 +13,11 @@ export const ownServerUrl: typeof native.ownServerUrl = window.location.origin;
 /** A second tab would break the database, so one tab holds a lock for as long as it lives. */
 const claimDatabase = () =>
   new Promise<void>((resolve, reject) => {
-    const holdForever = () => new Promise(() => resolve());
+    function holdForever() {
+      holdsLock = true;
+      resolve();
+      return new Promise(() => {});
+    }
     navigator.locks
       .request('point-sale', { signal: AbortSignal.timeout(WAIT_FOR_OTHER_TAB) }, holdForever)
       .catch(() =>
@@ -27,9 +31,9 @@ export const prepareHost: typeof native.prepareHost = async () => {
     window.location.replace('/setup');
     return new Promise(() => {});
   }
-  await claimStorage();
-  if (!holdsLock) await claimDatabase();
-  holdsLock = true;
+  // Both are asked for at once, so that both are answered before the first screen takes the thread.
+  for (const claim of await Promise.allSettled([claimStorage(), holdsLock || claimDatabase()]))
+    if (claim.status === 'rejected') throw claim.reason;
 };
 
 function listen(events: string[], listener: () => void) {

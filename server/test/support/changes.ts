@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { defaultStoreSettings } from '@point-sale/core/business/default-settings';
 import { drawerTakings } from '@point-sale/core/drawer/schemas';
 import { businessWideKinds } from '@point-sale/core/log/kinds';
 import { toLedgerDigest } from '@point-sale/core/purchasing/digest';

@@ -1,10 +1,6 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
-import {
-  defaultStoreSettings,
-  store as storeSchema,
-  type Store,
-  type StoreSettings,
-} from '@point-sale/core/business/schemas';
+import { defaultStoreSettings } from '@point-sale/core/business/default-settings';
+import { store as storeSchema, type Store, type StoreSettings } from '@point-sale/core/business/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
 import { isTimeZone } from '@point-sale/core/time/days';

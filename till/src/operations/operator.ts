@@ -1,6 +1,6 @@
 import { accountNotAllowed, notAllowed } from '@point-sale/core/access/authorize';
 import { may, type Permission } from '@point-sale/core/access/permissions';
-import { defaultStoreSettings } from '@point-sale/core/business/schemas';
+import { defaultStoreSettings } from '@point-sale/core/business/default-settings';
 import { businessDay } from '@point-sale/core/time/days';
 import { readRecords } from '../log/records';
 import type { Till } from '../till';

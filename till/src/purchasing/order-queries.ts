@@ -1,12 +1,13 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
 import { foldText } from '@point-sale/core/catalog/search';
 import { sum, sumBy } from '@point-sale/core/money/arithmetic';
-import { isOpen } from '@point-sale/core/purchasing/history';
+import { isOpen, type Purchase } from '@point-sale/core/purchasing/history';
 import { priceOrderLine } from '@point-sale/core/purchasing/pricing';
 import type { OrderStatus } from '@point-sale/core/purchasing/schemas';
 import type { Day } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
+import type { Database } from '../database/tables';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { purchaseIdOf, readPurchase, readVendorBook } from './purchases';
@@ -74,16 +75,26 @@ export async function listOrders(
 }
 listOrders.reads = topics('purchasing');
 
+async function findPurchase(
+  db: Database,
+  id: string,
+): Promise<{ purchaseId: string; purchase: Purchase; storeId: string } | null> {
+  const purchase = await readPurchase(db, id);
+  const storeId = (purchase.order ?? purchase.deliveries[0] ?? purchase.entries[0])?.storeId;
+  if (storeId) return { purchaseId: id, purchase, storeId };
+  const around = await purchaseIdOf(db, id);
+  return around && around !== id ? findPurchase(db, around) : null;
+}
+
 export type PurchaseView = NonNullable<Awaited<ReturnType<typeof viewPurchase>>>;
 
 /** An order with all that followed it. `id` is the order's, or that of any delivery, return or entry in it. */
 export async function viewPurchase(operator: Operator, id: string) {
   const { can, day } = await requirePermission(operator, 'purchase');
   const { db, currencyDigits } = operator.till;
-  const purchaseId = (await purchaseIdOf(db, id)) ?? id;
-  const purchase = await readPurchase(db, purchaseId);
-  const storeId = (purchase.order ?? purchase.deliveries[0] ?? purchase.entries[0])?.storeId;
-  if (!storeId) return null;
+  const found = await findPurchase(db, id);
+  if (!found) return null;
+  const { purchaseId, purchase, storeId } = found;
   if (!can('purchase', storeId)) throw notAllowed();
 
   const lines = purchase.lines.map((line) => ({ ...line, ...priceOrderLine(line, currencyDigits) }));

@@ -1,4 +1,4 @@
-import { listOrders } from '@point-sale/till/purchasing/order-queries';
+import { listOrders, type OrderSummary } from '@point-sale/till/purchasing/order-queries';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,12 @@ export default function OrdersScreen() {
   const firstId = query.isPlaceholderData ? undefined : query.data?.[0]?.id;
   if (!chosenId && firstId) setChosenId(firstId);
   const shownId = isTablet ? chosenId : undefined;
+  const renderRow = useCallback(
+    (order: OrderSummary) => (
+      <OrderRow order={order} selected={order.id === shownId} onOpen={isTablet ? setChosenId : openOrder} />
+    ),
+    [shownId, isTablet],
+  );
   const create = () => router.push('/orders/create');
   const noneYet =
     query.data?.length === 0 && !query.isPlaceholderData && !Object.values(filter).some(Boolean);
@@ -37,14 +43,7 @@ export default function OrdersScreen() {
       <OrderFilters filter={filter} onChange={refilter} />
       <List
         query={query}
-        extraData={shownId}
-        renderRow={(order) => (
-          <OrderRow
-            order={order}
-            selected={order.id === shownId}
-            onOpen={isTablet ? setChosenId : openOrder}
-          />
-        )}
+        renderRow={renderRow}
         empty={
           <EmptyState
             icon="search"

@@ -22,23 +22,49 @@ export function useField<Values extends FieldValues, Output>({ form, name }: Bou
   return { ...field, error: message && t(message) };
 }
 
+type FieldState<V extends FieldValues, O> = Pick<
+  ReturnType<typeof useField<V, O>>,
+  'ref' | 'value' | 'onChange' | 'onBlur' | 'error'
+>;
+
+/** A form tells all its fields of each submit. This draws one again only if its own value or error has changed. */
+export function Field<V extends FieldValues, O>({
+  children,
+  ...bound
+}: Bound<V, O> & { children: (field: FieldState<V, O>) => ReactNode }) {
+  const { ref, value, onChange, onBlur, error } = useField(bound);
+  return useMemo(
+    () => children({ ref, value, onChange, onBlur, error }),
+    [children, ref, value, onChange, onBlur, error],
+  );
+}
+
 interface TextFieldProps extends Unbound<InputProps> {
   /** Called at each keystroke, just before the form takes the text. */
   onTyping?: (text: string) => void;
 }
 
-export function TextField<V extends FieldValues, O>(given: Bound<V, O> & TextFieldProps) {
-  const { ref, value, onChange, onBlur, error } = useField(given);
-  // A form tells all its fields of each submit, which changes nothing for most of them.
-  return useMemo(() => {
-    const { form, name, onTyping, ...props } = given;
-    const onSubmitEditing = props.multiline ? undefined : form.submit;
-    function onChangeText(text: string) {
-      onTyping?.(text);
-      onChange(text);
-    }
-    return <Input {...{ ref, value, onBlur, error, onSubmitEditing, onChangeText }} {...props} />;
-  }, [given, ref, value, onChange, onBlur, error]);
+export function TextField<V extends FieldValues, O>({
+  form,
+  name,
+  onTyping,
+  ...props
+}: Bound<V, O> & TextFieldProps) {
+  return (
+    <Field form={form} name={name}>
+      {({ onChange, ...field }) => (
+        <Input
+          {...field}
+          onSubmitEditing={props.multiline ? undefined : form.submit}
+          onChangeText={(text) => {
+            onTyping?.(text);
+            onChange(text);
+          }}
+          {...props}
+        />
+      )}
+    </Field>
+  );
 }
 
 /** Pair it with `typedNumber` in the schema. A decimal keypad has no minus sign, so say when one is needed. */
@@ -60,8 +86,11 @@ export function SelectField<V extends FieldValues, O>({
   name,
   ...props
 }: Bound<V, O> & Unbound<SelectProps<unknown>>) {
-  const { value, onChange, error } = useField({ form, name });
-  return <Select<unknown> {...{ value, onChange, error }} {...props} />;
+  return (
+    <Field form={form} name={name}>
+      {({ value, onChange, error }) => <Select<unknown> {...{ value, onChange, error }} {...props} />}
+    </Field>
+  );
 }
 
 /** For a few short options, all in view. */
@@ -71,11 +100,14 @@ export function ChipsField<V extends FieldValues, O>({
   options,
   ...frame
 }: Bound<V, O> & Unbound<SelectProps<unknown>>) {
-  const { value, onChange, error } = useField({ form, name });
   return (
-    <FieldFrame error={error} {...frame}>
-      <ChipGroup<unknown> label={frame.label} {...{ options, value, onChange }} />
-    </FieldFrame>
+    <Field form={form} name={name}>
+      {({ value, onChange, error }) => (
+        <FieldFrame error={error} {...frame}>
+          <ChipGroup<unknown> label={frame.label} {...{ options, value, onChange }} />
+        </FieldFrame>
+      )}
+    </Field>
   );
 }
 
@@ -84,8 +116,11 @@ export function ToggleField<V extends FieldValues, O>({
   name,
   ...props
 }: Bound<V, O> & Unbound<ToggleProps>) {
-  const { value, onChange } = useField({ form, name });
-  return <Toggle {...{ value, onChange }} {...props} />;
+  return (
+    <Field form={form} name={name}>
+      {({ value, onChange }) => <Toggle {...{ value, onChange }} {...props} />}
+    </Field>
+  );
 }
 
 export function DayField<V extends FieldValues, O>({
@@ -95,14 +130,17 @@ export function DayField<V extends FieldValues, O>({
   whenUnset = null,
   ...props
 }: Bound<V, O> & Unbound<DayPickerProps> & { optional?: boolean; whenUnset?: string | null }) {
-  const { value, onChange, error } = useField({ form, name });
   return (
-    <DayPicker
-      {...{ onChange, error }}
-      value={value ?? whenUnset}
-      onClear={optional ? () => onChange(null) : undefined}
-      {...props}
-    />
+    <Field form={form} name={name}>
+      {({ value, onChange, error }) => (
+        <DayPicker
+          {...{ onChange, error }}
+          value={value ?? whenUnset}
+          onClear={optional ? () => onChange(null) : undefined}
+          {...props}
+        />
+      )}
+    </Field>
   );
 }
 

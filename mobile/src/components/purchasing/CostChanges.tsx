@@ -11,7 +11,7 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { NumberField, useField, type Bound } from '@/components/form/Fields';
+import { Field, NumberField, type Bound } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
@@ -110,14 +110,14 @@ function Offer(props: OfferProps) {
   );
 }
 
-/** The margins that a document moves, each with the price that would keep it. The field holds those that are accepted. */
-export function CostChanges<V extends FieldValues, O>({
-  products,
-  ...bound
-}: Bound<V, O> & { products: readonly MovedCost[] }) {
+interface OffersProps {
+  products: readonly MovedCost[];
+  prices: ShelfPrices;
+  onChange: (prices: ShelfPrices) => void;
+}
+
+function Offers({ products, prices, onChange }: OffersProps) {
   const { t } = useTranslation();
-  const { value, onChange } = useField(bound);
-  const prices = value as ShelfPrices;
   const isAccepted = ({ productId }: MovedCost) => productId in prices;
   const { data = [] } = useTillQuery(
     readPriceOffers,
@@ -155,5 +155,15 @@ export function CostChanges<V extends FieldValues, O>({
         />
       )}
     </Section>
+  );
+}
+
+/** The margins that a document moves, each with the price that would keep it. The field holds those that are accepted. */
+export function CostChanges<V extends FieldValues, O>({
+  products,
+  ...bound
+}: Bound<V, O> & Pick<OffersProps, 'products'>) {
+  return (
+    <Field {...bound}>{({ value, onChange }) => <Offers {...{ products, onChange }} prices={value} />}</Field>
   );
 }

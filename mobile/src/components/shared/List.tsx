@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { Loaded, type QueryState } from './Loaded';
 
 interface ListProps<Item> extends Pick<
@@ -17,7 +18,13 @@ interface ListProps<Item> extends Pick<
 const keyOf = ({ id }: { id: string }) => id;
 const stayAtTop = { disabled: true };
 
-/** A long list that fills its parent. Rows are recycled, so they must hold no state of their own. */
+// FlashList measures itself each time that it is drawn.
+const SteadyList = memo(FlashList) as typeof FlashList;
+
+/**
+ * A long list that fills its parent. Rows are recycled, so they must hold no state of their own.
+ * With a memoized `renderRow`, only the rows that have changed are drawn again.
+ */
 export function List<Item extends { id: string }>({
   query,
   renderRow,
@@ -25,6 +32,8 @@ export function List<Item extends { id: string }>({
   header,
   ...props
 }: ListProps<Item>) {
+  const renderItem = useCallback(({ item }: { item: Item }) => renderRow(item), [renderRow]);
+  const loadMore = useStableHandler(() => query.loadMore?.());
   return (
     <View className="flex-1">
       <Loaded query={query}>
@@ -35,12 +44,12 @@ export function List<Item extends { id: string }>({
               {empty}
             </ScrollView>
           ) : (
-            <FlashList
+            <SteadyList
               data={items}
               keyExtractor={keyOf}
-              renderItem={({ item }) => renderRow(item)}
+              renderItem={renderItem}
               ListHeaderComponent={header}
-              onEndReached={query.loadMore}
+              onEndReached={query.loadMore && loadMore}
               maintainVisibleContentPosition={stayAtTop}
               keyboardShouldPersistTaps="handled"
               {...props}
