@@ -1,13 +1,15 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const find = (...names) =>
-  execSync(names.map((name) => `command -v ${name}`).join(' || '), { encoding: 'utf8' });
+export function findChromium(...preferred) {
+  const lookUps = [...preferred, 'chromium', 'chromium-browser'].map((name) => `command -v ${name}`);
+  return process.env.CHROMIUM_PATH ?? execSync(lookUps.join(' || '), { encoding: 'utf8' }).trim();
+}
 
 /** With no graphics card, Chromium would emulate one, which costs more than drawing without it. */
 const browser = (...preferred) => ({
   launchOptions: {
-    executablePath: process.env.CHROMIUM_PATH ?? find(...preferred, 'chromium', 'chromium-browser').trim(),
+    executablePath: findChromium(...preferred),
     args: ['--disable-gpu'],
   },
 });
