@@ -1,3 +1,4 @@
+import { readCursor } from '@point-sale/server/sync/cursor';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listSales } from '@point-sale/till/sales/history';
 import { syncOnce } from '@point-sale/till/sync/engine';
@@ -17,10 +18,12 @@ test('a new tablet sells before its past sales arrive, and says what is incomple
   for (let sale = 0; sale < 4; sale++) await ringUp(owner, [{ productId }]);
 
   // Each call for history brings one sale, and after two the link carries all but history.
-  let pages = 2;
+  const places = new Set();
   await context.route('**/sync/pull?*history=now*', async (route) => {
     const url = route.request().url();
-    if (pages-- > 0) return route.continue({ url: url.replace(/limit=\d+/, 'limit=1') });
+    const place = readCursor(new URL(url).searchParams.get('since')).putOff.historySeq;
+    if (places.size < 2) places.add(place);
+    if (places.has(place)) return route.continue({ url: url.replace(/limit=\d+/, 'limit=1') });
     await new Promise((resume) => setTimeout(resume, 300));
     return route.continue({ url: url.replace('history=now', 'history=later') });
   });
