@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { MINUTE } from '@point-sale/core/time/days';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { offerSetting } from '../database/settings';
 import type { Database } from '../database/tables';
 import { HttpError, signedOut } from '../http/errors';
 import type { Services } from '../http/services';
@@ -17,15 +18,8 @@ declare module 'fastify' {
 const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
 /** Generated on first start and then kept. */
-export async function readSigningKey(db: Database): Promise<string> {
-  const { value } = await db
-    .insertInto('serverSettings')
-    .values({ key: 'signingKey', value: randomBytes(32).toString('hex') })
-    .onConflict((conflict) => conflict.column('key').doUpdateSet({ key: 'signingKey' }))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
-}
+export const readSigningKey = (db: Database) =>
+  offerSetting(db, 'signingKey', randomBytes(32).toString('hex'));
 
 export const signAccessToken = (app: FastifyInstance, now: number, tabletId: string) =>
   app.jwt.sign({ sub: tabletId }, { expiresIn: ACCESS_TOKEN_LIFE / 1000, clockTimestamp: now });

@@ -4,6 +4,7 @@ import type { User } from '@point-sale/core/access/schemas';
 import { suggestStoreCode } from '@point-sale/core/business/numbering';
 import type { Change } from '@point-sale/core/log/changes';
 import type { Config } from '../config';
+import { hasAnyBusiness } from '../database/businesses';
 import type { Database } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/services';
@@ -41,7 +42,7 @@ function foundingChanges(request: RegisterRequest, businessId: string, owner: Us
 
 async function requireSignUpOpen(db: Database, { signUp }: Config) {
   if (signUp === 'open') return;
-  if (signUp === 'closed' || (await db.selectFrom('businesses').select('id').limit(1).executeTakeFirst())) {
+  if (signUp === 'closed' || (await hasAnyBusiness(db))) {
     throw new HttpError(
       403,
       'This server is not taking new businesses. Go back and sign in, or have it started with SIGN_UP=open.',

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { MINUTE, utcDay } from '@point-sale/core/time/days';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Config } from '../config';
+import { hasAnyBusiness } from '../database/businesses';
 import type { Engine } from '../database/engine';
 import { backUp } from './backup';
 import { bytesShortOfBackup, sizeOf } from './backup-room';
@@ -64,7 +65,7 @@ export function scheduleDailyBackups(
   async function look(again = false) {
     try {
       // Backups of an empty database would in time push out those of the one that was lost.
-      if (!(await db.selectFrom('businesses').select('id').limit(1).executeTakeFirst())) return;
+      if (!(await hasAnyBusiness(db))) return;
       const file = await backUpDaily(config, again);
       if (file) log.info({ file }, 'daily backup written');
     } catch (err) {

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { hashOf } from '../accounts/refresh-tokens';
+import { hasAnyBusiness } from '../database/businesses';
 import { openDatabase, withEngine, type Storage } from '../database/open';
 import { saveSetting } from '../database/settings';
 import type { Database } from '../database/tables';
@@ -20,7 +21,7 @@ function serverNameIn(address: string): string {
 async function takeName(db: Database, name: string) {
   const identity = await findIdentity(db);
   if (identity?.name === name) return;
-  if (identity && (await db.selectFrom('businesses').select('id').limit(1).executeTakeFirst())) {
+  if (identity && (await hasAnyBusiness(db))) {
     throw new SetupError(
       `This server has a business, whose tablets know it as ${identity.name}. Refill an empty DATA_DIR or database.`,
     );

@@ -1,8 +1,9 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
 import { foldText } from '@point-sale/core/catalog/search';
-import { PERCENT_DIGITS, sum, sumBy } from '@point-sale/core/money/arithmetic';
+import { PERCENT_DIGITS, sum } from '@point-sale/core/money/arithmetic';
 import { parseDecimal } from '@point-sale/core/money/decimal';
 import { Refusal } from '@point-sale/core/refusal';
+import { ratePct } from '@point-sale/core/tax/line-tax';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { tidyCell } from '../../spreadsheet/cells';
 import type { FileColumn } from '../../spreadsheet/headings';
@@ -34,7 +35,7 @@ export function taxInRow(row: SheetRow, written: string, { taxFlags, clues, lite
   return borne.map(({ heading }) => heading.replace(/^\S+ - |"/g, '')).join(' + ') || NO_TAX;
 }
 
-const percentOf = (rate: AppliedRate | null) => sumBy(rate?.parts ?? [], ({ pct }) => pct);
+const percentOf = (rate: AppliedRate | null) => (rate ? ratePct(rate) : 0);
 
 function percentIn(text: string): number | null {
   if (UNTAXED.test(text)) return 0;
