@@ -15,7 +15,7 @@ const browser = (...preferred) => ({
 });
 
 /** The headless shell is the same engine at less cost, but has no notifications, permission prompts or installing. */
-const NEED_WHOLE_BROWSER = /(camera|catalog|first-sale|new-computer)\.spec/;
+const NEED_WHOLE_BROWSER = /(camera|first-sale|new-computer)\.spec|@notifications/;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -32,7 +32,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'shell', testIgnore: NEED_WHOLE_BROWSER, use: browser('chromium-headless-shell') },
-    { name: 'chromium', testMatch: NEED_WHOLE_BROWSER, use: browser() },
+    { name: 'shell', grepInvert: NEED_WHOLE_BROWSER, use: browser('chromium-headless-shell') },
+    { name: 'chromium', grep: NEED_WHOLE_BROWSER, use: browser() },
   ],
 });

@@ -52,24 +52,24 @@ test('acceptance 1: a new business has an empty Products screen with "Add first 
   await expect(button(page, 'Milk, MILK, $1.29, 12 in stock')).toBeVisible();
 });
 
-test('acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a notification', async ({
-  page,
-  context,
-  shop,
-}) => {
-  await context.grantPermissions(['notifications']);
-  await saveProduct(shop.owner, milk);
-  await openTill(page, shop, { path: '/checkout' });
-  expect(await notifications(page)).toEqual([]);
-  await sellAtCheckout(page, ['MILK']);
-  await expect.poll(() => notifications(page)).toEqual([LOW_MILK]);
+test(
+  'acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a notification',
+  { tag: '@notifications' },
+  async ({ page, context, shop }) => {
+    await context.grantPermissions(['notifications']);
+    await saveProduct(shop.owner, milk);
+    await openTill(page, shop, { path: '/checkout' });
+    expect(await notifications(page)).toEqual([]);
+    await sellAtCheckout(page, ['MILK']);
+    await expect.poll(() => notifications(page)).toEqual([LOW_MILK]);
 
-  await visit(page, '/products');
-  await page.getByRole('checkbox', { name: 'Low stock' }).click();
-  await expect(button(page, 'Milk, MILK, $1.29, 2 in stock')).toContainText('Low: 2');
-  await visit(page, '/alerts');
-  await expect(text(page, '1 running low.')).toBeVisible();
-});
+    await visit(page, '/products');
+    await page.getByRole('checkbox', { name: 'Low stock' }).click();
+    await expect(button(page, 'Milk, MILK, $1.29, 2 in stock')).toContainText('Low: 2');
+    await visit(page, '/alerts');
+    await expect(text(page, '1 running low.')).toBeVisible();
+  },
+);
 
 test("without the notification permission, another tablet's crossing shows in the app", async ({
   page,
