@@ -30,6 +30,17 @@ test.each([
   expect((await listProducts(owner, { text })).map(({ name }) => name)).toEqual(names);
 });
 
+test('an ending finds each product with that word in its name, as long as one has it', async () => {
+  const { owner } = await newShop();
+  const found = async () => (await listProducts(owner, { text: 'bread' })).map(({ sku }) => sku);
+  const plain = await saveProduct(owner, { name: 'Shortbread', sku: 'PLAIN', salePrice: 1 });
+  await saveProduct(owner, { name: 'Shortbread, more shortbread', sku: 'TWICE', salePrice: 1 });
+  await saveProduct(owner, { name: 'Biscuits', sku: 'SHORTBREAD', salePrice: 1 });
+  expect(await found()).toEqual(['PLAIN', 'TWICE']);
+  await saveProduct(owner, { id: plain, name: 'Crackers' });
+  expect(await found()).toEqual(['TWICE']);
+});
+
 test('UPC-A and EAN-13 are one barcode, and SKUs in any case are one SKU', async () => {
   const { owner } = await newShop();
   const id = await saveProduct(owner, { ...tea, barcode: '036000291452' });

@@ -1,8 +1,8 @@
-import { sum } from '../money/arithmetic';
-
 export function withCheckDigit(digits: string): string {
-  const weighted = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 ? 1 : 3));
-  return digits + ((10 - (sum(weighted) % 10)) % 10);
+  let weighted = 0;
+  for (let place = 1; place <= digits.length; place++)
+    weighted += Number(digits[digits.length - place]) * (place % 2 ? 3 : 1);
+  return digits + ((10 - (weighted % 10)) % 10);
 }
 
 export const checkDigitHolds = (digits: string) => withCheckDigit(digits.slice(0, -1)) === digits;
@@ -17,7 +17,7 @@ const UPC_E_FORMS = [
 
 /** Any other code comes back as it is. */
 export function expandUpcE(digits: string): string {
-  const match = UPC_E_FORMS.map((form) => form.exec(digits)).find(Boolean);
+  const match = UPC_E_FORMS.find((form) => form.test(digits))?.exec(digits);
   const [, maker = '', item = '', makersLast = ''] = match ?? [];
   return match ? (maker + makersLast).padEnd(11 - item.length, '0') + item + digits.slice(-1) : digits;
 }

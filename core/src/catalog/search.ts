@@ -32,19 +32,23 @@ const SHORTEST_ENDING = 4;
 export const wordsOf = (text: string) => text.split(SEPARATORS).filter(Boolean);
 export const searchWords = (text: string) => wordsOf(foldText(text));
 
-function withEndings(word: string): string[] {
-  const letters = [...word];
+/** Without the whole word. */
+function endingsOf(word: string): string[] {
   const shortest = UNSPACED_SCRIPT.test(word) ? 1 : SHORTEST_ENDING;
-  return letters
-    .slice(0, Math.max(letters.length - shortest + 1, 1))
-    .map((_, start) => letters.slice(start).join(''));
+  let rest = word;
+  return [...word].slice(0, -shortest).map((letter) => (rest = rest.slice(letter.length)));
 }
 
-/** A search matches the start of these. Word endings are included so that "bread" finds shortbread. */
-export function productSearchTerms({ name, sku, barcode }: Product): string[] {
+/** A search matches the start of a word, or of an ending of a word in the name, so that "bread" finds shortbread. */
+export function searchKeysOf({ name, sku, barcode }: Product) {
+  const sortName = foldText(name);
   const key = barcode && barcodeKey(barcode);
   const barcodes = barcode && key ? new Set([barcode, key, key.replace(/^0(?=\d{12}$)/, '')]) : [];
-  return [
-    ...new Set([...searchWords(name).flatMap(withEndings), ...[sku, ...barcodes].flatMap(searchWords)]),
-  ];
+  const nameWords = [...new Set(wordsOf(sortName))];
+  return {
+    sortName,
+    barcodeKey: key,
+    words: [...new Set([...nameWords, ...searchWords([sku, ...barcodes].join(' '))])],
+    endings: nameWords.flatMap((word) => endingsOf(word).map((ending) => ({ ending, word }))),
+  };
 }

@@ -66,12 +66,20 @@ async function readViews(
   });
 }
 
+/** The products with a word or an ending that starts so, in order of that. The limit makes SQLite keep the order. */
+const holdersOfStart = (storeId: string, start: string) => sql`(
+  select word as term, productId from productWords
+  where storeId = ${storeId} and word >= ${start} and word < ${start + LAST_CHARACTER}
+  union all
+  select ending, productId from wordEndings cross join productWords using (word)
+  where storeId = ${storeId} and ending >= ${start} and ending < ${start + LAST_CHARACTER}
+  order by term limit -1)`;
+
 /** The ids that a filter finds. Each cross join keeps an index in front, so the search stops at `limit`. */
 function matchingIds(storeId: string, filter: ProductFilter) {
   const { text = '', categoryId, stock, archived = false, limit = 60 } = filter;
-  const [longest, ...otherWords] = searchWords(text)
-    .slice(0, MOST_WORDS)
-    .sort((a, b) => b.length - a.length);
+  const words = searchWords(text).slice(0, MOST_WORDS);
+  const [longest] = words.sort((a, b) => b.length - a.length);
   const conditions = sql.join(
     [
       sql`archived = ${Number(archived)}`,
@@ -82,16 +90,14 @@ function matchingIds(storeId: string, filter: ProductFilter) {
   );
   if (longest) {
     const alerts = sql.raw(stock ? 'cross join stockAlerts on stockAlerts.productId = products.id' : '');
-    const hasOtherWords = otherWords.map((word) => sql`and instr(searchText, ${` ${word}`})`);
+    const hasWords = words.map((word) => sql`and instr(searchText, ${` ${word}`})`);
     const code = vendorCodeKey(text);
     const lastCode = code.length < SHORTEST_CODE_START ? code : code + LAST_CHARACTER;
     return sql<string>`(select distinct id from (
       select id from (
-        select distinct products.id from productTerms
-        cross join products on products.id = productTerms.productId ${alerts}
-        where productTerms.storeId = ${storeId} and term >= ${longest} and term < ${longest + LAST_CHARACTER}
-          and ${conditions} ${sql.join(hasOtherWords, sql` `)}
-        order by term limit ${limit})
+        select distinct products.id from ${holdersOfStart(storeId, longest)} as holders
+        cross join products on products.id = holders.productId ${alerts}
+        where ${conditions} ${sql.join(hasWords, sql` `)} limit ${limit})
       union all
       select products.id from listings cross join products on products.id = listings.productId ${alerts}
       where listings.storeId = ${storeId} and codeKey >= ${code} and codeKey <= ${lastCode} and ${conditions}

@@ -11,12 +11,14 @@ declare module '../database/tables' {
       sortName: string;
       skuKey: string;
       barcodeKey: string | null;
-      /** The search terms, each after a space. */
+      /** Its words and their endings, each after a space. */
       searchText: string;
       reorderLevel: number;
       data: string;
     };
-    productTerms: { storeId: string; term: string; productId: string };
+    productWords: { storeId: string; word: string; productId: string };
+    /** Once for each word, however many products have it. */
+    wordEndings: { ending: string; word: string };
   }
 }
 
@@ -44,13 +46,24 @@ export const catalogTables: Projection['tables'] = {
       `create index productsByBarcode on products (storeId, barcodeKey)`,
     ],
   },
-  productTerms: {
+  productWords: {
     topic: 'catalog',
-    key: ['storeId', 'term', 'productId'],
+    key: ['storeId', 'word', 'productId'],
     create: [
-      `create table productTerms (
-        storeId text not null, term text not null, productId text not null,
-        primary key (storeId, term, productId)
+      `create table productWords (
+        storeId text not null, word text not null, productId text not null,
+        primary key (storeId, word, productId)
+      ) without rowid`,
+    ],
+  },
+  wordEndings: {
+    topic: 'catalog',
+    key: ['ending', 'word'],
+    sums: [],
+    create: [
+      `create table wordEndings (
+        ending text not null, word text not null, sources integer not null,
+        primary key (ending, word)
       ) without rowid`,
     ],
   },
