@@ -25,28 +25,38 @@ export function averageCost(
   return divideHalfAwayFromZero(worth, BigInt(held + line.units));
 }
 
+const isAfter = ({ happenedAt }: Goods, count: number | null) => happenedAt > (count ?? -1);
+
 /** Units delivered less units returned, after a count. What happened before it is in the figure counted. */
-export const boughtSince = (events: readonly CostEvent[], since: number | null, ownDocumentId?: string) =>
-  sumBy(events, (event) =>
-    event.kind !== 'typed' && (event.happenedAt > (since ?? -1) || event.documentId === ownDocumentId)
-      ? event.units
-      : 0,
-  );
+export const boughtSince = (events: readonly CostEvent[], since: number | null) =>
+  sumBy(events, (event) => (event.kind !== 'typed' && isAfter(event, since) ? event.units : 0));
 
 /** Folds one product's unreversed events, in the order they were made, into its unit cost. */
 export function movingAverageCost(events: readonly CostEvent[], currencyDigits: number): number {
   let cost = 0;
   // Stock that never had a cost takes its first delivery's, and does not drag the average towards zero.
   let hasHadCost = false;
+  // Carried from one delivery to the next, and added up afresh only for one that follows another count.
+  let bought: { since: number | null; units: number } = { since: null, units: 0 };
+  const linesOf = new Map<string, Goods[]>();
   for (const [index, event] of events.entries()) {
     if (event.kind === 'typed') {
       cost = event.value;
       hasHadCost ||= cost > 0;
-    } else if (event.kind === 'delivered') {
-      const held = event.base + boughtSince(events.slice(0, index), event.since, event.documentId);
+      continue;
+    }
+    const earlierLines = linesOf.get(event.documentId) ?? [];
+    if (event.kind === 'delivered') {
+      const { base, since } = event;
+      if (since !== bought.since) bought = { since, units: boughtSince(events.slice(0, index), since) };
+      // A delivery's earlier lines are held, also when they came before the count.
+      const ownCounted = sumBy(earlierLines, (line) => (isAfter(line, since) ? 0 : line.units));
+      const held = base + bought.units + ownCounted;
       cost = averageCost(hasHadCost ? Math.max(held, 0) : 0, cost, event, currencyDigits);
       hasHadCost = true;
     }
+    if (isAfter(event, bought.since)) bought.units += event.units;
+    linesOf.set(event.documentId, [...earlierLines, event]);
   }
   return cost;
 }
