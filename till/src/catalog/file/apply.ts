@@ -14,7 +14,7 @@ import { readStoreRates } from '../../tax/rate-book';
 import { blankProduct, recordOpeningStock } from '../products';
 import type { Field } from './fields';
 import type { PlannedRow } from './planned-row';
-import { rowsToSave, type Overwrites } from './selection';
+import { inSavingOrder, rowsToSave, type Overwrites } from './selection';
 import { importProgress, tillsImporting } from './unfinished';
 import { recordRowVendors } from './vendors';
 
@@ -113,7 +113,7 @@ export async function applyImport(
   if (overwrites.stock) await requireHistory(till.db);
   if (tillsImporting.has(till))
     throw new Refusal('importRunning', 'Another import is running. Wait for it to end.');
-  const rows = rowsToSave(planned, overwrites);
+  const rows = inSavingOrder(rowsToSave(planned, overwrites));
   const total = rows.length;
   const givenUp = new Map(changing(rows, 'barcode').map(({ before }) => [before.id, before.barcode]));
   const progress = importProgress(operator);
