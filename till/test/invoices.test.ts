@@ -66,6 +66,22 @@ describe('an invoice', () => {
     expect(await balance()).toBe(3000);
   });
 
+  test('previews the costs that it moves, and those of products that are to get a new price', async () => {
+    const { owner, line, deliver, invoice } = await newBuyer();
+    const { productId } = line;
+    const deliveryId = await deliver();
+    const costs = async (typed) =>
+      (await previewInvoice(owner, { number: 'HA-1', deliveryIds: [deliveryId], ...typed })).products;
+    const dearer = { lines: [{ deliveryId, line: 0, packCost: 30_000 }] };
+
+    expect(await costs({})).toEqual([]);
+    expect(await costs(dearer)).toMatchObject([{ productId, cost: { before: 25_000, after: 30_000 } }]);
+    expect(await costs({ freight: 100 })).toMatchObject([{ cost: { before: 25_000, after: 26_000 } }]);
+    expect(await costs({ prices: { [productId]: 500 } })).toMatchObject([{ cost: { after: 25_000 } }]);
+    const replacesId = await invoice([deliveryId], dearer);
+    expect(await costs({ replacesId })).toMatchObject([{ cost: { before: 30_000, after: 25_000 } }]);
+  });
+
   test('that shares a delivery with another tablet’s is refused whole', async () => {
     const { owner, addTablet, deliver, invoice, balance } = await newBuyer();
     const [first, second] = [await deliver(), await deliver()];

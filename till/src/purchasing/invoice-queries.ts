@@ -1,7 +1,7 @@
 import { notAllowed } from '@point-sale/core/access/authorize';
 import { foldText } from '@point-sale/core/catalog/search';
 import { byId, groupBy } from '@point-sale/core/collections';
-import { purchaseSubject } from '@point-sale/core/log/subjects';
+import { together } from '@point-sale/core/log/by-subject';
 import { purchaseHistory } from '@point-sale/core/purchasing/history';
 import { deliveryIdsOf } from '@point-sale/core/purchasing/invoice-pricing';
 import { landedCosts } from '@point-sale/core/purchasing/pricing';
@@ -12,23 +12,19 @@ import { addDays } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { readSubjects } from '../log/changes';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
 import { readCostEvents } from '../stock/costs';
 import { readTaxList } from '../tax/taxes';
 import { detailsOfTerms, matchInvoice } from './invoice-matching';
 import { requireDeliveries, type InvoiceDetails, type InvoiceInput } from './invoices';
-import { readPurchase, readVendorBook } from './purchases';
+import { readPurchase, readPurchasesAround, readVendorBook } from './purchases';
 
 /** In the order they were made, and each with what its order asked for on each line. */
 async function readMatched(db: Database, deliveryIds: readonly string[]) {
-  const deliveries = await requireDeliveries(db, deliveryIds);
-  const purchases = await readSubjects(
-    db,
-    deliveries.map(({ data }) => purchaseSubject(data.purchaseId)),
-  );
-  const orderLines = byId([...purchases.values()].flatMap((changes) => purchaseHistory(changes).lines));
+  const purchases = await readPurchasesAround(db, deliveryIds);
+  const deliveries = requireDeliveries(together(purchases), deliveryIds);
+  const orderLines = byId(purchases.flatMap((changes) => purchaseHistory(changes).lines));
   return deliveries.map((delivery) => ({
     ...delivery,
     ordered: delivery.lines.map(({ orderLineId }) => orderLines.get(orderLineId ?? '') ?? null),
@@ -67,13 +63,24 @@ export async function viewInvoice(operator: Operator, id: string) {
 }
 viewInvoice.reads = topics('purchasing');
 
-/** Each product's cost now, and with its delivered lines at the invoice's values. */
+/**
+ * Each product's cost now, and with its delivered lines at the invoice's values. A cost is folded from its whole past,
+ * so only for the products whose value moves, and those whose shelf price is to change.
+ */
 async function readCostChanges(
   db: Database,
-  { lines, freight }: Pick<Invoice, 'lines' | 'freight'>,
+  { lines, freight, prices = {} }: Pick<Invoice, 'lines' | 'freight'> & Pick<InvoiceInput, 'prices'>,
+  deliveries: readonly MatchedDelivery[],
   currencyDigits: number,
 ) {
+  const standing = byId(deliveries);
   const billed = groupBy(landedCosts(lines, withoutTax(freight)), ({ productId }) => productId);
+  for (const [productId, group] of billed) {
+    const moves = group.some(
+      ({ deliveryId, line, value }) => value !== standing.get(deliveryId)?.lines[line]?.value,
+    );
+    if (!moves && !(productId in prices)) billed.delete(productId);
+  }
   const eventsOf = await readCostEvents(db, [...billed.keys()]);
   return [...billed].map(([productId, group]) => {
     const events = eventsOf.get(productId) ?? [];
@@ -107,7 +114,12 @@ export async function previewInvoice(
     ...match,
     deliveries,
     vendor: (await readVendorBook(db)).vendorOf(match.invoice.vendorId) ?? null,
-    products: await readCostChanges(db, match.invoice, currencyDigits),
+    products: await readCostChanges(
+      db,
+      { ...match.invoice, prices: details.prices },
+      deliveries,
+      currencyDigits,
+    ),
   };
 }
 previewInvoice.reads = topics('stock', 'purchasing');

@@ -1,6 +1,7 @@
 import type { WayToPay } from '@point-sale/core/drawer/cash';
 import { groupBy } from '@point-sale/core/collections';
 import { day as dayField, parseOrRefuse } from '@point-sale/core/fields';
+import type { Change } from '@point-sale/core/log/changes';
 import { targetMissing } from '@point-sale/core/log/check-kit';
 import { purchaseIdsOf, readDocuments } from '@point-sale/core/purchasing/documents';
 import { priceInvoice, termsAsDelivered } from '@point-sale/core/purchasing/invoice-pricing';
@@ -10,7 +11,6 @@ import { Refusal } from '@point-sale/core/refusal';
 import type { Discount } from '@point-sale/core/sales/schemas';
 import { standingTax } from '@point-sale/core/tax/taxes';
 import { addDays, type Day } from '@point-sale/core/time/days';
-import type { Database } from '../database/tables';
 import { hasChange } from '../log/changes';
 import type { Operator } from '../operations/operator';
 import { write } from '../operations/write';
@@ -130,8 +130,8 @@ export async function draftInvoice(
 }
 
 /** In the order they were made. */
-export async function requireDeliveries(db: Database, ids: readonly string[]) {
-  const { deliveries } = readDocuments(await readChangesAround(db, ids));
+export function requireDeliveries(changes: readonly Change[], ids: readonly string[]) {
+  const { deliveries } = readDocuments(changes);
   const named = deliveries.filter(({ id }) => ids.includes(id));
   if (named.length < new Set(ids).size) throw targetMissing();
   return named;
@@ -150,7 +150,7 @@ export const enterInvoice = (
     if (replaced?.reversal)
       throw new Refusal('alreadyReversed', 'This invoice has been corrected or withdrawn meanwhile.');
 
-    const deliveries = await requireDeliveries(db, deliveryIds);
+    const deliveries = requireDeliveries(await readChangesAround(db, deliveryIds), deliveryIds);
     const invoice = await draftInvoice(writer, deliveries, details, operator.till.currencyDigits);
     const otherPurchaseIds = [
       ...new Set([...invoice.otherPurchaseIds, ...(replaced ? purchaseIdsOf(replaced.data) : [])]),

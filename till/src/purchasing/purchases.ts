@@ -44,8 +44,8 @@ export async function requireDocument(db: Database, documentId: string) {
   return document;
 }
 
-/** All the changes of the purchases that these documents belong to. */
-export async function readChangesAround(db: Database, documentIds: readonly string[]) {
+/** The changes of each purchase that these documents belong to. */
+export async function readPurchasesAround(db: Database, documentIds: readonly string[]) {
   if (documentIds.length === 0) return [];
   const rows = await db
     .selectFrom('changes')
@@ -56,8 +56,11 @@ export async function readChangesAround(db: Database, documentIds: readonly stri
     db,
     rows.map(({ subject }) => subject),
   );
-  return together(purchases.values());
+  return [...purchases.values()];
 }
+
+export const readChangesAround = async (db: Database, documentIds: readonly string[]) =>
+  together(await readPurchasesAround(db, documentIds));
 
 export const readVendorBook = async (db: Database) =>
   vendorBookOf((await readRecords(db, ['vendor'])).vendor);

@@ -1,7 +1,7 @@
 import { previewInvoice, type InvoicePreview } from '@point-sale/till/purchasing/invoice-queries';
 import { enterInvoice, type InvoiceInput } from '@point-sale/till/purchasing/invoices';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -73,7 +73,7 @@ function Summary({
   );
 }
 
-function Paper({
+const Paper = memo(function Paper({
   form: whole,
   preview,
   correcting,
@@ -157,7 +157,7 @@ function Paper({
       {line && <LineSheet invoiceForm={form} line={line} onClose={() => setLine(null)} />}
     </Screen>
   );
-}
+});
 
 /** The one part that follows every keystroke. */
 function Figured({

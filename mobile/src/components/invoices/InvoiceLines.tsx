@@ -61,22 +61,21 @@ function Heads({ editing }: { editing: boolean }) {
   );
 }
 
-const Line = memo(function Line({
-  line,
-  delivery,
-  editing,
-}: {
+interface LineProps {
   line: BilledLine;
-  delivery?: MatchedDelivery;
+  delivered?: MatchedDelivery['data']['lines'][number];
+  ordered?: MatchedDelivery['ordered'][number];
   editing?: Editing;
-}) {
+}
+
+/** Its props are compared in depth, since each keystroke prices every line anew. */
+const Line = memo(function Line({ line, ordered, editing, ...props }: LineProps) {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { money, quantity, costAmount, percent } = useShop().formats;
   const rateName = usePurchaseRateName();
   const { name, units, free, packSize, packCost, rate, discount } = line;
-  const delivered = delivery?.data.lines[line.line] ?? line;
-  const ordered = delivery?.ordered[line.line];
+  const delivered = props.delivered ?? line;
   const at = (cost: number) => t('at {{cost}}', { cost: costAmount(cost) });
   const rateDiffers = !dequal(rate, delivered.rate);
 
@@ -144,7 +143,7 @@ const Line = memo(function Line({
       {!isTablet && <View className="flex-row items-center gap-3">{compared}</View>}
     </View>
   );
-});
+}, dequal);
 
 interface InvoiceLinesProps {
   lines: BilledLine[];
@@ -168,7 +167,11 @@ export function InvoiceLines({ lines, deliveries, editing }: InvoiceLinesProps) 
                   {`${delivery.data.number} · ${formatDay(delivery.data.day)}`}
                 </Text>
               )}
-              <Line {...{ line, delivery, editing }} />
+              <Line
+                {...{ line, editing }}
+                delivered={delivery?.data.lines[line.line]}
+                ordered={delivery?.ordered[line.line]}
+              />
             </Fragment>
           );
         }}

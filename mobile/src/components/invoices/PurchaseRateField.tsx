@@ -10,10 +10,12 @@ import { Select } from '@/components/ui/Select';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 
+const NO_RATES: AppliedRate[] = [];
+
 /** None in a business that does not reclaim tax. */
 export function usePurchaseRates() {
-  const { data: rates = [] } = useTillQuery(listRates);
-  return reclaimsTax(useShop().business) ? rates : [];
+  const { data: rates = NO_RATES } = useTillQuery(listRates);
+  return reclaimsTax(useShop().business) ? rates : NO_RATES;
 }
 
 export function usePurchaseRateName() {

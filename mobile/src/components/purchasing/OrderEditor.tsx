@@ -4,7 +4,7 @@ import type { TaxedLine } from '@point-sale/core/tax/line-tax';
 import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,7 +32,13 @@ import {
 import { OrderHeading, OrderLineEditor } from './OrderLineEditor';
 import { OrderTotals } from './OrderTotals';
 import { ProductFinder } from './ProductFinder';
-import { useOrderLines } from './useOrderLines';
+import { useOrderLines, type OrderLines } from './useOrderLines';
+
+/** It keeps the search's text, so that typing draws no line again. */
+function Finder({ lines }: { lines: OrderLines }) {
+  const [text, setText] = useState('');
+  return <ProductFinder text={text} onText={setText} onProduct={lines.addOne} vendorId={lines.vendorId} />;
+}
 
 function Details({ form, sent, fill }: { form: OrderForm; sent: boolean; fill: ReactNode }) {
   const { t } = useTranslation();
@@ -117,9 +123,8 @@ export function OrderEditor({
       .filter(({ removed }) => !removed)
       .map((line) => typedOrderLine(formats, line)),
   };
-  const [search, setSearch] = useState('');
   const sending = useRef(false);
-  const stored = byId(purchase?.lines ?? []);
+  const stored = useMemo(() => byId(purchase?.lines ?? []), [purchase?.lines]);
   const sent = !!purchase?.sent;
 
   const form = useRecordForm(schema, { record, isNew: !purchase }, async (changed, { values, shown }) => {
@@ -141,13 +146,18 @@ export function OrderEditor({
   const rates = usePurchaseRates();
   const taxed = rates.length > 0;
 
-  function priceOf(typed: TypedOrderLine) {
-    const line = schema.shape.lines.element.safeParse(typed).data;
-    if (!line) return undefined;
-    const known = [stored.get(line.id)?.rate, ...rates].find((other) => other && other.id === line.rate?.id);
-    const rated = { ...line, rate: known ? { ...known, ...line.rate } : null };
-    return { ...rated, ...priceOrderLine(rated, formats.digits) };
-  }
+  const priceOf = useCallback(
+    (typed: TypedOrderLine) => {
+      const line = schema.shape.lines.element.safeParse(typed).data;
+      if (!line) return undefined;
+      const known = [stored.get(line.id)?.rate, ...rates].find(
+        (other) => other && other.id === line.rate?.id,
+      );
+      const rated = { ...line, rate: known ? { ...known, ...line.rate } : null };
+      return { ...rated, ...priceOrderLine(rated, formats.digits) };
+    },
+    [schema, stored, rates, formats],
+  );
 
   function save(send: boolean) {
     sending.current = send;
@@ -159,18 +169,17 @@ export function OrderEditor({
       title={sent ? t('Amend order') : purchase ? t('Edit order') : t('New order')}
       subtitle={[purchase?.order?.data.number, sent && purchase.vendor?.name].filter(Boolean).join(' · ')}
       back="/orders"
-      finder={
-        <ProductFinder text={search} onText={setSearch} onProduct={lines.addOne} vendorId={lines.vendorId} />
-      }
+      finder={<Finder lines={lines} />}
       heading={<OrderHeading {...{ sent, taxed }} />}
       lines={lines.fields.map((line, index) => ({ ...line, index }))}
       renderLine={({ id: lineId, key, productId, name, index }) => (
         <OrderLineEditor
           key={`${key}:${index}`}
-          {...{ form, index, name, taxed, priceOf }}
-          supply={lines.supplyOf(productId)}
+          {...{ index, name, taxed, priceOf }}
+          form={lines.lineForm}
+          supply={lines.supplyOf.get(productId)}
           sent={sent ? stored.get(lineId) : undefined}
-          onRemove={() => lines.removeOne(index)}
+          onRemove={lines.removeOne}
         />
       )}
       empty={

@@ -4,7 +4,8 @@ import { costOfPack } from '@point-sale/core/purchasing/packs';
 import { SALES_DAYS } from '@point-sale/core/purchasing/reorder';
 import type { Pack } from '@point-sale/core/purchasing/schemas';
 import type { Supply } from '@point-sale/till/purchasing/supply';
-import { useState } from 'react';
+import { dequal } from 'dequal';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '@/components/form/Fields';
@@ -16,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useShop } from '@/hooks/useShop';
 import { columnWidths, TableHeading, TableLine, useIsTable, useLineField } from './LineTable';
-import type { OrderForm, TypedOrderLine } from './order-form';
+import type { LineForm, TypedOrderLine } from './order-form';
 import { useCostFollowingPack } from './useCostFollowingPack';
 import { useGoodsText } from './useGoodsText';
 
@@ -28,7 +29,7 @@ export function OrderHeading({ sent, taxed }: { sent: boolean; taxed: boolean })
   return <TableHeading columns={columns} buttons={1} />;
 }
 
-function RateCell({ form, index }: { form: OrderForm; index: number }) {
+function RateCell({ form, index }: { form: LineForm; index: number }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const choice = usePurchaseRateChoice({ form, name: `lines.${index}.rate` });
@@ -67,7 +68,7 @@ function useSupplyFacts({ product, reason, sold = 0, onOrder, terms }: Partial<S
 }
 
 interface OrderLineEditorProps {
-  form: OrderForm;
+  form: LineForm;
   index: number;
   name: string;
   supply?: Supply;
@@ -76,10 +77,11 @@ interface OrderLineEditorProps {
   /** The shop has rates to choose from. */
   taxed: boolean;
   priceOf: (line: TypedOrderLine) => (Pack & { total: number }) | undefined;
-  onRemove: () => void;
+  onRemove: (index: number) => void;
 }
 
-export function OrderLineEditor({
+/** Its props are compared in depth, since adding a line reads every line's `supply` again. */
+export const OrderLineEditor = memo(function OrderLineEditor({
   form,
   index,
   name,
@@ -124,7 +126,7 @@ export function OrderLineEditor({
           variant="ghost"
           label={t('Remove {{name}}', { name })}
           disabled={!!sent?.receivedUnits}
-          onPress={onRemove}
+          onPress={() => onRemove(index)}
         />
       }
     >
@@ -149,4 +151,4 @@ export function OrderLineEditor({
       )}
     </TableLine>
   );
-}
+}, dequal);

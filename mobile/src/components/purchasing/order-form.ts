@@ -29,6 +29,7 @@ export const orderFormSchema = (formats: NumberFormats) =>
 
 export type OrderSchema = ReturnType<typeof orderFormSchema>;
 export type OrderForm = ZodForm<z.input<OrderSchema>, z.output<OrderSchema>>;
+export type LineForm = Pick<OrderForm, 'control' | 'getValues' | 'setValue' | 'setFocus' | 'submit'>;
 export type TypedOrderLine = z.input<OrderSchema>['lines'][number];
 
 export const choiceOf = (rate: AppliedRate | null) => rate && { id: rate.id, inclusive: rate.inclusive };

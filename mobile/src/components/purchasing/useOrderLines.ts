@@ -2,9 +2,11 @@ import { LIMITS } from '@point-sale/core/limits';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { readSupply, type Supply } from '@point-sale/till/purchasing/supply';
+import { useMemo, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/useShop';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { parsedOrNull } from '@/hooks/useZodForm';
 import { notify, removeWithUndo } from '@/stores/feedback';
@@ -15,7 +17,12 @@ import { useVendorChange } from './useVendorChange';
 export function useOrderLines(form: OrderForm) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
-  const { control } = form;
+  const { control, getValues, setValue, setFocus } = form;
+  const submit = useStableCallback(form.submit);
+  const lineForm = useMemo(
+    () => ({ control, getValues, setValue, setFocus, submit }),
+    [control, getValues, setValue, setFocus, submit],
+  );
   const { fields, prepend, insert, remove, replace } = useFieldArray({
     control,
     name: 'lines',
@@ -24,6 +31,8 @@ export function useOrderLines(form: OrderForm) {
   const vendorId = useWatch({ control, name: 'vendorId' });
   const productIds = fields.map(({ productId }) => productId);
   const { data: supplies = [] } = useTillQuery(readSupply, productIds, vendorId);
+  /** Lets new lines be drawn whole at once, and not again when the query has caught up. */
+  const [justAdded, setJustAdded] = useState<readonly Supply[]>([]);
 
   useVendorChange(vendorId, productIds, (proposalsOf) =>
     replace(
@@ -53,7 +62,9 @@ export function useOrderLines(form: OrderForm) {
           position: first + place,
         }),
       );
-    if (added.length > 0) prepend(added, { shouldFocus: false });
+    if (added.length === 0) return 0;
+    setJustAdded(wanted);
+    prepend(added, { shouldFocus: false });
     return added.length;
   }
 
@@ -72,15 +83,15 @@ export function useOrderLines(form: OrderForm) {
     if (!form.getValues('vendorId')) form.setValue('vendorId', supply.vendorId);
   }
 
-  function removeOne(index: number) {
+  const removeOne = useStableCallback((index: number) => {
     const line = form.getValues(`lines.${index}`);
     removeWithUndo(t('Removed {{name}}', { name: line.name }), {
       remove: () => remove(index),
       undo: () => insert(index, line, { shouldFocus: false }),
     });
-  }
+  });
 
-  const supplyOf = (productId: string) => supplies.find((supply) => supply.productId === productId);
-  return { fields, vendorId, supplyOf, notListed, addAll, addOne, removeOne };
+  const supplyOf = new Map([...justAdded, ...supplies].map((supply) => [supply.productId, supply]));
+  return { fields, lineForm, vendorId, supplyOf, notListed, addAll, addOne, removeOne };
 }
 export type OrderLines = ReturnType<typeof useOrderLines>;
