@@ -6,7 +6,7 @@ import { saveCategory } from '../src/catalog/categories';
 import { listProducts } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
 import { countStock } from '../src/stock/adjust';
-import { listSheetRows, readCountProgress, reviewCount } from '../src/stock/count-queries';
+import { listSheetRows, listUncounted, readCountProgress, reviewCount } from '../src/stock/count-queries';
 import { applyCount, countOnSheet, discardCount, setCountLine, startCount } from '../src/stock/count-sheet';
 import { listMovements } from '../src/stock/movements';
 import { realServer } from './support/server';
@@ -64,8 +64,9 @@ test('each figure holds as of when it was counted, while two tablets go on selli
     ],
     missing: 300,
     found: 150,
-    uncounted: [{ id: 'water', value: 1500 }],
+    left: 1,
   });
+  expect(await listUncounted(owner)).toMatchObject([{ id: 'water', value: 1500 }]);
 
   await Promise.all([applyCount(owner), applyCount(owner)]);
   await syncAll(owner, other);

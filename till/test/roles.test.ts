@@ -19,7 +19,7 @@ import { unknownItem } from '../src/sales/offers';
 import { refundSale, voidSale } from '../src/sales/undo';
 import { listUnknownCodes } from '../src/sales/unknown-codes';
 import { adjustStock } from '../src/stock/adjust';
-import { reviewCount } from '../src/stock/count-queries';
+import { listUncounted, reviewCount } from '../src/stock/count-queries';
 import { applyCount, startCount } from '../src/stock/count-sheet';
 import { createRate } from '../src/tax/rates';
 import { realServer } from './support/server';
@@ -85,6 +85,7 @@ describe.each([
   ],
   ['start a count', managers, (who) => startCount(who, null)],
   ['review a count', managers, (who) => reviewCount(who)],
+  ['list what a count left out', managers, (who) => listUncounted(who)],
   ['apply a count', managers, (who) => applyCount(who)],
   ['read profit', managers, (who) => readProfit(who, { storeId: null, range: { from: day, to: day } })],
   ['read stock value', managers, (who) => readStockValue(who, null)],

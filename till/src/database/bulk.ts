@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from './tables';
 
 // Each statement crosses a bridge to SQLite, so many rows travel as one JSON parameter.
@@ -51,4 +51,16 @@ export async function deleteRows(
   if (rows.length === 0) return;
   await sql`delete from ${sql.id(table)}
     where (${list(key)}) in (${fromJson(key, rows, storedAs)}) and ${sql.raw(only)}`.execute(db);
+}
+
+/** For a query with a row for each product: as one text, rows cross the bridge several times faster. */
+export async function readManyRows<Found>(
+  db: Database,
+  query: Expression<Found>,
+  columns: readonly (keyof Found & string)[],
+): Promise<Found[]> {
+  const fields = sql.join(columns.flatMap((column) => [sql.lit(column), sql.id(column)]));
+  const { rows } = await sql<{ found: string }>`
+    select json_group_array(json_object(${fields})) as found from (${query})`.execute(db);
+  return JSON.parse(rows[0]?.found ?? '[]') as Found[];
 }

@@ -2,7 +2,7 @@ import { foldText } from '@point-sale/core/catalog/search';
 import { byId, groupBy } from '@point-sale/core/collections';
 import { costOfQuantity, sumBy, timesQuantity } from '@point-sale/core/money/arithmetic';
 import { sql } from 'kysely';
-import type { Database } from '../database/tables';
+import { readManyRows } from '../database/bulk';
 import {
   requireRoom,
   tableOf,
@@ -17,15 +17,26 @@ import { requireHistory } from '../sync/history';
 import { headingOf } from './heading';
 import { openScope } from './scope';
 
-const selectStocked = (db: Database, storeIds: string[]) =>
-  db
-    .selectFrom('stock')
-    .innerJoin('products', 'products.id', 'stock.productId')
-    .leftJoin('productCosts', 'productCosts.productId', 'products.id')
-    .select(['storeId', 'categoryId', 'qty', sql<number>`coalesce(unitCost, 0)`.as('unitCost')])
-    .select(sql<number>`data ->> 'salePrice'`.as('price'))
-    .where('storeId', 'in', storeIds)
-    .where('qty', '!=', 0);
+interface Stocked {
+  categoryId: string | null;
+  qty: number;
+  unitCost: number;
+  price: number;
+  storeId?: string;
+  name?: string;
+  sku?: string;
+  unit?: string;
+}
+
+const FIGURES = ['categoryId', 'qty', 'unitCost', 'price'] as const;
+const NAMES = ['storeId', 'name', 'sku', 'unit'] as const;
+
+/** The unary plus makes SQLite read the products as they are stored, and not in the order of an index. */
+const selectStocked = (storeIds: string[], byName: boolean) => sql<Stocked>`
+  select storeId, categoryId, qty, coalesce(unitCost, 0) as unitCost, data ->> 'salePrice' as price,
+    data ->> 'name' as name, data ->> 'sku' as sku, data ->> 'unit' as unit
+  from products cross join stock on stock.productId = id left join productCosts on productCosts.productId = id
+  where +storeId in (${sql.join(storeIds)}) and qty != 0 ${sql.raw(byName ? 'order by sortName' : '')}`;
 
 /** Names are read only for a file, since a screen shows just the categories. */
 async function valueStock(operator: Operator, storeId: string | null, withNames: boolean) {
@@ -33,27 +44,24 @@ async function valueStock(operator: Operator, storeId: string | null, withNames:
   const { day } = await readWorkplace(operator);
   const covered = await openScope(operator, { storeId, range: { from: day, to: day } });
   const known = byId((await readRecords(db, ['category'])).category);
-  const rows = await selectStocked(db, covered.storeIds)
-    .$if(withNames, (query) =>
-      query
-        .select((['name', 'sku', 'unit'] as const).map((key) => sql<string>`data ->> ${key}`.as(key)))
-        .orderBy('sortName'),
-    )
-    .execute();
+  const columns = withNames ? [...FIGURES, ...NAMES] : FIGURES;
+  const rows = await readManyRows(db, selectStocked(covered.storeIds, withNames), columns);
   const products = rows
     .filter(({ qty }) => qty > 0)
-    .map((row) => ({
-      ...row,
-      category: known.get(row.categoryId ?? '')?.name ?? null,
-      atCost: costOfQuantity(row.unitCost, row.qty, currencyDigits),
-      atPrice: timesQuantity(row.price, row.qty),
-    }));
+    .map((row) =>
+      Object.assign(row, {
+        category: known.get(row.categoryId ?? '')?.name ?? null,
+        atCost: costOfQuantity(row.unitCost, row.qty, currencyDigits),
+        atPrice: timesQuantity(row.price, row.qty),
+      }),
+    );
   const totalOf = (group: typeof products) => ({
     count: group.length,
     atCost: sumBy(group, ({ atCost }) => atCost),
     atPrice: sumBy(group, ({ atPrice }) => atPrice),
   });
-  const categories = [...groupBy(products, ({ category }) => category && foldText(category)).values()]
+  const keyOf = new Map([...known.values()].map(({ name }) => [name, foldText(name)]));
+  const categories = [...groupBy(products, ({ category }) => category && keyOf.get(category)).values()]
     .map((group) => ({ category: group[0]?.category ?? null, ...totalOf(group) }))
     .sort((a, b) => b.atCost - a.atCost);
   const summary = {
@@ -100,7 +108,7 @@ export async function stockValueDocument(
         label: t('Store'),
         kind: 'text',
         sheetOnly: stores.size === 1,
-        cell: (row) => stores.get(row.storeId)?.name ?? '',
+        cell: (row) => stores.get(row.storeId ?? '')?.name ?? '',
       },
       { ...category, sheetOnly: true },
       { label: t('Stock'), kind: 'quantity', cell: ({ qty }) => qty },

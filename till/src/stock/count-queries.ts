@@ -2,6 +2,7 @@ import { costOfQuantity, sumBy } from '@point-sale/core/money/arithmetic';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { sql, type RawBuilder } from 'kysely';
 import { listProducts } from '../catalog/product-queries';
+import { readManyRows } from '../database/bulk';
 import { topics } from '../log/news';
 import { shortId } from '../log/short-ids';
 import { readRecord } from '../log/records';
@@ -22,6 +23,7 @@ export interface SheetRow extends Named {
 }
 
 const named = sql`id, data ->> 'name' as name, data ->> 'sku' as sku, data ->> 'unit' as unit`;
+const namedColumns = ['id', 'name', 'sku', 'unit'] as const;
 const itsLine = sql`(select value from localValues where key = ${COUNT_LINE} || id)`;
 
 const covers = (storeId: string, { categoryId }: CountSheet) =>
@@ -94,7 +96,7 @@ listSheetRows.reads = topics('countSheet', 'catalog');
 
 /** Each line with the stock at its own time: today's, less what has moved since. Null if a later count replaces it. */
 async function readCompared({ till, storeId }: Operator) {
-  const { rows } = await sql<Named & { counted: number; expected: number | null; unitCost: number }>`
+  const compared = sql<Named & { counted: number; expected: number | null; unitCost: number }>`
     with lines as materialized (
         select id, ${shortId(sql.ref('id'))} as product, data, counted, stamp as since from ${countLines(storeId)}),
       days as materialized ${daysWithMovements(sql`(select min(since) / ${sql.lit(DAY_LENGTH)} from lines)`)}
@@ -103,16 +105,16 @@ async function readCompared({ till, storeId }: Operator) {
         select coalesce(sum(delta), 0) from days cross join stockMovements
         where epochDay = day and productId = product and stamp > since)) as expected
     from lines left join stock on stock.productId = id left join productCosts on productCosts.productId = id
-    where expected is not counted`.execute(till.db);
-  return rows;
+    where expected is not counted`;
+  return readManyRows(till.db, compared, [...namedColumns, 'counted', 'expected', 'unitCost']);
 }
 
 export type CountReview = NonNullable<Awaited<ReturnType<typeof reviewCount>>>;
 
-/** What applying the sheet would change, the costliest first, and what it would leave alone. */
+/** What applying the sheet would change, the costliest first. */
 export async function reviewCount(operator: Operator) {
-  const { till, storeId } = operator;
-  const { sheet, counted } = await readCountProgress(operator);
+  const { till } = operator;
+  const { sheet, counted, left } = await readCountProgress(operator);
   if (!sheet) return null;
   const compared = await readCompared(operator);
   const differences = compared
@@ -122,24 +124,34 @@ export async function reviewCount(operator: Operator) {
       return { ...line, expected, qty, value: costOfQuantity(unitCost, qty, till.currencyDigits) };
     })
     .sort((a, b) => Math.abs(b.value) - Math.abs(a.value) || Math.abs(b.qty) - Math.abs(a.qty));
-  const { rows } = await sql<Named & { qty: number; unitCost: number }>`
-    select ${named}, coalesce(qty, 0) as qty, coalesce(unitCost, 0) as unitCost
-    from products left join stock on stock.productId = id left join productCosts on productCosts.productId = id
-    where ${covers(storeId, sheet)} and ${itsLine} is null order by sortName`.execute(till.db);
-  const uncounted = rows
-    .map(({ unitCost, ...row }) => ({
-      ...row,
-      value: costOfQuantity(unitCost, Math.max(row.qty, 0), till.currencyDigits),
-    }))
-    .sort((a, b) => b.value - a.value);
   return {
     counted,
+    left,
     /** Lines whose product has been counted again since, elsewhere. */
     replaced: compared.length - differences.length,
     differences,
     missing: sumBy(differences, ({ value }) => Math.max(-value, 0)),
     found: sumBy(differences, ({ value }) => Math.max(value, 0)),
-    uncounted,
   };
 }
 reviewCount.reads = topics('countSheet', 'catalog', 'stock');
+
+export type UncountedProduct = NonNullable<Awaited<ReturnType<typeof listUncounted>>>[number];
+
+/** What applying the sheet would leave alone, the costliest first. That may be most of a catalog, so only if `wanted`. */
+export async function listUncounted(operator: Operator, wanted = true) {
+  const { till, storeId } = operator;
+  const sheet = await openSheet(operator);
+  if (!sheet || !wanted) return null;
+  const left = sql<Named & { qty: number; unitCost: number }>`
+    select ${named}, coalesce(qty, 0) as qty, coalesce(unitCost, 0) as unitCost
+    from products left join stock on stock.productId = id left join productCosts on productCosts.productId = id
+    where ${covers(storeId, sheet)} and ${itsLine} is null order by sortName`;
+  return (await readManyRows(till.db, left, [...namedColumns, 'qty', 'unitCost']))
+    .map(({ unitCost, ...row }) => ({
+      ...row,
+      value: costOfQuantity(unitCost, Math.max(row.qty, 0), till.currencyDigits),
+    }))
+    .sort((a, b) => b.value - a.value);
+}
+listUncounted.reads = reviewCount.reads;

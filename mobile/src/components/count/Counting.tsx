@@ -6,7 +6,7 @@ import {
 } from '@point-sale/till/stock/count-queries';
 import { discardCount } from '@point-sale/till/stock/count-sheet';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntryField } from '@/components/checkout/EntryField';
@@ -22,6 +22,7 @@ import { Row } from '@/components/ui/Row';
 import { useAction } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
 import { confirm } from '@/stores/feedback';
 import { CountLineSheet } from './CountLineSheet';
@@ -47,6 +48,27 @@ function NoRows({ text, counted }: { text: string; counted: boolean }) {
     />
   );
 }
+
+interface ProductRowProps {
+  row: SheetRow;
+  isLatest?: boolean;
+  onPress: (row: SheetRow) => void;
+}
+
+const ProductRow = memo(function ProductRow({ row, isLatest = false, onPress }: ProductRowProps) {
+  const { t } = useTranslation();
+  const { withUnit } = useStockText();
+  return (
+    <Row
+      title={row.name}
+      subtitle={row.sku}
+      figure={row.line ? withUnit(row.line.counted, row.unit) : undefined}
+      caption={isLatest ? t('Last scanned') : undefined}
+      selected={isLatest}
+      onPress={() => onPress(row)}
+    />
+  );
+});
 
 function CountActions({ counted }: Pick<CountProgress, 'counted'>) {
   const { t } = useTranslation();
@@ -76,7 +98,6 @@ export function Counting({ progress: { sheet, counted, left } }: { progress: Cou
   const { t } = useTranslation();
   const { operator } = useShop();
   const { gutter } = useLayout();
-  const { withUnit } = useStockText();
   const { text, search, entryField } = useSearchText();
   const [showsCounted, setShowsCounted] = useState(false);
   const [latestIds, setLatestIds] = useState<string[]>([]);
@@ -92,23 +113,13 @@ export function Counting({ progress: { sheet, counted, left } }: { progress: Cou
   });
 
   /** Typing goes on down the list of what is left to count. */
-  function ask(row: SheetRow) {
+  const ask = useStableCallback((row: SheetRow) => {
     const queue = text || showsCounted ? [] : (rows.data ?? []);
     const place = queue.findIndex(({ id }) => id === row.id);
     if (place >= queue.length - 2) rows.loadMore();
     entryField.current?.clear();
     setAsked({ row, next: place < 0 ? undefined : queue[place + 1] });
-  }
-  const rowOf = (row: SheetRow, isLatest = false) => (
-    <Row
-      title={row.name}
-      subtitle={row.sku}
-      figure={row.line ? withUnit(row.line.counted, row.unit) : undefined}
-      caption={isLatest ? t('Last scanned') : undefined}
-      selected={isLatest}
-      onPress={() => ask(row)}
-    />
-  );
+  });
   const next = asked?.next;
 
   return (
@@ -140,12 +151,16 @@ export function Counting({ progress: { sheet, counted, left } }: { progress: Cou
           value={showsCounted}
           onChange={setShowsCounted}
         />
-        {latest && !text && <View aria-live="polite">{rowOf(latest, true)}</View>}
+        {latest && !text && (
+          <View aria-live="polite">
+            <ProductRow row={latest} onPress={ask} isLatest />
+          </View>
+        )}
       </View>
       <List
         query={rows}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
-        renderRow={(row) => rowOf(row)}
+        renderRow={(row) => <ProductRow row={row} onPress={ask} />}
         empty={<NoRows text={text} counted={showsCounted} />}
       />
       {asked && (

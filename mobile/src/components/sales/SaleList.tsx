@@ -1,5 +1,6 @@
 import { listReceipts, type ReceiptSummary, type SaleFilter } from '@point-sale/till/sales/history';
-import type { ReactElement } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
@@ -7,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { usePagedQuery } from '@/hooks/useTillQuery';
 import { formatShortDay, formatTime } from '@/lib/dates';
 import { SaleBadges, SyncBadge } from './SaleBadges';
@@ -20,14 +22,12 @@ interface SaleListProps {
 
 export const saleIdOf = (receipt: ReceiptSummary) => ('saleId' in receipt ? receipt.saleId : receipt.id);
 
-function ReceiptRow({
-  receipt,
-  ...row
-}: {
+interface ReceiptRowProps extends Pick<SaleListProps, 'onOpen'> {
   receipt: ReceiptSummary;
   selected: boolean;
-  onPress: () => void;
-}) {
+}
+
+const ReceiptRow = memo(function ReceiptRow({ receipt, selected, onOpen }: ReceiptRowProps) {
   const { t } = useTranslation();
   const { formats, store, users, day } = useShop();
   const isRefund = 'saleId' in receipt;
@@ -35,7 +35,8 @@ function ReceiptRow({
   const { methods, syncState } = receipt;
   return (
     <Row
-      {...row}
+      selected={selected}
+      onPress={() => onOpen(saleIdOf(receipt))}
       title={receipt.number}
       subtitle={[
         receipt.day !== day && formatShortDay(receipt.day),
@@ -58,11 +59,12 @@ function ReceiptRow({
       }
     />
   );
-}
+}, dequal);
 
 /** A refund has a row of its own, on its own day, which opens its sale. */
 export function SaleList({ filter, selectedId, onOpen, header }: SaleListProps) {
   const { t } = useTranslation();
+  const open = useStableCallback(onOpen);
   return (
     <List
       query={usePagedQuery(listReceipts, filter)}
@@ -80,11 +82,7 @@ export function SaleList({ filter, selectedId, onOpen, header }: SaleListProps) 
         />
       }
       renderRow={(receipt) => (
-        <ReceiptRow
-          receipt={receipt}
-          selected={saleIdOf(receipt) === selectedId}
-          onPress={() => onOpen(saleIdOf(receipt))}
-        />
+        <ReceiptRow receipt={receipt} selected={saleIdOf(receipt) === selectedId} onOpen={open} />
       )}
     />
   );

@@ -1,7 +1,12 @@
 import { sumBy } from '@point-sale/core/money/arithmetic';
-import { reviewCount, type CountReview } from '@point-sale/till/stock/count-queries';
+import {
+  listUncounted,
+  reviewCount,
+  type CountReview,
+  type UncountedProduct,
+} from '@point-sale/till/stock/count-queries';
 import { applyCount } from '@point-sale/till/stock/count-sheet';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -21,8 +26,9 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 import { notify } from '@/stores/feedback';
 
 type Part = 'differences' | 'uncounted';
+type Reviewed = CountReview['differences'][number] | UncountedProduct;
 
-function ReviewRow({ row }: { row: CountReview[Part][number] }) {
+const ReviewRow = memo(function ReviewRow({ row }: { row: Reviewed }) {
   const { t } = useTranslation();
   const { money } = useShop().formats;
   const { withUnit, held, change } = useStockText();
@@ -39,7 +45,7 @@ function ReviewRow({ row }: { row: CountReview[Part][number] }) {
       caption={change(qty)}
     />
   );
-}
+});
 
 function Totals({ review: { counted, missing, found, replaced } }: { review: CountReview }) {
   const { t } = useTranslation();
@@ -68,6 +74,8 @@ export default function ReviewCount() {
   const { gutter } = useLayout();
   const { data: review, error, refetch } = useTillQuery(reviewCount);
   const [part, setPart] = useState<Part>('differences');
+  const uncounted = useTillQuery(listUncounted, part === 'uncounted');
+  const rows = part === 'uncounted' ? uncounted.data : review?.differences;
   const apply = useAction(async () => {
     const count = await applyCount(operator);
     notify(
@@ -85,15 +93,15 @@ export default function ReviewCount() {
             value: 'differences',
             label: t('Differences ({{number}})', { number: review.differences.length }),
           },
-          { value: 'uncounted', label: t('Not counted ({{number}})', { number: review.uncounted.length }) },
+          { value: 'uncounted', label: t('Not counted ({{number}})', { number: review.left }) },
         ]}
         value={part}
         onChange={setPart}
       />
-      {part === 'uncounted' && review.uncounted.length > 0 && (
+      {part === 'uncounted' && !!uncounted.data?.length && (
         <Text variant="small" tone="subtle">
           {t('These keep their stock, worth {{value}} at cost. If a shelf is empty, go back and count 0.', {
-            value: formats.money(sumBy(review.uncounted, ({ value }) => value)),
+            value: formats.money(sumBy(uncounted.data, ({ value }) => value)),
           })}
         </Text>
       )}
@@ -120,12 +128,16 @@ export default function ReviewCount() {
         />
       }
     >
-      <List<CountReview[Part][number]>
-        query={{ data: review === null ? [] : review?.[part], error, refetch }}
+      <List<Reviewed>
+        query={{
+          data: review === undefined ? undefined : (rows ?? []),
+          error: error ?? uncounted.error,
+          refetch: error ? refetch : uncounted.refetch,
+        }}
         header={header ?? undefined}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter }}
         renderRow={(row) => <ReviewRow row={row} />}
-        empty={<EmptyState icon="check" {...nothing} />}
+        empty={(!review || rows) && <EmptyState icon="check" {...nothing} />}
       />
     </Screen>
   );
