@@ -22,7 +22,7 @@ import { Row } from '@/components/ui/Row';
 import { useAction } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { usePagedQuery, useTillQuery } from '@/hooks/useTillQuery';
 import { confirm } from '@/stores/feedback';
 import { CountLineSheet } from './CountLineSheet';
@@ -113,7 +113,7 @@ export function Counting({ progress: { sheet, counted, left } }: { progress: Cou
   });
 
   /** Typing goes on down the list of what is left to count. */
-  const ask = useStableCallback((row: SheetRow) => {
+  const ask = useStableHandler((row: SheetRow) => {
     const queue = text || showsCounted ? [] : (rows.data ?? []);
     const place = queue.findIndex(({ id }) => id === row.id);
     if (place >= queue.length - 2) rows.loadMore();

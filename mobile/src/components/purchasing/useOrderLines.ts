@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/useShop';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { parsedOrNull } from '@/hooks/useZodForm';
 import { notify, removeWithUndo } from '@/stores/feedback';
@@ -18,7 +18,7 @@ export function useOrderLines(form: OrderForm) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
   const { control, getValues, setValue, setFocus } = form;
-  const submit = useStableCallback(form.submit);
+  const submit = useStableHandler(form.submit);
   const lineForm = useMemo(
     () => ({ control, getValues, setValue, setFocus, submit }),
     [control, getValues, setValue, setFocus, submit],
@@ -83,7 +83,7 @@ export function useOrderLines(form: OrderForm) {
     if (!form.getValues('vendorId')) form.setValue('vendorId', supply.vendorId);
   }
 
-  const removeOne = useStableCallback((index: number) => {
+  const removeOne = useStableHandler((index: number) => {
     const line = form.getValues(`lines.${index}`);
     removeWithUndo(t('Removed {{name}}', { name: line.name }), {
       remove: () => remove(index),

@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { usePagedQuery } from '@/hooks/useTillQuery';
 import { formatShortDay, formatTime } from '@/lib/dates';
 import { SaleBadges, SyncBadge } from './SaleBadges';
@@ -64,7 +64,7 @@ const ReceiptRow = memo(function ReceiptRow({ receipt, selected, onOpen }: Recei
 /** A refund has a row of its own, on its own day, which opens its sale. */
 export function SaleList({ filter, selectedId, onOpen, header }: SaleListProps) {
   const { t } = useTranslation();
-  const open = useStableCallback(onOpen);
+  const open = useStableHandler(onOpen);
   return (
     <List
       query={usePagedQuery(listReceipts, filter)}
