@@ -22,9 +22,8 @@ export function fieldsSetBy({ kind, data }: Version): string[] {
 /** The creation, and each change that still gives some field its value. So a long past costs no more than a short one. */
 function stillInEffect(versions: Version[]): Version[] {
   const creation = versions.find(({ edit }) => !edit);
-  const setBy = new Map(
-    versions.flatMap((version) => fieldsSetBy(version).map((field) => [field, version] as const)),
-  );
+  const setBy = new Map<string, Version>();
+  for (const version of versions) for (const field of fieldsSetBy(version)) setBy.set(field, version);
   const needed = new Set([creation, ...setBy.values()]);
   return versions.filter((version) => needed.has(version));
 }
@@ -55,10 +54,13 @@ const keyOf = (change: LoggedChange) => ownSubject(change.kind, recordIdOf(chang
 
 /** The facts as they are and each definition once, whole, in the order they were made. */
 export function mergeEdits(changes: readonly LoggedChange[]): Change[] {
-  const facts = changes.filter((change) => !isDefinition(change)) as Change[];
-  if (facts.length === changes.length) return facts.sort(compareChanges);
-  const records = [...groupBy(changes.filter(isDefinition), keyOf).values()];
-  return [...facts, ...records.flatMap((versions) => mergeVersions(versions) ?? [])].sort(compareChanges);
+  const merged = changes.filter((change) => !isDefinition(change)) as Change[];
+  if (merged.length === changes.length) return merged.sort(compareChanges);
+  for (const versions of groupBy(changes.filter(isDefinition), keyOf).values()) {
+    const record = mergeVersions(versions);
+    if (record) merged.push(record);
+  }
+  return merged.sort(compareChanges);
 }
 
 /** Among merged changes, the record that a change creates or edits. */

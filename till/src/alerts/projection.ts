@@ -31,7 +31,8 @@ const noteProducts = (db: Database, ids: string[]) =>
       case when archived = 0 then reorderLevel end, ${severities.ok}
     from ${anyOf(ids)} as touched left join products on products.id = touched.value
     where true on conflict do update
-    set storeId = excluded.storeId, sortName = excluded.sortName, reorderLevel = excluded.reorderLevel`.execute(
+    set storeId = excluded.storeId, sortName = excluded.sortName, reorderLevel = excluded.reorderLevel
+    where (storeId, sortName, reorderLevel) is not (excluded.storeId, excluded.sortName, excluded.reorderLevel)`.execute(
     db,
   );
 

@@ -3,10 +3,10 @@ import { subjectOf } from '@point-sale/core/log/kinds';
 import { dequal } from 'dequal';
 import { deleteRows, insertRows, type Row, type StoredAs } from '../database/bulk';
 import type { Database } from '../database/tables';
+import { differenceIn, type Difference } from './difference';
 import type { Log } from './log';
 import type { TableShape } from './projection';
 import { shortenIds } from './short-ids';
-import { addUpTotals } from './totals';
 
 type RowsByTable = Record<string, Row[]>;
 
@@ -41,34 +41,39 @@ function compareSubjects(log: Log, { before, after }: { before: Subjects; after:
   return { was, is };
 }
 
-function without(rows: Row[], others: Row[]): Row[] {
-  if (rows.length === 0 || others.length === 0) return rows;
-  const unchanged = new Set(others.map((row) => JSON.stringify(row)));
-  return rows.filter((row) => !unchanged.has(JSON.stringify(row)));
-}
-
-type Difference = Record<'removed' | 'added', readonly Row[]>;
-
-const differenceIn = (shape: TableShape<Row>, was: Row[], is: Row[]): Difference =>
-  shape.sums
-    ? { removed: [], added: addUpTotals(shape, was, is) }
-    : { removed: without(was, is), added: without(is, was) };
-
 async function writeDifference(
   db: Database,
   table: string,
-  shape: TableShape<Row>,
-  rows: Difference,
+  { key, sums }: TableShape<Row>,
+  { removed, added, revised }: Difference,
   storedAs: StoredAs,
 ) {
-  const { key, sums } = shape;
-  const additions =
-    sums && [...sums, 'sources'].map((column) => `"${column}" = "${column}" + excluded."${column}"`);
-  await deleteRows(db, table, key, rows.removed, { storedAs });
-  const onConflict = additions ? `do update set ${additions.join()}` : 'do nothing';
-  await insertRows(db, table, rows.added, onConflict, { order: key, storedAs });
+  const upsert = (rows: Row[], settings: string[]) =>
+    insertRows(db, table, rows, settings.length > 0 ? `do update set ${settings.join()}` : 'do nothing', {
+      order: key,
+      storedAs,
+    });
+  const additions = (sums ? [...sums, 'sources'] : []).map(
+    (column) => `"${column}" = "${column}" + excluded."${column}"`,
+  );
+  const revisions = [...revised.columns].map((column) => `"${column}" = excluded."${column}"`);
+  await deleteRows(
+    db,
+    table,
+    key,
+    removed.filter((row) => !revised.rows.has(row)),
+    { storedAs },
+  );
+  await upsert(
+    added.filter((row) => revised.rows.has(row)),
+    revisions,
+  );
+  await upsert(
+    added.filter((row) => !revised.rows.has(row)),
+    additions,
+  );
   if (!sums) return;
-  const shrunk = rows.added.filter(({ sources }) => Number(sources) < 0);
+  const shrunk = added.filter(({ sources }) => Number(sources) < 0);
   await deleteRows(db, table, key, shrunk, { only: 'sources = 0', storedAs });
 }
 
@@ -87,12 +92,12 @@ export async function rederive(
     tables.map(({ shape, removed, added }) => ({ shape, rows: removed.concat(added) })),
   );
 
-  for (const { table, shape, removed, added } of tables) {
-    await writeDifference(db, table, shape, { removed, added }, storedAs(shape));
+  for (const { table, shape, ...difference } of tables) {
+    await writeDifference(db, table, shape, difference, storedAs(shape));
     // Also when its rows are the same, since a document's screen shows more than they hold.
     log.noteChanged(shape.topic);
   }
-  const byTable = (which: keyof Difference) =>
+  const byTable = (which: 'removed' | 'added') =>
     Object.fromEntries(tables.map((each) => [each.table, each[which]]));
   const changed = { removed: byTable('removed'), added: byTable('added') };
   for (const { afterWrite } of log.projections) await afterWrite?.(db, changed, log);
