@@ -1,6 +1,6 @@
 import { listReceipts, type ReceiptSummary, type SaleFilter } from '@point-sale/till/sales/history';
 import { dequal } from 'dequal';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
@@ -61,13 +61,21 @@ const ReceiptRow = memo(function ReceiptRow({ receipt, selected, onOpen }: Recei
   );
 }, dequal);
 
+/** A search may read every sale, so one runs at a time, and what was typed meanwhile is searched for once. */
+function useReceipts(filter: SaleFilter) {
+  const [asked, setAsked] = useState(filter);
+  const query = usePagedQuery(listReceipts, asked);
+  if (!query.isPlaceholderData && !dequal(asked, filter)) setAsked(filter);
+  return query;
+}
+
 /** A refund has a row of its own, on its own day, which opens its sale. */
 export function SaleList({ filter, selectedId, onOpen, header }: SaleListProps) {
   const { t } = useTranslation();
   const open = useStableHandler(onOpen);
   return (
     <List
-      query={usePagedQuery(listReceipts, filter)}
+      query={useReceipts(filter)}
       extraData={selectedId}
       header={header}
       empty={
