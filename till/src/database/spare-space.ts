@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Device } from '../ports';
+import { cacheSize } from './connect';
 import { DatabaseDamaged } from './faults';
 import { localValue } from './local-values';
 import type { Database } from './tables';
@@ -14,11 +15,13 @@ async function vacuum(db: Database, file: string) {
   const run = (statement: string) => sql.raw(statement).execute(db);
   // Android has no folder for temporary files. A browser has no folders, and needs none.
   await sql`pragma temp_store_directory = ${sql.lit(file.replace(/[^/]*$/, ''))}`.execute(db).catch(() => {});
-  // The copy may be larger than the device's memory.
+  // The copy may be larger than the device's memory, and reads each page once.
   await run('pragma temp_store = FILE');
+  await run(cacheSize(2));
   try {
     await run('vacuum');
   } finally {
+    await run(cacheSize());
     await run('pragma temp_store = MEMORY');
     await run("pragma temp_store_directory = ''");
     await run('pragma wal_checkpoint(truncate)');
