@@ -31,6 +31,7 @@ for (const [device, size] of Object.entries(sizes)) {
     await addSalesTax(shop);
     await addTea(shop, { unitCost: 600_000 });
     await addOats(shop, { unitCost: 12_000 });
+    await addOats(shop, { name: 'Sugar', sku: 'SUGAR', barcode: null });
     await addCashier(shop);
     const vendorId = await saveVendor(owner, { name: 'Mill' });
     await addVendorEntry(owner, { id: 'owed', vendorId, type: 'opening', amount: 1250 });
@@ -88,6 +89,9 @@ for (const [device, size] of Object.entries(sizes)) {
       await openFromMenu('Count stock');
       await button(page, 'Review').click();
       await expect(text(page, '45 counted, 47 expected')).toBeVisible();
+      await choice(page, 'Not counted (1)').click();
+      await expect(text(page, /^These keep their stock, worth \$0\.00/)).toBeVisible();
+      await expect(text(page, 'Sugar')).toBeVisible();
       await button(page, 'Apply count').click();
       await expect(button(page, 'Start count')).toBeVisible();
       await button(page, 'Back').click();
