@@ -6,6 +6,9 @@ export const ownServerUrl: string | null = null;
 /** Readies the app's surroundings before the database opens. Refuses if the till cannot run here. */
 export const prepareHost = async (): Promise<void> => {};
 
+/** A tablet has nothing to wait for, and needs its root component registered at once. */
+export const onceHostIsPrepared = (work: () => void): void => work();
+
 export function onReturnToApp(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
   return () => subscription.remove();

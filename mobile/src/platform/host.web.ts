@@ -25,16 +25,23 @@ const claimDatabase = () =>
       );
   });
 
-export const prepareHost: typeof native.prepareHost = async () => {
+async function prepare(): Promise<void> {
   if (!window.isSecureContext) {
     // A browser keeps a till only over HTTPS or on localhost. The setup page leads there, so nothing more runs here.
     window.location.replace('/setup');
     return new Promise(() => {});
   }
-  // Both are asked for at once, so that both are answered before the first screen takes the thread.
   for (const claim of await Promise.allSettled([claimStorage(), holdsLock || claimDatabase()]))
     if (claim.status === 'rejected') throw claim.reason;
-};
+}
+
+let preparing: Promise<unknown> = Promise.resolve();
+
+export const prepareHost: typeof native.prepareHost = () => (preparing = prepare());
+
+/** SQLite's worker is started as soon as the host is prepared, and the timer lets that come first. */
+export const onceHostIsPrepared: typeof native.onceHostIsPrepared = (work) =>
+  void Promise.allSettled([preparing]).then(() => setTimeout(work));
 
 function listen(events: string[], listener: () => void) {
   events.forEach((event) => document.addEventListener(event, listener, { capture: true, passive: true }));
