@@ -3,7 +3,8 @@ import type { Topic } from '@point-sale/till/syncing/status';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { useShop } from './useShop';
+import { queryClient } from '@/lib/query-client';
+import { useShop, type Shop } from './useShop';
 
 /** A query says what it depends on, as in `listSales.reads = topics('sales')`. */
 interface Reading {
@@ -17,23 +18,40 @@ function idOf(query: unknown): number {
   return queryIds.get(query) ?? 0;
 }
 
+type TillQuery<Args extends unknown[], Result> = ((operator: Operator, ...args: Args) => Promise<Result>) &
+  Reading;
+
+const optionsFor = <Args extends unknown[], Result>(
+  { operator, day }: Shop,
+  query: TillQuery<Args, Result>,
+  args: Args,
+) => ({
+  queryKey: [idOf(query), operator.userId, operator.storeId, day, args],
+  queryFn: () => query(operator, ...args),
+  meta: { reads: query.reads },
+});
+
 /**
  * Reads through one of the till's queries, and again whenever what it reads changes while the screen is in front.
  * `query` must be a module-level function; `args` must be JSON.
  */
-export function useTillQuery<Args extends unknown[], Result>(
-  query: ((operator: Operator, ...args: Args) => Promise<Result>) & Reading,
-  ...args: Args
-) {
-  const { operator, day } = useShop();
+export function useTillQuery<Args extends unknown[], Result>(query: TillQuery<Args, Result>, ...args: Args) {
   return useQuery({
-    queryKey: [idOf(query), operator.userId, operator.storeId, day, args],
-    queryFn: () => query(operator, ...args),
-    meta: { reads: query.reads },
+    ...optionsFor(useShop(), query, args),
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
 }
+
+const KEPT_FOR_NEXT_SCREEN = 1000;
+
+/** Reads what the next screen will ask for, so that it is drawn once and whole. A failure is left for it to show. */
+export const readAhead = <Args extends unknown[], Result>(
+  shop: Shop,
+  query: TillQuery<Args, Result>,
+  ...args: Args
+) =>
+  queryClient.prefetchQuery({ ...optionsFor(shop, query, args), staleTime: 0, gcTime: KEPT_FOR_NEXT_SCREEN });
 
 const PAGE = 40;
 

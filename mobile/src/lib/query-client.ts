@@ -12,12 +12,22 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
 });
 
+let leaving: Promise<unknown> | null = null;
+
+/** For a save that ends by leaving its screen, which is then not read and drawn again on its way out. */
+export function saveAndLeave(work: () => Promise<void>): Promise<void> {
+  const done = work().finally(() => (leaving = null));
+  leaving = done.catch(() => {}).then(() => new Promise((resume) => setTimeout(resume)));
+  return done;
+}
+
 /** Refreshes the queries that a change touches: at once after a local change, and in batches during a sync. */
 export function refreshQueriesWith(till: Till): () => void {
   let batch: ReturnType<typeof setTimeout> | undefined;
   const stale = new Set<Topic>();
 
   async function refresh() {
+    if (leaving) await leaving;
     clearTimeout(batch);
     batch = undefined;
     const changed = [...stale];

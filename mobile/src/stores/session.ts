@@ -2,15 +2,17 @@ import type { UserPassword } from '@point-sale/core/access/api';
 import { endServerSession } from '@point-sale/till/access/accounts';
 import { keepLockoutsRunning } from '@point-sale/till/access/attempts';
 import { eraseAllButUnsent, isMarkedLost } from '@point-sale/till/access/erase';
-import { forgetSession } from '@point-sale/till/access/session';
+import { forgetSession, hasSession } from '@point-sale/till/access/session';
 import { adoptSession, resumeSession } from '@point-sale/till/open-till';
 import { createSync, SCREEN_FIRST, type SyncEngine } from '@point-sale/till/syncing/status';
 import { keepTabletDescribed } from '@point-sale/till/syncing/tablets';
 import type { Session, Till } from '@point-sale/till/till';
 import { create } from 'zustand';
 import { startStockNotifications } from '@/components/alerts/stock-notifications';
+import { readGateAhead } from '@/components/lock/gate';
 import { startPhotos } from '@/components/photos/photo-library';
 import { noteActivity } from '@/lib/activity';
+import { loadFonts } from '@/lib/fonts';
 import { refreshQueriesWith } from '@/lib/query-client';
 import { device, deviceModel } from '@/platform/device';
 import { onReturnToApp, prepareHost } from '@/platform/host';
@@ -27,6 +29,8 @@ export interface OpenTill {
 
 interface SessionState {
   started: boolean;
+  /** A saved session has been found, and its till is opening. */
+  resuming: boolean;
   startError: unknown;
   /** While an older version's data is being brought up to date, how much is done, from 0 to 1. */
   upgraded: number | null;
@@ -58,6 +62,7 @@ const lockedOut = {
 
 export const useSession = create<SessionState>(() => ({
   started: false,
+  resuming: false,
   upgraded: null,
   startError: null,
   open: null,
@@ -108,11 +113,22 @@ const showingUpgrade = <Opened>(open: (onUpgrade: (upgraded: number) => void) =>
 
 export async function startApp(): Promise<void> {
   try {
-    await Promise.all([prepareHost(), loadPreferences()]);
-    const till = await showingUpgrade((onUpgrade) => resumeSession(device, onUpgrade));
-    useSession.setState({ started: true, startError: null, open: till && run(till, SCREEN_FIRST) });
+    const [host, fonts] = [prepareHost(), loadFonts()];
+    await Promise.all([host, loadPreferences()]);
+    const [till] = await Promise.all([
+      showingUpgrade((onUpgrade) => resumeSession(device, onUpgrade)),
+      hasSession(device).then((resuming) => useSession.setState({ resuming })),
+      fonts,
+    ]);
+    if (till) await readGateAhead(till);
+    useSession.setState({
+      started: true,
+      resuming: false,
+      startError: null,
+      open: till && run(till, SCREEN_FIRST),
+    });
   } catch (startError) {
-    useSession.setState({ startError });
+    useSession.setState({ resuming: false, startError });
   }
 }
 

@@ -20,7 +20,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
-  useFonts: () => [true],
+  loadAsync: async () => {},
   isLoaded: () => true,
 }));
 jest.mock('expo-audio', () => ({

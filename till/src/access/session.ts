@@ -1,7 +1,9 @@
 import { signInAnswer, type LoginRequest, type RegisterRequest } from '@point-sale/core/access/api';
 import type { Device } from '../ports';
 import { callServer, createHttp } from '../sync/http';
-import { lastTabletId, removeSession } from '../sync/saved-session';
+import { lastTabletId, readSession, removeSession } from '../sync/saved-session';
+
+export const hasSession = async (device: Device) => (await readSession(device)) !== null;
 
 /** The database stays, with whatever is unsynced, for the next sign-in. */
 export const forgetSession = (device: Device) => removeSession(device);

@@ -9,7 +9,7 @@ import { useIdleLock } from '@/hooks/useIdleLock';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useSession, type OpenTill } from '@/stores/session';
 import { FirstSync } from './FirstSync';
-import { readGate } from './gate';
+import { gateQuery } from './gate';
 import { Locked } from './Locked';
 import { StoreClosed } from './StoreClosed';
 import { TimeQuestion } from './TimeQuestion';
@@ -23,8 +23,7 @@ export function TillGate({ open, children }: { open: OpenTill; children: ReactNo
     error,
     refetch,
   } = useQuery({
-    queryKey: ['gate', synced],
-    queryFn: () => readGate(open.till),
+    ...gateQuery(open.till, synced),
     placeholderData: (previous) => previous,
   });
   useIdleLock(typeof gate === 'object' ? gate.idleLockMin : Infinity);

@@ -6,7 +6,6 @@ import { StoreSwitcher } from '@/components/stores/StoreSwitcher';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAttention } from '@/hooks/useAttention';
 import { useShop } from '@/hooks/useShop';
 import { lockByHand } from '@/stores/session';
 import { SyncState } from './SyncState';
@@ -16,7 +15,6 @@ export function StatusStrip() {
   const { t } = useTranslation();
   const { user, sync, can } = useShop();
   const stateId = useId();
-  useAttention();
   return (
     <View className="flex-row items-center gap-4 border-b border-rule pl-4 md:pl-6">
       <StoreSwitcher />

@@ -5,6 +5,7 @@ import { useAccountLimit } from '@/components/settings/AccountLimit';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { permissionForRoute, stackOptions } from '@/constants/screens';
+import { useAttention } from '@/hooks/useAttention';
 import { useShop } from '@/hooks/useShop';
 import { HistoryNotice } from './HistoryNotice';
 import { StatusStrip } from './StatusStrip';
@@ -25,10 +26,17 @@ function RouteGuard({ routeName, children }: { routeName: string; children: Reac
   );
 }
 
+/** It follows every change of screen, so it stands alone and has nothing to draw again. */
+function Attention() {
+  useAttention();
+  return null;
+}
+
 /** All that an unlocked till shows. */
 export function Workspace() {
   return (
     <>
+      <Attention />
       <StatusStrip />
       <HistoryNotice />
       <Stack

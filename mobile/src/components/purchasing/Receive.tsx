@@ -1,6 +1,6 @@
 import { foldText } from '@point-sale/core/catalog/search';
 import { isOpen } from '@point-sale/core/purchasing/history';
-import type { PurchaseView } from '@point-sale/till/purchasing/order-queries';
+import { viewPurchase, type PurchaseView } from '@point-sale/till/purchasing/order-queries';
 import { receiveDelivery } from '@point-sale/till/purchasing/receiving';
 import {
   openDeliveryDraft,
@@ -19,8 +19,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { VendorField } from '@/components/vendors/VendorField';
 import { useShop } from '@/hooks/useShop';
-import { useTillQuery } from '@/hooks/useTillQuery';
+import { readAhead, useTillQuery } from '@/hooks/useTillQuery';
 import { useZodForm } from '@/hooks/useZodForm';
+import { saveAndLeave } from '@/lib/query-client';
 import { notify, notifyError } from '@/stores/feedback';
 import { CountHeading, CountLine } from './CountLine';
 import { CountLineSheet } from './CountLineSheet';
@@ -71,7 +72,8 @@ function Summary({ form, reader, rows, orderId, onReview }: SummaryProps) {
 
 function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: DeliveryDraft }) {
   const { t } = useTranslation();
-  const { operator, formats } = useShop();
+  const shop = useShop();
+  const { operator, formats } = shop;
   const reader = useMemo(() => draftReader(formats), [formats]);
   const [search, setSearch] = useState('');
   const [reviewing, setReviewing] = useState(false);
@@ -87,10 +89,13 @@ function Counting({ purchase, draft }: { purchase: PurchaseView | null; draft: D
       setSearch(costless.length === 1 ? (costless[0]?.name ?? '') : '');
       return setReviewing(false);
     }
-    // The review has shown any excess, and its button says so.
-    const id = await receiveDelivery(operator, { ...deliveryOf(values, purchase), acceptExcess: true });
-    if (purchase) goBack(`/orders/${purchase.id}`);
-    else router.replace(`/orders/${id}`);
+    await saveAndLeave(async () => {
+      // The review has shown any excess, and its button says so.
+      const id = await receiveDelivery(operator, { ...deliveryOf(values, purchase), acceptExcess: true });
+      await readAhead(shop, viewPurchase, purchase?.id ?? id);
+      if (purchase) goBack(`/orders/${purchase.id}`);
+      else router.replace(`/orders/${id}`);
+    });
     notify(t('Delivery received.'));
   });
   const { data: rates = [] } = useTillQuery(listRates);
