@@ -6,7 +6,7 @@ import { saveProduct } from '../src/catalog/products';
 import { resumeSession } from '../src/open-till';
 import { write } from '../src/operations/write';
 import { hasFinishedFirstSync } from '../src/sync/pull-progress';
-import { startSync, syncOnce } from '../src/sync/engine';
+import { createSync, startSync, syncOnce } from '../src/sync/engine';
 import { listUnsynced } from '../src/syncing/unsynced';
 import { fakeServer } from './support/fake-server';
 
@@ -47,6 +47,19 @@ afterEach(async () => {
   await engine.stop();
   engine = null;
   vi.useRealTimers();
+});
+
+test('an engine calls nobody until it is started, and then sends what was sold meanwhile', async () => {
+  await engine.stop();
+  engine = createSync(owner.till);
+  await sell();
+  await engine.syncNow();
+  await pass(MINUTE);
+  expect([server.calls, server.streamAttempts]).toEqual([[], []]);
+
+  engine.start();
+  await pass();
+  expect(salesOnServer()).toHaveLength(1);
 });
 
 describe('an outage', () => {

@@ -1,6 +1,8 @@
 import type { Role, User } from './schemas';
 
-const everyone = ['owner', 'manager', 'cashier'] as const;
+export const roles = ['owner', 'manager', 'cashier'] as const;
+
+const everyone = roles;
 const managers = ['owner', 'manager'] as const;
 const owners = ['owner'] as const;
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import * as field from '../fields';
 import { asciiNumerals } from '../money/numerals';
+import { roles } from './permissions';
 
-export const roles = ['owner', 'manager', 'cashier'] as const;
 export type Role = (typeof roles)[number];
 
 export const user = z

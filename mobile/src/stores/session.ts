@@ -15,7 +15,7 @@ import { noteActivity } from '@/lib/activity';
 import { loadFonts } from '@/lib/fonts';
 import { refreshQueriesWith } from '@/lib/query-client';
 import { device, deviceModel } from '@/platform/device';
-import { onReturnToApp, prepareHost } from '@/platform/host';
+import { onceHostIsPrepared, onReturnToApp, prepareHost } from '@/platform/host';
 import { onNetworkChange } from '@/platform/network';
 import { openPhotos } from '@/platform/photos';
 import { loadPreferences, savePreferences } from './preferences';
@@ -113,7 +113,8 @@ const showingUpgrade = <Opened>(open: (onUpgrade: (upgraded: number) => void) =>
 
 export async function startApp(): Promise<void> {
   try {
-    const [host, fonts] = [prepareHost(), loadFonts()];
+    const host = prepareHost();
+    const fonts = new Promise((done) => onceHostIsPrepared(() => done(loadFonts())));
     await Promise.all([host, loadPreferences()]);
     const [till] = await Promise.all([
       showingUpgrade((onUpgrade) => resumeSession(device, onUpgrade)),

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { permissions, type Permission } from '@point-sale/core/access/permissions';
-import { roles } from '@point-sale/core/access/schemas';
+import { permissions, roles, type Permission } from '@point-sale/core/access/permissions';
 import { businessWideKinds, changeKinds, kinds, ownersOnlyKinds } from '@point-sale/core/log/kinds';
 import { sql } from 'kysely';
 import type { Database } from './tables';

@@ -1,7 +1,7 @@
 import { accountNotAllowed, isActiveOwner, notAllowed } from '@point-sale/core/access/authorize';
 import { namesakesOf } from '@point-sale/core/access/names';
-import { mayManage, shareAStore, worksIn } from '@point-sale/core/access/permissions';
-import { roles, user as userSchema, type User } from '@point-sale/core/access/schemas';
+import { mayManage, roles, shareAStore, worksIn } from '@point-sale/core/access/permissions';
+import { user as userSchema, type User } from '@point-sale/core/access/schemas';
 import { parseOrRefuse } from '@point-sale/core/fields';
 import { Refusal } from '@point-sale/core/refusal';
 import { topics } from '../log/news';

@@ -1,4 +1,5 @@
-import { pinDigits, roles, user as userSchema, type User } from '@point-sale/core/access/schemas';
+import { roles } from '@point-sale/core/access/permissions';
+import { pinDigits, user as userSchema, type User } from '@point-sale/core/access/schemas';
 import { saveUser } from '@point-sale/till/access/users';
 import { listManagedStores } from '@point-sale/till/business/stores';
 import { useState } from 'react';
