@@ -34,7 +34,9 @@ export async function openTill(page, shop, { path, ...user } = {}) {
   await unlock(page, user);
   // From here on, a test may cut the network.
   await page.evaluate(() => navigator.serviceWorker.ready);
-  if (path) await goTo(page, path);
+  if (!path) return;
+  await page.waitForURL(/\/(dashboard|checkout)$/);
+  await goTo(page, path);
 }
 
 /** Types an address. That reloads the app, which locks it. */
@@ -46,6 +48,7 @@ export async function visit(page, path, user = {}) {
 /** Opens an address as the only screen, as typing it does, but without the reload that takes most of that time. */
 export async function goTo(page, path) {
   const leaving = await page.getByRole('heading').first().elementHandle();
+  if (page.url() === new URL(path, page.url()).href) return;
   await page.evaluate((address) => {
     history.replaceState(null, '', address);
     dispatchEvent(new PopStateEvent('popstate'));
