@@ -57,13 +57,16 @@ describe('a sale', () => {
   test('that cannot be saved for a full disk leaves the cart and uses no number', async () => {
     const { owner } = await newShop();
     const productId = await saveProduct(owner, tea);
-    const cart = await fillCart(owner, Array(200).fill({ productId }));
-    await saveCart(owner, cart);
+    const cart = await fillCart(owner, Array(1000).fill({ productId }));
+    // A sale is smaller than its cart, and would fit in the pages that a whole stored cart leaves.
+    const stored = { ...cart, lines: cart.lines.slice(0, 1) };
+    await saveCart(owner, stored);
     const pragma = (sql) => owner.till.db.executeQuery({ sql, parameters: [], query: { kind: 'RawNode' } });
+    await pragma('vacuum');
     await pragma('pragma max_page_count = 1');
-    const tenders = [{ method: 'cash', amount: 2000000 }];
+    const tenders = [{ method: 'cash', amount: 10_000_000 }];
     await expect(sell(owner, cart, tenders)).rejects.toThrow(/out of storage/);
-    expect(await loadCart(owner)).toEqual({ ...cart, id: expect.any(String) });
+    expect(await loadCart(owner)).toEqual({ ...stored, id: expect.any(String) });
 
     await pragma('pragma max_page_count = 100000');
     await sell(owner, cart, tenders);
