@@ -10,7 +10,7 @@ const manager = { name: 'Manager', pin: '8642' };
 const forCashiers = [
   '/checkout',
   '/checkout/payment',
-  '/checkout/receipt/[id]',
+  '/checkout/payment?sold=[id]',
   '/drawer',
   '/drawer/[id]',
   '/menu',

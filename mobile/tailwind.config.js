@@ -3,10 +3,16 @@ const { fonts, light, dark } = require('./src/constants/theme.json');
 const mapEntries = (object, map) => Object.fromEntries(Object.entries(object).map(map));
 const variables = (palette) => mapEntries(palette, ([name, color]) => [`--${name}`, color]);
 
+/** Each of these sets variables on every element of a page, used or not, which slows every change of style. */
+const unused =
+  `backdropFilter borderSpacing boxShadow contain filter fontVariantNumeric gradientColorStops ringWidth
+  scrollSnapType touchAction transform`.split(/\s+/);
+
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(unused.map((plugin) => [plugin, false])),
   theme: {
     extend: {
       colors: {

@@ -20,6 +20,7 @@ export const routesIn = (appDir) =>
   readdirSync(`${appDir}/(shop)`, { recursive: true })
     .filter((file) => file.endsWith('.tsx') && !/^(_layout|index|\[\.\.\.)/.test(file))
     .map((file) => `/${file.replace(/(\/index)?\.tsx$/, '')}`)
+    .concat('/checkout/payment?sold=[id]')
     .sort();
 
 /** A nil return through yesterday. It is recorded directly, since filing needs a server and Jest has none. */

@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Each frame of a button's fade would hold up the work that its click has started. */
+      button[role='button'] {
+        transition: none;
+      }
       /* A screen under another keeps its layout. With no height, its list would draw every row, and again on return. */
       @supports (content-visibility: hidden) {
         [aria-hidden='true'][style*='display: none'] {

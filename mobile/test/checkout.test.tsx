@@ -4,12 +4,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { sql } from 'kysely';
 import { Dimensions } from 'react-native';
-import { StockBadge } from '@/components/stock/StockBadge';
+import { sizeToFit } from '@/components/ui/fit';
 import { useSession } from '@/stores/session';
 import { openApp, patiently, seedTablet, shows, type } from './support/app';
 
-// Drawn once by every tile, so its calls count the grid's redraws.
-jest.mock('@/components/stock/StockBadge', () => ({ StockBadge: jest.fn(() => null) }));
+// Called once by every tile, so its calls count the grid's redraws.
+jest.mock('@/components/ui/fit', () => ({ sizeToFit: jest.fn() }));
 
 jest.mock('../assets/hit.wav', () => 'hit');
 jest.mock('../assets/miss.wav', () => 'miss');
@@ -33,7 +33,8 @@ async function press(name) {
 test('scans stay apart when the field is cleared too late, and do not redraw the grid', async () => {
   await openCheckout();
   const search = screen.getByLabelText('Search or scan');
-  StockBadge.mockClear();
+  expect(sizeToFit).toHaveBeenCalledWith('$12.50', expect.any(Number), expect.any(Number));
+  sizeToFit.mockClear();
   for (const fieldText of ['4006381333931', '400638133393196385074', '96385074']) {
     fireEvent.changeText(search, fieldText);
     fireEvent(search, 'submitEditing');
@@ -41,7 +42,7 @@ test('scans stay apart when the field is cleared too late, and do not redraw the
   await shows('Charge $17.48');
   await press('One more Green tea');
   await shows('Charge $29.98');
-  expect(StockBadge).not.toHaveBeenCalled();
+  expect(sizeToFit).not.toHaveBeenCalled();
 });
 
 test('a scan that ends with Tab counts, and a miss sounds different and can be sold at a typed price', async () => {

@@ -53,7 +53,13 @@ async function mixedSale() {
     { method: 'card', amount: 1000 },
     { method: 'cash', amount: 2000 },
   ];
-  return { owner, added, soap, cream, saleId: await sell(owner, await fillCart(owner, lines), tenders) };
+  return {
+    owner,
+    added,
+    soap,
+    cream,
+    saleId: (await sell(owner, await fillCart(owner, lines), tenders)).sale.id,
+  };
 }
 
 describe('a receipt', () => {

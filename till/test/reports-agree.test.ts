@@ -81,7 +81,7 @@ async function ringUpSplit(operator, products, cashStep, step) {
         ]
       : []),
   ];
-  return sell(operator, cart, tenders);
+  return (await sell(operator, cart, tenders)).sale.id;
 }
 
 async function undoIfAllowed(operator, saleId, now, { then, refundShare, methods }) {

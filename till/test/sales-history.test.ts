@@ -16,7 +16,9 @@ test('sales are filtered by day, cashier and method, and a cashier cannot ask fo
   const { owner, cashier, clock, productId } = await staffedShop();
   const first = await ringUp(owner, [{ productId }]);
   clock.now += DAY_LENGTH;
-  const split = await sell(cashier, await fillCart(cashier, [{ productId }]), [
+  const {
+    sale: { id: split },
+  } = await sell(cashier, await fillCart(cashier, [{ productId }]), [
     { method: 'card', amount: 400 },
     { method: 'cash', amount: 600 },
   ]);

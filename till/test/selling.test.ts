@@ -3,7 +3,7 @@ import { fillCart, ringUp } from '../../tools/harness/selling';
 import { syncAll } from '../../tools/harness/shop';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
-import { listSales } from '../src/sales/history';
+import { listSales, readSale } from '../src/sales/history';
 import { loadCart, saveCart } from '../src/sales/open-cart';
 import { sell } from '../src/sales/sell';
 import { createRate } from '../src/tax/rates';
@@ -50,7 +50,11 @@ describe('a sale', () => {
   test('is made once when its cart is charged twice', async () => {
     const { owner } = await newShop();
     const cart = await fillCart(owner, [{ productId: await saveProduct(owner, tea) }]);
-    await Promise.all([1, 2].map(() => sell(owner, cart, [{ method: 'card', amount: 10000 }])));
+    const answers = await Promise.all(
+      [1, 2].map(() => sell(owner, cart, [{ method: 'card', amount: 10000 }])),
+    );
+    const saved = await readSale(owner, cart.id);
+    expect(answers).toEqual([saved, saved]);
     expect(await listSales(owner)).toHaveLength(1);
   });
 

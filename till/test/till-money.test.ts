@@ -27,7 +27,9 @@ async function refund(manager, saleId, qty, choices = {}) {
 
 test('cash counts under the cashier who took it, whoever finishes the sale', async () => {
   const { manager, cashier, productId } = await staffedShop();
-  const saleId = await sell(manager, await fillCart(manager, [{ productId }]), [
+  const {
+    sale: { id: saleId },
+  } = await sell(manager, await fillCart(manager, [{ productId }]), [
     { ...cash(400), takenBy: cashier.userId },
     { ...cash(1000), takenBy: manager.userId },
   ]);
@@ -41,7 +43,8 @@ test('cash counts under the cashier who took it, whoever finishes the sale', asy
 
 test('a refund goes back to the card up to what it paid, then in cash, unless a method is chosen', async () => {
   const { owner, productId } = await staffedShop();
-  const split = async (qty, ...tenders) => sell(owner, await fillCart(owner, [{ productId, qty }]), tenders);
+  const split = async (qty, ...tenders) =>
+    (await sell(owner, await fillCart(owner, [{ productId, qty }]), tenders)).sale.id;
   const inParts = await split(4000, cash(2500), card(1500));
   expect(await refund(owner, inParts, 1000)).toEqual([card(1000)]);
   expect(await refund(owner, inParts, 1000)).toEqual([card(500), cash(500)]);

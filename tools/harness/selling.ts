@@ -46,5 +46,6 @@ export async function ringUp(
   const { total } = priceCart(cart);
   const { settings } = await readWorkplace(operator);
   const amount = dueBy(method, total, cashStepFor(total, settings.cashStep));
-  return sell(operator, cart, total > 0 ? [{ method, amount }] : []);
+  await sell(operator, cart, total > 0 ? [{ method, amount }] : []);
+  return cart.id;
 }

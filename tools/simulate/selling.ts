@@ -62,10 +62,10 @@ export const sell: Operation = async (scene) => {
   const payments = await tendersFor(cart, scene);
   const paid = { storeId: operator.storeId, cashierId: operator.userId, payments };
   intend('sale', { did: 'sell', goods: lines, paid, drawerId: await openDrawerId(operator) });
-  const id = await sellCart(operator, cart, payments);
+  await sellCart(operator, cart, payments);
   for (const [index, { productId, qty }] of lines.entries()) {
     if ((await readProduct(operator, productId))?.stockQty !== (products[index]?.stockQty ?? 0) - qty) {
-      throw new Error(`The sale ${id} did not come off the stock that its tablet showed.`);
+      throw new Error(`The sale ${cart.id} did not come off the stock that its tablet showed.`);
     }
   }
 };

@@ -31,17 +31,26 @@ const optionsFor = <Args extends unknown[], Result>(
   meta: { reads: query.reads },
 });
 
-/**
- * Reads through one of the till's queries, and again whenever what it reads changes while the screen is in front.
- * `query` must be a module-level function; `args` must be JSON.
- */
-export function useTillQuery<Args extends unknown[], Result>(query: TillQuery<Args, Result>, ...args: Args) {
-  return useQuery({
+/** `useTillQuery` for a screen that may have been handed the first answer, by the operation that led to it. */
+export function useTillQueryFrom<Args extends unknown[], Result>(
+  known: NoInfer<Result> | undefined,
+  query: TillQuery<Args, Result>,
+  ...args: Args
+) {
+  return useQuery<Result>({
     ...optionsFor(useShop(), query, args),
+    initialData: known,
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
 }
+
+/**
+ * Reads through one of the till's queries, and again whenever what it reads changes while the screen is in front.
+ * `query` must be a module-level function; `args` must be JSON.
+ */
+export const useTillQuery = <Args extends unknown[], Result>(query: TillQuery<Args, Result>, ...args: Args) =>
+  useTillQueryFrom(undefined, query, ...args);
 
 const KEPT_FOR_NEXT_SCREEN = 1000;
 

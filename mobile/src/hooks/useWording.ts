@@ -1,8 +1,5 @@
 import type { Wording } from '@point-sale/till/receipts/wording';
-import { useTranslation } from 'react-i18next';
+import { translate } from '@/lib/i18n';
 import { useShop } from './useShop';
 
-export function useWording(): Wording {
-  const { t } = useTranslation();
-  return { t: (template, replace) => t(template, { replace }), formats: useShop().formats };
-}
+export const useWording = (): Wording => ({ t: translate, formats: useShop().formats });

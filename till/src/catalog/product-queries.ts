@@ -120,16 +120,19 @@ const SORTED_TOGETHER = 200;
 export async function listProducts(operator: Operator, filter: ProductFilter = {}): Promise<ProductView[]> {
   const { text = '', limit = 60 } = filter;
   const reach = text ? Math.ceil(limit / SORTED_TOGETHER) * SORTED_TOGETHER : limit;
-  const found = sql<{ foundId: string; batch: number }>`(
+  const found = sql`(
     select id as foundId, (row_number() over () - 1) / ${sql.lit(SORTED_TOGETHER)} as batch
     from ${matchingIds(operator.storeId, { ...filter, limit: reach })})`;
+  // Stock, cost and the product itself are read only for the page.
+  const page = sql<{ foundId: string; batch: number }>`(
+    select foundId, batch from ${found} cross join products on id = foundId
+    order by batch, sortName, foundId limit ${limit})`;
   const products = await readViews(
     operator,
     (query) =>
       query
-        .innerJoin(found.as('found'), 'foundId', 'products.id')
-        .orderBy(sql`batch, sortName, foundId`)
-        .limit(limit) as ProductQuery,
+        .innerJoin(page.as('page'), 'foundId', 'products.id')
+        .orderBy(sql`batch, sortName, foundId`) as ProductQuery,
   );
   const code = barcodeKey(text);
   return products.length > 0 || code === text.trim()

@@ -1,5 +1,6 @@
 import { searchKeysOf, skuKey } from '@point-sale/core/catalog/search';
-import type { Projection } from '../log/projection';
+import { touched, type Projection } from '../log/projection';
+import { forgetBarcodes } from './kept-barcodes';
 import { catalogTables } from './tables';
 
 export const catalogProjection: Projection = {
@@ -27,4 +28,5 @@ export const catalogProjection: Projection = {
     const productWords = words.map((word) => ({ storeId, word, productId: id }));
     return [{ products: [row], productWords, wordEndings: endings }];
   },
+  afterWrite: async (_, changed, { db }) => forgetBarcodes(db, touched(changed, 'products')),
 };

@@ -9,7 +9,6 @@ import {
 } from 'kysely';
 import type { SqlConnection } from '../ports';
 import { DatabaseDamaged, nameFault } from './faults';
-import { keepingRecords } from './kept-records';
 import type { Database, Tables } from './tables';
 
 /** One connection behind one queue, so that nothing can run inside another caller's transaction. */
@@ -91,5 +90,5 @@ export async function connect(opened: SqlConnection, onDamage?: () => void): Pro
     await sqlite.close();
     throw error;
   });
-  return connectAsItIs(keepingRecords(sqlite));
+  return connectAsItIs(sqlite);
 }

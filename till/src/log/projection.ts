@@ -46,8 +46,12 @@ export interface Projection {
    * Any of them may be yet to arrive.
    */
   rowsOf: (changes: readonly Change[], context: ProjectionContext, subject: string) => Rows[];
-  /** Updates what spans subjects. */
-  afterWrite?: (db: Database, changed: ChangedRows, context: ProjectionContext) => Promise<void>;
+  /** Updates what spans subjects, and what is kept in memory. */
+  afterWrite?: (
+    trx: Database,
+    changed: ChangedRows,
+    log: ProjectionContext & { db: Database },
+  ) => Promise<void>;
   /** The server was restored from a backup, and may have lost what travels apart from the log. */
   afterRestore?: (db: Database) => Promise<void>;
 }

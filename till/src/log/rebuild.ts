@@ -7,6 +7,7 @@ import { noteSpareSpace } from '../database/spare-space';
 import type { Database } from '../database/tables';
 import { linkChanges, readLogged, updateSubjects } from './changes';
 import { derivedTablesOf } from './derive';
+import { forgetKept } from './kept';
 import type { Log } from './log';
 import { createShortIds } from './short-ids';
 
@@ -33,6 +34,7 @@ const versionOf = (log: Log) =>
   ]);
 
 async function emptyTables(trx: Database, log: Log): Promise<Rebuild> {
+  forgetKept(log.db);
   for (const table of (await stored.read(trx))?.tables ?? [])
     await sql`drop table ${sql.id(table)}`.execute(trx);
   const tables = derivedTablesOf(log);

@@ -1,6 +1,7 @@
 import type { ChangeOf, DataOf } from '@point-sale/core/log/changes';
 import type { Database } from '../database/tables';
-import type { Projection } from './projection';
+import { keptInMemory } from './kept';
+import { touched, type Projection } from './projection';
 
 /** Definitions that a business has few of share one table and are read whole. */
 const recordKinds = [
@@ -19,6 +20,13 @@ const recordKinds = [
   'drawerOpening',
 ] as const;
 type RecordKind = (typeof recordKinds)[number];
+
+type StoredRecords = { kind: string; data: string }[];
+
+/** Nearly every query starts with these, and they seldom change. An answer is kept from the moment it is asked for. */
+const keptAnswers = keptInMemory(
+  () => new Map<string, { asked: Promise<StoredRecords>; rows?: StoredRecords }>(),
+);
 
 export const recordsProjection: Projection = {
   version: 1,
@@ -40,15 +48,13 @@ export const recordsProjection: Projection = {
     const { kind, storeId, data } = latest as ChangeOf<RecordKind>;
     return [{ records: [{ kind, id: data.id, storeId, data: JSON.stringify(data) }] }];
   },
+  async afterWrite(_, changed, { db }) {
+    if (touched(changed, 'records').length > 0) keptAnswers(db).clear();
+  },
 };
 
-/** Several kinds in one query. With `storeId`, other stores' records are left out. */
-export async function readRecords<Kind extends RecordKind>(
-  db: Database,
-  kinds: readonly Kind[],
-  storeId?: string,
-) {
-  const rows = await db
+const selectRecords = (db: Database, kinds: readonly RecordKind[], storeId?: string) =>
+  db
     .selectFrom('records')
     .select(['kind', 'data'])
     .where('kind', 'in', kinds)
@@ -56,6 +62,31 @@ export async function readRecords<Kind extends RecordKind>(
       query.where((row) => row('storeId', 'is', null).or('storeId', '=', storeId ?? '')),
     )
     .execute();
+
+async function recallRecords(db: Database, tillDb: Database, kinds: readonly RecordKind[], storeId?: string) {
+  const [answers, question] = [keptAnswers(tillDb), [storeId, ...kinds].join()];
+  // A transaction may yet be undone, and an answer that is still to come is waiting for it.
+  if (db.isTransaction) return answers.get(question)?.rows ?? selectRecords(db, kinds, storeId);
+  const answer = answers.get(question) ?? { asked: selectRecords(db, kinds, storeId) };
+  answers.set(question, answer);
+  answer.rows = await answer.asked.catch((error: unknown) => {
+    answers.delete(question);
+    throw error;
+  });
+  return answer.rows;
+}
+
+/**
+ * Several kinds in one query. With `storeId`, other stores' records are left out.
+ * A transaction that names its till's database can use what is kept in memory.
+ */
+export async function readRecords<Kind extends RecordKind>(
+  db: Database,
+  kinds: readonly Kind[],
+  storeId?: string,
+  tillDb = db,
+) {
+  const rows = await recallRecords(db, tillDb, kinds, storeId);
   const ofKind = (kind: Kind) =>
     rows.filter((row) => row.kind === kind).map((row) => JSON.parse(row.data) as unknown);
   return Object.fromEntries(kinds.map((kind) => [kind, ofKind(kind)])) as { [K in Kind]: DataOf<K>[] };

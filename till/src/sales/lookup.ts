@@ -3,12 +3,22 @@ import type { NumberFormats } from '@point-sale/core/money/formats';
 import { Refusal } from '@point-sale/core/refusal';
 import { isPartOfName, splitEntry } from '@point-sale/core/sales/entry';
 import { readScaleLabel, type ScaleLabel } from '@point-sale/core/sales/scale-labels';
-import { findByCode, listProducts, type ProductView } from '../catalog/product-queries';
-import { readWorkplace, type Operator } from '../operations/operator';
+import { keptProduct } from '../catalog/kept-barcodes';
+import { findByCode, listProducts } from '../catalog/product-queries';
+import { readWorkplace, requirePermission, type Operator } from '../operations/operator';
+import { readStoreRates } from '../tax/rate-book';
+import type { RatedProduct } from './offers';
+
+async function findKept(operator: Operator, barcode: string): Promise<RatedProduct | null> {
+  const { db } = operator.till;
+  const { rateFor } = await readStoreRates(db, await requirePermission(operator, 'viewProducts'));
+  const product = keptProduct(db, operator.storeId, barcode);
+  return product && { ...product, rate: rateFor(product).rate };
+}
 
 /** What Enter in the search box means: the product with that code, or else up to two with that in their name. */
-export async function findForSale(operator: Operator, entry: string): Promise<ProductView[]> {
-  const coded = await findByCode(operator, entry);
+export async function findForSale(operator: Operator, entry: string): Promise<RatedProduct[]> {
+  const coded = (await findKept(operator, entry)) ?? (await findByCode(operator, entry));
   if (coded) return [coded];
   const found = await listProducts(operator, { text: entry, limit: 2 });
   return found.some(({ name }) => isPartOfName(entry, name)) ? found : [];
@@ -16,7 +26,7 @@ export async function findForSale(operator: Operator, entry: string): Promise<Pr
 
 export interface Identified {
   /** One of them may be archived, if no product on sale has the code. */
-  products: ProductView[];
+  products: RatedProduct[];
   label: ScaleLabel | null;
 }
 

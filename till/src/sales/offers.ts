@@ -1,4 +1,4 @@
-import { DEFAULT_UNIT } from '@point-sale/core/catalog/schemas';
+import { DEFAULT_UNIT, type Product } from '@point-sale/core/catalog/schemas';
 import { productsOfLines } from '@point-sale/core/log/kind';
 import { Refusal } from '@point-sale/core/refusal';
 import type { Cart, CartItem, Offer } from '@point-sale/core/sales/cart';
@@ -11,7 +11,10 @@ import { requirePermission, type Operator } from '../operations/operator';
 import type { Writer } from '../operations/write';
 import { readStoreRates } from '../tax/rate-book';
 
-export const cartItemOf = ({ id, name, sku, unit, salePrice, rate, fractional, archived }: ProductView) => ({
+/** All that a cart needs of a product. */
+export type RatedProduct = Product & Pick<ProductView, 'rate'>;
+
+export const cartItemOf = ({ id, name, sku, unit, salePrice, rate, fractional, archived }: RatedProduct) => ({
   productId: id,
   name,
   sku,
@@ -29,7 +32,7 @@ export interface Picked {
   qty?: number;
 }
 
-export function pickProduct(product: ProductView, qty?: number, label?: ScaleLabel | null): Picked {
+export function pickProduct(product: RatedProduct, qty?: number, label?: ScaleLabel | null): Picked {
   const { asksPrice } = product;
   if (!label) return { item: cartItemOf(product), asksPrice, qty };
   const [item, packed] = labelledPack(cartItemOf(product), label);

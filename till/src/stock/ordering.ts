@@ -16,15 +16,19 @@ const lastCount = sql`max(
 const lastCostEvent = (typed: 0 | 1) =>
   sql`coalesce((select max(stamp) from costEvents where productId = value and typed = ${sql.lit(typed)}), -1)`;
 
-async function readFor(db: Database, productIds: readonly string[], stamp: RawBuilder<unknown>) {
+async function readFor(db: Database, productIds: readonly string[], stamp: RawBuilder<unknown>, from = -1) {
   const { rows } = await sql<{ productId: string; stamp: number }>`
-    select value as productId, ${stamp} as stamp from ${anyOf(new Set(productIds))} as wanted`.execute(db);
+    select * from (select value as productId, ${stamp} as stamp from ${anyOf(new Set(productIds))} as wanted)
+    where stamp >= ${from}`.execute(db);
   return new Map(rows.map((row) => [row.productId, row.stamp]));
 }
 
-/** For a sale or any other movement, which a count by a clock that is ahead must not absorb. */
-export const afterCounts = (db: Database, productIds: readonly string[]) =>
-  readFor(db, productIds, lastCount);
+/**
+ * For a sale or any other movement, which a count by a clock that is ahead must not absorb.
+ * Given `now`, it leaves out the counts before that, which the movement follows anyway.
+ */
+export const afterCounts = (db: Database, productIds: readonly string[], now?: number) =>
+  readFor(db, productIds, lastCount, now);
 
 /** For a delivery, a return or a typed cost. */
 export const afterCosts = (db: Database, productIds: readonly string[]) =>

@@ -3,13 +3,13 @@ import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { issueTaxInvoice, readInvoiceDraft, type InvoiceDraft } from '@point-sale/till/buyers/tax-invoices';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
+import { useWording } from '@/hooks/useWording';
 import { useZodForm } from '@/hooks/useZodForm';
 import { KnownBuyers } from './KnownBuyers';
 
@@ -20,7 +20,7 @@ interface SheetProps extends InvoiceDraft {
 }
 
 function TaxInvoiceSheet({ saleId, buyer, seller, isIssued, onIssued, onClose }: SheetProps) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { operator } = useShop();
   const form = useZodForm(buyerDetails, buyer, async (details) => {
     await issueTaxInvoice(operator, saleId, details, buyer);
@@ -87,7 +87,7 @@ export function TaxInvoiceButton({
   history: SaleHistory;
   onIssued?: () => void;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { operator } = useShop();
   const [draft, setDraft] = useState<InvoiceDraft | null>(null);
   const open = useAction(() => readInvoiceDraft(operator, sale.id).then(setDraft));

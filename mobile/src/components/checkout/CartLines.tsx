@@ -1,9 +1,9 @@
 import type { CartLine } from '@point-sale/core/sales/cart';
 import type { Priced } from '@point-sale/core/sales/pricing';
 import { useCallback, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { useWording } from '@/hooks/useWording';
 import { CartRow } from './CartRow';
 
 /** Of the lines above the latest, this much stays in view. */
@@ -18,7 +18,7 @@ interface CartLinesProps {
 }
 
 export function CartLines({ lines, priced, onEdit, footer }: CartLinesProps) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scroller = useRef<ScrollView>(null);
   const list = useRef<View>(null);
   const reveal = useCallback((row: View) => {

@@ -2,7 +2,7 @@ import { isInUse } from '@point-sale/core/sales/cart';
 import { priceCart } from '@point-sale/core/sales/pricing';
 import { amountPaid } from '@point-sale/core/sales/settlement';
 import { discountLabel } from '@point-sale/till/receipts/wording';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
@@ -20,10 +20,49 @@ import { CartNotices } from './Repricing';
 import { Totals } from './Totals';
 import { useApproval, type CartEdit } from './useApproval';
 
+const Heading = memo(function Heading({ action }: { action?: ReactNode }) {
+  const { t, formats } = useWording();
+  const { isFlat } = useLayout();
+  const hasLines = useCart(({ cart }) => cart.lines.length > 0);
+  const inUse = useCart(({ cart }) => isInUse(cart));
+  return (
+    <View className={`flex-row items-center gap-2 border-b border-rule px-4 ${isFlat ? 'h-14' : 'h-16'}`}>
+      <Text variant="heading" className="flex-1">
+        {t('Cart')}
+      </Text>
+      {hasLines && <HoldButton />}
+      <IconButton
+        icon="trash-2"
+        label={t('Clear cart')}
+        disabled={!inUse}
+        onPress={() => askToClear(formats)}
+      />
+      {action}
+    </View>
+  );
+});
+
+const Adjustments = memo(function Adjustments({ onEdit }: { onEdit: (part: string) => void }) {
+  const wording = useWording();
+  const { t } = wording;
+  const discount = useCart(({ cart }) => cart.discount);
+  const isExempt = useCart(({ cart }) => cart.exemption !== null);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Chip
+        icon="tag"
+        label={discountLabel(t('Discount'), discount, wording)}
+        selected={discount !== null}
+        onPress={() => onEdit('discount')}
+      />
+      <Chip label={t('Tax exempt')} selected={isExempt} onPress={() => onEdit('exemption')} />
+    </View>
+  );
+});
+
 /** `action` goes at the end of the pane's header, and `children` under it. */
 export function CartPane({ action, children }: { action?: ReactNode; children?: ReactNode }) {
-  const wording = useWording();
-  const { t, formats } = wording;
+  const { t, formats } = useWording();
   const { isShort, isFlat } = useLayout();
   const cart = useCart((state) => state.cart);
   const { propose, charge, prompt } = useApproval();
@@ -43,19 +82,7 @@ export function CartPane({ action, children }: { action?: ReactNode; children?: 
 
   const details = !isEmpty && (
     <View className={`gap-3 ${isShort ? 'p-4' : ''}`}>
-      <View className="flex-row flex-wrap gap-2">
-        <Chip
-          icon="tag"
-          label={discountLabel(t('Discount'), cart.discount, wording)}
-          selected={cart.discount !== null}
-          onPress={() => setEditing('discount')}
-        />
-        <Chip
-          label={t('Tax exempt')}
-          selected={cart.exemption !== null}
-          onPress={() => setEditing('exemption')}
-        />
-      </View>
+      <Adjustments onEdit={setEditing} />
       <View>
         <Totals priced={priced} exemption={cart.exemption} />
       </View>
@@ -64,19 +91,7 @@ export function CartPane({ action, children }: { action?: ReactNode; children?: 
 
   return (
     <View className="flex-1">
-      <View className={`flex-row items-center gap-2 border-b border-rule px-4 ${isFlat ? 'h-14' : 'h-16'}`}>
-        <Text variant="heading" className="flex-1">
-          {t('Cart')}
-        </Text>
-        {!isEmpty && <HoldButton />}
-        <IconButton
-          icon="trash-2"
-          label={t('Clear cart')}
-          disabled={!isInUse(cart)}
-          onPress={() => askToClear(formats)}
-        />
-        {action}
-      </View>
+      <Heading action={action} />
       {children}
       <CartNotices />
       <CartLines lines={cart.lines} priced={priced} onEdit={setEditing} footer={isShort && details} />

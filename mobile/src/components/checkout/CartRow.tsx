@@ -1,7 +1,7 @@
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { changeLine, type CartLine } from '@point-sale/core/sales/cart';
 import { discountLabel } from '@point-sale/till/receipts/wording';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
@@ -21,6 +21,26 @@ interface CartRowProps {
   onLatest: (row: View) => void;
 }
 
+type RowFrameProps = Pick<CartRowProps, 'line' | 'onLatest'> & { children: ReactNode };
+
+/** Marks the latest line. It is apart from the row, which need not be drawn again when the mark moves on. */
+function RowFrame({ line: { key, qty }, onLatest, children }: RowFrameProps) {
+  const isLatest = useCart(({ latestKey }) => latestKey === key);
+  const row = useRef<View>(null);
+  useEffect(() => {
+    if (isLatest && row.current) onLatest(row.current);
+  }, [isLatest, qty, onLatest]);
+  return (
+    <View
+      ref={row}
+      role="listitem"
+      className={`flex-row items-center gap-3 border-b border-rule px-4 ${isLatest ? 'bg-muted' : 'bg-background'}`}
+    >
+      {children}
+    </View>
+  );
+}
+
 export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit, onLatest }: CartRowProps) {
   const wording = useWording();
   const { t, formats } = wording;
@@ -34,19 +54,10 @@ export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit
       if (current && current.qty + by > 0)
         editCart((cart) => changeLine(cart, key, { qty: current.qty + by }));
     });
-  const isLatest = useCart(({ latestKey }) => latestKey === key);
   const earlierPrice = useCart(({ repriced }) => repriced[key]);
-  const row = useRef<View>(null);
-  useEffect(() => {
-    if (isLatest && row.current) onLatest(row.current);
-  }, [isLatest, qty, onLatest]);
 
   return (
-    <View
-      ref={row}
-      role="listitem"
-      className={`flex-row items-center gap-3 border-b border-rule px-4 ${isLatest ? 'bg-muted' : 'bg-background'}`}
-    >
+    <RowFrame line={line} onLatest={onLatest}>
       <View className="flex-row items-center rounded-lg border border-rule bg-background">
         <IconButton
           variant="ghost"
@@ -119,6 +130,6 @@ export const CartRow = memo(function CartRow({ line, gross, lineDiscount, onEdit
           </View>
         )}
       </Touchable>
-    </View>
+    </RowFrame>
   );
 });

@@ -4,7 +4,7 @@ import { priceCart } from '@point-sale/core/sales/pricing';
 import { amountPaid } from '@point-sale/core/sales/settlement';
 import type { Operator } from '@point-sale/till/operations/operator';
 import { newCart } from '@point-sale/till/sales/open-cart';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -24,12 +24,12 @@ import { useScanning } from './useScanning';
 
 const holdBy = ({ userId, till }: Operator): Hold => ({ heldBy: userId, heldAt: till.clock.now() });
 
-export const HoldButton = memo(function HoldButton() {
+export function HoldButton() {
   const { t } = useTranslation();
   const { operator } = useShop();
   const hold = () => inTurn(() => editCarts((carts) => holdCart(carts, holdBy(operator), newCart(operator))));
   return <Chip icon="pause" label={t('Hold')} onPress={hold} />;
-});
+}
 
 function HeldRow({ held, onRecall }: { held: HeldCart; onRecall: () => void }) {
   const { t } = useTranslation();
@@ -108,7 +108,7 @@ function HeldCartsSheet({ onClose }: { onClose: () => void }) {
 }
 
 /** Leads to the held carts, while there are any. */
-export const HeldCarts = memo(function HeldCarts() {
+export function HeldCarts() {
   const { t } = useTranslation();
   const count = useCart(({ held }) => held.length);
   const [open, setOpen] = useState(false);
@@ -118,10 +118,10 @@ export const HeldCarts = memo(function HeldCarts() {
       {open && <HeldCartsSheet onClose={() => setOpen(false)} />}
     </>
   );
-});
+}
 
 /** Money that was taken stays in view, also when its cart does not. */
-export const HeldMoney = memo(function HeldMoney() {
+export function HeldMoney() {
   const { t } = useTranslation();
   const { formats } = useShop();
   const paid = useCart(({ held }) => sumBy(held, ({ cart }) => amountPaid(cart.tenders)));
@@ -131,4 +131,4 @@ export const HeldMoney = memo(function HeldMoney() {
       {t('{{amount}} has been paid on held carts.', { amount: formats.money(paid) })}
     </Text>
   );
-});
+}

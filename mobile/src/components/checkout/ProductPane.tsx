@@ -1,5 +1,5 @@
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { keepBarcodes } from '@point-sale/till/catalog/kept-barcodes';
+import { memo, useCallback, useEffect, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 import { useCategoryChoices } from '@/components/categories/useCategoryChoices';
 import { DrawerReminder } from '@/components/drawer/DrawerReminder';
@@ -9,7 +9,10 @@ import { IconButton } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
-import { EntryField } from './EntryField';
+import { useShop } from '@/hooks/useShop';
+import { useStableHandler } from '@/hooks/useStableHandler';
+import { useWording } from '@/hooks/useWording';
+import { EntryField, type EntryHandle } from './EntryField';
 import { HeldCarts, HeldMoney } from './HeldCarts';
 import { inTurn } from './in-turn';
 import { ProductGrid } from './ProductGrid';
@@ -18,7 +21,7 @@ import { useScanning } from './useScanning';
 import { useSearchText } from './useSearchText';
 
 function Categories({ value, onChange }: { value: string | null; onChange: (id: string | null) => void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const categories = useCategoryChoices(value, () => onChange(null));
   if (categories.length === 0) return null;
   const options = [
@@ -28,22 +31,36 @@ function Categories({ value, onChange }: { value: string | null; onChange: (id: 
   return <ChipGroup scroll label={t('Category')} {...{ options, value, onChange }} />;
 }
 
-export function ProductPane({ width, onCharge }: { width: number; onCharge: () => void }) {
-  const { t } = useTranslation();
+interface ControlsProps {
+  entryField: RefObject<EntryHandle | null>;
+  categoryId: string | null;
+  onSearch: (entry: string) => void;
+  onCategory: (id: string | null) => void;
+  onCharge: () => void;
+}
+
+/** All that is above the grid. Of this, a key draws only the field again. */
+const Controls = memo(function Controls({
+  entryField,
+  categoryId,
+  onSearch,
+  onCategory,
+  onCharge,
+}: ControlsProps) {
+  const { t } = useWording();
   const { isFlat } = useLayout();
   const scan = useScanning();
-  const { text, search, entryField } = useSearchText();
-  const [categoryId, setCategoryId] = useState<string | null>(null);
-  const selectEntry = useCallback(() => entryField.current?.select(), [entryField]);
   useAddedProduct();
+  const { till, storeId } = useShop().operator;
+  useEffect(() => keepBarcodes(till, storeId), [till, storeId]);
 
   function browse(id: string | null) {
     entryField.current?.clear();
-    setCategoryId(id);
+    onCategory(id);
   }
 
   return (
-    <View className="flex-1">
+    <>
       <View
         className={`flex-row items-center gap-2 border-b border-rule px-4 md:px-6 ${isFlat ? 'h-14' : 'h-16'}`}
       >
@@ -62,14 +79,31 @@ export function ProductPane({ width, onCharge }: { width: number; onCharge: () =
             ref={entryField}
             label={t('Search or scan')}
             className="flex-1"
-            onText={search}
+            onText={onSearch}
             onEntry={(entry, putBack) => scan(entry, { onSeveral: putBack })}
             onEmptyEnter={() => inTurn(onCharge)}
           />
           <ScanButton onCode={(code, close) => scan(code, { announce: true, onLeave: close })} />
         </View>
-        <Categories value={text ? null : categoryId} onChange={browse} />
+        <Categories value={categoryId} onChange={browse} />
       </View>
+    </>
+  );
+});
+
+export function ProductPane({ width, onCharge }: { width: number; onCharge: () => void }) {
+  const { text, search, entryField } = useSearchText();
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const selectEntry = useCallback(() => entryField.current?.select(), [entryField]);
+  return (
+    <View className="flex-1">
+      <Controls
+        entryField={entryField}
+        categoryId={text ? null : categoryId}
+        onSearch={useStableHandler(search)}
+        onCategory={setCategoryId}
+        onCharge={onCharge}
+      />
       <ProductGrid text={text} categoryId={categoryId} width={width} onPick={selectEntry} />
     </View>
   );

@@ -1,15 +1,13 @@
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { memo, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { StockBadge } from '@/components/stock/StockBadge';
 import { sizeToFit } from '@/components/ui/fit';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useShop } from '@/hooks/useShop';
-import { i18n } from '@/lib/i18n';
+import { useWording } from '@/hooks/useWording';
 import { useCart } from '@/stores/cart';
 
 export const TILE_MARGIN = 6;
@@ -19,8 +17,7 @@ const PRICE_SIZE = 18;
 
 /** The only part of the grid that follows the cart. */
 function InCart({ productId, id }: { productId: string; id: string }) {
-  const { t } = useTranslation();
-  const { formats } = useShop();
+  const { t, formats } = useWording();
   const qty = useCart(({ cart }) =>
     sumBy(cart.lines, (line) => (line.productId === productId ? line.qty : 0)),
   );
@@ -39,14 +36,21 @@ function InCart({ productId, id }: { productId: string; id: string }) {
   );
 }
 
-/** In place of a photo, so that tiles can still be told apart at a glance. */
-const Monogram = ({ name }: { name: string }) => (
-  <View aria-hidden className="h-24 items-center justify-center bg-muted">
-    <Text variant="total" tone="subtle">
+/** Without a photo, the name's first letters, so that tiles can still be told apart at a glance. */
+function pictureOf({ photo, name }: ProductView) {
+  if (photo) return <Photo hash={photo} className="h-24 w-full" />;
+  return (
+    <Text
+      aria-hidden
+      variant="total"
+      tone="subtle"
+      allowFontScaling={false}
+      className="bg-muted text-center leading-[96px]"
+    >
       {[...name].slice(0, 2).join('')}
     </Text>
-  </View>
-);
+  );
+}
 
 interface ProductTileProps {
   product: ProductView;
@@ -57,16 +61,12 @@ interface ProductTileProps {
   onPress: (product: ProductView) => void;
 }
 
+/** A search draws a screenful of these at each key, so a tile has no more views than it must. */
 export const ProductTile = memo(function ProductTile({ product, width, flat, onPress }: ProductTileProps) {
-  const { formats } = useShop();
+  const { t, formats } = useWording();
   const price =
-    product.asksPrice && product.salePrice === 0 ? i18n.t('Ask price') : formats.money(product.salePrice);
+    product.asksPrice && product.salePrice === 0 ? t('Ask price') : formats.money(product.salePrice);
   const id = useId();
-  const picture = product.photo ? (
-    <Photo hash={product.photo} className="h-24 w-full" />
-  ) : (
-    <Monogram name={product.name} />
-  );
   return (
     <Touchable
       label={`${product.name}, ${price}`}
@@ -74,21 +74,26 @@ export const ProductTile = memo(function ProductTile({ product, width, flat, onP
       onPress={() => onPress(product)}
       className="m-1.5 grow border border-rule"
     >
-      <View>
-        {flat ? <View className="h-9 bg-muted" /> : picture}
-        <View id={`${id}stock`} className="absolute bottom-1.5 left-1.5">
+      {flat ? <View className="h-9 bg-muted" /> : pictureOf(product)}
+      {product.stockState !== 'ok' && (
+        <View
+          id={`${id}stock`}
+          className={`absolute left-1.5 top-0 justify-end pb-1.5 ${flat ? 'h-9' : 'h-24'}`}
+        >
           <StockBadge product={product} />
         </View>
-      </View>
-      <View className="grow justify-between gap-1 p-3">
-        <Text variant="small" numberOfLines={2} className="min-h-10">
-          {product.name}
-        </Text>
-        <Text variant="figure" size={sizeToFit(price, width - AROUND_TEXT, PRICE_SIZE)}>
-          {price}
-          {product.fractional && <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>}
-        </Text>
-      </View>
+      )}
+      <Text variant="small" numberOfLines={2} className="mx-3 mb-1 mt-3 min-h-10">
+        {product.name}
+      </Text>
+      <Text
+        variant="figure"
+        size={sizeToFit(price, width - AROUND_TEXT, PRICE_SIZE)}
+        className="mx-3 mb-3 mt-auto"
+      >
+        {price}
+        {product.fractional && <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>}
+      </Text>
       <InCart id={`${id}cart`} productId={product.id} />
     </Touchable>
   );

@@ -1,6 +1,5 @@
 import type { ScaleLabel } from '@point-sale/core/sales/scale-labels';
-import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { pickProduct, type Picked } from '@point-sale/till/sales/offers';
+import { pickProduct, type Picked, type RatedProduct } from '@point-sale/till/sales/offers';
 import { create } from 'zustand';
 import { addItem } from '@/stores/cart';
 
@@ -25,7 +24,7 @@ export const closeQuestion = (id: number) =>
   useQuestions.setState((waiting) => waiting.filter((question) => question.id !== id), true);
 
 /** Every way of adding a product ends here, so that none skips its weight or price. */
-export function addProduct(product: ProductView, qty?: number, label?: ScaleLabel | null): void {
+export function addProduct(product: RatedProduct, qty?: number, label?: ScaleLabel | null): void {
   const picked = pickProduct(product, qty, label);
   if (picked.asksPrice || (product.fractional && picked.qty === undefined)) ask(picked);
   else addItem(picked.item, picked.qty);

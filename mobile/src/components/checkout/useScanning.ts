@@ -1,11 +1,11 @@
 import { shortText } from '@point-sale/core/fields';
+import type { Product } from '@point-sale/core/catalog/schemas';
 import { mayBeBarcode } from '@point-sale/core/sales/entry';
-import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { readEntry } from '@point-sale/till/sales/lookup';
-import { useTranslation } from 'react-i18next';
 import { beep } from '@/components/scanner/beep';
 import { useShop } from '@/hooks/useShop';
+import { useWording } from '@/hooks/useWording';
 import { useCart } from '@/stores/cart';
 import { notify, notifyError } from '@/stores/feedback';
 import { addProduct, ask, type UnknownCodeQuestion } from './asking';
@@ -21,7 +21,7 @@ interface ScanOptions extends Pick<UnknownCodeQuestion, 'onLeave'> {
 
 /** Returns the function that puts a scanned or typed entry in the cart. */
 export function useScanning() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { operator, formats, settings, can } = useShop();
 
   function notFound(question: UnknownCodeQuestion) {
@@ -35,7 +35,7 @@ export function useScanning() {
     });
   }
 
-  function offerToRestore({ id, name }: ProductView, scanAgain: () => void) {
+  function offerToRestore({ id, name }: Product, scanAgain: () => void) {
     if (!can('manageCatalog')) return notify(t('{{name}} is archived. A manager can restore it.', { name }));
     notify(t('{{name}} is archived.', { name }), {
       label: t('Restore'),

@@ -1,17 +1,18 @@
 import { Refusal } from '@point-sale/core/refusal';
-import type { Cart } from '@point-sale/core/sales/cart';
+import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { sell } from '@point-sale/till/sales/sell';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { inTurn } from '@/components/checkout/in-turn';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useAction } from '@/hooks/useAction';
+import { useOneAtATime } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
 import { useShop } from '@/hooks/useShop';
+import { afterPaint } from '@/lib/after-paint';
 import { errorText } from '@/lib/errors';
 import { editCart, startNextCart, useCart } from '@/stores/cart';
 import { AmountDue } from './AmountDue';
@@ -22,13 +23,11 @@ import { TenderFields } from './TenderFields';
 import { usePayment } from './usePayment';
 import { useTodaysRates } from './useTodaysRates';
 
-export function Payment() {
+export function Payment({ onSold }: { onSold: (saleId: string, sold: SaleHistory | null) => void }) {
   const { t } = useTranslation();
   const { operator, formats } = useShop();
   const { isTablet, isShort } = useLayout();
-  // Stays on screen until the receipt replaces it, though the next cart has begun.
-  const [selling, setSelling] = useState<Cart | null>(null);
-  const cart = useCart((state) => selling ?? state.cart);
+  const cart = useCart((state) => state.cart);
   const payment = usePayment(cart);
   const { outcome } = payment;
   const [failure, setFailure] = useState<string>();
@@ -37,23 +36,21 @@ export function Payment() {
     setFailure(t('Tax changed at midnight. Check the new total, then confirm.')),
   );
 
-  const submit = useAction(
-    async () => {
-      if (!outcome || selling) return;
-      if (outcome.remaining > 0) {
-        editCart((current) => ({ ...current, tenders: outcome.tenders }));
-        return payment.choose(payment.method === 'cash' ? 'card' : 'cash');
-      }
-      setSelling(cart);
-      const id = await sell(operator, cart, outcome.tenders, payment.cashStep);
-      startNextCart(id);
-      router.replace({ pathname: '/checkout/receipt/[id]', params: { id } });
-    },
-    (error) => {
-      setSelling(null);
+  async function take() {
+    if (!outcome) return;
+    if (outcome.remaining > 0) {
+      editCart((current) => ({ ...current, tenders: outcome.tenders }));
+      return payment.choose(payment.method === 'cash' ? 'card' : 'cash');
+    }
+    onSold(cart.id, await sell(operator, cart, outcome.tenders, payment.cashStep));
+    // Checkout is out of sight, and empties its cart once the receipt shows. Any scan waits for that.
+    inTurn(() => new Promise<void>(afterPaint).then(() => startNextCart(cart.id)));
+  }
+  const submit = useOneAtATime(() =>
+    take().catch((error: unknown) => {
       if (error instanceof Refusal && error.code === 'newRates') takeTodaysRates();
       setFailure(t('The sale was not saved, and the cart is kept. {{reason}}', { reason: errorText(error) }));
-    },
+    }),
   );
 
   if (cart.lines.length === 0) {
@@ -91,7 +88,7 @@ export function Payment() {
                   : t('Confirm {{amount}}', { amount: formats.money(payment.due) })
               }
               disabled={!outcome}
-              onPress={submit.run}
+              onPress={submit}
             />
           </TapGuard>
         </View>
@@ -107,7 +104,7 @@ export function Payment() {
           {isTablet && details}
         </View>
         <View className="md:flex-1">
-          <TenderFields payment={payment} onSubmit={submit.run} />
+          <TenderFields payment={payment} onSubmit={submit} />
         </View>
         {!isTablet && details}
       </View>

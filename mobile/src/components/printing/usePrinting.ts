@@ -2,15 +2,15 @@ import { readPrinter } from '@point-sale/till/printing/paired-printer';
 import { printReceipt } from '@point-sale/till/printing/print';
 import type { Receipt } from '@point-sale/till/receipts/receipt';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
+import { useWording } from '@/hooks/useWording';
 import { bluetooth } from '@/platform/bluetooth';
 import { notify } from '@/stores/feedback';
 
 /** Prints on the paired printer. Show `error` in a `PrinterTrouble`. */
 export function usePrinting() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { operator } = useShop();
   const [error, setError] = useState<unknown>();
   const mounted = useRef(false);

@@ -11,6 +11,8 @@ import { useScheme } from '@/hooks/useTheme';
 import { usePreferences } from '@/stores/preferences';
 
 const paperSettings = {
+  // A browser draws a ripple on the thread that is saving what the press asked for. There a button dims instead.
+  rippleEffectEnabled: Platform.OS !== 'web',
   icon: ({ name, color, size }: { name: string; color?: string; size: number }) => (
     <Feather name={name as IconName} color={color} size={size} aria-hidden />
   ),

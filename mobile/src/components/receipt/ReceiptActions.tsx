@@ -1,16 +1,16 @@
 import { receiptPage } from '@point-sale/till/receipts/html';
 import type { Receipt } from '@point-sale/till/receipts/receipt';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PrinterTrouble } from '@/components/printing/PrinterTrouble';
 import { usePrinting } from '@/components/printing/usePrinting';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
+import { useWording } from '@/hooks/useWording';
 import { printPage, sharePdf } from '@/platform/share';
 
 export function ReceiptActions({ receipt, children }: { receipt: Receipt; children?: ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { print, busy, error } = usePrinting();
   const share = useAction(() => sharePdf(receiptPage(receipt)));
   const dialog = useAction(() => printPage(receiptPage(receipt)));

@@ -1,9 +1,11 @@
 import type { Receipt, ReceiptRow } from '@point-sale/till/receipts/receipt';
-import { useTranslation } from 'react-i18next';
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useWording } from '@/hooks/useWording';
 
-function PreviewRow({ row }: { row: ReceiptRow }) {
+const PreviewRow = memo(function PreviewRow({ row }: { row: ReceiptRow }) {
   if (row.kind === 'rule') return <View className="my-3 mr-3 border-t border-rule" />;
   // It is for paper. Drawing it here would only hold up the next sale.
   if (row.kind === 'code') return null;
@@ -20,22 +22,26 @@ function PreviewRow({ row }: { row: ReceiptRow }) {
     tone: isDetail ? 'subtle' : 'foreground',
   } as const;
   return (
-    <View className={`flex-row ${isDetail ? 'pl-3' : 'pt-1'}`}>
-      <Text {...look} className="min-w-0 flex-1">
+    <View className={`flex-row ${isDetail ? 'pl-3' : 'pt-1'} ${row.mark ? '' : 'pr-5'}`}>
+      <Text {...look} className="min-w-0 flex-1 pr-3">
         {row.label}
       </Text>
-      <Text {...look} className="max-w-[68%] pl-3 text-right">
-        {row.value}
-      </Text>
-      <Text {...look} className="w-5 text-right">
-        {row.mark}
-      </Text>
+      {!!row.value && (
+        <Text {...look} className="max-w-[68%] text-right">
+          {row.value}
+        </Text>
+      )}
+      {!!row.mark && (
+        <Text {...look} className="w-5 text-right">
+          {row.mark}
+        </Text>
+      )}
     </View>
   );
-}
+}, dequal);
 
 export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View
       role="region"

@@ -2,6 +2,7 @@ import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { changeGiven } from '@point-sale/core/sales/settlement';
 import { paperFor } from '@point-sale/till/receipts/tax-invoice';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { TaxInvoiceButton } from '@/components/buyers/TaxInvoiceButton';
 import { EntryField } from '@/components/checkout/EntryField';
@@ -19,12 +20,35 @@ import { ReceiptPreview } from './ReceiptPreview';
 
 const newSale = () => router.dismissTo('/checkout');
 
-export function SaleDone({ history }: { history: SaleHistory }) {
+const NextSale = memo(function NextSale() {
+  const { t } = useWording();
+  const { isFlat } = useLayout();
+  const scan = useScanning();
+  return (
+    <Footer width="full">
+      <View className={isFlat ? 'flex-row items-center gap-4' : 'gap-3'}>
+        <EntryField
+          className={isFlat ? 'flex-1' : ''}
+          label={t('Scan to start the next sale')}
+          onEmptyEnter={newSale}
+          onEntry={(entry) => {
+            newSale();
+            scan(entry);
+          }}
+        />
+        <TapGuard>
+          <Button large label={t('New sale')} onPress={newSale} />
+        </TapGuard>
+      </View>
+    </Footer>
+  );
+});
+
+export const SaleDone = memo(function SaleDone({ history }: { history: SaleHistory }) {
   const wording = useWording();
   const { t, formats } = wording;
   const { isTablet, isFlat } = useLayout();
   const besideReceipt = isTablet && !isFlat;
-  const scan = useScanning();
   const { sale } = history;
   const { receipt } = paperFor(history, wording);
   const change = changeGiven(sale.data.payments);
@@ -55,23 +79,8 @@ export function SaleDone({ history }: { history: SaleHistory }) {
           </ReceiptActions>
           {!besideReceipt && <ReceiptPreview receipt={receipt} />}
         </ScrollView>
-        <Footer width="full">
-          <View className={isFlat ? 'flex-row items-center gap-4' : 'gap-3'}>
-            <EntryField
-              className={isFlat ? 'flex-1' : ''}
-              label={t('Scan to start the next sale')}
-              onEmptyEnter={newSale}
-              onEntry={(entry) => {
-                newSale();
-                scan(entry);
-              }}
-            />
-            <TapGuard>
-              <Button large label={t('New sale')} onPress={newSale} />
-            </TapGuard>
-          </View>
-        </Footer>
+        <NextSale />
       </View>
     </View>
   );
-}
+});

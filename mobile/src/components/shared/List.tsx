@@ -6,7 +6,7 @@ import { Loaded, type QueryState } from './Loaded';
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'numColumns' | 'contentContainerStyle' | 'extraData'
+  'numColumns' | 'contentContainerStyle' | 'extraData' | 'drawDistance' | 'onScroll'
 > {
   query: QueryState<readonly Item[]> & { loadMore?: () => void };
   renderRow: (item: Item) => ReactElement;

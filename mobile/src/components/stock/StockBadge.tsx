@@ -1,14 +1,14 @@
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import { useShop, useSyncStatus } from '@/hooks/useShop';
+import { useSyncStatus } from '@/hooks/useShop';
+import { useWording } from '@/hooks/useWording';
 
 /** Nothing while stock is fine, or not known yet. */
 export function StockBadge({ product }: { product: Pick<ProductView, 'stockQty' | 'stockState'> }) {
-  const { t } = useTranslation();
-  const quantity = useShop().formats.quantity(product.stockQty);
+  const { t, formats } = useWording();
   const isKnown = useSyncStatus(({ history }) => history === null);
   if (product.stockState === 'ok' || !isKnown) return null;
+  const quantity = formats.quantity(product.stockQty);
   if (product.stockState === 'low')
     return <Badge tone="warning" label={t('Low: {{quantity}}', { quantity })} />;
   return (

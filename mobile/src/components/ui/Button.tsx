@@ -43,7 +43,7 @@ const ButtonView = memo(function ButtonView({
   icon,
   spinning,
   disabled,
-  className,
+  className = '',
 }: Omit<ButtonProps, 'busy'> & { spinning: boolean }) {
   const colors = useColors();
   const ink = {
@@ -59,7 +59,7 @@ const ButtonView = memo(function ButtonView({
     danger: colors.danger,
   }[variant];
   return (
-    <View className={className}>
+    <View className={`${disabled ? '' : 'web:active:opacity-60'} ${className}`}>
       <PaperButton
         mode={variant === 'primary' ? 'contained' : 'text'}
         accessibilityLabel={label}
