@@ -14,8 +14,8 @@ const browser = (...preferred) => ({
   },
 });
 
-/** The headless shell is the same engine at less cost, but has no notifications, permission prompts or installing. */
-const NEED_WHOLE_BROWSER = /(camera|first-sale|new-computer)\.spec|@notifications/;
+/** The headless shell is the same engine at less cost, but has no notifications, permission prompts, installing or quota. */
+const NEED_WHOLE_BROWSER = /(camera|first-sale|new-computer)\.spec|@whole-browser/;
 
 export default defineConfig({
   testDir: 'e2e',

@@ -54,7 +54,7 @@ test('acceptance 1: a new business has an empty Products screen with "Add first 
 
 test(
   'acceptance 4: selling 1 of 3 leaves 2, marks the product low and shows a notification',
-  { tag: '@notifications' },
+  { tag: '@whole-browser' },
   async ({ page, context, shop }) => {
     await context.grantPermissions(['notifications']);
     await saveProduct(shop.owner, milk);

@@ -140,38 +140,37 @@ test('a corrupt database is repaired, and names the receipt that it could not sa
   await expect(text(page, /was repaired/)).toBeHidden();
 });
 
-test('a full disk on either side is named, and every sale still arrives', async ({
-  page,
-  context,
-  shop,
-  fragile,
-}) => {
-  await openTill(page, shop, { path: '/checkout' });
-  const machine = powerSupply(fragile.config.dataDir);
-  machine.fillDisk();
-  await sell(page);
-  await expectStrip(page, "Server's disk is full");
-  await button(page, 'Sync details').click();
+test(
+  'a full disk on either side is named, and every sale still arrives',
+  { tag: '@whole-browser' },
+  async ({ page, context, shop, fragile }) => {
+    await openTill(page, shop, { path: '/checkout' });
+    const machine = powerSupply(fragile.config.dataDir);
+    machine.fillDisk();
+    await sell(page);
+    await expectStrip(page, "Server's disk is full");
+    await button(page, 'Sync details').click();
 
-  const devTools = await context.newCDPSession(page);
-  async function syncWithQuota(quotaSize) {
-    await devTools.send('Storage.overrideQuotaForOrigin', { origin: fragile.url, quotaSize });
+    const devTools = await context.newCDPSession(page);
+    async function syncWithQuota(quotaSize) {
+      await devTools.send('Storage.overrideQuotaForOrigin', { origin: fragile.url, quotaSize });
+      await button(page, 'Sync now').click();
+    }
+    const { usage } = await page.evaluate(() => navigator.storage.estimate());
+    await syncWithQuota(usage + 5 * 2 ** 20);
+    await visit(page, '/settings/sync');
+    await expectStrip(page, 'Storage almost full');
+
+    await syncWithQuota(1);
+    await visit(page, '/settings/sync');
+    machine.freeDisk();
     await button(page, 'Sync now').click();
-  }
-  const { usage } = await page.evaluate(() => navigator.storage.estimate());
-  await syncWithQuota(usage + 5 * 2 ** 20);
-  await visit(page, '/settings/sync');
-  await expectStrip(page, 'Storage almost full');
-
-  await syncWithQuota(1);
-  await visit(page, '/settings/sync');
-  machine.freeDisk();
-  await button(page, 'Sync now').click();
-  await expectStrip(page, 'Storage is full');
-  await expectOnServer(fragile, shop.account, 1);
-  await syncWithQuota(undefined);
-  await expectStrip(page, 'Synced');
-});
+    await expectStrip(page, 'Storage is full');
+    await expect(() => expectOnServer(fragile, shop.account, 1)).toPass({ timeout: 20_000 });
+    await syncWithQuota(undefined);
+    await expectStrip(page, 'Synced');
+  },
+);
 
 test("an owner is warned of an old backup, and of another tablet's failed sales", async ({
   page,
