@@ -16,7 +16,9 @@ let leaving: Promise<unknown> | null = null;
 
 /** For a save that ends by leaving its screen, which is then not read and drawn again on its way out. */
 export function saveAndLeave(work: () => Promise<void>): Promise<void> {
-  const done = work().finally(() => (leaving = null));
+  const done = Promise.resolve()
+    .then(work)
+    .finally(() => (leaving = null));
   leaving = done.catch(() => {}).then(() => new Promise((resume) => setTimeout(resume)));
   return done;
 }
