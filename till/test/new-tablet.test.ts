@@ -19,6 +19,7 @@ import { applyImport } from '../src/catalog/file/apply';
 import { exportCatalog } from '../src/catalog/file/export';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
+import { readDrawer } from '../src/drawer/drawers';
 import { closeDrawer, openDrawer } from '../src/drawer/open-and-close';
 import { fileReturn } from '../src/filing/file';
 import { taxReturnDocument } from '../src/filing/return-document';
@@ -229,6 +230,29 @@ test("a count, and the tablet's own sales and drawer, need no history", async ()
   await closeDrawer(tablet, { drawerId, counted: 500 });
   await expectWhole(tablet, PAST_SALES + 3);
   expect(await stockAt(tablet)).toBe(6000);
+});
+
+test('after a repair its own earlier sales and drawer wait too, since some of what followed them may be lost', async () => {
+  await saveStoreSettings(owner, { usesDrawer: true });
+  const tablet = await signIn();
+  await syncAll(owner, tablet);
+  const drawerId = await openDrawer(tablet, 0);
+  const [kept, lost] = [await sellOne(tablet), await sellOne(tablet)];
+  await syncOnce(tablet.till);
+  await tablet.till.db.updateTable('changes').set({ body: '{' }).where('id', '=', lost).execute();
+  await tablet.till.db.destroy();
+  await repairTill(tablet.till.device);
+  tablet.till = await resumeSession(tablet.till.device);
+  await syncPartly(tablet, 0);
+
+  const close = () => closeDrawer(tablet, { drawerId, counted: 1000 });
+  await expect(close()).rejects.toMatchObject(waitsForHistory);
+  await expect(refund(tablet, kept)).rejects.toMatchObject(waitsForHistory);
+  await voidSale(tablet, await sellOne(tablet));
+
+  await syncOnce(tablet.till);
+  await close();
+  expect((await readDrawer(tablet, drawerId)).closing).toMatchObject({ expected: 1000, difference: 0 });
 });
 
 test('a device that is short of memory has a small cache only while it downloads the shop', async () => {

@@ -49,6 +49,12 @@ test("a released tablet's log shrinks once there is room to copy it", async () =
   expect(bytesIn(dir)).toBeLessThan(loose.bytes);
 });
 
+test('a released tablet opens also if it cannot tell how much room it has', async () => {
+  const freeBytes = () => Promise.reject(new Error('No estimate.'));
+  const file = await upgradeTablet(scratchFolder(), { freeBytes });
+  expect(logIn(file)).toEqual(logIn(await upgradeTablet(scratchFolder())));
+});
+
 test('a released tablet ends the same, however often the power goes during its upgrade', async () => {
   const dir = scratchFolder();
   const { started, cuts } = await throughPowerCuts(dir, () => openReleasedTablet('owner', '', { dir }));

@@ -35,7 +35,7 @@ export async function giveSpaceBack(db: Database, device: Device, onStart?: () =
   const { rows } = await sql<{ file: string; bytes: number }>`select file, page_count * page_size as bytes
     from pragma_database_list, pragma_page_count, pragma_page_size where name = 'main'`.execute(db);
   const [{ file, bytes } = { file: '', bytes: 0 }] = rows;
-  if ((await device.freeBytes()) < bytes) return;
+  if ((await device.freeBytes().catch(() => 0)) < bytes) return;
   onStart?.();
   try {
     await triesLeft.write(db, tries - 1);
