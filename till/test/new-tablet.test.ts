@@ -17,6 +17,7 @@ import { listStores, saveStore, saveStoreSettings } from '../src/business/stores
 import { issueTaxInvoice } from '../src/buyers/tax-invoices';
 import { applyImport } from '../src/catalog/file/apply';
 import { exportCatalog } from '../src/catalog/file/export';
+import { previewImport, readCatalogFile } from '../src/catalog/file/preview';
 import { readProduct } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
 import { readDrawer } from '../src/drawer/drawers';
@@ -201,7 +202,6 @@ test('whatever would store or export a partial figure waits, and works afterward
     () => refund(tablet, pastIds[1]),
     () => issueTaxInvoice(tablet, pastIds[1], { name: 'Buyer', address: '', taxNumber: '' }),
     () => closeDrawer(tablet, { drawerId, counted: 0 }),
-    () => applyImport(tablet, [], { stock: true }),
     () => exportCatalog(tablet),
     () => stockValueDocument(tablet, null, exportJob()),
     () => taxReturnDocument(tablet, {}, exportJob()),
@@ -231,6 +231,20 @@ test("a count, and the tablet's own sales and drawer, need no history", async ()
   await expectWhole(tablet, PAST_SALES + 3);
   expect(await stockAt(tablet)).toBe(6000);
 });
+
+test.each(['before', 'after'])(
+  'an import sets a stock that only the partial figure agreed with, %s history has come',
+  async (when) => {
+    const tablet = await halfway();
+    const partial = await stockAt(tablet);
+    const [table] = await readCatalogFile(Buffer.from(`Name,SKU,Price,Stock\nTea,TEA,5,${partial / 1000}`));
+    const { planned } = await previewImport(tablet, table);
+    if (when === 'after') await syncOnce(tablet.till);
+    await applyImport(tablet, planned, { stock: true });
+    await expectWhole(tablet, PAST_SALES);
+    expect(await stockAt(tablet)).toBe(partial);
+  },
+);
 
 test('after a repair its own earlier sales and drawer wait too, since some of what followed them may be lost', async () => {
   await saveStoreSettings(owner, { usesDrawer: true });

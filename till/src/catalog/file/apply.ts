@@ -9,7 +9,6 @@ import { writeInSlices, type Writer } from '../../operations/write';
 import type { Progress } from '../../spreadsheet/turns';
 import { recordCounts } from '../../stock/adjust';
 import { afterCosts } from '../../stock/ordering';
-import { requireHistory } from '../../sync/history';
 import { readStoreRates } from '../../tax/rate-book';
 import { blankProduct, recordOpeningStock } from '../products';
 import type { Field } from './fields';
@@ -109,8 +108,6 @@ export async function applyImport(
 ) {
   await requirePermission(operator, 'manageCatalog');
   const { till } = operator;
-  // The preview leaves out a figure that agrees with stock.
-  if (overwrites.stock) await requireHistory(till.db);
   if (tillsImporting.has(till))
     throw new Refusal('importRunning', 'Another import is running. Wait for it to end.');
   const rows = inSavingOrder(rowsToSave(planned, overwrites));

@@ -32,13 +32,12 @@ const noPrice = new Refusal(
   'price',
 );
 
-function changesOf({
-  row,
-  before,
-  product,
-  newCategory,
-  vendorTerms,
-}: Pick<PlannedRow, 'row' | 'before' | 'product' | 'newCategory' | 'vendorTerms'>): Field[] {
+type Planning = Pick<PlannedRow, 'row' | 'before' | 'product' | 'newCategory' | 'vendorTerms'>;
+
+function changesOf(
+  { row, before, product, newCategory, vendorTerms }: Planning,
+  { lacksHistory }: StoreCatalog,
+): Field[] {
   if (!before) return [];
   const differs = (stated: unknown, known: unknown) => !!row.vendor && !!stated && stated !== known;
   return fields.filter((field) => {
@@ -46,7 +45,7 @@ function changesOf({
     if (field === 'vendorCode') return differs(row.vendorCode, vendorTerms?.code);
     if (field === 'packSize' || field === 'packCost') return differs(row[field], vendorTerms?.[field]);
     if (field === 'cost') return row.cost !== undefined && row.cost !== before.unitCost;
-    if (field === 'stock') return row.stock !== undefined && row.stock !== before.stockQty;
+    if (field === 'stock') return row.stock !== undefined && (lacksHistory || row.stock !== before.stockQty);
     return (
       product[productKeys[field]] !== before[productKeys[field]] || (field === 'category' && !!newCategory)
     );
@@ -95,7 +94,7 @@ export async function planRows(
       else product.taxRateId = match ?? product.taxRateId;
     }
     const vendorTerms = before && row.vendor ? catalog.termsOf?.(before.id, row.vendor) : undefined;
-    const changes = changesOf({ row, before, product, newCategory, vendorTerms });
+    const changes = changesOf({ row, before, product, newCategory, vendorTerms }, catalog);
     const action = before ? (changes.length > 0 ? 'update' : 'none') : 'create';
     return {
       row,

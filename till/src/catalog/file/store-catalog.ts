@@ -4,6 +4,7 @@ import { rateOnDay } from '@point-sale/core/tax/lookup';
 import { requirePermission, type Operator } from '../../operations/operator';
 import { anyOf } from '../../database/bulk';
 import { inTurns } from '../../spreadsheet/turns';
+import { readPullProgress } from '../../sync/pull-progress';
 import { readStoreRates } from '../../tax/rate-book';
 import { readProducts, type ProductView } from '../product-queries';
 import type { Terms } from '../../purchasing/listings';
@@ -16,6 +17,8 @@ import { withoutZeros, withZerosRestored } from './digits';
 export interface StoreCatalog extends RatesOnOffer {
   products: ProductView[];
   categories: Category[];
+  /** Their stock is a partial figure, so a row that agrees with it may still change it. */
+  lacksHistory?: boolean;
   /** Left out where no row names a vendor. */
   termsOf?: (productId: string, vendorName: string) => Terms | undefined;
 }
@@ -23,6 +26,7 @@ export interface StoreCatalog extends RatesOnOffer {
 export async function readStoreCatalog(operator: Operator, rows: ImportRow[]): Promise<StoreCatalog> {
   const { db } = operator.till;
   const workplace = await requirePermission(operator, 'manageCatalog');
+  const { lacksHistory } = await readPullProgress(db);
   const inStore = db.selectFrom('products').where('storeId', '=', operator.storeId);
   const ids = new Set<string>();
   const bareSkus = new Set<string>();
@@ -55,6 +59,7 @@ export async function readStoreCatalog(operator: Operator, rows: ImportRow[]): P
   const { book, categories, rateFor } = await readStoreRates(db, workplace);
   return {
     products,
+    lacksHistory,
     categories: [...categories.values()],
     rates: [...book.rates.values()].flatMap(
       ({ id, archived }) => (!archived && rateOnDay(book, id, workplace.day)) || [],
