@@ -2,7 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { nodeDevice } from '../../tools/harness/node-device';
 import { openShop, syncAll } from '../../tools/harness/shop';
 import { saveBusiness } from '../src/business/business';
-import { keepBarcodes } from '../src/catalog/kept-barcodes';
+import { keepBarcodes, keptProduct } from '../src/catalog/kept-barcodes';
 import { findByCode } from '../src/catalog/product-queries';
 import { saveProduct } from '../src/catalog/products';
 import { SCREEN_FIRST, subscribeInBackground } from '../src/log/background';
@@ -12,6 +12,7 @@ import { commitChanges } from '../src/operations/commit';
 import { readWorkplace } from '../src/operations/operator';
 import { write } from '../src/operations/write';
 import { identify } from '../src/sales/lookup';
+import { sleep } from '../src/sleep';
 import { createRate } from '../src/tax/rates';
 import { realServer } from './support/server';
 
@@ -36,7 +37,7 @@ async function shopWithKeptBarcodes() {
       expect(query).not.toHaveBeenCalled();
     }, 5000);
   await isKept(OATS);
-  return { owner, addTablet, id, scan, isKept };
+  return { owner, addTablet, id, scan, isKept, query };
 }
 
 test('a scan asks SQLite nothing, also during a transaction, and has the rate of the day', async () => {
@@ -64,6 +65,17 @@ test('a kept barcode follows edits from here and from another tablet, and is kep
 
   await saveProduct(owner, { id, archived: true });
   expect(await scan(TEA)).toMatchObject({ archived: true });
+});
+
+test('a change to the catalog reads only its own barcodes again, and walks no other rows', async () => {
+  const { owner, id, query } = await shopWithKeptBarcodes();
+  await saveProduct(owner, { id, salePrice: 300 });
+  await vi.waitFor(() => expect(keptProduct(owner.till.db, owner.storeId, OATS)?.salePrice).toBe(300), 5000);
+  await sleep(SCREEN_FIRST);
+  const readings = query.mock.calls.filter(([text]) => text.includes('products as found'));
+  expect(readings.map(([, parameters]) => parameters)).toEqual([
+    [owner.storeId, expect.stringContaining(OATS)],
+  ]);
 });
 
 test('a kept barcode is not left as a failed write had it', async () => {

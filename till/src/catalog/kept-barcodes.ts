@@ -16,8 +16,8 @@ const PAGE = { size: 500, pause: 20 };
 interface Shelf {
   /** As stored, since text takes less room than objects. */
   products: Map<string, string>;
-  /** How far the first reading of the table has come. */
-  lastRow: number;
+  /** The first reading of the table has yet to look at the rows up to this. Later ones are among the `changed`. */
+  unreadRows: number;
   /** The barcodes that have been dropped since, and are to be read again. */
   changed: Set<string>;
 }
@@ -40,31 +40,38 @@ export function forgetBarcodes(db: Database, changed: { storeId: string; barcode
 
 /** Of two products on sale with one barcode, only the earlier row, which is the one that a lookup finds. */
 async function readOnSale(db: Database, among: RawBuilder<unknown>) {
-  const { rows } = await sql<{ row: number; barcodeKey: string; data: string }>`
-    select rowid as row, barcodeKey, data from products as found
+  const { rows } = await sql<{ barcodeKey: string; data: string }>`
+    select barcodeKey, data from products as found
     where rowid = (
       select min(rowid) from products indexed by productsByBarcode
       where storeId = found.storeId and barcodeKey = found.barcodeKey and archived = 0)
-    and ${among} limit ${PAGE.size}`.execute(db);
+    and ${among}`.execute(db);
   return rows;
+}
+
+async function newShelf(db: Database): Promise<Shelf> {
+  const { rows } = await sql<{ last: number | null }>`select max(rowid) as last from products`.execute(db);
+  return { products: new Map(), unreadRows: rows[0]?.last ?? 0, changed: new Set() };
 }
 
 /** True if there may be more. It holds the connection until the page is kept, so that no edit comes between. */
 const keepNextPage = (db: Database, storeId: string) =>
   db.connection().execute(async (connection) => {
-    const shelf: Shelf = shelves(db).get(storeId) ?? { products: new Map(), lastRow: 0, changed: new Set() };
+    const shelf = shelves(db).get(storeId) ?? (await newShelf(connection));
     shelves(db).set(storeId, shelf);
     const keys = [...shelf.changed].slice(0, PAGE.size);
+    if (keys.length + shelf.unreadRows === 0) return false;
+    const unreadRows = keys.length > 0 ? shelf.unreadRows : Math.max(shelf.unreadRows - PAGE.size, 0);
     const rows = await readOnSale(
       connection,
       keys.length > 0
         ? sql`storeId = ${storeId} and barcodeKey in ${anyOf(keys)}`
-        : sql`+storeId = ${storeId} and rowid > ${shelf.lastRow} order by rowid`,
+        : sql`+storeId = ${storeId} and rowid > ${unreadRows} and rowid <= ${shelf.unreadRows}`,
     );
     for (const { barcodeKey: key, data } of rows) shelf.products.set(key, data);
     for (const key of keys) shelf.changed.delete(key);
-    if (keys.length === 0) shelf.lastRow = rows.at(-1)?.row ?? shelf.lastRow;
-    return keys.length > 0 || rows.length === PAGE.size;
+    shelf.unreadRows = unreadRows;
+    return true;
   });
 
 /** Reads a store's barcodes into memory in the background, and again those that change, until stopped. */
