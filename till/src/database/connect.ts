@@ -10,6 +10,7 @@ import {
 import type { SqlConnection } from '../ports';
 import { DatabaseDamaged, nameFault } from './faults';
 import type { Database, Tables } from './tables';
+import { writingBehind } from './write-behind';
 
 /** One connection behind one queue, so that nothing can run inside another caller's transaction. */
 function queuedDriver(sqlite: SqlConnection): Driver {
@@ -90,5 +91,5 @@ export async function connect(opened: SqlConnection, onDamage?: () => void): Pro
     await sqlite.close();
     throw error;
   });
-  return connectAsItIs(sqlite);
+  return connectAsItIs(writingBehind(sqlite));
 }
