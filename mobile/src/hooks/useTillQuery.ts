@@ -31,17 +31,22 @@ const optionsFor = <Args extends unknown[], Result>(
   meta: { reads: query.reads },
 });
 
-/** `useTillQuery` for a screen that may have been handed the first answer, by the operation that led to it. */
-export function useTillQueryFrom<Args extends unknown[], Result>(
-  known: NoInfer<Result> | undefined,
+interface QueryOptions<Result> {
+  /** The first answer, if the operation that led to this screen has given it. */
+  initialData?: Result;
+  enabled?: boolean;
+}
+
+export function useTillQueryWith<Args extends unknown[], Result>(
+  { initialData, enabled = true }: QueryOptions<NoInfer<Result>>,
   query: TillQuery<Args, Result>,
   ...args: Args
 ) {
   return useQuery<Result>({
     ...optionsFor(useShop(), query, args),
-    initialData: known,
+    initialData,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && enabled,
   });
 }
 
@@ -50,7 +55,7 @@ export function useTillQueryFrom<Args extends unknown[], Result>(
  * `query` must be a module-level function; `args` must be JSON.
  */
 export const useTillQuery = <Args extends unknown[], Result>(query: TillQuery<Args, Result>, ...args: Args) =>
-  useTillQueryFrom(undefined, query, ...args);
+  useTillQueryWith({}, query, ...args);
 
 const KEPT_FOR_NEXT_SCREEN = 1000;
 

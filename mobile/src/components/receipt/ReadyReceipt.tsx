@@ -1,13 +1,16 @@
 import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { draftSale } from '@point-sale/till/sales/draft';
 import { readSale } from '@point-sale/till/sales/history';
-import { Activity, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shared/Loaded';
 import { useShop } from '@/hooks/useShop';
-import { useTillQueryFrom } from '@/hooks/useTillQuery';
+import { useTillQueryWith } from '@/hooks/useTillQuery';
 import { useCart } from '@/stores/cart';
 import { SaleDone } from './SaleDone';
+
+/** A browser can lay out what is invisible. On a tablet its buttons would stay within a keyboard's reach. */
+const OUT_OF_SIGHT = 'hidden web:invisible web:flex';
 
 interface ReadyReceiptProps {
   /** Once the sale is saved. */
@@ -19,22 +22,25 @@ interface ReadyReceiptProps {
 function Contents({ saleId, known }: ReadyReceiptProps) {
   const shop = useShop();
   const [draft] = useState(() => draftSale(shop, useCart.getState().cart));
-  const { data, error, refetch } = useTillQueryFrom(known, readSale, saleId ?? '');
+  const { data, error, refetch } = useTillQueryWith(
+    { initialData: known, enabled: !!saleId },
+    readSale,
+    saleId ?? '',
+  );
   return (
-    <View aria-hidden={!saleId} className={saleId ? 'flex-1' : 'hidden'}>
+    <View aria-hidden={!saleId} className={`absolute inset-0 ${saleId ? '' : OUT_OF_SIGHT}`}>
       <Loaded query={{ data: saleId ? data : draft, error, refetch }}>
-        {(history) => <SaleDone history={history} />}
+        {(history) => <SaleDone history={history} isDraft={!saleId} />}
       </Loaded>
     </View>
   );
 }
 
 /**
- * The screen after a sale. While the customer pays it is built out of sight from a draft, when the app is idle and with
- * no effects, so that Confirm has only to fill in what differs.
+ * The screen after a sale. While the customer pays it is built out of sight from a draft, once Payment has been drawn,
+ * so that Confirm has only to fill in what differs.
  */
-export const ReadyReceipt = (props: ReadyReceiptProps) => (
-  <Activity mode={props.saleId ? 'visible' : 'hidden'}>
-    <Contents {...props} />
-  </Activity>
-);
+export function ReadyReceipt(props: ReadyReceiptProps) {
+  const isPaymentDrawn = useDeferredValue(true, false);
+  return (isPaymentDrawn || !!props.saleId) && <Contents {...props} />;
+}

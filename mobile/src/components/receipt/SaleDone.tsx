@@ -2,7 +2,7 @@ import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { changeGiven } from '@point-sale/core/sales/settlement';
 import { paperFor } from '@point-sale/till/receipts/tax-invoice';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { Activity, memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { TaxInvoiceButton } from '@/components/buyers/TaxInvoiceButton';
 import { EntryField } from '@/components/checkout/EntryField';
@@ -44,7 +44,13 @@ const NextSale = memo(function NextSale() {
   );
 });
 
-export const SaleDone = memo(function SaleDone({ history }: { history: SaleHistory }) {
+interface SaleDoneProps {
+  history: SaleHistory;
+  /** It is out of sight, and must not take the focus or say that anything was sold. */
+  isDraft: boolean;
+}
+
+export const SaleDone = memo(function SaleDone({ history, isDraft }: SaleDoneProps) {
   const wording = useWording();
   const { t, formats } = wording;
   const { isTablet, isFlat } = useLayout();
@@ -67,7 +73,7 @@ export const SaleDone = memo(function SaleDone({ history }: { history: SaleHisto
         >
           <View className="flex-row items-center gap-3">
             <Icon name="check-circle" size={28} tone="success" />
-            <Text variant="heading">{t('Sale complete')}</Text>
+            {!isDraft && <Text variant="heading">{t('Sale complete')}</Text>}
           </View>
           <View>
             <Text variant="label">{change > 0 ? t('Change to give') : t('Paid')}</Text>
@@ -79,7 +85,9 @@ export const SaleDone = memo(function SaleDone({ history }: { history: SaleHisto
           </ReceiptActions>
           {!besideReceipt && <ReceiptPreview receipt={receipt} />}
         </ScrollView>
-        <NextSale />
+        <Activity mode={isDraft ? 'hidden' : 'visible'}>
+          <NextSale />
+        </Activity>
       </View>
     </View>
   );
