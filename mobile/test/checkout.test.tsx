@@ -1,6 +1,7 @@
+import { keptProduct } from '@point-sale/till/catalog/kept-barcodes';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listSales } from '@point-sale/till/sales/history';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { sql } from 'kysely';
 import { Dimensions } from 'react-native';
@@ -76,6 +77,8 @@ test('a sale that cannot be saved says so and keeps the cart, and is saved once 
   );
   await press('Confirm $12.50');
   await shows(/^The sale was not saved, and the cart is kept\./);
+  expect(screen.queryByText('Sale complete', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();
 
   await sql`drop trigger diskFull`.execute(db);
   await press('Confirm $12.50');
@@ -84,4 +87,24 @@ test('a sale that cannot be saved says so and keeps the cart, and is saved once 
   await press('Print');
   await shows('Printer unavailable');
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
+});
+
+test('a scan while a sale is being saved starts the next cart', async () => {
+  const owner = await openCheckout();
+  const { till } = useSession.getState().open;
+  await waitFor(() => expect(keptProduct(till.db, owner.storeId, '4006381333931')).not.toBeNull(), patiently);
+  await press(/^Rolled oats/);
+  await press('Charge $2.49');
+  await screen.findByLabelText('Cash tendered', {}, patiently);
+
+  let letGo;
+  const busy = till.db.transaction().execute(() => new Promise((resume) => (letGo = resume)));
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Confirm $2.49' })));
+  fireEvent.changeText(screen.getByLabelText('Cash tendered'), '4006381333931');
+  await act(async () => void fireEvent(screen.getByLabelText('Cash tendered'), 'submitEditing'));
+  letGo();
+  await act(() => busy);
+
+  await shows('Charge $12.50');
+  expect(await listSales(owner)).toMatchObject([{ total: 249 }]);
 });

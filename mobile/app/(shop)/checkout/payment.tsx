@@ -8,7 +8,10 @@ import { afterPaint } from '@/lib/after-paint';
 
 /** Payment, and then its receipt. They share a route so that the receipt does not wait for the navigator. */
 export default function PaymentScreen() {
-  const navigation = useNavigation<{ setParams: (params: { sold: string }) => void }>();
+  const navigation = useNavigation<{
+    isFocused: () => boolean;
+    setParams: (params: { sold: string }) => void;
+  }>();
   const params = useLocalSearchParams<{ sold?: string }>();
   const [justSold, setJustSold] = useState<{ saleId: string; known?: SaleHistory | null }>();
   const sold = justSold ?? (params.sold ? { saleId: params.sold } : null);
@@ -17,7 +20,7 @@ export default function PaymentScreen() {
     setJustSold({ saleId, known });
     afterPaint(() => {
       // So that a reload shows it again. From here on it is read as any other sale is.
-      navigation.setParams({ sold: saleId });
+      if (navigation.isFocused()) navigation.setParams({ sold: saleId });
       setJustSold({ saleId });
     });
   }

@@ -1,5 +1,5 @@
 import { keepBarcodes } from '@point-sale/till/catalog/kept-barcodes';
-import { memo, useCallback, useEffect, useState, type RefObject } from 'react';
+import { memo, useEffect, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 import { useCategoryChoices } from '@/components/categories/useCategoryChoices';
 import { DrawerReminder } from '@/components/drawer/DrawerReminder';
@@ -94,7 +94,7 @@ const Controls = memo(function Controls({
 export function ProductPane({ width, onCharge }: { width: number; onCharge: () => void }) {
   const { text, search, entryField } = useSearchText();
   const [categoryId, setCategoryId] = useState<string | null>(null);
-  const selectEntry = useCallback(() => entryField.current?.select(), [entryField]);
+  const selectEntry = useStableHandler(() => entryField.current?.select());
   return (
     <View className="flex-1">
       <Controls

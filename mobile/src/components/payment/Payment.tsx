@@ -42,9 +42,13 @@ export function Payment({ onSold }: { onSold: (saleId: string, sold: SaleHistory
       editCart((current) => ({ ...current, tenders: outcome.tenders }));
       return payment.choose(payment.method === 'cash' ? 'card' : 'cash');
     }
-    onSold(cart.id, await sell(operator, cart, outcome.tenders, payment.cashStep));
-    // Checkout is out of sight, and empties its cart once the receipt shows. Any scan waits for that.
-    inTurn(() => new Promise<void>(afterPaint).then(() => startNextCart(cart.id)));
+    const selling = sell(operator, cart, outcome.tenders, payment.cashStep);
+    // Checkout, which is out of sight, starts the next cart once the receipt shows. A scan meanwhile waits for that.
+    inTurn(async () => {
+      const [{ status }] = await Promise.allSettled([selling]);
+      if (status === 'fulfilled') await new Promise<void>(afterPaint).then(() => startNextCart(cart.id));
+    });
+    onSold(cart.id, await selling);
   }
   const submit = useOneAtATime(() =>
     take().catch((error: unknown) => {

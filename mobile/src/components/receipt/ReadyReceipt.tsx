@@ -10,7 +10,7 @@ import { useCart } from '@/stores/cart';
 import { SaleDone } from './SaleDone';
 
 /** A browser can lay out what is invisible. On a tablet its buttons would stay within a keyboard's reach. */
-const OUT_OF_SIGHT = 'hidden web:invisible web:flex';
+const OUT_OF_SIGHT = 'hidden web:invisible web:absolute web:inset-0 web:flex';
 
 interface ReadyReceiptProps {
   /** Once the sale is saved. */
@@ -28,7 +28,7 @@ function Contents({ saleId, known }: ReadyReceiptProps) {
     saleId ?? '',
   );
   return (
-    <View aria-hidden={!saleId} className={`absolute inset-0 ${saleId ? '' : OUT_OF_SIGHT}`}>
+    <View aria-hidden={!saleId} className={saleId ? 'flex-1' : OUT_OF_SIGHT}>
       <Loaded query={{ data: saleId ? data : draft, error, refetch }}>
         {(history) => <SaleDone history={history} isDraft={!saleId} />}
       </Loaded>
