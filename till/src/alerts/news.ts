@@ -1,4 +1,5 @@
 import type { Product } from '@point-sale/core/catalog/schemas';
+import { inBatches } from '@point-sale/core/collections';
 import { stockState, type StockState } from '@point-sale/core/stock/state';
 import { sql } from 'kysely';
 import { anyOf } from '../database/bulk';
@@ -10,6 +11,9 @@ import { severities } from './projection';
 
 /** More crossings than this at once, as after a day offline, become one summary. */
 const MOST_SINGLE_NOTICES = 10;
+
+/** Slices are sized for changes, and this many marks take no longer than one change. */
+const MARKS_PER_CHANGE = 25;
 
 export interface Crossing {
   product: Product;
@@ -42,10 +46,10 @@ const idsOf = (rows: Untold[]) => rows.map(([productId]) => productId);
 async function markTold(till: Till, rows: Untold[]) {
   if (rows.length === 0) return;
   // The severity that was read, not the present one: a sale may have come in between.
-  await inSlices(till, rows, async (trx, slice) => {
+  await inSlices(till, [...inBatches(rows, MARKS_PER_CHANGE)], async (trx, slice) => {
     await sql`update stockAlerts
       set told = value ->> 1, crossedAt = case when value ->> 1 > told then ${till.clock.now()} else crossedAt end
-      from json_each(${JSON.stringify(slice)}) where productId = value ->> 0`.execute(trx);
+      from json_each(${JSON.stringify(slice.flat())}) where productId = value ->> 0`.execute(trx);
   });
 }
 
