@@ -6,7 +6,7 @@ import type { RateSource } from '@point-sale/core/tax/lookup';
 import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import { sql } from 'kysely';
 import { severities } from '../alerts/projection';
-import { anyOf } from '../database/bulk';
+import { anyOf, readManyRows } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { topics } from '../log/news';
 import { requirePermission, type Operator } from '../operations/operator';
@@ -53,7 +53,8 @@ async function readViews(
   const workplace = await requirePermission(operator, 'viewProducts');
   const { categories, rateFor } = await readStoreRates(db, workplace);
   const seesCosts = workplace.can('viewCosts');
-  return (await narrow(selectProducts(db)).execute()).map((row) => {
+  const rows = await readManyRows(db, narrow(selectProducts(db)), ['data', 'stockQty', 'unitCost']);
+  return rows.map((row) => {
     const product = JSON.parse(row.data) as Product;
     return {
       ...product,

@@ -1,6 +1,6 @@
 import { sumBy } from '@point-sale/core/money/arithmetic';
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
-import { memo, useId } from 'react';
+import { createContext, memo, use, useId, type ContextType } from 'react';
 import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { StockBadge } from '@/components/stock/StockBadge';
@@ -36,8 +36,16 @@ function InCart({ productId, id }: { productId: string; id: string }) {
   );
 }
 
+const Words = createContext({ initials: '', name: '', price: '' });
+const Word = ({ of }: { of: keyof ContextType<typeof Words> }) => use(Words)[of];
+
+// A `Text` is slow to draw. With one of these as its child it stays as it is, and only its words are replaced.
+const INITIALS = <Word of="initials" />;
+const NAME = <Word of="name" />;
+const PRICE = <Word of="price" />;
+
 /** Without a photo, the name's first letters, so that tiles can still be told apart at a glance. */
-function pictureOf({ photo, name }: ProductView) {
+function pictureOf({ photo }: ProductView) {
   if (photo) return <Photo hash={photo} className="h-24 w-full" />;
   return (
     <Text
@@ -47,13 +55,12 @@ function pictureOf({ photo, name }: ProductView) {
       allowFontScaling={false}
       className="bg-muted text-center leading-[96px]"
     >
-      {[...name].slice(0, 2).join('')}
+      {INITIALS}
     </Text>
   );
 }
 
-interface ProductTileProps {
-  product: ProductView;
+export interface TileSettings {
   /** Of its column. */
   width: number;
   /** Without its picture, where a whole tile would not fit under the search box. */
@@ -61,40 +68,51 @@ interface ProductTileProps {
   onPress: (product: ProductView) => void;
 }
 
+type ProductTileProps = TileSettings & { product: ProductView };
+
 /** A search draws a screenful of these at each key, so a tile has no more views than it must. */
 export const ProductTile = memo(function ProductTile({ product, width, flat, onPress }: ProductTileProps) {
   const { t, formats } = useWording();
   const price =
     product.asksPrice && product.salePrice === 0 ? t('Ask price') : formats.money(product.salePrice);
   const id = useId();
+  const { name } = product;
   return (
-    <Touchable
-      label={`${product.name}, ${price}`}
-      describedBy={`${id}stock ${id}cart`}
-      onPress={() => onPress(product)}
-      className="m-1.5 grow border border-rule"
-    >
-      {flat ? <View className="h-9 bg-muted" /> : pictureOf(product)}
-      {product.stockState !== 'ok' && (
-        <View
-          id={`${id}stock`}
-          className={`absolute left-1.5 top-0 justify-end pb-1.5 ${flat ? 'h-9' : 'h-24'}`}
-        >
-          <StockBadge product={product} />
-        </View>
-      )}
-      <Text variant="small" numberOfLines={2} className="mx-3 mb-1 mt-3 min-h-10">
-        {product.name}
-      </Text>
-      <Text
-        variant="figure"
-        size={sizeToFit(price, width - AROUND_TEXT, PRICE_SIZE)}
-        className="mx-3 mb-3 mt-auto"
+    <Words value={{ initials: [...name].slice(0, 2).join(''), name, price }}>
+      <Touchable
+        label={`${name}, ${price}`}
+        describedBy={`${id}stock ${id}cart`}
+        onPress={() => onPress(product)}
+        className="m-1.5 grow border border-rule"
       >
-        {price}
-        {product.fractional && <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>}
-      </Text>
-      <InCart id={`${id}cart`} productId={product.id} />
-    </Touchable>
+        {flat ? <View className="h-9 bg-muted" /> : pictureOf(product)}
+        {product.stockState !== 'ok' && (
+          <View
+            id={`${id}stock`}
+            className={`absolute left-1.5 top-0 justify-end pb-1.5 ${flat ? 'h-9' : 'h-24'}`}
+          >
+            <StockBadge product={product} />
+          </View>
+        )}
+        <Text variant="small" numberOfLines={2} className="mx-3 mb-1 mt-3 min-h-10">
+          {NAME}
+        </Text>
+        <Text
+          variant="figure"
+          size={sizeToFit(price, width - AROUND_TEXT, PRICE_SIZE)}
+          className="mx-3 mb-3 mt-auto"
+        >
+          {product.fractional ? (
+            <>
+              {PRICE}
+              <Text variant="small" tone="subtle">{` /\u00a0${product.unit}`}</Text>
+            </>
+          ) : (
+            PRICE
+          )}
+        </Text>
+        <InCart id={`${id}cart`} productId={product.id} />
+      </Touchable>
+    </Words>
   );
 });
