@@ -1,9 +1,9 @@
 import type { SaleHistory } from '@point-sale/core/sales/refunds';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useState } from 'react';
 import { WithCart } from '@/components/checkout/WithCart';
 import { Payment } from '@/components/payment/Payment';
 import { ReadyReceipt } from '@/components/receipt/ReadyReceipt';
+import { useUrgentState } from '@/hooks/useUrgentState';
 import { afterPaint } from '@/lib/after-paint';
 
 /** Payment, and then its receipt. They share a route so that the receipt does not wait for the navigator. */
@@ -13,7 +13,7 @@ export default function PaymentScreen() {
     setParams: (params: { sold: string }) => void;
   }>();
   const params = useLocalSearchParams<{ sold?: string }>();
-  const [justSold, setJustSold] = useState<{ saleId: string; known?: SaleHistory | null }>();
+  const [justSold, setJustSold] = useUrgentState<{ saleId: string; known?: SaleHistory | null } | null>(null);
   const sold = justSold ?? (params.sold ? { saleId: params.sold } : null);
 
   function showReceipt(saleId: string, known: SaleHistory | null) {
