@@ -63,8 +63,8 @@ const selectRecords = (db: Database, kinds: readonly RecordKind[], storeId?: str
     )
     .execute();
 
-async function recallRecords(db: Database, tillDb: Database, kinds: readonly RecordKind[], storeId?: string) {
-  const [answers, question] = [keptAnswers(tillDb), [storeId, ...kinds].join()];
+async function recallRecords(db: Database, kinds: readonly RecordKind[], storeId?: string) {
+  const [answers, question] = [keptAnswers(db), [storeId, ...kinds].join()];
   // A transaction may yet be undone, and an answer that is still to come is waiting for it.
   if (db.isTransaction) return answers.get(question)?.rows ?? selectRecords(db, kinds, storeId);
   const answer = answers.get(question) ?? { asked: selectRecords(db, kinds, storeId) };
@@ -76,17 +76,13 @@ async function recallRecords(db: Database, tillDb: Database, kinds: readonly Rec
   return answer.rows;
 }
 
-/**
- * Several kinds in one query. With `storeId`, other stores' records are left out.
- * A transaction that names its till's database can use what is kept in memory.
- */
+/** Several kinds in one query. With `storeId`, other stores' records are left out. */
 export async function readRecords<Kind extends RecordKind>(
   db: Database,
   kinds: readonly Kind[],
   storeId?: string,
-  tillDb = db,
 ) {
-  const rows = await recallRecords(db, tillDb, kinds, storeId);
+  const rows = await recallRecords(db, kinds, storeId);
   const ofKind = (kind: Kind) =>
     rows.filter((row) => row.kind === kind).map((row) => JSON.parse(row.data) as unknown);
   return Object.fromEntries(kinds.map((kind) => [kind, ofKind(kind)])) as { [K in Kind]: DataOf<K>[] };

@@ -20,7 +20,6 @@ export async function readWorkplace({ till, userId, storeId }: Operator, db = ti
     db,
     ['business', 'store', 'storeSettings', 'user', 'drawerOpening'],
     storeId,
-    till.db,
   );
   const [business] = records.business;
   const [store] = records.store;

@@ -5,6 +5,7 @@ import { kinds, rulesOf } from '@point-sale/core/log/kinds';
 import { parseChange } from '@point-sale/core/log/parse';
 import { stampAfter } from '@point-sale/core/time/clocks';
 import type { Database } from '../database/tables';
+import { shareKept } from '../log/kept';
 import { inSlices } from '../log/slices';
 import { rememberNumbers, takeNumber } from '../sync/numbers';
 import { commitChanges } from './commit';
@@ -43,6 +44,7 @@ async function writeWithin<T>(db: Database, operator: Operator, work: Work<T>) {
   const { till, userId, storeId } = operator;
   const { tabletId } = till.session;
   const changes: LoggedChange[] = [];
+  shareKept(till.db, db);
   const workplace = await readWorkplace(operator, db);
   function add(content: { kind: ChangeKind; data: object; edit?: object }, options: RecordOptions = {}) {
     const { id = till.newId(), approverId = null, after = [] } = options;
