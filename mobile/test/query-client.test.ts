@@ -1,8 +1,9 @@
 import { createNews } from '@point-sale/till/log/news';
 import { QueryObserver } from '@tanstack/react-query';
+import { afterPaint } from '@/lib/after-paint';
 import { queryClient, refreshQueriesWith, saveAndLeave } from '@/lib/query-client';
 
-const settle = () => new Promise((resume) => setTimeout(resume, 20));
+const settle = () => new Promise((resume) => afterPaint(() => setTimeout(resume, 20)));
 let till, stop;
 
 async function showScreen(name) {

@@ -1,6 +1,7 @@
 import { topics, type Topic } from '@point-sale/till/syncing/status';
 import type { Till } from '@point-sale/till/till';
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { afterPaint } from './after-paint';
 
 const SYNC_REFRESH_INTERVAL = 400;
 
@@ -19,7 +20,7 @@ export function saveAndLeave(work: () => Promise<void>): Promise<void> {
   const done = Promise.resolve()
     .then(work)
     .finally(() => (leaving = null));
-  leaving = done.catch(() => {}).then(() => new Promise((resume) => setTimeout(resume)));
+  leaving = done.catch(() => {}).then(() => new Promise<void>(afterPaint));
   return done;
 }
 
