@@ -1,5 +1,6 @@
 import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
 import { anyOf } from '../database/bulk';
+import { withRareCheckpoints } from '../database/checkpoints';
 import type { Database } from '../database/tables';
 import { giveWay } from '../log/slices';
 import { applyPage } from './apply-page';
@@ -73,7 +74,9 @@ async function pullPages(
 
 async function pull(round: Round, plan: Plan): Promise<PullProgress> {
   const from = await readPullProgress(round.db);
-  return withinMemory(round.till, from, (mostChanges) => pullPages(round, plan, from, mostChanges));
+  const run = () =>
+    withinMemory(round.till, from, (mostChanges) => pullPages(round, plan, from, mostChanges));
+  return from.syncedAt === null ? withRareCheckpoints(round.db, run) : run();
 }
 
 /** Pulls to the end of the log. From the start, it leaves history for `pullHistory`. */
