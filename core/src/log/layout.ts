@@ -70,7 +70,7 @@ export function record<Shape>(layouts: Record<keyof Shape, Field>): Layout {
     unpack,
     usual,
   }));
-  // Filling a copy is several times quicker than adding the fields one by one.
+  // V8 can turn an object that gains many fields one by one into a slow dictionary, so a copy is filled.
   const blank = Object.fromEntries(
     fields.filter(({ usual }) => usual !== missing).map(({ name }) => [name, undefined]),
   );

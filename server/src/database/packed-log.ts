@@ -1,5 +1,6 @@
 import { fromStoredRow, packedKinds, toStoredText } from '@point-sale/core/log/stored';
 import { ownSubject } from '@point-sale/core/log/subjects';
+import { sumBy } from '@point-sale/core/money/arithmetic';
 import { sql, type Migration } from 'kysely';
 import { insertMany } from './insert-many';
 import type { Database, Tables } from './tables';
@@ -19,7 +20,7 @@ function repack(row: Row): Row {
 async function copyLog(db: Database) {
   const { rows: businesses } = await sql<{ id: string; lastSeq: number }>`
     select id, last_seq from businesses`.execute(db);
-  const total = businesses.reduce((sum, { lastSeq }) => sum + lastSeq, 0);
+  const total = sumBy(businesses, ({ lastSeq }) => lastSeq);
   let [done, reportedAt] = [0, Date.now()];
   for (const { id, lastSeq } of businesses) {
     for (let after = 0; after < lastSeq; after += ROWS_AT_ONCE) {

@@ -39,7 +39,7 @@ export async function readLogged(
   return groupUnder(wanted, rows.map(fromStoredRow));
 }
 
-const mergeEach = (subjects: Logged): Subjects => mapValues(subjects, mergeEdits);
+export const mergeEach = (subjects: Logged): Subjects => mapValues(subjects, mergeEdits);
 
 /** Each subject's facts and whole records, in the order they were made. */
 export const readSubjects = async (db: Database, subjects: Iterable<string>) =>

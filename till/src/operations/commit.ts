@@ -7,10 +7,9 @@ import type { LoggedChange } from '@point-sale/core/log/changes';
 import { checkChange } from '@point-sale/core/log/check-change';
 import { placeAfter } from '@point-sale/core/log/edits';
 import { subjectsOf } from '@point-sale/core/log/kinds';
-import { mergeEdits } from '@point-sale/core/log/merge';
 import { requireSendable } from '@point-sale/core/sync/size';
 import type { Database } from '../database/tables';
-import { applyChanges, readLogged } from '../log/changes';
+import { applyChanges, mergeEach, readLogged } from '../log/changes';
 import type { Till } from '../till';
 
 /** Stamps and checks changes as the server will, applies them and leaves them in the outbox. */
@@ -23,7 +22,7 @@ export async function commitChanges(
   if (made.length === 0) return;
   const { accountId, businessId, currency } = till.session;
   const held = await readLogged(db, made.flatMap(subjectsOf));
-  const subjects = new Map([...held].map(([subject, changes]) => [subject, mergeEdits(changes)]));
+  const subjects = mergeEach(held);
   const members: Map<string, Member> = byId(users);
 
   const changes = made.map((unplaced) => {
