@@ -21,6 +21,9 @@ function mayMake(member: Member | undefined, change: LoggedChange, members: Memb
   return rules.mayMake?.(member, change, members) ?? true;
 }
 
+const mayApprove = (member: Member | undefined, change: LoggedChange, members: Members) =>
+  mayMake(member, change, members) && may(member, 'approve', change.storeId);
+
 function removesLastOwner(change: LoggedChange, members: Members): boolean {
   if (change.kind !== 'user') return false;
   const others = [...members.values()].filter((member) => member.id !== change.data.id);
@@ -29,16 +32,14 @@ function removesLastOwner(change: LoggedChange, members: Members): boolean {
 
 /** Both the tablet's account and the actor (or the approver) must be allowed to make the change. */
 export function authorize(change: LoggedChange, accountId: string, members: Members): void {
-  const allows = (userId: string | null) => userId !== null && mayMake(members.get(userId), change, members);
-  const approves = (userId: string | null) =>
-    allows(userId) && may(members.get(userId ?? ''), 'approve', change.storeId);
-
-  if (!allows(change.actorId) && !approves(change.approverId)) {
-    throw members.get(change.actorId)?.active === false
+  const actor = members.get(change.actorId);
+  const approver = change.approverId === null ? undefined : members.get(change.approverId);
+  if (!mayMake(actor, change, members) && !mayApprove(approver, change, members)) {
+    throw actor?.active === false
       ? new Refusal('forbidden', 'The user who made this has been deactivated.')
       : notAllowed();
   }
-  if (!approves(accountId)) throw accountNotAllowed();
+  if (!mayApprove(members.get(accountId), change, members)) throw accountNotAllowed();
   if (removesLastOwner(change, members)) {
     throw new Refusal('lastOwner', 'A business needs at least one active owner.');
   }

@@ -55,6 +55,7 @@ export function requireNothingUndone(
   earlier: readonly Change[],
   takenBeforeUpdate: ReadonlySet<string>,
 ): void {
+  if (!isDefinition(change)) return;
   const undoes = (whole: LoggedChange, other: LoggedChange) =>
     replaces(whole, other) &&
     (other.edit ??

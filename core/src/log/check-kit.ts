@@ -24,10 +24,12 @@ export const targetMissing = () =>
   new Refusal('targetMissing', 'The document that this refers to is not here yet.');
 
 function holds(stated: unknown, computed: unknown): boolean {
-  if (typeof computed !== 'object' || computed === null) return stated === computed;
-  if (typeof stated !== 'object' || stated === null) return false;
   if (stated === computed) return true;
-  if (Array.isArray(computed) && (stated as unknown[]).length !== computed.length) return false;
+  if (typeof stated !== 'object' || typeof computed !== 'object' || !stated || !computed) return false;
+  if (Array.isArray(computed)) {
+    const items = stated as unknown[];
+    return items.length === computed.length && computed.every((item, place) => holds(items[place], item));
+  }
   for (const key in computed) if (!holds(stated[key as never], computed[key as never])) return false;
   return true;
 }

@@ -50,7 +50,7 @@ export interface FactRules<Kind extends ChangeKind> extends Rules<Kind> {
   /** Further subjects that it is read with, as an invoice is with each of its deliveries' orders. It is checked against them all at once. */
   joins?: (data: DataOf<Kind>) => string[];
   /** How to pack it, if a shop makes so many that their size matters. */
-  layout?: Layout;
+  layout?: Layout<DataOf<Kind>>;
   /** What it does to a vendor's balance. */
   ledger: ((data: DataOf<Kind>) => Posting) | null;
 }

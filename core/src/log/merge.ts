@@ -73,6 +73,7 @@ export const versionsOf = (record: Change | undefined) => (record?.versions ?? [
 
 /** What `mergeEdits` would give with one more change, without merging the other records again. */
 export function withChange(merged: readonly Change[], change: LoggedChange): Change[] {
+  if (merged.length === 0) return mergeEdits([change]);
   const before = findRecord(merged, change);
   const others = merged.filter((other) => other !== before);
   return [...others, ...mergeEdits([...versionsOf(before), change])].sort(compareChanges);

@@ -29,9 +29,8 @@ const countedLines = z.object({ lines: field.atMostOneDocument(z.array(z.unknown
 /** A schema lists every fault of every line, which takes seconds for a thousand bad ones. This stops at the first. */
 function refuseBadLinesQuickly(schema: z.ZodType, data: object): void {
   const { lines = [] } = field.parseOrRefuse(countedLines, data);
-  const isValidWith = (some: unknown[]): boolean => z.validate(schema, { ...data, lines: some });
-  if (lines.length <= FEW_LINES || isValidWith(lines)) return;
-  const bad = lines.findIndex((line) => !isValidWith([line]));
+  if (lines.length <= FEW_LINES || z.validate(schema, { ...data })) return;
+  const bad = lines.findIndex((line) => !z.validate(schema, { ...data, lines: [line] }));
   if (bad >= 0) field.parseOrRefuse(schema, { ...data, lines: lines.slice(0, bad + 1) });
 }
 

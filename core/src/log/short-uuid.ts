@@ -1,19 +1,21 @@
-// A UUID as `~` and 22 digits of base 64. No id has a `~`, so any other id stays as it is.
+// A UUID as `~` and 22 digits of base 64. No id has a `~`, so any other value stays as it is.
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const SHORT = /^~[A-Za-z\d+/]{21}[AQgw]$/;
 const MOST_REMEMBERED = 20_000;
 
+const hexOf = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
 /** Sales name the same stores, staff, rates and products over and over. */
 function respelling(pattern: RegExp, respell: (id: string) => string) {
-  const known = new Map<string, string>();
-  return (id: string) => {
+  const known = new Map<unknown, string>();
+  return <Id extends string | null>(id: Id): Id => {
     let respelled = known.get(id);
-    if (respelled !== undefined) return respelled;
-    if (!pattern.test(id)) return id;
+    if (respelled !== undefined) return respelled as Id;
+    if (typeof id !== 'string' || !pattern.test(id)) return id;
     if (known.size >= MOST_REMEMBERED) known.clear();
     known.set(id, (respelled = respell(id)));
-    return respelled;
+    return respelled as Id;
   };
 }
 
@@ -23,6 +25,11 @@ export const shortenUuid = respelling(UUID, (id) => {
 });
 
 export const lengthenUuid = respelling(SHORT, (id) => {
-  const hex = [...atob(`${id.slice(1)}==`)].map((byte) => byte.charCodeAt(0).toString(16).padStart(2, '0'));
-  return hex.map((pair, place) => ([4, 6, 8, 10].includes(place) ? `-${pair}` : pair)).join('');
+  const bytes = atob(`${id.slice(1)}==`);
+  const parts: (string | undefined)[] = [];
+  for (let place = 0; place < bytes.length; place++) {
+    if (place >= 4 && place <= 10 && place % 2 === 0) parts.push('-');
+    parts.push(hexOf[bytes.charCodeAt(place)]);
+  }
+  return parts.join('');
 });

@@ -1,3 +1,4 @@
+import { isSameRate } from '../tax/same-rate';
 import type { AppliedRate, RateKind, TaxPart, TaxRate } from '../tax/schemas';
 import { taxOfPart, type TaxList } from '../tax/taxes';
 
@@ -22,11 +23,18 @@ type RateTuple = [id: string, name: string, kind: RateKind, parts: PartTuple[]];
 const toTuple = ({ name, pct, taxId }: TaxPart): PartTuple => (taxId ? [name, pct, taxId] : [name, pct]);
 const toPart = ([name, pct, taxId]: PartTuple): TaxPart => (taxId ? { name, pct, taxId } : { name, pct });
 
+/** A sync asks for the key of every line, and most have one of a few rates. */
+const lastKeyed = new Map<string, { rate: ReportedRate; key: string }>();
+
 /** Short text that is the same for every line of one class. */
 export function taxClassKey(rate: ReportedRate | null, exemption: string | null): string {
   if (exemption !== null || !rate) return JSON.stringify(exemption);
+  const last = lastKeyed.get(rate.id);
+  if (last && isSameRate(last.rate, rate)) return last.key;
   const tuple: RateTuple = [rate.id, rate.name, rate.kind, rate.parts.map(toTuple)];
-  return JSON.stringify(tuple);
+  const key = JSON.stringify(tuple);
+  lastKeyed.set(rate.id, { rate, key });
+  return key;
 }
 
 export function taxClassOf(key: string): TaxClass {

@@ -1,6 +1,7 @@
 import { shareAStore } from '@point-sale/core/access/permissions';
 import { spelledOut } from '@point-sale/core/log/stored';
-import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
+import type { PullRequest } from '@point-sale/core/sync/api';
+import { toPageText } from '@point-sale/core/sync/page-text';
 import { mayHaveAccount, signedInTablets, type Caller } from '../accounts/caller';
 import { receivedStoreIds, toMember } from '../accounts/members';
 import { inScope } from '../database/engine';
@@ -51,7 +52,6 @@ async function countFailedElsewhere(trx: Database, { businessId, tabletId, accou
     .reduce((count, { failed }) => count + failed, 0);
 }
 
-/** The answer is JSON text: the stored changes are spliced in without being parsed. */
 export function pullChanges({ engine, config }: Services, caller: Caller, request: PullRequest) {
   const { since, seen, own, history, packed } = request;
   async function answer(trx: Database) {
@@ -79,7 +79,8 @@ export function pullChanges({ engine, config }: Services, caller: Caller, reques
 
     const { rows, next } = await readPage(visible, caller, from, request);
     const pins = storeIds ? await readSkippedPins(trx, caller, rows, from.seq) : [];
-    const page: Omit<PullAnswer, 'changes'> = {
+    const text = toPageText({
+      changes: [...pins, ...rows].map((row) => (packed ? row.body : spelledOut(row))),
       cursor: writeCursor(next),
       ...owedAfter(next),
       ownIds: own ? [] : await readOwnIds(trx, caller, Math.max(from.seq, from.startedAt), next.seq),
@@ -87,9 +88,8 @@ export function pullChanges({ engine, config }: Services, caller: Caller, reques
       storeIds,
       failedElsewhere: await countFailedElsewhere(trx, caller),
       serverTime: config.now(),
-    };
-    const changes = [...pins, ...rows].map((row) => (packed ? row.body : spelledOut(row))).join();
-    return { hasLost, text: `{"changes":[${changes}],${JSON.stringify(page).slice(1)}` };
+    });
+    return { hasLost, text };
   }
   return inScope(engine, { businessId: caller.businessId, accountId: null }, answer, { snapshot: true });
 }

@@ -57,14 +57,15 @@ export async function pushChanges(
   const accepted: string[] = [];
   const rejected: Rejection[] = [];
   function sift<Item extends { id: string }, T>(items: Item[], judge: (item: Item) => T): T[] {
-    return items.flatMap((item) => {
+    const passed: T[] = [];
+    for (const item of items) {
       try {
-        return [judge(item)];
+        passed.push(judge(item));
       } catch (error) {
         rejected.push(rejectionOf(item.id, error, log));
-        return [];
       }
-    });
+    }
+    return passed;
   }
   const changes = sift(offer.changes, (stored) => parseChange(fromStored(stored)));
 

@@ -13,7 +13,10 @@ export async function readSubjectsOf(
   businessId: string,
   changes: LoggedChange[],
 ): Promise<Subjects> {
-  const wanted = new Set(changes.flatMap(subjectsOf));
+  const arriving = new Set(changes.map(({ id }) => id));
+  // Nothing is admitted to a sale's subject ahead of the sale.
+  const isBegun = (subject: string) => !arriving.has(firstOfSubject(subject) ?? '');
+  const wanted = new Set(changes.flatMap(subjectsOf).filter(isBegun));
   const records = changes.filter(isDefinition).map(subjectOf);
   const edited =
     records.length === 0
@@ -25,8 +28,7 @@ export async function readSubjectsOf(
           .where('subject', 'in', records)
           .execute();
   const listed = new Set(edited.map(({ subject }) => subject));
-  const arriving = new Set(changes.map(({ id }) => id));
-  const firstIds = [...wanted].map(firstOfSubject).filter((id): id is string => !!id && !arriving.has(id));
+  const firstIds = [...wanted].flatMap((subject) => firstOfSubject(subject) ?? []);
   const logged = [
     ...(await readChangesBy(trx, businessId, 'id', [
       ...firstIds,

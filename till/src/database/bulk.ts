@@ -9,11 +9,15 @@ export type Row = Record<string, unknown>;
 export type StoredAs = Record<string, ReadonlyMap<unknown, unknown> | undefined>;
 
 function fromJson(columns: readonly string[], rows: readonly Row[], storedAs: StoredAs = {}) {
-  const readers = columns.map((column) => {
-    const stored = storedAs[column];
-    return stored ? (row: Row) => stored.get(row[column]) : (row: Row) => row[column];
-  });
-  const tuples = JSON.stringify(rows.map((row) => readers.map((read) => read(row))));
+  const standIns = columns.map((column) => storedAs[column]);
+  const tuples = JSON.stringify(
+    rows.map((row) =>
+      columns.map((column, place) => {
+        const standIn = standIns[place];
+        return standIn ? standIn.get(row[column]) : row[column];
+      }),
+    ),
+  );
   // The offset keeps SQLite from merging the two queries, which would make a row's text again for each column.
   return sql`select ${sql.raw(columns.map((_, index) => `tuple ->> '$[${index}]'`).join())}
     from (select jsonb(value) as tuple from json_each(${tuples}) limit -1 offset 0)`;

@@ -13,7 +13,7 @@ import type { Log } from './log';
 const CHANGES_PER_INSERT = 100;
 
 type Logged = ReadonlyMap<string, LoggedChange[]>;
-type TextOf = (change: LoggedChange) => string;
+export type TextOf = (change: LoggedChange) => string;
 
 /** What the caller has at hand, which would otherwise be made again. */
 interface AtHand {

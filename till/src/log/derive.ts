@@ -3,7 +3,7 @@ import { subjectOf } from '@point-sale/core/log/kinds';
 import { dequal } from 'dequal';
 import { deleteRows, insertRows, type Row, type StoredAs } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { differenceIn, type Difference } from './difference';
+import { tallyFor, type Difference, type Tally } from './difference';
 import type { Log } from './log';
 import type { TableShape } from './projection';
 import { shortenIds } from './short-ids';
@@ -13,32 +13,44 @@ type RowsByTable = Record<string, Row[]>;
 export const derivedTablesOf = ({ projections }: Pick<Log, 'projections'>) =>
   projections.flatMap(({ tables }) => Object.entries(tables) as [string, TableShape<Row>][]);
 
-function addRows(rows: RowsByTable, more: RowsByTable): void {
-  for (const table in more) for (const row of more[table] ?? []) (rows[table] ??= []).push(row);
-}
-
-function project(log: Log, subjects: Subjects, subject: string, rows: RowsByTable = {}): RowsByTable {
+/** Hands each list of rows that a subject comes to, to `take`. */
+function project(log: Log, subjects: Subjects, subject: string, take: (table: string, rows: Row[]) => void) {
   const changes = subjects.get(subject);
-  if (!changes?.some((change) => subjectOf(change) === subject)) return rows;
+  if (!changes?.some((change) => subjectOf(change) === subject)) return;
   for (const { rowsOf } of log.projections)
-    for (const part of rowsOf(changes, log, subject)) addRows(rows, part as RowsByTable);
-  return rows;
+    for (const part of rowsOf(changes, log, subject) as RowsByTable[])
+      for (const table in part) take(table, part[table] ?? []);
 }
 
-/** The subjects' rows before and after, where they differ. Each table that they have rows in is listed in `is`. */
+function rowsOfSubject(log: Log, subjects: Subjects, subject: string): RowsByTable {
+  const byTable: RowsByTable = {};
+  project(log, subjects, subject, (table, rows) => (byTable[table] = (byTable[table] ?? []).concat(rows)));
+  return byTable;
+}
+
+/** How each table that the subjects have rows in changes, if at all. */
 function compareSubjects(log: Log, { before, after }: { before: Subjects; after: Subjects }) {
-  const [was, is]: [RowsByTable, RowsByTable] = [{}, {}];
-  for (const subject of after.keys()) if (!before.has(subject)) project(log, after, subject, is);
-  for (const subject of before.keys()) {
-    const [earlier, later] = [project(log, before, subject), project(log, after, subject)];
-    for (const table in { ...earlier, ...later }) {
-      is[table] ??= [];
-      if (dequal(earlier[table], later[table])) earlier[table] = later[table] = [];
-    }
-    addRows(was, earlier);
-    addRows(is, later);
+  const shapes = new Map(derivedTablesOf(log));
+  const tallies = new Map<string, Tally>();
+  function add(table: string, rows: Row[] = [], sign: 1 | -1 = 1) {
+    let tally = tallies.get(table);
+    if (!tally) tallies.set(table, (tally = tallyFor(shapes.get(table) as TableShape<Row>)));
+    for (const row of rows) tally.add(row, sign);
   }
-  return { was, is };
+
+  for (const subject of after.keys()) if (!before.has(subject)) project(log, after, subject, add);
+  for (const subject of before.keys()) {
+    const [was, is] = [rowsOfSubject(log, before, subject), rowsOfSubject(log, after, subject)];
+    for (const table in { ...was, ...is }) {
+      const differs = !dequal(was[table], is[table]);
+      add(table, differs ? was[table] : [], -1);
+      add(table, differs ? is[table] : []);
+    }
+  }
+  return [...shapes].flatMap(([table, shape]) => {
+    const difference = tallies.get(table)?.difference();
+    return difference ? { table, shape, ...difference } : [];
+  });
 }
 
 async function writeDifference(
@@ -83,10 +95,7 @@ export async function rederive(
   subjects: { before: Subjects; after: Subjects },
   log: Log,
 ): Promise<void> {
-  const { was, is } = compareSubjects(log, subjects);
-  const tables = derivedTablesOf(log)
-    .filter(([table]) => table in is)
-    .map(([table, shape]) => ({ table, shape, ...differenceIn(shape, was[table] ?? [], is[table] ?? []) }));
+  const tables = compareSubjects(log, subjects);
   const storedAs = await shortenIds(
     db,
     tables.map(({ shape, removed, added }) => ({ shape, rows: removed.concat(added) })),

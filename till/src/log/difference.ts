@@ -2,7 +2,7 @@ import { groupBy } from '@point-sale/core/collections';
 import { dequal } from 'dequal';
 import type { Row } from '../database/bulk';
 import type { TableShape } from './projection';
-import { addUpTotals } from './totals';
+import { runningTotals } from './totals';
 
 /** How a table's rows change. In a table of totals, `added` is by how much each moves. */
 export interface Difference {
@@ -12,9 +12,16 @@ export interface Difference {
   revised: { rows: Set<Row>; columns: Set<string> };
 }
 
-export function differenceIn(shape: TableShape<Row>, was: Row[], is: Row[]): Difference {
-  const revised = { rows: new Set<Row>(), columns: new Set<string>() };
-  if (shape.sums) return { removed: [], added: addUpTotals(shape, was, is), revised };
+/** Takes the rows that leave a table, with a sign of -1, and those that join it. */
+export interface Tally {
+  add: (row: Row, sign: 1 | -1) => void;
+  difference: () => Difference;
+}
+
+const nothingRevised = () => ({ rows: new Set<Row>(), columns: new Set<string>() });
+
+function compareRows(shape: TableShape<Row>, was: Row[], is: Row[]): Difference {
+  const revised = nothingRevised();
   if (was.length === 0 || is.length === 0) return { removed: was, added: is, revised };
 
   const keyOf = (row: Row) => shape.key.map((column) => row[column]).join('\n');
@@ -32,4 +39,16 @@ export function differenceIn(shape: TableShape<Row>, was: Row[], is: Row[]): Dif
   }
   const hasChanged = (row: Row) => !unchanged.has(row);
   return { removed: was.filter(hasChanged), added: is.filter(hasChanged), revised };
+}
+
+export function tallyFor(shape: TableShape<Row>): Tally {
+  if (shape.sums) {
+    const { add, moved } = runningTotals(shape);
+    return { add, difference: () => ({ removed: [], added: moved(), revised: nothingRevised() }) };
+  }
+  const [was, is]: [Row[], Row[]] = [[], []];
+  return {
+    add: (row, sign) => void (sign < 0 ? was : is).push(row),
+    difference: () => compareRows(shape, was, is),
+  };
 }

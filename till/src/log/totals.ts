@@ -3,43 +3,45 @@ import type { TableShape } from './projection';
 
 /** One level for each column of the key, which is quicker than joining the columns into one text. */
 interface Branch {
-  next?: Map<unknown, Branch>;
-  sums?: number[];
+  value: unknown;
+  /** The one of `next` that was taken last. Rows in a run share most of their key. */
+  last: Branch | null;
+  next: Map<unknown, Branch> | null;
+  sums: number[] | null;
 }
 
-function branchOf(root: Branch, key: readonly string[], row: Row): Branch {
-  let branch = root;
-  for (const column of key) {
-    const next = (branch.next ??= new Map<unknown, Branch>());
-    const value = row[column];
-    branch = next.get(value) ?? { next: undefined, sums: undefined };
-    if (!branch.next && !branch.sums) next.set(value, branch);
-  }
-  return branch;
+const newBranch = (value: unknown): Branch => ({ value, last: null, next: null, sums: null });
+
+function follow(branch: Branch, value: unknown): Branch {
+  if (branch.last && branch.last.value === value) return branch.last;
+  const next = (branch.next ??= new Map<unknown, Branch>());
+  let found = next.get(value);
+  if (!found) next.set(value, (found = newBranch(value)));
+  return (branch.last = found);
 }
 
-/** By how much each total moves when some rows give way to others. `sources` counts the rows. */
-export function addUpTotals({ key, sums: columns = [] }: TableShape<Row>, was: Row[], is: Row[]): Row[] {
-  const root: Branch = { next: undefined, sums: undefined };
+/** By how much each total moves as rows are added and taken away. `sources` counts the rows. */
+export function runningTotals({ key, sums: columns = [] }: TableShape<Row>) {
+  const root = newBranch(null);
   const totals: { first: Row; sums: number[] }[] = [];
 
-  function add(row: Row, sign: 1 | -1) {
-    const branch = branchOf(root, key, row);
-    if (!branch.sums)
-      totals.push({ first: row, sums: (branch.sums = Array<number>(columns.length + 1).fill(0)) });
-    const { sums } = branch;
-    let place = 0;
-    for (const column of columns) (sums[place++] as number) += sign * (row[column] as number);
-    (sums[place] as number) += sign;
-  }
-  for (const row of was) add(row, -1);
-  for (const row of is) add(row, 1);
-
-  return totals
-    .filter(({ sums }) => sums.some((sum) => sum !== 0))
-    .map(({ first, sums }) => {
-      const total: Row = Object.assign({}, first, { sources: sums[columns.length] });
-      columns.forEach((column, place) => (total[column] = sums[place]));
-      return total;
-    });
+  return {
+    add(row: Row, sign: 1 | -1) {
+      let branch = root;
+      for (let place = 0; place < key.length; place++) branch = follow(branch, row[key[place] as string]);
+      if (!branch.sums) totals.push({ first: row, sums: (branch.sums = [0, ...columns.map(() => 0)]) });
+      const { sums } = branch;
+      (sums[0] as number) += sign;
+      for (let place = 0; place < columns.length; place++)
+        (sums[place + 1] as number) += sign * (row[columns[place] as string] as number);
+    },
+    moved: () =>
+      totals
+        .filter(({ sums }) => sums.some((sum) => sum !== 0))
+        .map(({ first, sums }) => {
+          const total: Row = Object.assign({ sources: sums[0] }, first);
+          columns.forEach((column, place) => (total[column] = sums[place + 1]));
+          return total;
+        }),
+  };
 }

@@ -7,8 +7,10 @@ export const photosProjection: Projection = {
   version: 1,
   tables: photoTables,
   rowsOf(changes) {
-    const hashes = changes.flatMap(({ data }) => ('photo' in data && data.photo) || []);
-    return hashes.map((hash) => ({ photoUses: [{ hash, uses: 1 }] }));
+    const photoUses: { hash: string; uses: number }[] = [];
+    for (const { data } of changes)
+      if ('photo' in data && data.photo) photoUses.push({ hash: data.photo, uses: 1 });
+    return photoUses.length > 0 ? [{ photoUses }] : [];
   },
   afterRestore: offerPhotosAgain,
   afterWrite: (db, { added: { photoUses = [] } }) =>

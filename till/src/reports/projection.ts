@@ -9,6 +9,7 @@ import {
 } from '@point-sale/core/reports/takings';
 import { taxClassKey } from '@point-sale/core/reports/tax-class';
 import { saleHistory, type SaleHistory } from '@point-sale/core/sales/refunds';
+import type { RefundLine, SaleLine } from '@point-sale/core/sales/schemas';
 import { withoutTax } from '@point-sale/core/tax/line-tax';
 import type { DerivedTables } from '../database/tables';
 import type { Projection, Rows } from '../log/projection';
@@ -16,30 +17,22 @@ import { reportsTables } from './tables';
 
 function lineRows(storeId: string, { kind, data }: ChangeOf<'sale' | 'refund'>): Rows {
   const { day, exemption } = data;
-  const periods = [day, monthOf(day)];
-  const dayTaxes: DerivedTables['dayTaxes'][] = [];
-  const productSales: DerivedTables['productSales'][] = [];
-  for (const line of data.lines) {
-    const { productId, total } = line;
+  const lines: (SaleLine | RefundLine)[] = data.lines;
+  const dayTaxes = lines.map((line) => {
     const [tax0 = 0, tax1 = 0, tax2 = 0, tax3 = 0, tax4 = 0] = line.taxes;
     const classKey = taxClassKey(line.rate, exemption);
-    dayTaxes.push({
-      storeId,
-      day,
-      classKey,
-      source: kind,
-      base: withoutTax(line),
-      tax0,
-      tax1,
-      tax2,
-      tax3,
-      tax4,
-    });
-    if (productId === null) continue;
-    const sold = kind === 'sale' ? total : 0;
-    const qty = kind === 'sale' ? line.qty : -line.qty;
-    for (const period of periods)
-      productSales.push({ storeId, period, productId, sold, refunded: total - sold, qty });
+    return { storeId, day, classKey, source: kind, base: withoutTax(line), tax0, tax1, tax2, tax3, tax4 };
+  });
+  const productSales: DerivedTables['productSales'][] = [];
+  for (const period of [day, monthOf(day)]) {
+    for (const { productId, total, qty } of lines) {
+      if (productId === null) continue;
+      productSales.push(
+        kind === 'sale'
+          ? { storeId, period, productId, sold: total, refunded: 0, qty }
+          : { storeId, period, productId, sold: 0, refunded: total, qty: -qty },
+      );
+    }
   }
   return { dayTaxes, productSales };
 }

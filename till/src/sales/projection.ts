@@ -47,9 +47,11 @@ export const listedRefund = (refund: ChangeOf<'refund'>, cashierId: string) => (
 });
 
 const unknownCodeRows = ({ id: saleId, storeId, at, data: { day, lines } }: ChangeOf<'sale'>) =>
-  lines.flatMap(({ productId, sku: code, categoryId = null, unitPrice, qty }, line) =>
-    productId ? [] : { storeId: storeId ?? '', day, at, saleId, line, code, categoryId, unitPrice, qty },
-  );
+  lines
+    .map(({ productId, sku: code, categoryId = null, unitPrice, qty }, line) =>
+      productId ? null : { storeId: storeId ?? '', day, at, saleId, line, code, categoryId, unitPrice, qty },
+    )
+    .filter((row) => row !== null);
 
 export const salesProjection: Projection = {
   version: 1,

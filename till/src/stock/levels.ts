@@ -1,10 +1,10 @@
 import { LAST_INSTANT } from '@point-sale/core/fields';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import { anyOf, insertRows } from '../database/bulk';
+import { insertRows } from '../database/bulk';
 import type { Database, DerivedTables } from '../database/tables';
 import { shortId } from '../log/short-ids';
-import { touched, type ChangedRows, type Rows } from '../log/projection';
+import { touched, type ChangedRows } from '../log/projection';
 
 // A product's stock is its last count plus the movements after that, or all its movements if it has had no count.
 
@@ -47,41 +47,57 @@ export async function stockBefore(
   return rows;
 }
 
-export const productsMoved = (changed: ChangedRows) =>
-  new Set(
-    [...touched(changed, 'stockMovements'), ...touched(changed, 'stockCounts')].map(
-      ({ productId }) => productId,
-    ),
-  );
+export function productsMoved({ removed, added }: ChangedRows): Set<string> {
+  const moved = new Set<string>();
+  for (const { stockMovements = [], stockCounts = [] } of [removed, added])
+    for (const rows of [stockMovements, stockCounts]) for (const row of rows) moved.add(row.productId);
+  return moved;
+}
 
-/** A movement from before the last count is in the figure counted, and changes nothing. */
-async function addMovements(db: Database, { removed, added }: ChangedRows): Promise<void> {
-  const signed = (sign: number, rows: Rows) =>
-    (rows.stockMovements ?? []).map(({ productId, stamp, delta }) => [productId, stamp, sign * delta]);
+type NetMovement = [productId: string, delta: number, earliest: number, latest: number];
+
+function netMovements({ removed, added }: ChangedRows): NetMovement[] {
+  const nets = new Map<string, NetMovement>();
+  function add({ productId, stamp, delta }: DerivedTables['stockMovements'], sign: 1 | -1) {
+    let net = nets.get(productId);
+    if (!net) nets.set(productId, (net = [productId, 0, stamp, stamp]));
+    net[1] += sign * delta;
+    if (stamp < net[2]) net[2] = stamp;
+    if (stamp > net[3]) net[3] = stamp;
+  }
+  for (const movement of removed.stockMovements ?? []) add(movement, -1);
+  for (const movement of added.stockMovements ?? []) add(movement, 1);
+  return [...nets.values()];
+}
+
+const withStock = (nets: NetMovement[]) => sql`
+  (select net ->> 0 as id, net ->> 1 as delta, net ->> 2 as earliest, net ->> 3 as latest
+    from (select jsonb(value) as net from json_each(${JSON.stringify(nets)}) limit -1 offset 0) limit -1 offset 0)
+  left join stock on productId = id`;
+
+/** A movement from before the last count is in the figure counted. Gives the products with some on each side of it. */
+async function addMovements(db: Database, nets: NetMovement[]): Promise<string[]> {
+  if (nets.length === 0) return [];
   await sql`insert into stock (productId, qty)
-    select id, sum(delta)
-    from (select value ->> 0 as id, value ->> 1 as stamp, value ->> 2 as delta
-      from json_each(${JSON.stringify([...signed(-1, removed), ...signed(1, added)])}) limit -1 offset 0)
-    left join stock on productId = id
-    where stamp > coalesce(countedAt, -1) group by id
+    select id, delta from ${withStock(nets)} where earliest > coalesce(countedAt, -1)
     on conflict do update set qty = qty + excluded.qty`.execute(db);
+  const spans = nets.filter(([, , earliest, latest]) => earliest < latest);
+  if (spans.length === 0) return [];
+  const { rows } = await sql<{ id: string }>`
+    select id from ${withStock(spans)} where earliest <= countedAt and countedAt < latest`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
 export async function refreshStock(db: Database, changed: ChangedRows): Promise<void> {
-  const productIds = productsMoved(changed);
-  if (productIds.size === 0) return;
-  await addMovements(db, changed);
+  const nets = netMovements(changed);
+  const counted = touched(changed, 'stockCounts').map(({ productId }) => productId);
+  if (nets.length + counted.length === 0) return;
 
-  const recounted = new Set(touched(changed, 'stockCounts').map(({ productId }) => productId));
+  const toAddUpAgain = new Set(counted.concat(await addMovements(db, nets)));
   const levels = await stockBefore(
     db,
-    [...recounted].map((productId) => ({ productId, stamp: LAST_INSTANT + 1, refId: '' })),
+    [...toAddUpAgain].map((productId) => ({ productId, stamp: LAST_INSTANT + 1, refId: '' })),
   );
   await insertRows(db, 'stock', levels, 'do update set qty = excluded.qty, countedAt = excluded.countedAt');
-  await db
-    .deleteFrom('stock')
-    .where('productId', 'in', anyOf(productIds))
-    .where('qty', '=', 0)
-    .where('countedAt', 'is', null)
-    .execute();
+  await sql`delete from stock indexed by emptyStock where qty = 0 and countedAt is null`.execute(db);
 }

@@ -117,6 +117,7 @@ export const stockTables: Projection['tables'] = {
     key: ['productId'],
     create: [
       `create table stock (productId text primary key, qty integer not null, countedAt integer) without rowid`,
+      `create index emptyStock on stock (productId) where qty = 0 and countedAt is null`,
     ],
   },
   costEvents: {

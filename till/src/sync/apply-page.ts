@@ -1,20 +1,20 @@
 import { byId } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
-import { fromStoredPage, toStoredText } from '@point-sale/core/log/stored';
-import type { PullAnswer } from '@point-sale/core/sync/api';
+import { fromStoredTexts } from '@point-sale/core/log/stored';
+import type { PulledPage } from '@point-sale/core/sync/page-text';
 import { anyOf } from '../database/bulk';
 import type { Database } from '../database/tables';
-import { applyChanges, markRestored } from '../log/changes';
+import { applyChanges, markRestored, type TextOf } from '../log/changes';
 import { inSlices } from '../log/slices';
 import { noteNumbersUsed } from './numbers';
 import { writeLastCursor, writePullProgress, type PullProgress } from './pull-progress';
 import { beginRecovery, dropLostStores, hasUnrestored } from './recovery';
 import type { Round } from './round';
 
-const gainsAStore = ({ storeIds: had }: PullProgress, { storeIds }: PullAnswer) =>
+const gainsAStore = ({ storeIds: had }: PullProgress, { storeIds }: PulledPage) =>
   had !== null && (storeIds === null || storeIds.some((id) => !had.includes(id)));
 
-function progressAfter(before: PullProgress, page: PullAnswer, now: number): PullProgress {
+function progressAfter(before: PullProgress, page: PulledPage, now: number): PullProgress {
   const { cursor, storeIds, remaining, history, restart, changes } = page;
   const continues = before.remaining > 0 && !restart;
   const isHistory = history < before.history && !restart;
@@ -33,7 +33,7 @@ function progressAfter(before: PullProgress, page: PullAnswer, now: number): Pul
 }
 
 /** After a restart most of the log is here already, and only needs ticking off. */
-async function withoutHeld(trx: Database, changes: LoggedChange[]): Promise<LoggedChange[]> {
+async function withoutHeld(trx: Database, changes: LoggedChange[], textOf: TextOf) {
   const ids = changes.map(({ id }) => id);
   await markRestored(trx, ids);
   const rows = await trx
@@ -44,21 +44,19 @@ async function withoutHeld(trx: Database, changes: LoggedChange[]): Promise<Logg
     .execute();
   // An id is not enough: a ledger digest has that of the change that it replaces, and a repair may have saved a garbled copy.
   const held = byId(rows);
-  return changes.filter((change) => held.get(change.id)?.body !== toStoredText(change));
+  return changes.filter((change) => held.get(change.id)?.body !== textOf(change));
 }
 
-export async function applyPage(round: Round, before: PullProgress, page: PullAnswer) {
+export async function applyPage(round: Round, before: PullProgress, page: PulledPage) {
   const { till, db } = round;
   const progress = progressAfter(before, page, till.clock.now());
   const mayRepeat = page.changes.length > 0 && (progress.recovering || (await hasUnrestored(db)));
 
-  const { changes: arrived, textOf } = fromStoredPage(page.changes);
-
   // The cursor moves with the page's last slice. After a power cut the earlier ones are applied again, which does no harm.
-  async function applySlice(trx: Database, changes: LoggedChange[], isLast: boolean) {
-    await applyChanges(trx, mayRepeat ? await withoutHeld(trx, changes) : changes, 'synced', till, {
-      textOf,
-    });
+  async function applySlice(trx: Database, texts: string[], isLast: boolean) {
+    const { changes, textOf } = fromStoredTexts(texts);
+    const fresh = mayRepeat ? await withoutHeld(trx, changes, textOf) : changes;
+    await applyChanges(trx, fresh, 'synced', till, { textOf });
     await noteNumbersUsed(trx, till, changes);
     await writeLastCursor(trx, page.cursor);
     if (!isLast) return;
@@ -70,11 +68,11 @@ export async function applyPage(round: Round, before: PullProgress, page: PullAn
   if (restart) {
     await db.transaction().execute(async (trx) => {
       await beginRecovery(trx, restart, till);
-      await applySlice(trx, arrived, true);
+      await applySlice(trx, page.changes, true);
     });
     await dropLostStores(round, page.storeIds);
   } else {
-    await inSlices(till, arrived, applySlice);
+    await inSlices(till, page.changes, applySlice);
   }
   // What was waiting for history reads again, even if the last page was empty.
   if (before.lacksHistory && !progress.lacksHistory) {

@@ -1,4 +1,3 @@
-import type { PullAnswer } from '@point-sale/core/sync/api';
 import { createStore } from 'zustand/vanilla';
 import { subscribeInBackground } from '../log/background';
 import type { Till } from '../till';
@@ -48,7 +47,7 @@ function inRound<T>(till: Till, options: RoundOptions, work: (round: Round) => P
 }
 
 /** Pushes and pulls once, history too. Not for a till whose engine is running: that has `syncNow`. */
-export const syncOnce = (till: Till, onPage?: (page: PullAnswer) => void) =>
+export const syncOnce = (till: Till, onPage?: RoundOptions['onPage']) =>
   inRound(till, { onPage }, async (round) => {
     while (await exchange(round)) await pullHistory(round);
   });

@@ -1,5 +1,7 @@
 import { Refusal } from '@point-sale/core/refusal';
-import { healthAnswer, PROTOCOL_VERSION, pullAnswer, type PullAnswer } from '@point-sale/core/sync/api';
+import { healthAnswer, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
+import { fromPageText, pulledPage, type PulledPage } from '@point-sale/core/sync/page-text';
+import axios from 'axios';
 import { z } from 'zod';
 import { passOver } from './http';
 import type { Round } from './round';
@@ -17,10 +19,12 @@ export async function requireCurrentServer(round: Round): Promise<void> {
   if (health && (health.protocol ?? 1) < PROTOCOL_VERSION) throw new ServerOutdated();
 }
 
-/** A pull needs no such check first, since the page of an older server gives it away. */
-export const anyPullAnswer = pullAnswer.or(z.object({ cursor: z.string(), serverTime: z.int() }));
+const anyPage = pulledPage.or(z.object({ cursor: z.string(), serverTime: z.int() }));
+const transformResponse = [fromPageText, axios.defaults.transformResponse ?? []].flat();
 
-export function requireCurrentPage(page: z.output<typeof anyPullAnswer>): PullAnswer {
+/** A pull needs no such check first, since the page of an older server gives it away. */
+export async function requestPage(round: Round, params: object): Promise<PulledPage> {
+  const page = await round.call({ url: '/sync/pull', params, transformResponse }, anyPage);
   if ('history' in page) return page;
   throw new ServerOutdated();
 }

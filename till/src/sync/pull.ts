@@ -1,4 +1,5 @@
-import type { PullAnswer, PullRequest } from '@point-sale/core/sync/api';
+import type { PullRequest } from '@point-sale/core/sync/api';
+import type { PulledPage } from '@point-sale/core/sync/page-text';
 import { anyOf } from '../database/bulk';
 import { withRareCheckpoints } from '../database/checkpoints';
 import type { Database } from '../database/tables';
@@ -6,7 +7,7 @@ import { giveWay } from '../log/slices';
 import { applyPage } from './apply-page';
 import { withinMemory } from './memory';
 import { countUnsynced } from './outbox';
-import { anyPullAnswer, requireCurrentPage } from './protocol';
+import { requestPage } from './protocol';
 import { readLastCursor, readPullProgress, type PullProgress } from './pull-progress';
 import { together, type Round } from './round';
 
@@ -28,11 +29,11 @@ async function holdsAsSynced(db: Database, ids: string[]): Promise<boolean> {
 interface Plan {
   history: Exclude<PullRequest['history'], 'inOrder'>;
   /** Whether to fetch the page after this one. */
-  goesOn: (page: PullAnswer) => boolean;
+  goesOn: (page: PulledPage) => boolean;
 }
 
 interface Fetched {
-  page: PullAnswer;
+  page: PulledPage;
   limit: number;
 }
 
@@ -52,8 +53,7 @@ async function pullPages(
     const limit = nextLimit();
     calls++;
     const askedAt = till.clock.now();
-    const params = { since, seen, limit, failed, own, history, packed: true };
-    const page = requireCurrentPage(await round.call({ url: '/sync/pull', params }, anyPullAnswer));
+    const page = await requestPage(round, { since, seen, limit, failed, own, history, packed: true });
     if (till.clock.hear(page.serverTime, askedAt)) till.announce('sync', 'setUp');
     const isWhole = own || (await holdsAsSynced(round.db, page.ownIds));
     return isWhole ? { page, limit } : fetchPage(since, seen, true);
@@ -64,7 +64,7 @@ async function pullPages(
   while (next) {
     // Someone has come to the till. At their pace a large page would hold up the push of their sales.
     if (next.limit > nextLimit()) next = await fetchFromCursor();
-    const page: PullAnswer = next.page;
+    const page: PulledPage = next.page;
     const fetching = goesOn(page) ? fetchPage(page.cursor) : null;
     [progress, next] = await together(applyPage(round, progress, page), fetching);
     if (next) await giveWay(till);

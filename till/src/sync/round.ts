@@ -1,4 +1,4 @@
-import type { PullAnswer } from '@point-sale/core/sync/api';
+import type { PulledPage } from '@point-sale/core/sync/page-text';
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { sliceSize } from '../log/slices';
@@ -13,7 +13,7 @@ const CALL = { first: 100, growth: 4 };
 
 export interface RoundOptions {
   signal?: AbortSignal;
-  onPage?: (page: PullAnswer, progress: PullProgress) => void;
+  onPage?: (page: PulledPage, progress: PullProgress) => void;
   /** Something was settled or received, even if the round fails later. */
   onProgress?: () => void;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PROTOCOL_VERSION } from '@point-sale/core/sync/api';
+import { toPageText } from '@point-sale/core/sync/page-text';
 import { addRoute } from '../../../tools/harness/network';
 import { nodeDevice } from '../../../tools/harness/node-device';
 import { adoptSession } from '../../src/open-till';
@@ -73,12 +74,14 @@ export function fakeServer() {
   }
 
   function pull({ since, limit }) {
-    const changes = server.records.slice(Number(since), Number(since) + limit);
+    const changes = server.records
+      .slice(Number(since), Number(since) + limit)
+      .map((change) => JSON.stringify(change));
     const cursor = Number(since) + changes.length;
     const page = { changes, cursor: String(cursor), remaining: server.records.length - cursor };
     return {
       status: 200,
-      data: {
+      data: toPageText({
         ...page,
         history: 0,
         ownIds: [],
@@ -86,7 +89,7 @@ export function fakeServer() {
         restart: null,
         storeIds: null,
         serverTime: Date.now(),
-      },
+      }),
     };
   }
 
