@@ -6,14 +6,26 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { afterPaint } from '@/lib/after-paint';
 import { applyOffers, dismissRepricing, useCart } from '@/stores/cart';
+
+/** A line that was just added has today's price, so showing it comes first. */
+const CHECK_AFTER = 100;
 
 /** Keeps the cart at today's prices and rates while Checkout is in front, so never under the Payment screen. */
 export function Repricing() {
   const [cart, setCart] = useState(() => useCart.getState().cart);
-  // A new line is shown first.
-  useEffect(() => useCart.subscribe(() => afterPaint(() => setCart(useCart.getState().cart))), []);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = useCart.subscribe((next, last) => {
+      clearTimeout(timer);
+      if (next.cart.id === last.cart.id) timer = setTimeout(setCart, CHECK_AFTER, next.cart);
+      else setCart(next.cart);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, []);
   const { data, isPlaceholderData, isStale } = useTillQuery(
     readOffers,
     productsOfLines(cart),
