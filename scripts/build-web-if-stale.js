@@ -6,7 +6,7 @@ const inputs = [
   'scripts',
   'core/src',
   'till/src',
-  ...['app', 'src', 'assets', 'public', 'app.json', 'global.css'].map((path) => `mobile/${path}`),
+  ...['index.ts', 'app', 'src', 'assets', 'public', 'app.json', 'global.css'].map((path) => `mobile/${path}`),
   ...['babel', 'metro', 'tailwind'].map((tool) => `mobile/${tool}.config.js`),
 ];
 
