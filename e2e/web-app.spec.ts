@@ -15,7 +15,7 @@ const test = base.extend({
       const edit = (name, from, to) =>
         writeFileSync(join(webDir, name), readFileSync(join(webDir, name), 'utf8').replace(from, to));
       function publishVersion(version) {
-        edit('index.html', '<body', `<body data-version="${version}"`);
+        edit('index.html', /<body( data-version="\w+")?/, `<body data-version="${version}"`);
         edit('service-worker.js', /(?<="index.html",\s*"?revision"?:\s*")/, version);
       }
       const server = await startWebServer({ webDir });
@@ -26,6 +26,8 @@ const test = base.extend({
   ],
 });
 
+const isWaiting = (page) => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting);
+
 test('a new version waits for the end of a sale, and for the change to be given', async ({
   page,
   shop,
@@ -34,18 +36,17 @@ test('a new version waits for the end of a sale, and for the change to be given'
   await saveProduct(shop.owner, { name: 'Green tea', sku: 'TEA', salePrice: 450 });
   await page.clock.install();
   await openTill(page, shop, { path: '/checkout' });
-  const isWaiting = () => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting);
-  expect(await isWaiting()).toBe(false);
+  expect(await isWaiting(page)).toBe(false);
   await scan(page, 'TEA');
 
   server.publishVersion('2');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect.poll(isWaiting).toBe(true);
+  await expect.poll(() => isWaiting(page)).toBe(true);
   await page.clock.runFor(20_000);
   await pay(page, { tendered: '10' });
   await page.clock.runFor(20_000);
   await expect(text(page, 'Change to give')).toBeVisible();
-  expect(await isWaiting()).toBe(true);
+  expect(await isWaiting(page)).toBe(true);
 
   await button(page, 'New sale').click();
   // No timer may fire a sync at this moment: a call that meets the handover can make Chromium put it off.
@@ -55,6 +56,19 @@ test('a new version waits for the end of a sale, and for the change to be given'
   await unlock(page);
   await page.getByLabel('Sales', { exact: true }).click();
   await expect(button(page, /B0001,.*\$4\.50/)).toBeVisible();
+});
+
+test('a first load that is left at Welcome takes a new version', async ({ page, server }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await expect(text(page, 'Welcome')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  server.publishVersion('3');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(() => isWaiting(page)).toBe(true);
+  await page.clock.fastForward(20_000);
+  await expect(page.locator('body')).toHaveAttribute('data-version', '3');
 });
 
 for (const [answer, warnings] of [
