@@ -218,6 +218,38 @@ test('a double tap charges once, makes one sale and leaves the receipt in view',
   await expect(receipt(page)).toBeVisible();
 });
 
+test('Back from a receipt leads to the next cart, and Forward or a reload shows the receipt again', async ({
+  page,
+  shop,
+}) => {
+  async function expectReceipt() {
+    await expect(receipt(page)).toContainText('Total USD100.00Cash120.00Change20.00');
+    await expect(page).toHaveURL(/\/checkout\/payment\?sold=/);
+    await expect(button(page, /^Confirm /)).toHaveCount(0);
+  }
+  await addTea(shop);
+  await addOats(shop);
+  await openTill(page, shop, { path });
+  await scan(page, 'TEA');
+  await pay(page, { tendered: '120' });
+  await expectReceipt();
+
+  await page.goBack();
+  await expect(text(page, 'Cart is empty')).toBeVisible();
+  await scan(page, 'OAT');
+  await expect(chargeButton(page)).toHaveText('Charge $2.49');
+  await page.goForward();
+  await expectReceipt();
+
+  await page.reload();
+  await unlock(page);
+  await expectReceipt();
+  await button(page, 'New sale').click();
+  await chargeButton(page).click();
+  await expect(button(page, 'Confirm $2.49')).toBeVisible();
+  expect(await syncedSales(page, shop)).toMatchObject([{ total: 10000 }]);
+});
+
 test('a new price reprices the cart in view, but not the Payment screen', async ({ page, shop }) => {
   const id = await addTea(shop);
   const setPrice = (salePrice) =>
