@@ -1,5 +1,6 @@
 import { keptProduct } from '@point-sale/till/catalog/kept-barcodes';
 import { saveProduct } from '@point-sale/till/catalog/products';
+import { write } from '@point-sale/till/operations/write';
 import { listSales } from '@point-sale/till/sales/history';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
@@ -29,6 +30,16 @@ async function openCheckout() {
 async function press(name) {
   const button = await screen.findByRole('button', { name }, patiently);
   await act(async () => fireEvent.press(button));
+}
+
+/** Keeps every save waiting, until the function that it returns is called. */
+function holdDatabase(till) {
+  let letGo;
+  const busy = till.db.transaction().execute(() => new Promise((resume) => (letGo = resume)));
+  return () => {
+    letGo();
+    return act(() => busy);
+  };
 }
 
 test('scans stay apart when the field is cleared too late, and do not redraw the grid', async () => {
@@ -97,14 +108,37 @@ test('a scan while a sale is being saved starts the next cart', async () => {
   await press('Charge $2.49');
   await screen.findByLabelText('Cash tendered', {}, patiently);
 
-  let letGo;
-  const busy = till.db.transaction().execute(() => new Promise((resume) => (letGo = resume)));
+  const letGo = holdDatabase(till);
   await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Confirm $2.49' })));
   fireEvent.changeText(screen.getByLabelText('Cash tendered'), '4006381333931');
   await act(async () => void fireEvent(screen.getByLabelText('Cash tendered'), 'submitEditing'));
-  letGo();
-  await act(() => busy);
+  await letGo();
 
   await shows('Charge $12.50');
   expect(await listSales(owner)).toMatchObject([{ total: 249 }]);
+});
+
+test('Back while a sale is being saved stores it once, and leaves an empty cart', async () => {
+  const owner = await openCheckout();
+  const { till } = useSession.getState().open;
+  await press(/^Rolled oats/);
+  await press('Charge $2.49');
+  await screen.findByLabelText('Cash tendered', {}, patiently);
+
+  const letGo = holdDatabase(till);
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Confirm $2.49' })));
+  await press('Back');
+  await letGo();
+
+  await shows('Cart is empty');
+  expect(await listSales(owner)).toMatchObject([{ total: 249 }]);
+});
+
+test('a store that closes during a sale lets the sync run at full pace', async () => {
+  const owner = await openCheckout();
+  const { till } = useSession.getState().open;
+  expect(till.attention).not.toBe('nobody');
+  await write({ ...owner, till }, ({ edit, store }) => edit('store', store, { active: false }));
+  await shows('This store was deactivated');
+  await waitFor(() => expect(till.attention).toBe('nobody'));
 });

@@ -11,6 +11,7 @@ const LEFT_AFTER = 5000;
 const LOOK_EVERY = 250;
 
 const attentionAt = {
+  waiting: { inUse: 'nobody', left: 'nobody' },
   lock: { inUse: 'selling', left: 'nobody' },
   checkout: { inUse: 'selling', left: 'betweenSales' },
   elsewhere: { inUse: 'browsing', left: 'browsing' },

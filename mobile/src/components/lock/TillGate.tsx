@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ShopProvider } from '@/components/providers/ShopProvider';
 import { Failure } from '@/components/shared/Loaded';
 import { BehindLock } from '@/components/ui/Overlay';
+import { useAttentionAt } from '@/hooks/useAttention';
 import { useIdleLock } from '@/hooks/useIdleLock';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useSession, type OpenTill } from '@/stores/session';
@@ -28,6 +29,8 @@ export function TillGate({ open, children }: { open: OpenTill; children: ReactNo
   });
   useIdleLock(typeof gate === 'object' ? gate.idleLockMin : Infinity);
   useScreenAwake();
+  // A till that cannot open must not keep the slow pace of the sale before.
+  useAttentionAt(open.till, error || typeof gate === 'string' ? 'waiting' : null);
 
   if (error) return <Failure error={error} onRetry={refetch} />;
   if (gate === undefined) return null;
