@@ -6,15 +6,24 @@ import { listSales } from '@point-sale/till/sales/history';
 import { openShop, syncAll } from '../tools/harness/shop';
 import { expect, startWebServer, test } from './support/fixtures';
 import { pay, scan } from './support/selling';
-import { button, enterPin, field, openTill, OWNER_PIN, signIn, text, unlock, visit } from './support/steps';
-import { addCashier, addTea, cashier } from './support/stocked-shop';
+import {
+  button,
+  enterPin,
+  field,
+  openTill,
+  OWNER_PIN,
+  radio,
+  signIn,
+  text,
+  unlock,
+  visit,
+} from './support/steps';
+import { addCashier, addStaff, addTea, cashier } from './support/stocked-shop';
 
 const addWharf = ({ owner }) => saveStore(owner, { name: 'Wharf', code: 'WHF', timeZone: 'UTC' });
-const tile = (page, name) => page.getByRole('radio', { name, exact: true });
 
-async function addManager({ owner, account }, storeId = owner.storeId) {
-  const manager = { displayName: 'Manager', role: 'manager', storeIds: [storeId], active: true, pin: '9753' };
-  const userId = await saveUser(owner, manager);
+async function addManager({ owner, account }, storeId) {
+  const userId = await addStaff({ owner }, 'manager', { name: 'Manager', pin: '9753' }, storeId);
   await syncAll(owner);
   const email = `m.${account.email}`;
   await giveSignIn(owner, { userId, email, newPassword: 'their password', password: account.password });
@@ -37,12 +46,12 @@ test("Forgot PIN sets only the chosen user's, and a manager's tablet keeps its a
   const account = await addManager(shop);
   await page.goto('/');
   await signIn(page, account);
-  await tile(page, 'Cashier').click();
+  await radio(page, 'Cashier').click();
   await button(page, 'Forgot PIN').click();
   await expect(text(page, /^Ask a manager to set a new PIN for Cashier/)).toBeVisible();
   await button(page, 'Cancel').click();
 
-  await tile(page, 'Owner').click();
+  await radio(page, 'Owner').click();
   await button(page, 'Forgot PIN').click();
   await expect(text(page, 'New PIN for Owner')).toBeVisible();
   await field(page, 'Password').fill(account.password);
@@ -78,14 +87,14 @@ test("a look at another store leaves this store's staff on the lock screen", asy
   }
   await switchToWharf();
   await button(page, 'Lock').click();
-  await expect(tile(page, cashier.name)).toBeVisible();
+  await expect(radio(page, cashier.name)).toBeVisible();
 
   await unlock(page);
   await switchToWharf();
   await button(page, 'Keep it here').click();
   await button(page, 'Lock').click();
   await expect(text(page, 'Wharf')).toBeVisible();
-  await expect(tile(page, cashier.name)).toHaveCount(0);
+  await expect(radio(page, cashier.name)).toHaveCount(0);
 });
 
 test("a deactivated store's tablet says so, and opens again with the store", async ({ page, shop }) => {
@@ -158,7 +167,7 @@ test("the Dashboard tells an owner of the server's clock and of repeated lockout
   await page.clock.install();
   await page.goto(server.url);
   await signIn(page, shop.account);
-  await tile(page, cashier.name).click();
+  await radio(page, cashier.name).click();
   serverError = 30 * DAY_LENGTH;
   for (let lockout = 0; lockout < 2; lockout++) {
     for (const refusal of [/left: 4/, /left: 3/, /left: 2/, /left: 1/, /Too many wrong PINs/]) {

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { saveUser } from '@point-sale/till/access/users';
 import { findByCode } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { adjustStock } from '@point-sale/till/stock/adjust';
@@ -8,7 +7,8 @@ import { createRate } from '@point-sale/till/tax/rates';
 import { workbook } from '../till/test/support/catalog-files';
 import { expect, test } from './support/fixtures';
 import { sellAtCheckout } from './support/selling';
-import { button, choose, createBusiness, field, openTill, text, visit } from './support/steps';
+import { button, choose, createBusiness, field, openTill, pickFile, text, visit } from './support/steps';
+import { addCashier, cashier } from './support/stocked-shop';
 
 const milk = {
   name: 'Milk',
@@ -26,11 +26,6 @@ const notifications = (page) =>
       ({ title, body }) => `${title}: ${body}`,
     ),
   );
-
-async function pickFile(page, label, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
-  await chooser.setFiles(file);
-}
 
 test('acceptance 1: a new business has an empty Products screen with "Add first product"', async ({
   page,
@@ -127,14 +122,7 @@ test('an edit keeps a cost and a name that changed elsewhere while the editor wa
 
 test('a cashier looks a product up, with no cost and nothing to edit', async ({ page, shop }) => {
   await saveProduct(shop.owner, milk);
-  const cashier = { name: 'Cashier', pin: '1357' };
-  await saveUser(shop.owner, {
-    displayName: cashier.name,
-    pin: cashier.pin,
-    role: 'cashier',
-    storeIds: [shop.owner.storeId],
-    active: true,
-  });
+  await addCashier(shop);
   await openTill(page, shop, { path: '/products', ...cashier });
   await expect(button(page, /^Milk/)).toBeVisible();
   await expect(button(page, 'New product')).toHaveCount(0);

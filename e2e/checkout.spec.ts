@@ -16,7 +16,7 @@ import {
   searchBox,
   sellAtCheckout,
 } from './support/selling';
-import { button, enterPin, field, openTill, OWNER_PIN, text, unlock, visit } from './support/steps';
+import { button, enterPin, field, openTill, OWNER_PIN, syncFrom, text, unlock, visit } from './support/steps';
 import { addCashier, addOats, addSalesTax, addTea, cashier } from './support/stocked-shop';
 
 const path = '/checkout';
@@ -24,8 +24,7 @@ const path = '/checkout';
 const humanPause = (page) => page.waitForTimeout(450);
 
 async function syncedSales(page, { owner }) {
-  await expect(page.getByRole('status').first()).toHaveText(/Synced/);
-  await syncOnce(owner.till);
+  await syncFrom(page, owner);
   return listSales(owner);
 }
 

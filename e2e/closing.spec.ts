@@ -3,12 +3,11 @@ import { addVendorEntry } from '@point-sale/till/purchasing/entries';
 import { saveVendor } from '@point-sale/till/purchasing/vendors';
 import { expect, test } from './support/fixtures';
 import { pay, receipt, refundNewestSale, scan, searchBox } from './support/selling';
-import { button, field, openTill, text, unlock, visit } from './support/steps';
+import { button, field, openTill, radio, text, unlock, visit } from './support/steps';
 import { addCashier, addOats, addSalesTax, addTea, cashier } from './support/stocked-shop';
 
 const sizes = { phone: { width: 390, height: 844 }, tablet: { width: 1280, height: 800 } };
 const [TEA, OATS] = ['4006381333931', '5000108030904'];
-const choice = (page, name) => page.getByRole('radio', { name, exact: true });
 const figure = (page, name) => page.getByRole('group', { name });
 
 for (const [device, size] of Object.entries(sizes)) {
@@ -50,7 +49,7 @@ for (const [device, size] of Object.entries(sizes)) {
       await openFromMenu('Cash drawer');
       await button(page, 'Cash out').click();
       await field(sheet, 'Amount').fill('30');
-      await choice(page, 'To the safe').click();
+      await radio(page, 'To the safe').click();
       await button(sheet, 'Save').click();
       await expect(text(page, 'Cash out: To the safe')).toBeVisible();
     });
@@ -75,12 +74,12 @@ for (const [device, size] of Object.entries(sizes)) {
       await visit(page, `/vendors/${vendorId}`);
       await button(page, 'Record payment').click();
       await button(page, 'Pay in full').click();
-      await choice(page, 'Drawer cash').click();
+      await radio(page, 'Drawer cash').click();
       await button(sheet, 'Save').click();
       await expect(sheet).toBeHidden();
       await visit(page, '/expenses/create');
       await field(page, 'Amount').fill('3.49');
-      await choice(page, 'Supplies').click();
+      await radio(page, 'Supplies').click();
       await page.getByRole('checkbox', { name: 'Paid with drawer cash' }).click();
       await button(page, 'Save').click();
     });
@@ -89,7 +88,7 @@ for (const [device, size] of Object.entries(sizes)) {
       await openFromMenu('Count stock');
       await button(page, 'Review').click();
       await expect(text(page, '45 counted, 47 expected')).toBeVisible();
-      await choice(page, 'Not counted (1)').click();
+      await radio(page, 'Not counted (1)').click();
       await expect(text(page, /^These keep their stock, worth \$0\.00/)).toBeVisible();
       await expect(text(page, 'Sugar')).toBeVisible();
       await button(page, 'Apply count').click();

@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { sellAtCheckout } from './support/selling';
 import { salesOnServer, test } from './support/shop-network';
-import { button, createBusiness, text, unlock } from './support/steps';
+import { button, createBusiness, pickFile, text, unlock } from './support/steps';
 
 /** Made up, in the layout of Loyverse's item export. */
 const LOYVERSE_EXPORT = [
@@ -45,11 +45,7 @@ test("from a new server to a first sale on the shop's own tablet, of its own cat
   await button(page, /^Import/)
     .first()
     .click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose file').click(),
-  ]);
-  await chooser.setFiles({
+  await pickFile(page, 'Choose file', {
     name: 'export_items.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(LOYVERSE_EXPORT),

@@ -1,25 +1,29 @@
-import { readFileSync } from 'node:fs';
 import { setOwnPin } from '@point-sale/till/access/pins';
 import { readProduct } from '@point-sale/till/catalog/product-queries';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { listOrders } from '@point-sale/till/purchasing/order-queries';
 import { saveOrder } from '@point-sale/till/purchasing/orders';
 import { readVendor, saveVendor } from '@point-sale/till/purchasing/vendors';
-import { syncOnce } from '@point-sale/till/sync/engine';
-import { read, utils } from 'xlsx';
 import { openShop } from '../tools/harness/shop';
+import { exportWorkbook } from './support/exports';
 import { expect, test } from './support/fixtures';
-import { button, choose, field, openTill, OWNER_PIN, text, unlock, visit } from './support/steps';
+import { finder, scan } from './support/purchasing';
+import {
+  button,
+  choose,
+  field,
+  group,
+  openTill,
+  OWNER_PIN,
+  sheet,
+  syncFrom,
+  text,
+  unlock,
+  visit,
+} from './support/steps';
 
 const BARCODE = '4006381333931';
 const tea = { name: 'Green tea', sku: 'TEA', barcode: BARCODE, salePrice: 900, reorderLevel: 6000 };
-const line = (page, name) => page.getByRole('group', { name, exact: true });
-const sheet = (page) => page.getByRole('dialog').last();
-
-async function scan(page, code) {
-  await field(page, 'Search or scan a product').fill(code);
-  await field(page, 'Search or scan a product').press('Enter');
-}
 
 async function confirmDelivery(page, fields = {}, label = 'Confirm delivery') {
   await button(page, 'Review').click();
@@ -35,7 +39,7 @@ test('acceptance 7: receiving 6 of 10 raises stock and the vendor balance by 6',
   await choose(page, 'Vendor', 'New vendor…');
   await field(page, 'Name').fill('Hill Tea Company');
   await button(page, 'Save').click();
-  await field(page, 'Search or scan a product').fill('green');
+  await finder(page).fill('green');
   await button(page, /^Green tea, TEA/).click();
   await field(page, 'Quantity').fill('10');
   await field(page, 'Cost').fill('2,50');
@@ -51,8 +55,7 @@ test('acceptance 7: receiving 6 of 10 raises stock and the vendor balance by 6',
   await expect(text(page, 'Partially received')).toBeVisible();
   await expect(text(page, '6 of 10')).toBeVisible();
 
-  await expect(page.getByRole('status').first()).toHaveText(/Synced/);
-  await syncOnce(shop.owner.till);
+  await syncFrom(page, shop.owner);
   const [order] = await listOrders(shop.owner, {});
   expect(order.status).toBe('partially_received');
   expect(await readProduct(shop.owner, productId)).toMatchObject({ stockQty: 7000 });
@@ -102,9 +105,8 @@ test('from an alert to an order, two deliveries, a return, a payment and a state
   await expect(button(page, /^Payment, .*-\$20\.00, Balance \$5\.00$/)).toBeVisible();
 
   await button(page, 'Share statement').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Excel').click()]);
-  const rows = utils.sheet_to_json(read(readFileSync(await download.path())).Sheets.Statement);
-  expect(rows.map((row) => [row.Entry, row.Balance])).toEqual([
+  const { sheets } = await exportWorkbook(page);
+  expect(sheets.Statement.map((row) => [row.Entry, row.Balance])).toEqual([
     ['Brought forward', 0],
     ['Invoice', 15],
     ['Invoice', 28],
@@ -140,8 +142,8 @@ test('a 200-line count draws only the lines in view, and survives a restart', as
   page.setDefaultTimeout(90_000);
   await openTill(page, shop, { path: `/orders/${orderId}/receive` });
 
-  await field(line(page, 'Item 1'), 'Packs').fill('2');
-  await field(line(page, 'Item 1'), 'Loose').fill('1');
+  await field(group(page, 'Item 1'), 'Packs').fill('2');
+  await field(group(page, 'Item 1'), 'Loose').fill('1');
   expect(await page.getByRole('group').count()).toBeLessThan(50);
   for (const code of ['I-200', 'I-200', BARCODE]) await scan(page, code);
   await expect(text(page, '3 of 201 lines')).toBeVisible();
@@ -151,8 +153,8 @@ test('a 200-line count draws only the lines in view, and survives a restart', as
   await page.reload();
   await unlock(page);
   await expect(text(page, '$9.50')).toBeVisible();
-  await field(page, 'Search or scan a product').fill('Item 200');
-  await expect(field(line(page, 'Item 200'), 'Loose')).toHaveValue('2');
+  await finder(page).fill('Item 200');
+  await expect(field(group(page, 'Item 200'), 'Loose')).toHaveValue('2');
   await confirmDelivery(page, {}, 'Accept the extra');
   await expect(text(page, '13 of 12')).toBeVisible();
 });

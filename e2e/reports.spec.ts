@@ -7,9 +7,9 @@ import { backdate } from '../tools/harness/shop';
 import { expect, test } from './support/fixtures';
 import { exportWorkbook } from './support/exports';
 import { button, choose, field, openTill, text } from './support/steps';
+import { vat } from './support/stocked-shop';
 
 const tea = { name: 'Green tea', sku: 'TEA', salePrice: 1250, unitCost: 50000 };
-const vat = { name: 'VAT', kind: 'standard', inclusive: true, parts: [{ name: 'VAT', pct: 200000 }] };
 
 async function daysAgo({ owner }, days, work) {
   backdate(owner, () => Date.now() - days * DAY_LENGTH);

@@ -1,9 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { saveUser } from '@point-sale/till/access/users';
 import { expect, test } from './support/fixtures';
 import { furnish, routesIn } from './support/routes';
-import { button, goTo, openTill, text, visit } from './support/steps';
-import { cashier } from './support/stocked-shop';
+import { button, expectLoaded, goTo, openTill, text, visit } from './support/steps';
+import { addStaff, cashier } from './support/stocked-shop';
 
 const routes = routesIn('mobile/app');
 const manager = { name: 'Manager', pin: '8642' };
@@ -22,11 +21,6 @@ const forCashiers = [
 const forOwnersOnly = /^\/(stores|tax-returns|settings\/(business|tablets|taxes))/;
 
 test.describe.configure({ timeout: 1_200_000 });
-
-async function expectLoaded(page, route) {
-  await expect(page.getByRole('heading').first(), route).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
-}
 
 /** Dark differs from light only in its colours. */
 async function seriousViolations(page, colorScheme) {
@@ -49,13 +43,7 @@ for (const [user, may] of [
 ]) {
   test(`a ${user.name} who opens an address gets only the screens of their role`, async ({ page, shop }) => {
     const addressOf = await furnish(shop);
-    await saveUser(shop.owner, {
-      displayName: manager.name,
-      role: 'manager',
-      storeIds: [shop.owner.storeId],
-      active: true,
-      pin: manager.pin,
-    });
+    await addStaff(shop, 'manager', manager);
     await openTill(page, shop, user);
     for (const route of routes) {
       await goTo(page, addressOf(route));

@@ -1,4 +1,3 @@
-import { saveUser } from '@point-sale/till/access/users';
 import { expect, test } from './support/fixtures';
 import { furnish, routesIn } from './support/routes';
 import {
@@ -10,8 +9,19 @@ import {
   searchBox,
   takeByCard,
 } from './support/selling';
-import { button, enterPin, field, goTo, openTill, OWNER_PIN, text, unlock } from './support/steps';
-import { cashier } from './support/stocked-shop';
+import {
+  button,
+  enterPin,
+  expectLoaded,
+  field,
+  goTo,
+  openTill,
+  OWNER_PIN,
+  radio,
+  text,
+  unlock,
+} from './support/steps';
+import { addStaff, cashier } from './support/stocked-shop';
 
 const sizes = [
   [844, 390],
@@ -19,7 +29,6 @@ const sizes = [
   [360, 640],
   [768, 1024],
 ].map(([width, height]) => ({ width, height }));
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 /** Whole, with no scrolling, and so not cut off by a footer either. */
 async function expectInView(...controls) {
@@ -32,16 +41,8 @@ for (const size of sizes) {
     shop,
   }) => {
     await furnish(shop);
-    for (const displayName of ['Ana', 'Ben', 'Dev', 'Eli', 'Fay', 'Gus']) {
-      const pin = String(7000 + displayName.charCodeAt(0));
-      await saveUser(shop.owner, {
-        displayName,
-        role: 'cashier',
-        storeIds: [shop.owner.storeId],
-        active: true,
-        pin,
-      });
-    }
+    for (const name of ['Ana', 'Ben', 'Dev', 'Eli', 'Fay', 'Gus'])
+      await addStaff(shop, 'cashier', { name, pin: String(7000 + name.charCodeAt(0)) });
     await page.setViewportSize(size);
     await openTill(page, shop, cashier);
     await button(page, 'Lock').click();
@@ -111,8 +112,7 @@ test('at each of those sizes, every screen keeps its fixed controls in view and 
   await openTill(page, shop);
   for (const route of routesIn('mobile/app')) {
     await goTo(page, addressOf(route));
-    await expect(page.getByRole('heading').first(), route).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
+    await expectLoaded(page, route);
     for (const size of sizes) {
       await page.setViewportSize(size);
       const message = `${route} at ${size.width}×${size.height}`;

@@ -3,13 +3,13 @@ import { createRate } from '@point-sale/till/tax/rates';
 import { expect, test } from './support/fixtures';
 import { pay, receipt, saleRows, scan } from './support/selling';
 import { button, field, openTill, text, visit } from './support/steps';
+import { vat } from './support/stocked-shop';
 
 test('a buyer gets a tax invoice at the sale, is remembered for a later one, and gets a credit note', async ({
   page,
   shop,
 }) => {
-  const parts = [{ name: 'VAT', pct: 20_0000 }];
-  await createRate(shop.owner, { name: 'VAT', kind: 'standard', inclusive: true, parts, isDefault: true });
+  await createRate(shop.owner, { ...vat, isDefault: true });
   await saveProduct(shop.owner, { name: 'Mug', sku: 'MUG', salePrice: 1299 });
   await openTill(page, shop, { path: '/checkout' });
   await scan(page, 'MUG');

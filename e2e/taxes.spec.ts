@@ -2,17 +2,11 @@ import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
 import { archiveRate, createRate } from '@point-sale/till/tax/rates';
 import { expect, test } from './support/fixtures';
-import { button, choose, createBusiness, field, openTill, text, visit } from './support/steps';
+import { button, choose, createBusiness, field, openTill, sheet, text, visit } from './support/steps';
+import { vat } from './support/stocked-shop';
 import { addRate } from './support/taxes';
 
-const vat = {
-  name: 'VAT',
-  kind: 'standard',
-  inclusive: true,
-  parts: [{ name: 'VAT', pct: 20_0000 }],
-  isDefault: true,
-};
-const dialog = (page) => page.getByRole('dialog').last();
+const defaultVat = { ...vat, isDefault: true };
 
 async function drag(page, name, onto) {
   await field(page, `Drag ${name}`).hover();
@@ -48,7 +42,7 @@ test('a rate is scheduled, switched to exclusive after a preview, and archived f
   page,
   shop,
 }) => {
-  await createRate(shop.owner, vat);
+  await createRate(shop.owner, defaultVat);
   await saveProduct(shop.owner, { name: 'Green tea', sku: 'T', salePrice: 1200 });
   await openTill(page, shop, { path: '/settings/taxes' });
   await addRate(page, { name: 'Reduced', parts: { Reduced: '5' } });
@@ -57,9 +51,9 @@ test('a rate is scheduled, switched to exclusive after a preview, and archived f
   await button(page, 'New percentage').click();
   await button(page, /^From: /).click();
   await button(page, 'Next month').click();
-  await button(dialog(page), /^\w+ 15, /).click();
+  await button(sheet(page), /^\w+ 15, /).click();
   await field(page, 'Percentage').fill('21');
-  await button(dialog(page), 'Save').click();
+  await button(sheet(page), 'Save').click();
   await expect(text(page, /^The tax changes on 1 product, from /)).toBeVisible();
   await button(page, 'Change it').click();
   await expect(text(page, 'Scheduled')).toBeVisible();
@@ -78,10 +72,10 @@ test('a rate is scheduled, switched to exclusive after a preview, and archived f
   await field(page, 'Name').fill('Not saved');
   await button(page, 'Archive').click();
   await button(page, 'Discard').click();
-  await button(dialog(page), 'Archive').click();
+  await button(sheet(page), 'Archive').click();
   await expect(text(page, 'This rate is in use. Choose the rate that replaces it.')).toBeVisible();
   await choose(page, 'Replaced by', 'Reduced');
-  await button(dialog(page), 'Archive').click();
+  await button(sheet(page), 'Archive').click();
   await expect(text(page, 'VAT 20% added → Reduced 5% added')).toBeVisible();
   await button(page, 'Change it').click();
   await expect(button(page, /^Reduced, .*1 product/)).toBeVisible();
@@ -92,7 +86,7 @@ test('the Product Editor says which rate applies and why, and a rate is assigned
   page,
   shop,
 }) => {
-  const defaultRateId = await createRate(shop.owner, { ...vat, isDefault: false });
+  const defaultRateId = await createRate(shop.owner, vat);
   const categoryId = await saveCategory(shop.owner, { name: 'Drinks', defaultRateId });
   const id = await saveProduct(shop.owner, {
     name: 'Cola',
@@ -130,12 +124,11 @@ test("a product's new category, and deleting one that holds archived products, s
   page,
   shop,
 }) => {
-  await createRate(shop.owner, vat);
+  await createRate(shop.owner, defaultVat);
   const defaultRateId = await createRate(shop.owner, {
     ...vat,
     name: 'Added',
     inclusive: false,
-    isDefault: false,
   });
   const categoryId = await saveCategory(shop.owner, { name: 'Winter', defaultRateId });
   await saveProduct(shop.owner, { name: 'Sledge', sku: 'S', salePrice: 5000, categoryId, archived: true });
@@ -156,8 +149,8 @@ test("a product's new category, and deleting one that holds archived products, s
 });
 
 test('a rate that is archived but still charged is flagged until it is replaced', async ({ page, shop }) => {
-  await createRate(shop.owner, vat);
-  const taxRateId = await createRate(shop.owner, { ...vat, name: 'Old', isDefault: false });
+  await createRate(shop.owner, defaultVat);
+  const taxRateId = await createRate(shop.owner, { ...vat, name: 'Old' });
   await archiveRate(shop.owner, taxRateId, null);
   const id = await saveProduct(shop.owner, { name: 'Cola', sku: 'C', salePrice: 120, taxRateId });
   await openTill(page, shop, { path: `/products/${id}` });
@@ -167,7 +160,7 @@ test('a rate that is archived but still charged is flagged until it is replaced'
   await expect(text(page, 'Old is archived, but is still charged on 1 product.')).toBeVisible();
   await button(page, 'Replace it').click();
   await choose(page, 'Replaced by', 'VAT');
-  await button(dialog(page), 'Archive').click();
+  await button(sheet(page), 'Archive').click();
   await expect(button(page, /^VAT, .*1 product/)).toBeVisible();
   await expect(button(page, 'Replace it')).toHaveCount(0);
 });

@@ -8,11 +8,9 @@ import { syncOnce } from '@point-sale/till/sync/engine';
 import { createRate } from '@point-sale/till/tax/rates';
 import { addDays } from '@point-sale/core/time/days';
 import { expect, test } from './support/fixtures';
-import { button, choose, field, openTill, text } from './support/steps';
+import { button, choose, field, group, openTill, sheet, text } from './support/steps';
 
 const VENDOR = 'Harbour Wholesale';
-const sheet = (page) => page.getByRole('dialog').last();
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const tick = (scope, name) => scope.getByRole('checkbox', { name });
 
 async function openFromMenu(page, label) {

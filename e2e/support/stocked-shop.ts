@@ -4,14 +4,10 @@ import { createRate } from '@point-sale/till/tax/rates';
 
 export const cashier = { name: 'Cashier', pin: '1357' };
 
-export const addCashier = ({ owner }) =>
-  saveUser(owner, {
-    displayName: cashier.name,
-    role: 'cashier',
-    storeIds: [owner.storeId],
-    active: true,
-    pin: cashier.pin,
-  });
+export const addStaff = ({ owner }, role, { name, pin }, storeId = owner.storeId) =>
+  saveUser(owner, { displayName: name, role, storeIds: [storeId], active: true, pin });
+
+export const addCashier = (shop) => addStaff(shop, 'cashier', cashier);
 
 /** Green tea at 100.00, with 5 in stock. */
 export const addTea = ({ owner }, details = {}) =>
@@ -43,3 +39,5 @@ export const addSalesTax = ({ owner }) =>
     parts: [{ name: 'Sales tax', pct: 100000 }],
     isDefault: true,
   });
+
+export const vat = { name: 'VAT', kind: 'standard', inclusive: true, parts: [{ name: 'VAT', pct: 20_0000 }] };
