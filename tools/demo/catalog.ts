@@ -1,3 +1,4 @@
+import { withCheckDigit } from '@point-sale/core/catalog/barcodes';
 import { ONE_UNIT } from '@point-sale/core/money/arithmetic';
 import { saveCategory } from '@point-sale/till/catalog/categories';
 import { saveProduct } from '@point-sale/till/catalog/products';
@@ -92,14 +93,7 @@ const shelves: { category: string; rate?: 'zero' | 'reduced'; items: Item[] }[] 
 ];
 
 /** From the range that GS1 leaves to shops for their own use. */
-function inStoreBarcode(serial: number): string {
-  const digits = `200${String(serial).padStart(9, '0')}`;
-  const weighted = [...digits].reduce(
-    (total, digit, index) => total + Number(digit) * (index % 2 ? 3 : 1),
-    0,
-  );
-  return digits + ((10 - (weighted % 10)) % 10);
-}
+const inStoreBarcode = (serial: number) => withCheckDigit(`200${String(serial).padStart(9, '0')}`);
 
 export interface DemoProduct {
   id: string;
