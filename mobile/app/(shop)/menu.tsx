@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { roleLabels } from '@/constants/labels';
-import { menuSections } from '@/constants/screens';
+import { menuSections } from '@/constants/menus';
 import { useShop } from '@/hooks/useShop';
 import { useScheme } from '@/hooks/useTheme';
 import { savePreferences } from '@/stores/preferences';

@@ -12,7 +12,7 @@ import { Screen } from '@/components/shared/Screen';
 import { ChipGroup } from '@/components/ui/Chips';
 import { FieldFrame } from '@/components/ui/Input';
 import { Section } from '@/components/ui/Section';
-import type { Destination } from '@/constants/screens';
+import { reportScreens } from '@/constants/menus';
 import { useShop } from '@/hooks/useShop';
 import { formatRange } from '@/lib/dates';
 
@@ -33,24 +33,6 @@ const reports = [
     build: taxReportDocument,
   },
 ] as const;
-
-const onScreen: Destination[] = [
-  {
-    href: '/reports/profit',
-    icon: 'trending-up',
-    label: 'Profit and losses',
-    hint: 'After expenses, damage and theft',
-  },
-  { href: '/reports/stock', icon: 'package', label: 'Stock value', hint: 'At cost and at shelf prices' },
-  { href: '/reports/tax', icon: 'percent', label: 'Tax report', hint: 'For any dates and stores' },
-  {
-    href: '/tax-returns',
-    icon: 'check-square',
-    label: 'Tax returns',
-    hint: 'What is filed, and what is due',
-  },
-  { href: '/expenses', icon: 'credit-card', label: 'Expenses', hint: 'Rent, power and the rest' },
-];
 
 export default function Reports() {
   const { t } = useTranslation();
@@ -75,7 +57,7 @@ export default function Reports() {
           build={(job) => report.build(operator, { ...scope, by: unitFor(scope.range) }, job)}
         />
       </Section>
-      <MenuSection title="On screen" destinations={onScreen} />
+      <MenuSection title="On screen" destinations={reportScreens} />
     </Screen>
   );
 }

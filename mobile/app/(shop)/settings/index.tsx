@@ -8,7 +8,7 @@ import { TabletStore } from '@/components/settings/TabletStore';
 import { ThemeSection } from '@/components/settings/ThemeSection';
 import { MenuSection } from '@/components/shared/MenuGrid';
 import { Screen } from '@/components/shared/Screen';
-import { settingsSections } from '@/constants/screens';
+import { settingsSections } from '@/constants/menus';
 
 export default function Settings() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { permissionToOpen, tabs } from '@/constants/screens';
+import { permissionToOpen, tabs } from '@/constants/menus';
 import { useShop } from '@/hooks/useShop';
 
 const SELLING = '/checkout';

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { permissionToOpen, type Destination } from '@/constants/screens';
+import { permissionToOpen, type Destination } from '@/constants/menus';
 import { useShop } from '@/hooks/useShop';
 
 function MenuRow({ icon, label, hint, href }: Destination) {

@@ -8,7 +8,7 @@ import { MenuGrid } from '@/components/shared/MenuGrid';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { Destination } from '@/constants/screens';
+import type { Destination } from '@/constants/menus';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { notify } from '@/stores/feedback';

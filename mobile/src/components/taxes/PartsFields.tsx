@@ -17,7 +17,7 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 import { parsedOrNull, typedNumber } from '@/hooks/useZodForm';
 import { removeWithUndo } from '@/stores/feedback';
 
-export interface TypedParts {
+interface TypedParts {
   parts: { name: string; pct: string }[];
 }
 

@@ -5,7 +5,7 @@ import { MenuGrid } from '@/components/shared/MenuGrid';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import type { Destination } from '@/constants/screens';
+import type { Destination } from '@/constants/menus';
 import { taxShapes } from '@/constants/tax-shapes';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
