@@ -18,8 +18,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useShop } from '@/hooks/useShop';
 import { formatShortDay } from '@/lib/dates';
+import { toggled } from '@/lib/toggled';
 import { PayBillsSheet } from './PayBillsSheet';
-import { Ticked, toggled } from './Ticked';
+import { Ticked } from './Ticked';
 
 const urgencyLabels = { overdue: 'Overdue', thisWeek: 'This week', later: 'Later' };
 

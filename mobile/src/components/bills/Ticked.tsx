@@ -3,9 +3,6 @@ import { View } from 'react-native';
 import { TickBox } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 
-export const toggled = (ids: readonly string[], id: string) =>
-  ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
-
 interface TickedProps {
   label: string;
   value: boolean;

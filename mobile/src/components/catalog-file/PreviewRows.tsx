@@ -5,12 +5,12 @@ import { isApplied, type Overwrites } from '@point-sale/till/catalog/file/select
 import type { ProductView } from '@point-sale/till/catalog/product-queries';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FaultyRow } from '@/components/spreadsheet/FaultyRow';
 import { useStockText } from '@/components/stock/useStockText';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
-import { errorText } from '@/lib/errors';
 
 export const actionLabels: Record<PlannedRow['action'], string> = {
   create: 'New',
@@ -25,25 +25,9 @@ const skipReasons: Record<SkipReason, string> = {
   note: 'A heading, a note or a total.',
 };
 
-export function ErrorRow({ error: { number, product, field, value, refusal } }: { error: RowError }) {
-  const { t } = useTranslation();
-  const cell = field && value && `${t(headings[field])}: ${value}`;
-  return (
-    <View className="gap-1 border-b border-rule p-3">
-      <Text variant="strong" numberOfLines={2}>
-        {[t('Row {{number}}', { number }), product].filter(Boolean).join(' · ')}
-      </Text>
-      {!!cell && (
-        <Text variant="small" tone="subtle" numberOfLines={2}>
-          {cell}
-        </Text>
-      )}
-      <Text variant="small" tone="danger">
-        {errorText(refusal)}
-      </Text>
-    </View>
-  );
-}
+export const ErrorRow = ({ error: { field, value = '', ...row } }: { error: RowError }) => (
+  <FaultyRow {...row} value={value} column={field && headings[field]} />
+);
 
 export function SkipRow({ skipped: { number, text, reason } }: { skipped: SkippedRow }) {
   const { t } = useTranslation();

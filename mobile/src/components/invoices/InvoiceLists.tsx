@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Ticked, toggled } from '@/components/bills/Ticked';
+import { Ticked } from '@/components/bills/Ticked';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { List } from '@/components/shared/List';
 import { Footer } from '@/components/shared/Screen';
@@ -20,6 +20,7 @@ import { EntryButton } from '@/components/vendors/EntryButton';
 import { useShop } from '@/hooks/useShop';
 import { usePagedQuery } from '@/hooks/useTillQuery';
 import { formatDay } from '@/lib/dates';
+import { toggled } from '@/lib/toggled';
 import { startInvoice } from './start-invoice';
 
 interface AwaitingProps {

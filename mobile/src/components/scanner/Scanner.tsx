@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { noteActivity } from '@/lib/activity';
 import { Camera } from './Camera';
 
@@ -29,8 +30,7 @@ const Scrim = () => <View className="flex-1 bg-black/60" />;
 export function Scanner({ onCode, onClose, title, withoutCamera }: ScannerProps) {
   const { t } = useTranslation();
   // On web the camera keeps the first callback that it was given.
-  const handler = useRef(onCode);
-  useEffect(() => void (handler.current = onCode));
+  const handleCode = useStableHandler(onCode);
   // By code, because two codes in view are reported in turn. In ticks, not by the clock, so that
   // a busy tablet that missed some frames does not take the code for gone and add it twice.
   const seen = useRef({ tick: 0, codes: new Map<string, number>() });
@@ -45,7 +45,7 @@ export function Scanner({ onCode, onClose, title, withoutCamera }: ScannerProps)
     codes.set(code, tick);
     if (isRepeat) return;
     noteActivity();
-    handler.current(code);
+    handleCode(code);
   }
 
   return (

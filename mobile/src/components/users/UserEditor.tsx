@@ -16,6 +16,7 @@ import { roleHints, roleLabels } from '@/constants/labels';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
+import { toggled } from '@/lib/toggled';
 import { confirm, notify } from '@/stores/feedback';
 import { SignInSection } from './SignInSection';
 
@@ -70,8 +71,6 @@ function StoreChoices({ form, user }: { form: ReturnType<typeof useUserForm>; us
   const stores = managed.filter(({ id, active }) => active || user?.storeIds.includes(id));
   const { onChange, error } = useField({ form, name: 'storeIds' });
   const chosen = useWatch({ control: form.control, name: 'storeIds' });
-  const toggle = (id: string) =>
-    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   return (
     <FieldFrame label={t('Stores')} error={error}>
       <View className="flex-row flex-wrap gap-2">
@@ -82,7 +81,7 @@ function StoreChoices({ form, user }: { form: ReturnType<typeof useUserForm>; us
             icon={chosen.includes(id) ? 'check' : 'plus'}
             label={active ? name : t('{{name}} (inactive)', { name })}
             selected={chosen.includes(id)}
-            onPress={() => toggle(id)}
+            onPress={() => onChange(toggled(chosen, id))}
           />
         ))}
       </View>

@@ -4,7 +4,6 @@ import { previewEntry, type VendorEntryInput } from '@point-sale/till/purchasing
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toggled } from '@/components/bills/Ticked';
 import { FieldRow, half, NumberField } from '@/components/form/Fields';
 import { usePurchaseRates } from '@/components/invoices/PurchaseRateField';
 import { AmountLine } from '@/components/purchasing/AmountLine';
@@ -15,6 +14,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
 import { parsedOrNull } from '@/hooks/useZodForm';
+import { toggled } from '@/lib/toggled';
 import type { EntryForm } from './entry-form';
 
 const FIRST_SHOWN = 3;
