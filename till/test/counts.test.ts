@@ -53,6 +53,19 @@ test('a count absorbs an earlier sale that syncs later, and shows its difference
   ]);
 });
 
+test('of the sales that arrive together, only those after the count lower the stock', async () => {
+  const { a, b, count, sell, expectAfterSync } = await shopWithStock(10);
+  await sell(b, 3);
+  await count(a, 7);
+  await sell(b, 2);
+  await expectAfterSync(5, [
+    ['count', 10, 10],
+    ['sale', null, -3],
+    ['count', 7, 0],
+    ['sale', null, -2],
+  ]);
+});
+
 test('two tablets that count one shelf take its loss off once', async () => {
   const { a, b, count, expectAfterSync } = await shopWithStock(10);
   await count(a, 7);

@@ -2,6 +2,7 @@ import { subjectOf, targetOf } from '@point-sale/core/log/kinds';
 import { fromStoredRow, toStoredText } from '@point-sale/core/log/stored';
 import { CHANGE_FORMAT } from '@point-sale/core/log/upgrade';
 import { sql } from 'kysely';
+import { tableOf } from '../database/bulk';
 import { localValue } from '../database/local-values';
 import { noteSpareSpace } from '../database/spare-space';
 import type { Database } from '../database/tables';
@@ -60,9 +61,9 @@ async function refile(trx: Database, position: number): Promise<void> {
   if (rows.some(({ body }, index) => body.length > (bodies[index]?.length ?? 0))) await noteSpareSpace(trx);
   await linkChanges(trx, changes);
   await sql`update changes
-    set kind = filed ->> 1, subject = filed ->> 2, targetId = filed ->> 3, body = filed ->> 4, superseded = 0
-    from (select jsonb(value) as filed from json_each(${JSON.stringify(filed)}) limit -1 offset 0)
-    where position = filed ->> 0`.execute(trx);
+    set kind = filed.kind, subject = filed.subject, targetId = filed.targetId, body = filed.body, superseded = 0
+    from ${tableOf(['position', 'kind', 'subject', 'targetId', 'body'], filed)} as filed
+    where changes.position = filed.position`.execute(trx);
 }
 
 /** Each subject is derived whole, at the step that holds its first change. */

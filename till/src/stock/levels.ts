@@ -1,7 +1,7 @@
 import { LAST_INSTANT } from '@point-sale/core/fields';
 import { DAY_LENGTH } from '@point-sale/core/time/days';
 import { sql } from 'kysely';
-import { insertRows } from '../database/bulk';
+import { insertRows, tableOf } from '../database/bulk';
 import type { Database, DerivedTables } from '../database/tables';
 import { shortId } from '../log/short-ids';
 import { touched, type ChangedRows } from '../log/projection';
@@ -70,10 +70,8 @@ function netMovements({ removed, added }: ChangedRows): NetMovement[] {
   return [...nets.values()];
 }
 
-const withStock = (nets: NetMovement[]) => sql`
-  (select net ->> 0 as id, net ->> 1 as delta, net ->> 2 as earliest, net ->> 3 as latest
-    from (select jsonb(value) as net from json_each(${JSON.stringify(nets)}) limit -1 offset 0) limit -1 offset 0)
-  left join stock on productId = id`;
+const withStock = (nets: NetMovement[]) =>
+  sql`${tableOf(['id', 'delta', 'earliest', 'latest'], nets)} left join stock on productId = id`;
 
 /** A movement from before the last count is in the figure counted. Gives the products with some on each side of it. */
 async function addMovements(db: Database, nets: NetMovement[]): Promise<string[]> {

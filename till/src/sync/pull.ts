@@ -1,11 +1,10 @@
 import type { PullRequest } from '@point-sale/core/sync/api';
 import type { PulledPage } from '@point-sale/core/sync/page-text';
 import { anyOf } from '../database/bulk';
-import { withRareCheckpoints } from '../database/checkpoints';
 import type { Database } from '../database/tables';
 import { giveWay } from '../log/slices';
 import { applyPage } from './apply-page';
-import { withinMemory } from './memory';
+import { tunedForDownload } from './download';
 import { countUnsynced } from './outbox';
 import { requestPage } from './protocol';
 import { readLastCursor, readPullProgress, type PullProgress } from './pull-progress';
@@ -74,9 +73,7 @@ async function pullPages(
 
 async function pull(round: Round, plan: Plan): Promise<PullProgress> {
   const from = await readPullProgress(round.db);
-  const run = () =>
-    withinMemory(round.till, from, (mostChanges) => pullPages(round, plan, from, mostChanges));
-  return from.syncedAt === null ? withRareCheckpoints(round.db, run) : run();
+  return tunedForDownload(round.till, from, (mostChanges) => pullPages(round, plan, from, mostChanges));
 }
 
 /** Pulls to the end of the log. From the start, it leaves history for `pullHistory`. */
