@@ -1,6 +1,4 @@
 import { isInUse } from '@point-sale/core/sales/cart';
-import { priceCart } from '@point-sale/core/sales/pricing';
-import { amountPaid } from '@point-sale/core/sales/settlement';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,21 +14,21 @@ import { useCart } from '@/stores/cart';
 import { CartPane } from './CartPane';
 import { EntryField } from './EntryField';
 import { CartNotices } from './Repricing';
+import { usePricedCart } from './usePricedCart';
 import { useScanning } from './useScanning';
 
 function FilledBar() {
   const { t } = useTranslation();
   const { formats } = useShop();
   const insets = useSafeAreaInsets();
-  const cart = useCart((state) => state.cart);
+  const { cart, priced, paid: paidSoFar } = usePricedCart();
   const [open, setOpen] = useState(false);
   const inFront = useIsFocused();
   const scan = useScanning();
   const close = () => setOpen(false);
   const items = t('{{count}} items', { count: cart.lines.length, defaultValue_one: '1 item' });
-  const total = formats.money(priceCart(cart).total);
-  const paid =
-    cart.tenders.length > 0 && t('{{amount}} paid', { amount: formats.money(amountPaid(cart.tenders)) });
+  const total = formats.money(priced.total);
+  const paid = cart.tenders.length > 0 && t('{{amount}} paid', { amount: formats.money(paidSoFar) });
   return (
     <View className="absolute inset-x-4 bottom-4">
       {!open && <CartNotices />}

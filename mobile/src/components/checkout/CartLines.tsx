@@ -1,24 +1,36 @@
-import type { CartLine } from '@point-sale/core/sales/cart';
-import type { Priced } from '@point-sale/core/sales/pricing';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useWording } from '@/hooks/useWording';
+import { useCart } from '@/stores/cart';
 import { CartRow } from './CartRow';
+import { usePricedCart } from './usePricedCart';
 
 /** Of the lines above the latest, this much stays in view. */
 const LEAD = 128;
 
+function Rows(handlers: Pick<ComponentProps<typeof CartRow>, 'onEdit' | 'onLatest'>) {
+  const { cart, priced } = usePricedCart();
+  return cart.lines.map((line, index) => (
+    <CartRow
+      key={line.key}
+      line={line}
+      gross={priced.lines[index]?.gross ?? 0}
+      lineDiscount={priced.lines[index]?.lineDiscount ?? 0}
+      {...handlers}
+    />
+  ));
+}
+
 interface CartLinesProps {
-  lines: CartLine[];
-  priced: Priced;
   onEdit: (key: string) => void;
   /** Scrolls with the lines, below them. */
   footer?: ReactNode;
 }
 
-export function CartLines({ lines, priced, onEdit, footer }: CartLinesProps) {
+export function CartLines({ onEdit, footer }: CartLinesProps) {
   const { t } = useWording();
+  const isEmpty = useCart(({ cart }) => cart.lines.length === 0);
   const scroller = useRef<ScrollView>(null);
   const list = useRef<View>(null);
   const reveal = useCallback((row: View) => {
@@ -35,7 +47,7 @@ export function CartLines({ lines, priced, onEdit, footer }: CartLinesProps) {
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"
     >
-      {lines.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           icon="shopping-cart"
           title={t('Cart is empty')}
@@ -43,16 +55,7 @@ export function CartLines({ lines, priced, onEdit, footer }: CartLinesProps) {
         />
       ) : (
         <View ref={list} role="list" aria-label={t('Cart')} collapsable={false}>
-          {lines.map((line, index) => (
-            <CartRow
-              key={line.key}
-              line={line}
-              gross={priced.lines[index]?.gross ?? 0}
-              lineDiscount={priced.lines[index]?.lineDiscount ?? 0}
-              onEdit={onEdit}
-              onLatest={reveal}
-            />
-          ))}
+          <Rows onEdit={onEdit} onLatest={reveal} />
         </View>
       )}
       {footer}

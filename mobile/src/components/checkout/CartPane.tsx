@@ -1,6 +1,4 @@
 import { isInUse } from '@point-sale/core/sales/cart';
-import { priceCart } from '@point-sale/core/sales/pricing';
-import { amountPaid } from '@point-sale/core/sales/settlement';
 import { discountLabel } from '@point-sale/till/receipts/wording';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,8 +17,9 @@ import { askToClear } from './removing';
 import { CartNotices } from './Repricing';
 import { Totals } from './Totals';
 import { useApproval, type CartEdit } from './useApproval';
+import { usePricedCart } from './usePricedCart';
 
-const Heading = memo(function Heading({ action }: { action?: ReactNode }) {
+function Heading({ action }: { action?: ReactNode }) {
   const { t, formats } = useWording();
   const { isFlat } = useLayout();
   const hasLines = useCart(({ cart }) => cart.lines.length > 0);
@@ -40,7 +39,7 @@ const Heading = memo(function Heading({ action }: { action?: ReactNode }) {
       {action}
     </View>
   );
-});
+}
 
 const Adjustments = memo(function Adjustments({ onEdit }: { onEdit: (part: string) => void }) {
   const wording = useWording();
@@ -48,7 +47,7 @@ const Adjustments = memo(function Adjustments({ onEdit }: { onEdit: (part: strin
   const discount = useCart(({ cart }) => cart.discount);
   const isExempt = useCart(({ cart }) => cart.exemption !== null);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="mb-3 flex-row flex-wrap gap-2">
       <Chip
         icon="tag"
         label={discountLabel(t('Discount'), discount, wording)}
@@ -60,59 +59,88 @@ const Adjustments = memo(function Adjustments({ onEdit }: { onEdit: (part: strin
   );
 });
 
-/** `action` goes at the end of the pane's header, and `children` under it. */
-export function CartPane({ action, children }: { action?: ReactNode; children?: ReactNode }) {
-  const { t, formats } = useWording();
-  const { isShort, isFlat } = useLayout();
-  const cart = useCart((state) => state.cart);
-  const { propose, charge, prompt } = useApproval();
-  /** A line's key, or the part of the whole cart that is being edited. */
-  const [editing, setEditing] = useState<string | null>(null);
-  const priced = priceCart(cart);
-  const paid = amountPaid(cart.tenders);
-  const isEmpty = cart.lines.length === 0;
-  const line = cart.lines.find(({ key }) => key === editing);
-  const editor = {
-    onClose: () => setEditing(null),
-    onEdit(edit: CartEdit) {
-      propose(edit);
-      setEditing(null);
-    },
-  };
-
-  const details = !isEmpty && (
-    <View className={`gap-3 ${isShort ? 'p-4' : ''}`}>
-      <Adjustments onEdit={setEditing} />
-      <View>
-        <Totals priced={priced} exemption={cart.exemption} />
-      </View>
+/** The steps from the lines to the total, and what can be done to the whole cart. */
+function Details({ onEdit }: { onEdit: (part: string) => void }) {
+  const { isShort } = useLayout();
+  const { cart, priced } = usePricedCart();
+  if (cart.lines.length === 0) return null;
+  return (
+    <View className={isShort ? 'p-4' : undefined}>
+      <Adjustments onEdit={onEdit} />
+      <Totals priced={priced} exemption={cart.exemption} />
     </View>
   );
+}
+
+function Total() {
+  const { t, formats } = useWording();
+  const { isFlat } = useLayout();
+  const { priced, paid } = usePricedCart();
+  return (
+    <>
+      {(!isFlat || paid > 0) && (
+        <FigureLine total={!isFlat} label={t('Total')} value={formats.money(priced.total)} />
+      )}
+      {paid > 0 && <FigureLine label={t('Paid so far')} value={formats.money(paid)} tone="success" />}
+    </>
+  );
+}
+
+function ChargeButton({ onPress }: { onPress: () => void }) {
+  const { t, formats } = useWording();
+  const { cart, priced, paid } = usePricedCart();
+  const amount = formats.money(Math.max(priced.total - paid, 0));
+  return (
+    <Button
+      large
+      label={t('Charge {{amount}}', { amount })}
+      disabled={cart.lines.length === 0}
+      onPress={onPress}
+    />
+  );
+}
+
+interface EditorProps {
+  /** A line's key, or the part of the whole cart that is being edited. */
+  part: string;
+  onEdit: (edit: CartEdit) => void;
+  onClose: () => void;
+}
+
+function Editor({ part, ...editor }: EditorProps) {
+  const cart = useCart((state) => state.cart);
+  const line = cart.lines.find(({ key }) => key === part);
+  if (line) return <LineSheet line={line} {...editor} />;
+  if (part === 'discount') return <DiscountSheet cart={cart} {...editor} />;
+  return part === 'exemption' && <ExemptionSheet cart={cart} {...editor} />;
+}
+
+/** `action` goes at the end of the pane's header, and `children` under it. A scan draws only the parts that follow the cart. */
+export function CartPane({ action, children }: { action?: ReactNode; children?: ReactNode }) {
+  const { isShort } = useLayout();
+  const { propose, charge, prompt } = useApproval();
+  const [editing, setEditing] = useState<string | null>(null);
+  const details = <Details onEdit={setEditing} />;
+
+  function finishEditing(edit: CartEdit) {
+    propose(edit);
+    setEditing(null);
+  }
 
   return (
     <View className="flex-1">
       <Heading action={action} />
       {children}
       <CartNotices />
-      <CartLines lines={cart.lines} priced={priced} onEdit={setEditing} footer={isShort && details} />
+      <CartLines onEdit={setEditing} footer={isShort && details} />
       <View className={`border-t border-foreground px-4 ${isShort ? 'gap-2 py-2' : 'gap-3 py-4'}`}>
         <View>
           {!isShort && details}
-          {(!isFlat || paid > 0) && (
-            <FigureLine total={!isFlat} label={t('Total')} value={formats.money(priced.total)} />
-          )}
-          {paid > 0 && <FigureLine label={t('Paid so far')} value={formats.money(paid)} tone="success" />}
+          <Total />
         </View>
-        <Button
-          large
-          label={t('Charge {{amount}}', { amount: formats.money(Math.max(priced.total - paid, 0)) })}
-          disabled={isEmpty}
-          onPress={charge}
-        />
+        <ChargeButton onPress={charge} />
       </View>
-      {line && <LineSheet line={line} {...editor} />}
-      {editing === 'discount' && <DiscountSheet cart={cart} {...editor} />}
-      {editing === 'exemption' && <ExemptionSheet cart={cart} {...editor} />}
+      {editing !== null && <Editor part={editing} onEdit={finishEditing} onClose={() => setEditing(null)} />}
       {prompt}
     </View>
   );
