@@ -118,18 +118,22 @@ test('a scan while a sale is being saved starts the next cart', async () => {
   expect(await listSales(owner)).toMatchObject([{ total: 249 }]);
 });
 
-test('Back while a sale is being saved stores it once, and leaves an empty cart', async () => {
+test('Back while a sale is being saved stores it once, offers its change and receipt, and leaves an empty cart', async () => {
   const owner = await openCheckout();
   const { till } = useSession.getState().open;
   await press(/^Rolled oats/);
   await press('Charge $2.49');
-  await screen.findByLabelText('Cash tendered', {}, patiently);
+  fireEvent.changeText(await screen.findByLabelText('Cash tendered', {}, patiently), '5');
 
   const letGo = holdDatabase(till);
   await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Confirm $2.49' })));
   await press('Back');
   await letGo();
 
+  await shows('Sale saved. Change: $2.51');
+  await press('Receipt');
+  await shows('Sale complete');
+  await press('New sale');
   await shows('Cart is empty');
   expect(await listSales(owner)).toMatchObject([{ total: 249 }]);
 });
