@@ -1,7 +1,7 @@
 import { listToCheck } from '@point-sale/till/purchasing/to-check';
 import { useTranslation } from 'react-i18next';
 import { ToCheckCard } from '@/components/bills/ToCheckCard';
-import { Clipped } from '@/components/purchasing/Clipped';
+import { Clipped } from '@/components/shared/Clipped';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Loaded } from '@/components/shared/Loaded';
 import { Screen } from '@/components/shared/Screen';

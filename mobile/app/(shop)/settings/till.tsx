@@ -8,7 +8,7 @@ import { goBack } from '@/components/shared/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
 import { useWording } from '@/hooks/useWording';
-import { parsedOrNull, typedNumber } from '@/hooks/useZodForm';
+import { parsedOrNull, typedNumber } from '@/lib/typed-numbers';
 import { confirm, notify } from '@/stores/feedback';
 
 export default function TillSettings() {

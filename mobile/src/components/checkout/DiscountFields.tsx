@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChipsField, FieldRow, half, useField, type Bound } from '@/components/form/Fields';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { TillNumberField } from './TillNumberField';
 
 /** Blank or zero is no discount. */

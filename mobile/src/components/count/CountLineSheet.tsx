@@ -9,7 +9,8 @@ import { GuardedNumberField } from '@/components/scanner/GuardedNumberField';
 import { useStockText } from '@/components/stock/useStockText';
 import { Button } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { notifyError, removeWithUndo } from '@/stores/feedback';
 
 interface CountLineSheetProps {

@@ -12,7 +12,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull, typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { parsedOrNull, typedNumber } from '@/lib/typed-numbers';
 import { CashField } from './CashField';
 
 function CountCashSheet({ drawer, onClose }: { drawer: Drawer; onClose: () => void }) {

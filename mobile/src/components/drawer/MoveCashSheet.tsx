@@ -9,7 +9,8 @@ import { FormSheet } from '@/components/form/Form';
 import { ChipGroup } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { CashField } from './CashField';
 
 export function MoveCashSheet({ way, onClose }: { way: 'in' | 'out'; onClose: () => void }) {

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/form/Form';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { notify } from '@/stores/feedback';
 import { CashField } from './CashField';
 

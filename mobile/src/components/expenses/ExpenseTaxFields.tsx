@@ -9,7 +9,7 @@ import { useRateText } from '@/components/taxes/useRateText';
 import { Select } from '@/components/ui/Select';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull } from '@/hooks/useZodForm';
+import { parsedOrNull } from '@/lib/typed-numbers';
 import { taxTexts, type ExpenseForm } from './useExpenseForm';
 
 /** The rate, and a field for each of its taxes. One that is left blank is worked out from the amount. */

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { goBack } from '@/components/shared/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { notify } from '@/stores/feedback';
 
 function formSchema(formats: NumberFormats) {

@@ -10,7 +10,7 @@ import { DiscountFields, discountText, typedDiscount } from '@/components/checko
 import { TaxDayField } from '@/components/filing/TaxDayField';
 import { FieldRow, NumberField, TextField, useField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
-import { Clipped } from '@/components/purchasing/Clipped';
+import { Clipped } from '@/components/shared/Clipped';
 import { DayPicker } from '@/components/shared/DayPicker';
 import { Input, type InputProps } from '@/components/ui/Input';
 import { Section } from '@/components/ui/Section';

@@ -6,7 +6,7 @@ import { dequal } from 'dequal';
 import { Fragment, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Clipped } from '@/components/purchasing/Clipped';
+import { Clipped } from '@/components/shared/Clipped';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';

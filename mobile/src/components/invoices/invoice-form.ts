@@ -5,7 +5,8 @@ import type { Discount } from '@point-sale/core/sales/schemas';
 import type { InvoiceDetails, RateChoice } from '@point-sale/till/purchasing/invoices';
 import { z } from 'zod';
 import { discountText, typedDiscount } from '@/components/checkout/DiscountFields';
-import { typedNumber, type ZodForm } from '@/hooks/useZodForm';
+import type { ZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 
 export const lineKey = ({ deliveryId, line }: { deliveryId: string; line: number }) =>
   `${deliveryId} ${line}`;

@@ -15,7 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { VendorField } from '@/components/vendors/VendorField';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { notifyError, removeWithUndo } from '@/stores/feedback';
 
 const schemaOf = (formats: NumberFormats) =>

@@ -6,9 +6,9 @@ import type { PlannedPrice } from '@point-sale/till/purchasing/price-list/import
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { inMemory } from '@/components/purchasing/LinesLayout';
 import { useGoodsText } from '@/components/purchasing/useGoodsText';
 import { List } from '@/components/shared/List';
+import { inMemory } from '@/components/shared/Loaded';
 import { ColumnMapping } from '@/components/spreadsheet/ColumnMapping';
 import { FaultyRow } from '@/components/spreadsheet/FaultyRow';
 import { SheetChoice } from '@/components/spreadsheet/SheetChoice';

@@ -9,7 +9,7 @@ import { goBack } from '@/components/shared/Screen';
 import { usePricePreview } from '@/components/taxes/usePricePreview';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { notify } from '@/stores/feedback';
 import { noteProductCreated } from './created-product';
 

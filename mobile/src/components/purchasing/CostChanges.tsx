@@ -13,14 +13,15 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { Field, NumberField, type Bound } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
+import { Clipped } from '@/components/shared/Clipped';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull, typedNumber, useZodForm } from '@/hooks/useZodForm';
-import { Clipped } from './Clipped';
+import { useZodForm } from '@/hooks/useZodForm';
+import { parsedOrNull, typedNumber } from '@/lib/typed-numbers';
 
 const FIRST_OFFERS = 4;
 

@@ -7,7 +7,8 @@ import { NumberField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/Form';
 import { PurchaseRateField, usePurchaseRates } from '@/components/invoices/PurchaseRateField';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import type { CountRow, DeliveryForm } from './delivery-form';
 import { choiceOf } from './order-form';
 

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { List } from '@/components/shared/List';
+import { inMemory } from '@/components/shared/Loaded';
 import { Footer, Screen, type HeaderProps } from '@/components/shared/Screen';
 import { useLayout } from '@/hooks/useLayout';
 import { useIsTable } from './LineTable';
 
 export const SIDE_PANE_FROM = 1000;
-
-export const inMemory = <Item,>(data: readonly Item[]) => ({ data, error: null, refetch() {} });
 
 interface LinesLayoutProps<Line> extends HeaderProps {
   /** Stays above the lines. */

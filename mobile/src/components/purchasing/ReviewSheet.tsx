@@ -20,6 +20,7 @@ import { Fixes } from '@/components/invoices/Fixes';
 import { InvoiceTotals } from '@/components/invoices/InvoiceTotals';
 import { useInvoiceWarnings } from '@/components/invoices/useInvoiceWarnings';
 import { countKey } from '@/components/invoices/with-goods';
+import { Clipped } from '@/components/shared/Clipped';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FigureLine } from '@/components/ui/Figures';
@@ -33,7 +34,6 @@ import { useTillQuery } from '@/hooks/useTillQuery';
 import { errorText } from '@/lib/errors';
 import { notify } from '@/stores/feedback';
 import { AmountLine } from './AmountLine';
-import { Clipped } from './Clipped';
 import { CostChanges } from './CostChanges';
 import { deliveryOf, type DeliveryForm, type DraftReader } from './delivery-form';
 

@@ -10,7 +10,8 @@ import type { DeliveryInput, ReceivedLine } from '@point-sale/till/purchasing/re
 import type { ExtraLine, DeliveryDraft, DraftLine } from '@point-sale/till/purchasing/delivery-draft';
 import { z } from 'zod';
 import { invoiceWithGoods } from '@/components/invoices/with-goods';
-import { typedNumber, type ZodForm } from '@/hooks/useZodForm';
+import type { ZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { rateInput } from './order-form';
 
 /** Packs and loose units, as typed. Blank is none. */

@@ -8,7 +8,8 @@ import type { AppliedRate } from '@point-sale/core/tax/schemas';
 import type { RateChoice } from '@point-sale/till/purchasing/invoices';
 import { dequal } from 'dequal';
 import { z } from 'zod';
-import { parsedOrNull, typedNumber, type ZodForm } from '@/hooks/useZodForm';
+import type { ZodForm } from '@/hooks/useZodForm';
+import { parsedOrNull, typedNumber } from '@/lib/typed-numbers';
 import type { Proposals } from './useVendorChange';
 
 export const orderFormSchema = (formats: NumberFormats) =>

@@ -2,7 +2,7 @@ import { costOfPack } from '@point-sale/core/purchasing/packs';
 import type { Pack } from '@point-sale/core/purchasing/schemas';
 import { useRef } from 'react';
 import { useShop } from '@/hooks/useShop';
-import { parsedOrNull } from '@/hooks/useZodForm';
+import { parsedOrNull } from '@/lib/typed-numbers';
 
 /** Props for a pack size's field, which keep the cost of one unit as it is while the size is typed. */
 export function useCostFollowingPack(

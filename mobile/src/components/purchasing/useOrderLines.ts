@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/useShop';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull } from '@/hooks/useZodForm';
+import { parsedOrNull } from '@/lib/typed-numbers';
 import { notify, removeWithUndo } from '@/stores/feedback';
 import { typedOrderLine, withNewVendor, type OrderForm } from './order-form';
 import { useVendorChange } from './useVendorChange';

@@ -8,7 +8,7 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { useAction } from '@/hooks/useAction';
 import { useShop } from '@/hooks/useShop';
 import { useStandingFocus } from '@/hooks/useStandingFocus';
-import { parsedOrNull } from '@/hooks/useZodForm';
+import { parsedOrNull } from '@/lib/typed-numbers';
 import { saleIdOf } from './SaleList';
 
 export const searchFor = (text: string, formats: NumberFormats) => ({

@@ -19,7 +19,8 @@ import { Text } from '@/components/ui/Text';
 import { methodLabels } from '@/constants/payment-labels';
 import { useShop } from '@/hooks/useShop';
 import { useWording } from '@/hooks/useWording';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 
 const refundSchema = (left: number[], fractional: boolean[], formats: NumberFormats, t: Translate) =>
   z.object({

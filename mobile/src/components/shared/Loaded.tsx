@@ -64,3 +64,6 @@ export function Loaded<Data>({
   }
   return children(query.data);
 }
+
+/** Rows at hand, in the shape of a query's answer. */
+export const inMemory = <Item,>(data: readonly Item[]) => ({ data, error: null, refetch() {} });

@@ -15,7 +15,8 @@ import { FigureLine } from '@/components/ui/Figures';
 import { FieldFrame } from '@/components/ui/Input';
 import { movementLabels } from '@/constants/stock-labels';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber, useZodForm } from '@/hooks/useZodForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 import { notify } from '@/stores/feedback';
 import { useStockText } from './useStockText';
 

@@ -14,7 +14,7 @@ import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull, typedNumber } from '@/hooks/useZodForm';
+import { parsedOrNull, typedNumber } from '@/lib/typed-numbers';
 import { removeWithUndo } from '@/stores/feedback';
 
 interface TypedParts {

@@ -8,7 +8,7 @@ import { FigureLine } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull } from '@/hooks/useZodForm';
+import { parsedOrNull } from '@/lib/typed-numbers';
 import { RateField } from './RateSelect';
 import { useRateText } from './useRateText';
 

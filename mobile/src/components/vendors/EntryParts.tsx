@@ -7,14 +7,14 @@ import { View } from 'react-native';
 import { FieldRow, half, NumberField } from '@/components/form/Fields';
 import { usePurchaseRates } from '@/components/invoices/PurchaseRateField';
 import { AmountLine } from '@/components/purchasing/AmountLine';
-import { Clipped } from '@/components/purchasing/Clipped';
+import { Clipped } from '@/components/shared/Clipped';
 import { RateField } from '@/components/taxes/RateSelect';
 import { FieldFrame } from '@/components/ui/Input';
 import { Toggle } from '@/components/ui/Toggle';
 import { useShop } from '@/hooks/useShop';
 import { useTillQuery } from '@/hooks/useTillQuery';
-import { parsedOrNull } from '@/hooks/useZodForm';
 import { toggled } from '@/lib/toggled';
+import { parsedOrNull } from '@/lib/typed-numbers';
 import type { EntryForm } from './entry-form';
 
 const FIRST_SHOWN = 3;

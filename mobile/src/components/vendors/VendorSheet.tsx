@@ -10,7 +10,7 @@ import { ChipsField, DayField, FieldRow, half, NumberField, TextField } from '@/
 import { FormSheet } from '@/components/form/Form';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useShop } from '@/hooks/useShop';
-import { typedNumber } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 
 const schemaOf = (formats: NumberFormats) =>
   vendorSchema.omit({ id: true, archived: true, mergedIntoId: true }).extend({

@@ -9,7 +9,8 @@ import { listBills } from '@point-sale/till/purchasing/bills';
 import { readVendor } from '@point-sale/till/purchasing/vendors';
 import { topics } from '@point-sale/till/syncing/status';
 import { z } from 'zod';
-import { typedNumber, type ZodForm } from '@/hooks/useZodForm';
+import type { ZodForm } from '@/hooks/useZodForm';
+import { typedNumber } from '@/lib/typed-numbers';
 
 const { day, reference, note } = vendorEntry.shape;
 
