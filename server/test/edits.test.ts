@@ -1,4 +1,5 @@
 import { mergeEdits } from '@point-sale/core/log/merge';
+import { CHANGE_FORMAT } from '@point-sale/core/log/upgrade';
 import { purchaseHistory } from '@point-sale/core/purchasing/history';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@point-sale/core/sync/api';
 import { beforeAll, expect, test } from 'vitest';
@@ -30,7 +31,11 @@ test('an edit must follow its creation, carry what travels together, and leave a
     make.edit(expense, { category: '' }),
     make.edit(sale, { total: 1 }),
   ];
-  expect(codesOf(await owner.push(refused))).toEqual(Array(4).fill('invalid'));
+  // Part of a sale cannot be packed, so these go spelled out.
+  const changes = refused.map((change) => ({ v: CHANGE_FORMAT, ...change }));
+  expect(codesOf((await owner.send('POST', '/sync/push', { changes })).body)).toEqual(
+    Array(4).fill('invalid'),
+  );
 
   await owner.save(make.edit(expense, { note: 'March' }));
   expect(await recordOf(owner, expense)).toEqual({ ...expense.data, note: 'March' });

@@ -54,9 +54,9 @@ test('a spoiled change is stored whole or not at all, and never harms its neighb
     fc.nat(),
     junk,
     async (kind, pick, value) => {
-      const chain = make.chain(kind);
-      const { id, ...rest } = chain.pop();
-      const changes = [...chain, { id, ...spoil(rest, pick, value) }, make('typedCost')].map(toStored);
+      const chain = make.chain(kind).map(toStored);
+      const { v, id, ...rest } = chain.pop();
+      const changes = [...chain, { v, id, ...spoil(rest, pick, value) }, toStored(make('typedCost'))];
       const { status, body } = await owner.send('POST', '/sync/push', { changes });
       expect(status).toBe(200);
       expect(body.rejected).toEqual(

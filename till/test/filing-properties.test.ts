@@ -18,7 +18,7 @@ import { editTax } from '../src/tax/edit-taxes';
 import { changePercent, createRate, editRate, listRates } from '../src/tax/rates';
 import { realServer } from './support/server';
 
-const { newShop } = realServer();
+const { newShop } = realServer({ instant: true });
 const STEPS = 120;
 
 async function threeTablets() {

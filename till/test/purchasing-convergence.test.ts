@@ -16,7 +16,7 @@ import { listVendors, saveVendor } from '../src/purchasing/vendors';
 import { createRate } from '../src/tax/rates';
 import { realServer } from './support/server';
 
-const { newShop } = realServer();
+const { newShop } = realServer({ instant: true });
 
 const step = fc.record({
   tablet: fc.nat(2),

@@ -23,7 +23,7 @@ import { changePercent, createRate } from '../src/tax/rates';
 import { exportJob, sheetsOf } from './support/exports';
 import { realServer } from './support/server';
 
-const { newShop } = realServer();
+const { newShop } = realServer({ instant: true });
 
 // New York's clocks go forward at 02:00 on 14 March 2027. Trade starts at 21:00 the evening before.
 const START = Date.parse('2027-03-14T02:00:00Z');

@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const TINY_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAYAAABytg0kAAAADklEQVR4nGP4DwUMMAYAj4IP8TylVlEAAAAASUVORK5CYII=';
 
 let project;
 const read = (path) => readFileSync(join(project, path), 'utf8');
@@ -12,7 +15,17 @@ beforeAll(() => {
   project = mkdtempSync('mobile/.expo/prebuild-');
   for (const path of ['app.json', 'package.json', 'assets', 'plugins'])
     cpSync(join('mobile', path), join(project, path), { recursive: true });
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  // Most of a prebuild's time goes on scaling the artwork down, which no test looks at.
+  for (const name of readdirSync(join(project, 'assets')).filter((name) => name.endsWith('.png')))
+    writeFileSync(join(project, 'assets', name), TINY_PNG, 'base64');
+  // Expo leaves its unpacked template in TMPDIR.
+  const env = {
+    ...process.env,
+    TMPDIR: resolve(project),
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    CI: '1',
+  };
   execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: project, env, stdio: 'pipe' });
 }, 300_000);
 afterAll(() => rmSync(project, { recursive: true }));

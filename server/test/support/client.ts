@@ -1,18 +1,44 @@
 import assert from 'node:assert/strict';
 import { createHash, randomUUID } from 'node:crypto';
+import { request } from 'node:http';
+import { gunzipSync } from 'node:zlib';
 import { fromStored, toStored } from '@point-sale/core/log/stored';
 import { changeMaker } from './changes';
 
-export async function call(url, method, path, body?, headers = {}) {
-  const raw = typeof body === 'string' || Buffer.isBuffer(body);
-  const response = await fetch(url + path, {
-    method,
-    headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...headers },
-    body: raw ? body : JSON.stringify(body),
+/** The whole of one exchange. `fetch` would take longer than the server does to answer most calls. */
+const exchange = (url, options, payload) =>
+  new Promise((resolve, reject) => {
+    request(url, options, (response) => {
+      const chunks = [];
+      response
+        .on('data', (chunk) => chunks.push(chunk))
+        .on('end', () => resolve({ response, bytes: Buffer.concat(chunks) }))
+        .on('error', reject);
+    })
+      .on('error', reject)
+      .end(payload);
   });
-  const isJson = response.headers.get('content-type')?.startsWith('application/json');
-  const answer = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
-  return { status: response.status, headers: response.headers, body: answer };
+
+export async function call(url, method, path, body?, extraHeaders = {}) {
+  const raw = typeof body === 'string' || Buffer.isBuffer(body);
+  const headers = {
+    accept: '*/*',
+    'accept-encoding': 'gzip',
+    ...(body !== undefined && { 'content-type': 'application/json' }),
+    ...extraHeaders,
+  };
+  const { response, bytes } = await exchange(
+    url + path,
+    { method, headers },
+    raw ? body : JSON.stringify(body),
+  );
+  const content = response.headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes;
+  const isJson = response.headers['content-type']?.startsWith('application/json');
+  return {
+    status: response.statusCode,
+    headers: new Headers(response.headers),
+    body: isJson ? JSON.parse(content) : content,
+  };
 }
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');

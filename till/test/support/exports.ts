@@ -10,7 +10,7 @@ export const exportJob = (format = 'xlsx', currency = 'USD', extras = {}) => ({
 
 /** Each sheet's rows, as objects keyed by its header. */
 export function sheetsOf(bytes) {
-  const { Sheets } = read(bytes);
+  const { Sheets } = read(bytes, { dense: true, cellHTML: false, cellText: false });
   return Object.fromEntries(
     Object.entries(Sheets).map(([name, sheet]) => [name, utils.sheet_to_json(sheet)]),
   );

@@ -4,8 +4,11 @@ import { openShop, startScratchServer } from '../../../tools/harness/shop';
 
 const START = Date.parse('2027-03-01T10:00:00Z');
 
-/** One real server for a test file. Each `newShop()` is a fresh business, and starts the `clock` of server and tablets anew. */
-export function realServer() {
+/**
+ * One real server for a test file. Each `newShop()` is a fresh business, and starts the `clock` of server and tablets anew.
+ * Tablets that are `instant` are quicker, but let nothing else run between their statements.
+ */
+export function realServer({ instant = false } = {}) {
   let server;
   const clock = { now: START, serverError: 0 };
   beforeAll(
@@ -16,7 +19,9 @@ export function realServer() {
     url: () => server.url,
     async newShop(details = {}) {
       Object.assign(clock, { now: START, serverError: 0 });
-      return { clock, ...(await openShop(server.url, details, nodeDevice({ now: () => clock.now }))) };
+      const newDevice = () => nodeDevice({ now: () => clock.now, instant });
+      const shop = await openShop(server.url, details, newDevice());
+      return { ...shop, clock, addTablet: (device = newDevice()) => shop.addTablet(device) };
     },
   };
 }
