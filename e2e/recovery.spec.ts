@@ -156,7 +156,13 @@ test(
       await devTools.send('Storage.overrideQuotaForOrigin', { origin: fragile.url, quotaSize });
       await button(page, 'Sync now').click();
     }
-    const { usage } = await page.evaluate(() => navigator.storage.estimate());
+    // The app tries a large write now and then, which must not count as room that the till has.
+    let usage;
+    await expect(async () => {
+      const estimate = await page.evaluate(() => navigator.storage.estimate());
+      expect(estimate.usageDetails.fileSystem).toBeLessThan(5 * 2 ** 20);
+      ({ usage } = estimate);
+    }).toPass();
     await syncWithQuota(usage + 5 * 2 ** 20);
     await visit(page, '/settings/sync');
     await expectStrip(page, 'Storage almost full');
