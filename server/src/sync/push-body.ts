@@ -5,7 +5,21 @@ import { HttpError } from '../http/errors';
 /** No change holds a longer list. */
 const LONGEST_LIST = LIMITS.editsPerOrder;
 
-const [QUOTE, BACKSLASH, COMMA, OBJECT_START, OBJECT_END, LIST_START, LIST_END] = Buffer.from('"\\,{}[]');
+const QUOTE = 0x22;
+const COMMA = 0x2c;
+const BACKSLASH = 0x5c;
+const [LIST_START, LIST_END] = [0x5b, 0x5d];
+const [OBJECT_START, OBJECT_END] = [0x7b, 0x7d];
+
+function endOfText(bytes: Buffer, from: number): number {
+  const { length } = bytes;
+  for (let at = from; at < length; at++) {
+    const byte = bytes[at];
+    if (byte === QUOTE) return at;
+    if (byte === BACKSLASH) at++;
+  }
+  return length;
+}
 
 /** Whether JSON text would take far more memory once parsed than any real push of its size. */
 function isTooDense(bytes: Buffer): boolean {
@@ -14,7 +28,7 @@ function isTooDense(bytes: Buffer): boolean {
   for (let at = 0; at < bytes.length; at++) {
     const byte = bytes[at];
     if (byte === QUOTE) {
-      for (at++; at < bytes.length && bytes[at] !== QUOTE; at++) if (bytes[at] === BACKSLASH) at++;
+      at = endOfText(bytes, at + 1);
     } else if (byte === COMMA) {
       if (++items > LONGEST_LIST) return true;
     } else if (byte === OBJECT_END || byte === LIST_END) {
