@@ -304,17 +304,17 @@ test('a first sync shows its progress, and carries on from where it was cut', as
   await addProducts(996);
   await pass(SECOND);
   const second = await server.addTablet();
-  server.override = ({ params }) => (Number(params?.since) >= 500 ? null : undefined);
+  server.override = ({ params }) => (Number(params?.since) >= 100 ? null : undefined);
   await restart(second);
   await restart(second);
-  expect(status()).toMatchObject({ connection: 'offline', remaining: 500, lastSyncAt: null });
-  expect(status().progress).toBeCloseTo(0.5);
+  expect(status()).toMatchObject({ connection: 'offline', remaining: 900, lastSyncAt: null });
+  expect(status().progress).toBeCloseTo(0.1);
   expect(await hasFinishedFirstSync(second.till)).toBe(false);
 
   server.override = () => undefined;
   server.calls.length = 0;
   await engine.syncNow();
-  expect(server.callsTo('/sync/pull')[0].params.since).toBe('500');
+  expect(server.callsTo('/sync/pull')[0].params.since).toBe('100');
   expect(status()).toMatchObject({ connection: 'online', remaining: 0, progress: 1 });
   expect(await hasFinishedFirstSync(second.till)).toBe(true);
   expect(await listProducts(second, { limit: 2000 })).toHaveLength(997);

@@ -9,7 +9,7 @@ import { serverOf } from './client';
 /** Each announcement makes the screens read again, so a long sync makes few. */
 const ANNOUNCE_EVERY = 5000;
 /** Changes per call. Calls start small and grow, so that even a poor connection gets something through. */
-const CALL = { first: 100, growth: 4 };
+const CALL = { first: 100, growth: 10 };
 
 export interface RoundOptions {
   signal?: AbortSignal;
