@@ -1,4 +1,4 @@
-import { byId } from '@point-sale/core/collections';
+import { byId, inBatches } from '@point-sale/core/collections';
 import type { LoggedChange } from '@point-sale/core/log/changes';
 import { fromStoredTexts } from '@point-sale/core/log/stored';
 import type { PulledPage } from '@point-sale/core/sync/page-text';
@@ -47,7 +47,8 @@ async function withoutHeld(trx: Database, changes: LoggedChange[], textOf: TextO
   return changes.filter((change) => held.get(change.id)?.body !== textOf(change));
 }
 
-export async function applyPage(round: Round, before: PullProgress, page: PulledPage) {
+/** `page` may be a run of pages, of at most `limit` changes each. */
+export async function applyPage(round: Round, before: PullProgress, page: PulledPage, limit: number) {
   const { till, db } = round;
   const progress = progressAfter(before, page, till.clock.now());
   const mayRepeat = page.changes.length > 0 && (progress.recovering || (await hasUnrestored(db)));
@@ -71,6 +72,11 @@ export async function applyPage(round: Round, before: PullProgress, page: Pulled
       await applySlice(trx, page.changes, true);
     });
     await dropLostStores(round, page.storeIds);
+  } else if (before.syncedAt === null && page.changes.length > limit) {
+    await db.transaction().execute(async (trx) => {
+      const slices = [...inBatches(page.changes, limit)];
+      for (const slice of slices) await applySlice(trx, slice, slice === slices.at(-1));
+    });
   } else {
     await inSlices(till, page.changes, applySlice);
   }

@@ -36,6 +36,12 @@ interface Fetched {
   limit: number;
 }
 
+/**
+ * Each commit writes a catalog's indexes again, and they grow as it arrives. So until the till opens, pages are
+ * committed in runs that grow too.
+ */
+const RUN = { callsPerPage: 3, mostPages: 10 };
+
 /** Fetches each page while the one before is applied. */
 async function pullPages(
   round: Round,
@@ -58,14 +64,26 @@ async function pullPages(
     return isWhole ? { page, limit } : fetchPage(since, seen, true);
   }
 
+  /** Whatever stops a run, the pages that it has are kept. The next call meets the same thing. */
+  async function fetchRun(since: string): Promise<Fetched> {
+    const length = progress.syncedAt === null ? Math.min(calls / RUN.callsPerPage, RUN.mostPages) : 1;
+    const run = await fetchPage(since);
+    for (let pages = 2; pages <= length && goesOn(run.page) && !run.page.restart; pages++) {
+      const more = await fetchPage(run.page.cursor).catch(() => null);
+      if (!more || more.page.restart) break;
+      run.page = { ...more.page, changes: run.page.changes.concat(more.page.changes) };
+    }
+    return run;
+  }
+
   const fetchFromCursor = async () => fetchPage(progress.cursor, await readLastCursor(round.db));
   let next: Fetched | null = await fetchFromCursor();
   while (next) {
     // Someone has come to the till. At their pace a large page would hold up the push of their sales.
     if (next.limit > nextLimit()) next = await fetchFromCursor();
-    const page: PulledPage = next.page;
-    const fetching = goesOn(page) ? fetchPage(page.cursor) : null;
-    [progress, next] = await together(applyPage(round, progress, page), fetching);
+    const { page, limit }: Fetched = next;
+    const fetching = goesOn(page) ? fetchRun(page.cursor) : null;
+    [progress, next] = await together(applyPage(round, progress, page, limit), fetching);
     if (next) await giveWay(till);
   }
   return progress;
