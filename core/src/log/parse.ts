@@ -28,9 +28,11 @@ const countedLines = z.object({ lines: field.atMostOneDocument(z.array(z.unknown
 
 /** A schema lists every fault of every line, which takes seconds for a thousand bad ones. This stops at the first. */
 function refuseBadLinesQuickly(schema: z.ZodType, data: object): void {
-  const { lines = [] } = field.parseOrRefuse(countedLines, data);
-  if (lines.length <= FEW_LINES || z.validate(schema, { ...data })) return;
-  const bad = lines.findIndex((line) => !z.validate(schema, { ...data, lines: [line] }));
+  const { lines } = data as { lines?: unknown };
+  if (!Array.isArray(lines) || lines.length <= FEW_LINES) return;
+  field.parseOrRefuse(countedLines, data);
+  if (z.validate(schema, { ...data })) return;
+  const bad = lines.findIndex((line: unknown) => !z.validate(schema, { ...data, lines: [line] }));
   if (bad >= 0) field.parseOrRefuse(schema, { ...data, lines: lines.slice(0, bad + 1) });
 }
 

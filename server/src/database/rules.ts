@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { permissions, roles, type Permission } from '@point-sale/core/access/permissions';
+import type { ChangeKind } from '@point-sale/core/log/changes';
 import { businessWideKinds, changeKinds, kinds, ownersOnlyKinds } from '@point-sale/core/log/kinds';
 import { sql } from 'kysely';
 import type { Database } from './tables';
@@ -19,6 +20,10 @@ export interface SqlDialect {
 const isOneOf = (column: string, values: readonly string[]) =>
   `case ${column} ${values.map((value) => `when '${value}' then true`).join(' ')} else false end`;
 
+/** Nearly every row is a sale, so that is asked first. */
+const isKindOf = (column: string, wanted: readonly ChangeKind[]) =>
+  `case ${column} when 'sale' then ${wanted.includes('sale')} else ${isOneOf(column, wanted)} end`;
+
 const holds = (member: string, permission: Permission) =>
   `${member}.active = 1 and ${isOneOf(`${member}.role`, permissions[permission])}`;
 
@@ -29,7 +34,7 @@ const roleAllows = (member: string, kind: string) =>
       const allowed = changeKinds.filter((kind) =>
         permissions[kinds[kind].permission].some((r) => r === role),
       );
-      return `(${member}.role = '${role}' and ${isOneOf(kind, allowed)})`;
+      return `(${member}.role = '${role}' and ${isKindOf(kind, allowed)})`;
     })
     .join(' or ');
 
@@ -79,7 +84,7 @@ function ruleConditions({ business, account, elements, dataField }: SqlDialect) 
         row,
         `case
           when ${accountIs(`a.role = 'owner'`)} then ${row}.kind <> 'ledgerDigest'
-          when ${isOneOf(`${row}.kind`, ownersOnlyKinds)} then false
+          when ${isKindOf(`${row}.kind`, ownersOnlyKinds)} then false
           when ${row}.kind = 'ledgerDigest' then ${row}.store_id not in ${accountStores}
           when ${row}.kind = 'userPin' then ${row}.subject in ${colleaguesPins}
           else ${row}.store_id is null or ${row}.store_id in ${accountStores} end`,
@@ -87,7 +92,7 @@ function ruleConditions({ business, account, elements, dataField }: SqlDialect) 
     addChange: (row: string) =>
       inScope(
         row,
-        `(${row}.store_id is null) = (${isOneOf(`${row}.kind`, businessWideKinds)})
+        `(${row}.store_id is null) = (${isKindOf(`${row}.kind`, businessWideKinds)})
         and ${mayMake(row, account)}
         and (${mayMake(row, `${row}.actor_id`)} or ${mayMake(row, `${row}.approver_id`, holds('m', 'approve'))})`,
       ),

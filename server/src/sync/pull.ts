@@ -2,6 +2,7 @@ import { shareAStore } from '@point-sale/core/access/permissions';
 import { spelledOut } from '@point-sale/core/log/stored';
 import type { PullRequest } from '@point-sale/core/sync/api';
 import { toPageText } from '@point-sale/core/sync/page-text';
+import { sql } from 'kysely';
 import { mayHaveAccount, signedInTablets, type Caller } from '../accounts/caller';
 import { receivedStoreIds, toMember } from '../accounts/members';
 import { inScope } from '../database/engine';
@@ -32,13 +33,14 @@ async function readSkippedPins(
 /** What `readPage` leaves out because the tablet sent it. */
 async function readOwnIds(trx: Database, caller: Caller, after: number, upTo: number) {
   if (upTo <= after) return [];
-  const rows = await visibleTo(trx, caller)
-    .select('id')
+  // A long push leaves thousands, which come far quicker as one text than as rows.
+  const { ids } = await visibleTo(trx, caller)
+    .select(sql<string | null>`string_agg(id, ' ')`.as('ids'))
     .where('seq', '>', after)
     .where('seq', '<=', upTo)
     .where('sentBy', '=', caller.tabletId)
-    .execute();
-  return rows.map(({ id }) => id);
+    .executeTakeFirstOrThrow();
+  return ids?.split(' ') ?? [];
 }
 
 async function countFailedElsewhere(trx: Database, { businessId, tabletId, account }: Caller) {
