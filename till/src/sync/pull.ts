@@ -40,7 +40,7 @@ interface Fetched {
  * Each commit writes a catalog's indexes again, and they grow as it arrives. So until the till opens, pages are
  * committed in runs that grow too.
  */
-const RUN = { callsPerPage: 3, mostPages: 10 };
+const RUN = { callsPerPage: 3, mostPages: 4 };
 
 /** Fetches each page while the one before is applied. */
 async function pullPages(
