@@ -40,9 +40,9 @@ export function priceCart<Line extends LineToPrice>(cart: {
 
   const lines = discounted.map(({ line, gross, lineDiscount }, index) => {
     const cartDiscount = shares[index] ?? 0;
-    const { taxes, total } = taxLine(gross - lineDiscount - cartDiscount, exempt ? null : line.rate);
+    const taxed = taxLine(gross - lineDiscount - cartDiscount, exempt ? null : line.rate);
     // V8 is many times slower to add to a spread copy, and the server prices every line that it receives.
-    return Object.assign({}, line, { gross, lineDiscount, cartDiscount, taxes, total });
+    return Object.assign({}, line, { gross, lineDiscount, cartDiscount }, taxed);
   });
   return {
     lines,

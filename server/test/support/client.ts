@@ -1,23 +1,18 @@
 import assert from 'node:assert/strict';
 import { createHash, randomUUID } from 'node:crypto';
 import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 import { fromStored, toStored } from '@point-sale/core/log/stored';
 import { changeMaker } from './changes';
 
 /** The whole of one exchange. `fetch` would take longer than the server does to answer most calls. */
-const exchange = (url, options, payload) =>
-  new Promise((resolve, reject) => {
-    request(url, options, (response) => {
-      const chunks = [];
-      response
-        .on('data', (chunk) => chunks.push(chunk))
-        .on('end', () => resolve({ response, bytes: Buffer.concat(chunks) }))
-        .on('error', reject);
-    })
-      .on('error', reject)
-      .end(payload);
-  });
+async function exchange(url, options, payload) {
+  const response = await new Promise((resolve, reject) =>
+    request(url, options, resolve).on('error', reject).end(payload),
+  );
+  return { response, bytes: await buffer(response) };
+}
 
 export async function call(url, method, path, body?, extraHeaders = {}) {
   const raw = typeof body === 'string' || Buffer.isBuffer(body);
